@@ -1,0 +1,54 @@
+import type { Chapter, EpisodeStatus, NoteItem, TranscriptLine, VoiceTier } from '@daybrief/contract';
+import type { ToldStory } from '@daybrief/studio';
+import { sql } from 'drizzle-orm';
+import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { ownedBy } from '../accounts/tables.ts';
+import { instant } from '../database/columns.ts';
+
+export const episodes = pgTable(
+  'episodes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: ownedBy(),
+    trigger: text().$type<'schedule' | 'listener'>().notNull(),
+    title: text().notNull(),
+    scheduledFor: instant().notNull(),
+    localDate: date().notNull(),
+    status: text().$type<EpisodeStatus>().notNull(),
+    voiceTier: text().$type<VoiceTier>().notNull(),
+    durationSec: integer().notNull().default(0),
+    /** The audio's path inside the media folder, and its size. Set when ready. */
+    audioFile: text(),
+    audioBytes: integer(),
+    failureReason: text(),
+    retries: integer().notNull().default(0),
+    createdAt: instant().notNull(),
+    readyAt: instant(),
+  },
+  (table) => [
+    index().on(table.userId, table.scheduledFor, table.id),
+    uniqueIndex('one_delivery_a_day').on(table.userId, table.localDate).where(sql`${table.trigger} = 'schedule'`),
+  ],
+);
+
+/** The long parts of a ready episode, apart so that listing episodes stays quick. */
+export const scripts = pgTable('scripts', {
+  episodeId: uuid()
+    .primaryKey()
+    .references(() => episodes.id, { onDelete: 'cascade' }),
+  showNotes: jsonb().$type<NoteItem[]>().notNull(),
+  chapters: jsonb().$type<Chapter[]>().notNull(),
+  lines: jsonb().$type<TranscriptLine[]>().notNull(),
+  told: jsonb().$type<ToldStory[]>().notNull(),
+  writer: text().notNull(),
+  replacedLines: integer().notNull(),
+});
+
+export const playbackStates = pgTable('playback_states', {
+  episodeId: uuid()
+    .primaryKey()
+    .references(() => episodes.id, { onDelete: 'cascade' }),
+  positionSec: integer().notNull(),
+  completed: boolean().notNull(),
+  updatedAt: instant().notNull(),
+});

@@ -1,0 +1,158 @@
+import { z } from 'zod';
+import { accountSchema, MAX_FEEDBACK_LENGTH, noticeSchema, serverInfoSchema, sessionSchema } from './account.ts';
+import { episodeDetailSchema, episodeSchema, playbackStateSchema, playbackWriteSchema } from './episodes.ts';
+import { id, instant, timeZone, typedText } from './fields.ts';
+import { entitlementSchema, productIdSchema } from './plans.ts';
+import { showSettingsSchema } from './show.ts';
+import { catalogSchema, inboundCodeSchema, sharedItemSchema, sourceSchema } from './sources.ts';
+import { voiceSchema } from './voices.ts';
+
+/** One call of the API. Without `reply` it answers 204; unless `open`, it needs a bearer session. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  open?: true;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  reply?: z.ZodType;
+}
+
+const byId = z.object({ id });
+const address = typedText(2048).min(1);
+const secret = typedText(8192).min(1);
+
+export const API = {
+  serverInfo: { method: 'GET', path: '/server', open: true, reply: serverInfoSchema },
+  signInWithApple: {
+    method: 'POST',
+    path: '/auth/apple',
+    open: true,
+    body: z.object({
+      identityToken: secret,
+      nonce: secret,
+      authorizationCode: secret.optional(),
+      timezone: timeZone.optional(),
+    }),
+    reply: sessionSchema,
+  },
+  /** Spends a one-time code, from the owner's link or from Apple's web flow (which also needs its nonce). */
+  signInWithCode: {
+    method: 'POST',
+    path: '/auth/link',
+    open: true,
+    body: z.object({ code: secret, nonce: secret.optional(), timezone: timeZone.optional() }),
+    reply: sessionSchema,
+  },
+  signOut: { method: 'DELETE', path: '/auth/session' },
+
+  getAccount: { method: 'GET', path: '/account', reply: accountSchema },
+  updateAccount: { method: 'PATCH', path: '/account', body: z.object({ timezone: timeZone }), reply: accountSchema },
+  deleteAccount: { method: 'DELETE', path: '/account' },
+  regenerateFeedToken: { method: 'POST', path: '/feed-token/regenerate', reply: z.object({ feedUrl: z.string() }) },
+
+  listEntitlements: { method: 'GET', path: '/entitlements', reply: z.array(entitlementSchema) },
+  recordPurchase: {
+    method: 'POST',
+    path: '/entitlements',
+    body: z.object({ productId: productIdSchema }),
+    reply: entitlementSchema,
+  },
+
+  listVoices: { method: 'GET', path: '/voices', reply: z.array(voiceSchema) },
+  /** Null before onboarding. */
+  getShowSettings: { method: 'GET', path: '/show-settings', reply: showSettingsSchema.nullable() },
+  saveShowSettings: { method: 'PUT', path: '/show-settings', body: showSettingsSchema, reply: showSettingsSchema },
+
+  getCatalog: { method: 'GET', path: '/catalog', reply: catalogSchema },
+  listSources: { method: 'GET', path: '/sources', reply: z.array(sourceSchema) },
+  /** Answers with the sources that were added: one, or a pack's. */
+  addSource: {
+    method: 'POST',
+    path: '/sources',
+    body: z.discriminatedUnion('kind', [
+      z.object({ kind: z.literal('catalog'), catalogId: typedText(100) }),
+      z.object({ kind: z.literal('pack'), packId: typedText(100) }),
+      z.object({ kind: z.literal('rss'), feedUrl: address }),
+    ]),
+    reply: z.array(sourceSchema),
+  },
+  updateSource: {
+    method: 'PATCH',
+    path: '/sources/:id',
+    params: byId,
+    body: z.object({ enabled: z.boolean() }),
+    reply: sourceSchema,
+  },
+  deleteSource: { method: 'DELETE', path: '/sources/:id', params: byId },
+  validateFeed: {
+    method: 'POST',
+    path: '/sources/validate-rss',
+    body: z.object({ url: address }),
+    reply: z.object({ title: z.string(), feedUrl: z.string(), itemCount: z.int() }),
+  },
+
+  /** The items that wait for an episode. */
+  listSharedItems: { method: 'GET', path: '/shared-items', reply: z.array(sharedItemSchema) },
+  /** A device that chooses the `id` can send the same item again without adding it twice. */
+  shareItem: {
+    method: 'POST',
+    path: '/shared-items',
+    body: z.object({ id: id.optional(), url: address, title: typedText(500).optional() }),
+    reply: sharedItemSchema,
+  },
+  previewSharedItem: {
+    method: 'POST',
+    path: '/shared-items/preview',
+    body: z.object({ url: address }),
+    reply: z.object({ url: z.string(), title: z.string() }),
+  },
+  deleteSharedItem: { method: 'DELETE', path: '/shared-items/:id', params: byId },
+  listInboundCodes: { method: 'GET', path: '/inbound-codes', reply: z.array(inboundCodeSchema) },
+
+  /** Newest first. `before` is the id of the last episode of the previous page. */
+  listEpisodes: {
+    method: 'GET',
+    path: '/episodes',
+    query: z.object({ before: id.optional(), limit: z.coerce.number().int().min(1).max(200).default(50) }),
+    reply: z.array(episodeSchema),
+  },
+  getEpisode: { method: 'GET', path: '/episodes/:id', params: byId, reply: episodeDetailSchema },
+  generateEpisode: { method: 'POST', path: '/episodes/generate', reply: episodeSchema },
+  retryEpisode: { method: 'POST', path: '/episodes/:id/retry', params: byId, reply: episodeSchema },
+  /** Answers with the state that stands, which is another device's if that one is newer. */
+  savePlayback: { method: 'PUT', path: '/playback-state', body: playbackWriteSchema, reply: playbackStateSchema },
+
+  registerDevice: {
+    method: 'POST',
+    path: '/device-tokens',
+    body: z.object({ pushToken: typedText(512).min(1), platform: z.enum(['ios', 'android', 'web']) }),
+  },
+  /** Oldest first. With `waitSec`, the reply is held until there is a notice or that time has passed. */
+  listNotices: {
+    method: 'GET',
+    path: '/notices',
+    query: z.object({
+      after: z.coerce.number().int().min(0).default(0),
+      waitSec: z.coerce.number().int().min(0).max(25).default(0),
+    }),
+    reply: z.array(noticeSchema),
+  },
+  sendFeedback: {
+    method: 'POST',
+    path: '/feedback',
+    body: z.object({ text: typedText(MAX_FEEDBACK_LENGTH).min(1), viaDictation: z.boolean().default(false) }),
+    reply: z.object({ id, createdAt: instant }),
+  },
+} as const satisfies Record<string, Endpoint>;
+
+export type Api = typeof API;
+export type EndpointName = keyof Api;
+
+/** What a caller passes to an endpoint, and what it gets back. */
+export type EndpointInput<Name extends EndpointName> = {
+  [Part in keyof Api[Name] & ('params' | 'query' | 'body')]: z.input<Api[Name][Part]>;
+};
+export type EndpointReply<Name extends EndpointName> = Api[Name] extends { reply: infer Reply }
+  ? z.output<Reply>
+  : undefined;

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { id, instant } from './fields.ts';
+import { voiceIdSchema, voiceTierSchema } from './voices.ts';
+
+export const MAX_RETRIES = 3;
+
+/** Each weekday's artwork colour, Sunday first. */
+export const WEEKDAY_COLORS = ['#D84315', '#4A2080', '#1B6CA8', '#007749', '#C13131', '#9B1D73', '#0056B8'] as const;
+
+export const episodeStatusSchema = z.enum(['queued', 'fetching', 'scripting', 'rendering', 'ready', 'failed']);
+export type EpisodeStatus = z.infer<typeof episodeStatusSchema>;
+
+export const noteItemSchema = z.object({ title: z.string(), url: z.string().nullable(), sourceTitle: z.string() });
+export type NoteItem = z.infer<typeof noteItemSchema>;
+
+export const chapterSchema = z.object({
+  title: z.string(),
+  url: z.string().nullable(),
+  startSec: z.number(),
+  endSec: z.number(),
+});
+export type Chapter = z.infer<typeof chapterSchema>;
+
+export const transcriptLineSchema = z.object({
+  voice: voiceIdSchema,
+  text: z.string(),
+  startSec: z.number(),
+  endSec: z.number(),
+  /** An index into the show notes; null on a line that states no news. */
+  note: z.int().nullable(),
+  /** The source's own words that the line rests on. */
+  evidence: z.string().nullable(),
+});
+export type TranscriptLine = z.infer<typeof transcriptLineSchema>;
+
+export const playbackStateSchema = z.object({
+  episodeId: id,
+  positionSec: z.int().min(0).max(86_400),
+  completed: z.boolean(),
+  /** When the listener was at this position. In replies it is on the server's clock. */
+  updatedAt: instant,
+});
+export type PlaybackState = z.infer<typeof playbackStateSchema>;
+
+export const playbackWriteSchema = playbackStateSchema.extend({
+  updatedAt: instant.optional(),
+  /** The device's clock as it sends. The server dates the write `sentAt - updatedAt` ago, so a wrong clock cancels out. */
+  sentAt: instant.optional(),
+});
+
+export const episodeSchema = z.object({
+  id,
+  title: z.string(),
+  scheduledFor: instant,
+  /** The listener's local date that the episode is for. */
+  date: z.iso.date(),
+  status: episodeStatusSchema,
+  voiceTier: voiceTierSchema,
+  /** Holds its own secret, since players send no header. It changes when the private feed is regenerated. */
+  audioUrl: z.string().nullable(),
+  artworkUrl: z.string().nullable(),
+  durationSec: z.int(),
+  failureReason: z.string().nullable(),
+  retriesLeft: z.int(),
+  createdAt: instant,
+  playback: playbackStateSchema.nullable(),
+});
+export type Episode = z.infer<typeof episodeSchema>;
+
+export const episodeDetailSchema = episodeSchema.extend({
+  showNotes: z.array(noteItemSchema),
+  chapters: z.array(chapterSchema),
+  lines: z.array(transcriptLineSchema),
+  transcript: z.string(),
+  writer: z.string().nullable(),
+  replacedLines: z.int(),
+});
+export type EpisodeDetail = z.infer<typeof episodeDetailSchema>;

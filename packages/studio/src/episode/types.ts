@@ -1,0 +1,83 @@
+import type { Chapter, NoteItem, TranscriptLine } from '@daybrief/contract';
+import type { Cast, Item, Scope, ToldStory } from '../types.ts';
+
+/** All that one episode depends on. It survives structured cloning, so it can cross to a child process. */
+export interface EpisodeRequest {
+  /** The past week's feed items, then shared articles and mail in the order they came. */
+  items: Item[];
+  /** Feed items published after this moment are news; older ones serve a quiet day's recap. */
+  since: Date;
+  /** When the episode is due. It dates the show, and the earliest one gets the voices first. */
+  airsAt: Date;
+  timeZone: string;
+  minutes: number;
+  cast: Cast;
+  /** What the listener's recent episodes told. */
+  told: ToldStory[];
+  /** Where to keep work that mixes this listener's private sources with others. */
+  scope: Scope;
+}
+
+export interface Progress {
+  stage: 'fetching' | 'scripting' | 'rendering';
+  done: number;
+  total: number;
+}
+
+export interface EpisodeOptions {
+  onProgress?: (progress: Progress) => void;
+  signal?: AbortSignal;
+}
+
+export interface Episode {
+  title: string;
+  durationSec: number;
+  showNotes: NoteItem[];
+  chapters: Chapter[];
+  lines: TranscriptLine[];
+  quietDay: boolean;
+  /** `rules`, or the language model's name. */
+  writer: string;
+  /** Lines that the checker refused and replaced with safer ones. */
+  replacedLines: number;
+  told: ToldStory[];
+  /** The items that were told; shared articles and mail among them are now consumed. */
+  toldItemIds: string[];
+  /** Shared articles and mail that hold nothing to tell. A passing fault may be gone by the next run. */
+  unreadable: { itemId: string; reason: string; passing: boolean }[];
+}
+
+export interface Recording {
+  episode: Episode;
+  /** The whole MP3, tags included. */
+  audio: Uint8Array;
+}
+
+export interface StudioSettings {
+  /** Articles, stories and clips. Processes that share it do each piece of work once. */
+  cacheDir: string;
+  modelsDir: string;
+  /** Origins, hosts and address ranges that may be fetched although they are private. */
+  fetchAllow: string[];
+  /** Defaults to one a core, as far as memory allows. */
+  speechProcesses?: number;
+  /** A GGUF file, a hub model, or `none`. Defaults to the standard model. */
+  writerModel?: string;
+  /** The operator's additions to the pronunciation list. */
+  pronunciationsFile?: string;
+  onDownload?: (download: { name: string; doneBytes: number; totalBytes: number }) => void;
+}
+
+export interface Studio {
+  record(request: EpisodeRequest, options?: EpisodeOptions): Promise<Recording>;
+  /** The episode without audio; its times are estimates. */
+  script(request: EpisodeRequest, options?: EpisodeOptions): Promise<Episode>;
+  /** Writes and voices what `record` is likely to need, so that it later only has to assemble. */
+  prepare(request: EpisodeRequest, options?: EpisodeOptions): Promise<void>;
+  /** Fetches every model, the language model included. */
+  downloadModels(): Promise<void>;
+  forget(scope: Scope): Promise<void>;
+  /** Deletes cached work that nobody has used since `cutoff`. */
+  sweep(cutoff: Date): Promise<void>;
+  close(): Promise<void>;
+}

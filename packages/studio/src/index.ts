@@ -1,0 +1,2 @@
+export type * from './episode/types.ts';
+export * from './types.ts';

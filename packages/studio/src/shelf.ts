@@ -1,0 +1,99 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir, open, readdir, readFile, rename, rm, stat, utimes, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { tryLock } from 'fs-native-extensions';
+import type { Scope } from './types.ts';
+
+const LOCK_POLL_MS = 50;
+
+/** Where a piece of work is kept. `key` is any JSON that decides its content, versions included. */
+export interface Slot {
+  scope: Scope;
+  kind: 'articles' | 'stories' | 'clips' | 'vectors';
+  key: unknown;
+}
+
+/** Finished work on disk, shared by every process that is given the same folder. */
+export class Shelf {
+  readonly #folder: string;
+  readonly #making = new Map<string, Promise<Buffer>>();
+
+  constructor(folder: string) {
+    this.#folder = folder;
+  }
+
+  async find(slot: Slot): Promise<Buffer | undefined> {
+    const path = this.#pathOf(slot);
+    const bytes = await readFile(path).catch(ifMissing);
+    if (bytes) {
+      const now = new Date();
+      await utimes(path, now, now).catch(ifMissing);
+    }
+    return bytes;
+  }
+
+  /** The slot's content. However many callers and processes ask, `make` runs once. */
+  async once(slot: Slot, make: () => Promise<Uint8Array>): Promise<Buffer> {
+    const found = await this.find(slot);
+    if (found) return found;
+    const path = this.#pathOf(slot);
+    const making = this.#making.get(path) ?? this.#makeLocked(slot, make).finally(() => this.#making.delete(path));
+    this.#making.set(path, making);
+    return making;
+  }
+
+  async onceJson<T>(slot: Slot, make: () => Promise<T>): Promise<T> {
+    const bytes = await this.once(slot, async () => Buffer.from(JSON.stringify(await make())));
+    return JSON.parse(bytes.toString());
+  }
+
+  async forget(scope: Scope): Promise<void> {
+    await rm(this.#folderOf(scope), { recursive: true, force: true, maxRetries: 3 });
+  }
+
+  /** Deletes all that nobody has used since `cutoff`, with the leftovers of killed processes. */
+  async sweep(cutoff: Date): Promise<void> {
+    const entries = await readdir(this.#folder, { recursive: true, withFileTypes: true }).catch(ifMissing);
+    for (const entry of entries ?? []) {
+      if (!entry.isFile()) continue;
+      const path = join(entry.parentPath, entry.name);
+      const status = await stat(path).catch(ifMissing);
+      if (status && status.mtime < cutoff) await rm(path, { force: true });
+    }
+  }
+
+  /** The system frees the lock of a killed process, so nobody waits for work that will never come. */
+  async #makeLocked(slot: Slot, make: () => Promise<Uint8Array>): Promise<Buffer> {
+    const path = this.#pathOf(slot);
+    const draft = `${path}.${randomUUID()}.part`;
+    await mkdir(dirname(path), { recursive: true });
+    await using lock = await open(`${path}.lock`, 'a');
+    while (!tryLock(lock.fd)) await sleep(LOCK_POLL_MS);
+    try {
+      const found = await this.find(slot);
+      if (found) return found;
+      const bytes = Buffer.from(await make());
+      await writeFile(draft, bytes, { flush: true });
+      await rename(draft, path);
+      return bytes;
+    } finally {
+      await rm(draft, { force: true });
+      await rm(`${path}.lock`, { force: true });
+    }
+  }
+
+  #folderOf(scope: Scope): string {
+    if (!/^[\w-]+$/.test(scope)) throw new Error(`"${scope}" cannot name a scope`);
+    return join(this.#folder, scope);
+  }
+
+  #pathOf({ scope, kind, key }: Slot): string {
+    const name = createHash('sha256').update(JSON.stringify(key)).digest('hex').slice(0, 32);
+    return join(this.#folderOf(scope), kind, name);
+  }
+}
+
+function ifMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+}
