@@ -22,6 +22,8 @@ export interface Item {
   categories?: string[];
   sourceTitle: string;
   topic?: string | null;
+  /** An earlier episode passed it over, so it now serves only a quiet day's recap. */
+  offeredBefore?: boolean;
   scope: Scope;
 }
 
@@ -60,7 +62,8 @@ export interface Cast {
 /** What an episode said of a story, for later episodes to avoid. Plain JSON, stored by the caller. */
 export interface ToldStory {
   urls: string[];
-  titles: string[];
+  /** Each item's headline and opening, and whether it came from a public source. */
+  gists: { text: string; isPublic: boolean }[];
   /** The source passages that were told. */
   evidence: string[];
 }

@@ -1,7 +1,53 @@
-import { Command } from 'commander';
+import { MIN_LENGTH_MIN, PLAN_LIMITS, showFormatSchema, VOICE_IDS } from '@daybrief/contract';
+import { Command, InvalidArgumentError, Option } from 'commander';
 
 // Each command imports its own code when it runs, so that none pays for loading the others.
 const program = new Command('daybrief').description('A personal radio show from the feeds and newsletters you read.');
+
+function parseMinutes(text: string): number {
+  const minutes = Number(text);
+  const most = PLAN_LIMITS.paid.maxLengthMin;
+  if (minutes >= MIN_LENGTH_MIN && minutes <= most) return minutes;
+  throw new InvalidArgumentError(`An episode lasts from ${MIN_LENGTH_MIN} to ${most} minutes.`);
+}
+
+program
+  .command('episode')
+  .description('make one episode from feeds')
+  .argument('[feed...]', 'addresses or files')
+  .requiredOption('--out <dir>', 'where to write episode.mp3 and episode.json')
+  .option('--minutes <n>', 'its length', parseMinutes, 5)
+  .addOption(new Option('--format <format>', 'who presents').choices(showFormatSchema.options).default('duo'))
+  .addOption(new Option('--host <voice>', "the host's voice").choices(VOICE_IDS))
+  .addOption(new Option('--partner <voice>', "the second host's or guest's voice").choices(VOICE_IDS))
+  .option('--share <url>', 'an article to tell first; may be repeated', (url, urls: string[]) => [...urls, url], [])
+  .option('--sample', 'use the made-up sample morning')
+  .option('--script-only', 'write episode.json without audio; its times are estimates')
+  .action(async (feeds, flags) => (await import('./episode.ts')).makeEpisode(feeds, flags));
+
+const inspect = program.command('inspect').description('show what one step makes of an input');
+for (const [name, argument, description] of [
+  ['feed', '<file|url>', "a feed's title and items"],
+  ['article', '<file|url>', "a page's title and text"],
+  ['mail', '<file>', "a message's sender, code and text"],
+  ['speech', '<text>', 'the words as they will be spoken'],
+  ['claims', '<file>', 'whether each line is supported by its source'],
+] as const) {
+  inspect
+    .command(name)
+    .description(description)
+    .argument(argument)
+    .action(async (input) => (await import('./inspect.ts'))[name](input));
+}
+inspect
+  .command('schedule')
+  .description('the next delivery times, in UTC')
+  .requiredOption('--zone <zone>', 'such as Europe/London')
+  .requiredOption('--time <HH:mm>', 'the local delivery time')
+  .requiredOption('--days <days>', 'such as 1,3,5; 0 is Sunday')
+  .option('--from <time>', 'an ISO time (default: now)')
+  .option('--count <n>', 'how many', '5')
+  .action(async (flags) => (await import('./inspect.ts')).schedule(flags));
 
 try {
   await program.parseAsync();

@@ -7,8 +7,12 @@ export interface EpisodeRequest {
   items: Item[];
   /** Feed items published after this moment are news; older ones serve a quiet day's recap. */
   since: Date;
-  /** When the episode is due. It dates the show, and the earliest one gets the voices first. */
+  /** When the episode is meant to be heard. It dates the show. */
   airsAt: Date;
+  /** The earliest request gets the voices first, and the language model works only well ahead of it. Defaults to `airsAt`. */
+  dueAt?: Date;
+  /** A listener is waiting, so the language model's work is used only where it is already done. */
+  hurry?: boolean;
   timeZone: string;
   minutes: number;
   cast: Cast;

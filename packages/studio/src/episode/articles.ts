@@ -1,0 +1,85 @@
+import { type Article, type Fetcher, fetchArticle, isTeaser, outletName, ReadError } from '../read/index.ts';
+import { shareKnown, termsOf } from '../rundown/words.ts';
+import type { Shelf } from '../shelf.ts';
+import type { Item } from '../types.ts';
+
+const READER_VERSION = 1;
+/** A page that failed is not asked for again within the same such period. */
+const RETRY_PERIOD_MS = 10 * 60_000;
+
+type Page = Pick<Article, 'title' | 'text' | 'siteName' | 'author'>;
+export interface ReadFailure {
+  reason: string;
+  passing: boolean;
+}
+
+/** Fetches the pages behind teasers and shared addresses, each once for everyone. */
+export class Articles {
+  readonly #shelf: Shelf;
+  readonly #fetcher: Fetcher;
+
+  constructor(shelf: Shelf, fetcher: Fetcher) {
+    this.#shelf = shelf;
+    this.#fetcher = fetcher;
+  }
+
+  /** A shared address as an item with its article's text, or why it cannot be read. */
+  async readShared(item: Item): Promise<Item | ReadFailure> {
+    if (item.text || !item.url) return item;
+    const page = await this.#page(item.url, item);
+    if ('reason' in page) return page;
+    return {
+      ...item,
+      title: page.title || item.title,
+      text: page.text,
+      author: page.author,
+      sourceTitle: publisherOf(page, item.url),
+    };
+  }
+
+  /** A teaser with its article's text. It stays as it is when the page fails, or turns out to be about something else. */
+  async expand(item: Item, { isLinkSite }: { isLinkSite: boolean }): Promise<Item> {
+    if (item.kind !== 'feed' || !item.url || !isTeaser(item.text)) return item;
+    const page = await this.#page(item.url, item);
+    if ('reason' in page || page.text.length <= item.text.length) return item;
+    if (shareKnown(termsOf(item.title), termsOf(`${page.title} ${page.text}`)) < 0.5) return item;
+    if (!isLinkSite) return { ...item, text: page.text, author: item.author ?? page.author };
+    // The words are the linked publisher's, not those of the site that pointed to them.
+    return { ...item, text: page.text, author: page.author, sourceTitle: publisherOf(page, item.url) };
+  }
+
+  async #page(url: string, { scope }: Item): Promise<Page | ReadFailure> {
+    const kept = { scope, kind: 'articles', key: [READER_VERSION, url] } as const;
+    const found = await this.#shelf.find(kept);
+    if (found) return JSON.parse(found.toString());
+
+    const attempt = { ...kept, key: [...kept.key, Math.floor(Date.now() / RETRY_PERIOD_MS)] };
+    return this.#shelf.onceJson<Page | ReadFailure>(attempt, () =>
+      this.#shelf
+        .onceJson<Page>(kept, () => fetchArticle(this.#fetcher, url))
+        .catch((error) => {
+          if (!(error instanceof ReadError)) throw error;
+          return { reason: error.message, passing: error.passing };
+        }),
+    );
+  }
+}
+
+function publisherOf(page: Page, url: string): string {
+  return page.siteName ? outletName(page.siteName) : new URL(url).hostname.replace(/^www\./, '');
+}
+
+/** Sources such as link aggregators, whose items lead to many different sites. */
+export function linkSitesAmong(items: Item[]): Set<string> {
+  const bySource = Map.groupBy(items, (item) => item.sourceTitle);
+  const sitesOf = (own: Item[]) =>
+    new Set(
+      own.map((item) =>
+        URL.parse(item.url ?? '')
+          ?.hostname.split('.')
+          .slice(-2)
+          .join('.'),
+      ),
+    );
+  return new Set([...bySource].filter(([, own]) => sitesOf(own).size > 3).map(([source]) => source));
+}

@@ -1,0 +1,43 @@
+import { type Clip, estimateSec, type Speech } from '../speech/index.ts';
+import type { Line } from '../types.ts';
+import type { EpisodeOptions } from './types.ts';
+
+const keyOf = ({ voice, text }: Line) => `${voice} ${text}`;
+
+/** One episode's clips so far. A line that has none yet is timed by estimate. */
+export class Takes {
+  readonly #speech: Speech;
+  readonly #clips = new Map<string, Clip>();
+  readonly #estimates = new Map<string, number>();
+
+  constructor(speech: Speech) {
+    this.#speech = speech;
+  }
+
+  readonly durationOf = (line: Line): number => {
+    const key = keyOf(line);
+    const seconds = this.#clips.get(key)?.durationSec ?? this.#estimates.get(key) ?? estimateSec(line.text, line.voice);
+    this.#estimates.set(key, seconds);
+    return seconds;
+  };
+
+  readonly clipOf = (line: Line): Clip => {
+    const clip = this.#clips.get(keyOf(line));
+    if (!clip) throw new Error('A line of the show was never voiced');
+    return clip;
+  };
+
+  async voice(lines: Line[], dueAt: Date, { onProgress, signal }: EpisodeOptions): Promise<void> {
+    const missing = lines.filter((line) => !this.#clips.has(keyOf(line)));
+    let done = lines.length - missing.length;
+    const report = () => onProgress?.({ stage: 'rendering', done, total: lines.length });
+    report();
+    await Promise.all(
+      missing.map(async (line) => {
+        this.#clips.set(keyOf(line), await this.#speech.clip(line, { dueAt, signal }));
+        done++;
+        report();
+      }),
+    );
+  }
+}
