@@ -32,7 +32,7 @@ export function describe(
       text,
       ...(layout.lines[index] as { startSec: number; endSec: number }),
       note: source && noted.findIndex((item) => item.id === source.itemId),
-      evidence: source && source.evidence,
+      evidence: source?.evidence ?? null,
     })),
     writer: entries.find(({ script }) => script.writer !== RULES)?.script.writer ?? RULES,
     replacedLines: entries.reduce((sum, { script }) => sum + script.replacedLines, 0),
