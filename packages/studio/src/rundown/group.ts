@@ -2,7 +2,9 @@ import { similarity } from './embedder.ts';
 import { type Candidate, namesClash, pageOf, type Subject } from './subject.ts';
 
 /** Reports of one event are at least this alike. */
-const SAME_EVENT = 0.68;
+const SAME_EVENT = 0.66;
+/** An outlet seldom reports one event twice, so two of its own items have to be more alike. */
+const SAME_EVENT_ONE_OUTLET = 0.8;
 /** So alike that only the wording can differ, whatever names each headline picks. */
 const SAME_WORDS = 0.93;
 
@@ -37,7 +39,8 @@ function likePairs(candidates: Candidate[]) {
       const isSamePage =
         pages[index] && pages[index] === pages[other] && (likeness >= SAME_EVENT || a.item.title === b.item.title);
       const isCopy = Boolean(isSamePage) || (likeness >= SAME_WORDS && a.item.title === b.item.title);
-      if (isCopy || isSameEvent(a, b)) pairs.push({ a, b, likeness, isCopy });
+      const least = a.item.sourceTitle === b.item.sourceTitle ? SAME_EVENT_ONE_OUTLET : SAME_EVENT;
+      if (isCopy || (likeness >= least && !namesClash(a, b))) pairs.push({ a, b, likeness, isCopy });
     }
   }
   return pairs.sort((x, y) => y.likeness - x.likeness);

@@ -28,7 +28,7 @@ const STUBS = [
 const NOT_NEWS = [...ADVERTS, ...GAMES, ...STUBS];
 const NOT_NEWS_SECTION =
   /^(sponsored( content| post)?|advertisement|advertorial|partner content|coupons?|quiz(zes)?|puzzles?|horoscopes?|cartoons?)$/i;
-const NOT_NEWS_PATH = /\/(sponsored|coupons?|quiz(zes)?|puzzles?|crosswords?|live|liveblog|live-news|gallery)\//i;
+const NOT_NEWS_PATH = /\/(sponsored|coupons?|quiz(zes)?|puzzles?|crosswords?|live|liveblog|live-news)\//i;
 const PAID_OPENING =
   /^\W*(this (post|article|story) (is|was) (sponsored|brought to you|paid for)|sponsored (by|content|post))/i;
 
@@ -43,7 +43,7 @@ export function isNews(item: Item): boolean {
 
 const SOFT_TITLE =
   /^\d+ \w|^the \d+ |\b(best|biggest|favou?rite|reviews?|recipes?|opinion|editorial)\b|^(how to|what to|why|here['’]s)\b|\?$|^['‘“"].*['’”"]$|\b(I|my|your?)\b/i;
-const SOFT_PATH = /\/(opinions?|commentisfree|reviews?|travel|lifestyle|culture-life|videos?|newsfeed)\//i;
+const SOFT_PATH = /\/(opinions?|commentisfree|reviews?|travel|lifestyle|culture-life|videos?|newsfeed|gallery)\//i;
 
 /** Features, lists and opinion: fit to tell, but after the day's events. */
 export function isSoft(item: Item): boolean {

@@ -1,5 +1,5 @@
 import type { Group } from './group.ts';
-import { likeness, RELATED } from './rank.ts';
+import { kinship } from './kinship.ts';
 
 /** This many stories open the show in order of rank; the rest are gathered by topic. */
 const TOP_STORIES = 3;
@@ -21,7 +21,7 @@ export function runningOrder<T extends { group: Group }>(ranked: T[]): T[] {
 }
 
 function indexToFollow(previous: Group, waiting: { group: Group }[], byTopic: boolean): number {
-  const related = waiting.findIndex(({ group }) => likeness(previous, group) >= RELATED);
+  const related = waiting.findIndex(({ group }) => kinship(previous, group) !== 'none');
   if (related >= 0) return related;
   return byTopic
     ? Math.max(

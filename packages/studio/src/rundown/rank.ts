@@ -1,22 +1,13 @@
 import type { Item } from '../types.ts';
-import { similarity } from './embedder.ts';
 import type { Group } from './group.ts';
+import { type Kinship, kinship } from './kinship.ts';
 import { isSoft } from './newsworthy.ts';
 
 const DAY_MS = 86_400_000;
-/** Not alike enough to be told as one, but a listener might hear the second as a repeat. */
-const ECHO = 0.6;
-/** Another side of the same matter. */
-export const RELATED = 0.48;
-
-export function likeness(first: Group, second: Group): number {
-  return Math.max(...first.flatMap((a) => second.map((b) => similarity(a.vector, b.vector))));
-}
-
 export const outletsOf = (items: Item[]) => new Set(items.map((item) => item.sourceTitle));
 
-/** The most alike pair of two large groups is no likelier to be found among their later items. */
-const sample = (group: Group) => group.slice(0, 6) as Group;
+/** What a story is still worth once a story of that kinship has been told. */
+const NOVELTY: Record<Kinship, number> = { none: 1, related: 0.7, echo: 0.001 };
 
 function newsValue(group: Group, now: Date): number {
   const items = group.map(({ item }) => item);
@@ -31,15 +22,14 @@ function newsValue(group: Group, now: Date): number {
  * counts against the next from the same source, topic or matter.
  */
 export function* rank(groups: Group[], now: Date): Generator<Group> {
-  const waiting = groups.map((group) => ({ group, value: newsValue(group, now), nearest: 0 }));
+  const waiting = groups.map((group) => ({ group, value: newsValue(group, now), novelty: 1 }));
   const picksBySource = new Map<string, number>();
   const picksByTopic = new Map<string, number>();
   const topicOf = ([{ item }]: Group) => item.topic ?? item.sourceTitle;
 
-  function score({ group, value, nearest }: (typeof waiting)[number]): number {
+  function score({ group, value, novelty }: (typeof waiting)[number]): number {
     const sourcePicks = Math.min(...group.map(({ item }) => picksBySource.get(item.sourceTitle) ?? 0));
     const topicPicks = picksByTopic.get(topicOf(group)) ?? 0;
-    const novelty = nearest >= ECHO ? 0.001 : nearest >= RELATED ? 0.7 : 1;
     return (value * novelty) / ((1 + 0.6 * sourcePicks) * (1 + 0.15 * topicPicks));
   }
 
@@ -50,6 +40,6 @@ export function* rank(groups: Group[], now: Date): Generator<Group> {
     const outlets = outletsOf(group.map(({ item }) => item));
     for (const outlet of outlets) picksBySource.set(outlet, (picksBySource.get(outlet) ?? 0) + 1 / outlets.size);
     picksByTopic.set(topicOf(group), (picksByTopic.get(topicOf(group)) ?? 0) + 1);
-    for (const other of waiting) other.nearest = Math.max(other.nearest, likeness(sample(group), other.group));
+    for (const other of waiting) other.novelty = Math.min(other.novelty, NOVELTY[kinship(group, other.group)]);
   }
 }
