@@ -1,0 +1,92 @@
+/** Month names by their first letters, in English, French, German, Spanish, Portuguese, Italian and Dutch. */
+const MONTHS = [
+  /^(?:jan|ene|gen)/,
+  /^f[eé][bv]/,
+  /^(?:m[aä]r|mrz|mrt|maa)/,
+  /^a[pbv]r/,
+  /^(?:ma[yig]|mei)/,
+  /^(?:jun|juin|giu)/,
+  /^(?:jul|juil|lug)/,
+  /^(?:aug|ago|ao[uû])/,
+  /^se[pt]/,
+  /^o[cktu]t/,
+  /^nov/,
+  /^d[eéi][cz]/,
+];
+
+/** Zones that feeds name and `Date` does not know. Ambiguous names take their commonest use in news feeds. */
+const ZONES: Record<string, string> = {
+  WET: '+0000',
+  BST: '+0100',
+  WEST: '+0100',
+  WAT: '+0100',
+  CET: '+0100',
+  MEZ: '+0100',
+  CEST: '+0200',
+  MESZ: '+0200',
+  EET: '+0200',
+  SAST: '+0200',
+  EEST: '+0300',
+  MSK: '+0300',
+  EAT: '+0300',
+  PKT: '+0500',
+  IST: '+0530',
+  AWST: '+0800',
+  HKT: '+0800',
+  SGT: '+0800',
+  JST: '+0900',
+  KST: '+0900',
+  ACST: '+0930',
+  AEST: '+1000',
+  ACDT: '+1030',
+  AEDT: '+1100',
+  NZST: '+1200',
+  NZDT: '+1300',
+  ADT: '-0300',
+  BRT: '-0300',
+  AST: '-0400',
+  AKDT: '-0800',
+  AKST: '-0900',
+  HST: '-1000',
+};
+
+const TIME =
+  /T?(?<![\d+])(?<clock>\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?) ?(?<half>[ap]\.?m\b\.?)? ?(?<zone>(?:GMT|UTC)? ?[+-]\d\d?(?::?\d\d)?\b|[A-Z]{1,4}\b)?/i;
+
+/** A date as feeds write it. One without a zone is taken as UTC, so that it reads the same on every server. */
+export function parseDate(written: string | undefined): Date | null {
+  if (!written || written.length > 100) return null;
+  const time = TIME.exec(written);
+  const day = calendarDay(written.replace(TIME, ' ').toLowerCase());
+  if (!day) return null;
+
+  const { clock = '00:00', half = '', zone = 'Z' } = time?.groups ?? {};
+  const date = new Date(`${day} ${clock} ${half.replaceAll('.', '')} ${knownZone(zone.toUpperCase())}`);
+  // Year 1 and the start of 1970 are what publishing systems print for "no date".
+  return date.getUTCFullYear() > 1970 ? date : null;
+}
+
+function knownZone(zone: string): string {
+  return /\d|^[ECMP][SD]T$/.test(zone) ? zone : (ZONES[zone] ?? 'UTC');
+}
+
+/** The day as year/month/day. A day such as 05/03/2019 could be either of two, and gives null. */
+function calendarDay(text: string): string | null {
+  const yearFirst = /\b(\d{4})[-/.](\d\d?)[-/.](\d\d?)\b/.exec(text);
+  if (yearFirst) return yearFirst.slice(1).join('/');
+
+  const yearLast = /\b(\d\d?)([-/.])(\d\d?)\2(\d{4})\b/.exec(text);
+  if (yearLast) {
+    const [, first, separator, second, year] = yearLast;
+    if (separator === '.' || Number(first) > 12 || first === second) return `${year}/${second}/${first}`;
+    return Number(second) > 12 ? `${year}/${first}/${second}` : null;
+  }
+
+  // The weekday comes first and may look like a month ("mar" is Tuesday), so the last match counts.
+  const months = (text.match(/\p{L}{3,}/gu) ?? []).map((word) => MONTHS.findIndex((name) => name.test(word)) + 1);
+  const month = months.findLast((number) => number > 0);
+  const [first, second] = text.match(/\d+/g) ?? [];
+  if (!month || !first || !second) return null;
+  const [day, year] = first.length === 4 ? [second, first] : [first, second];
+  return `${month}/${day}/${year}`;
+}

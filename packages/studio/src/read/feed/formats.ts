@@ -1,0 +1,114 @@
+import type { AnyFeed, AtomFeed, JsonFeed, RdfFeed, RssFeed } from 'feedsmith';
+
+type Candidates = (string | undefined)[];
+
+/** An item as any format gives it. Each list of candidates has the best first. */
+export interface Entry {
+  id?: string;
+  title?: string;
+  base?: string;
+  links: Candidates;
+  dates: Candidates;
+  bodies: Candidates;
+  author?: string;
+  categories: Candidates;
+}
+
+interface Channel {
+  title?: string;
+  site?: string;
+  self?: string;
+  base?: string;
+  entries: Entry[];
+}
+
+export function toChannel({ format, feed }: AnyFeed): Channel {
+  switch (format) {
+    case 'rss':
+      return {
+        title: feed.title,
+        site: feed.link,
+        self: linkOf(feed.atom?.links, 'self'),
+        base: feed.xml?.base,
+        entries: (feed.items ?? []).map(fromRss),
+      };
+    case 'rdf':
+      return { title: feed.title, site: feed.link, entries: (feed.items ?? []).map(fromRdf) };
+    case 'atom':
+      return {
+        title: feed.title?.value,
+        site: linkOf(feed.links, 'alternate'),
+        self: linkOf(feed.links, 'self'),
+        base: feed.xml?.base,
+        entries: (feed.entries ?? []).map(fromAtom),
+      };
+    case 'json':
+      return {
+        title: feed.title,
+        site: feed.home_page_url,
+        self: feed.feed_url,
+        entries: (feed.items ?? []).map(fromJson),
+      };
+  }
+}
+
+function fromRss(item: RssFeed.Item<string>): Entry {
+  const id = item.guid?.value;
+  const permalink = item.guid?.isPermaLink === false ? undefined : absoluteOnly(id);
+  return {
+    id,
+    title: item.title ?? item.dc?.titles?.[0] ?? item.media?.title?.value,
+    base: item.xml?.base,
+    links: [item.feedburner?.origLink, item.link, linkOf(item.atom?.links, 'alternate'), permalink],
+    dates: [item.pubDate, item.dc?.dates?.[0], item.atom?.published, item.atom?.updated],
+    bodies: [item.content?.encoded, item.description, item.atom?.content?.value, item.itunes?.summary],
+    author: item.dc?.creators?.[0] ?? item.authors?.[0]?.name,
+    categories: item.categories?.map((category) => category.name) ?? item.dc?.subjects ?? [],
+  };
+}
+
+function fromRdf(item: RdfFeed.Item<string>): Entry {
+  return {
+    id: item.rdf?.about,
+    title: item.title,
+    links: [item.link, absoluteOnly(item.rdf?.about)],
+    dates: [item.dc?.dates?.[0]],
+    bodies: [item.content?.encoded, item.description, item.dc?.descriptions?.[0]],
+    author: item.dc?.creators?.[0],
+    categories: item.dc?.subjects ?? [],
+  };
+}
+
+function fromAtom(entry: AtomFeed.Entry<string>): Entry {
+  return {
+    id: entry.id,
+    title: entry.title?.value,
+    base: entry.xml?.base,
+    links: [entry.feedburner?.origLink, linkOf(entry.links, 'alternate'), absoluteOnly(entry.id)],
+    dates: [entry.published, entry.updated, entry.dc?.dates?.[0]],
+    bodies: [entry.content?.value, entry.summary?.value, entry.media?.groups?.[0]?.description?.value],
+    author: entry.authors?.[0]?.name,
+    categories: entry.categories?.map((category) => category.label ?? category.term) ?? [],
+  };
+}
+
+function fromJson(item: JsonFeed.Item<string>): Entry {
+  return {
+    id: item.id,
+    title: item.title,
+    links: [item.url, item.external_url, absoluteOnly(item.id)],
+    dates: [item.date_published, item.date_modified],
+    bodies: [item.content_html, item.content_text, item.summary],
+    author: item.authors?.[0]?.name,
+    categories: item.tags ?? [],
+  };
+}
+
+function linkOf(links: { href?: string; rel?: string }[] | undefined, relation: string): string | undefined {
+  return links?.find(({ rel = 'alternate' }) => rel === relation)?.href;
+}
+
+/** An id serves as a link only if it is a whole address; "1042" must not be resolved against the feed. */
+function absoluteOnly(id: string | undefined): string | undefined {
+  return id && /^https?:\/\//i.test(id) ? id : undefined;
+}

@@ -1,0 +1,45 @@
+const SEPARATOR = /\s+(?:[-–—>»›/·•~]|::)\s+|\s*\|\s*|:\s+/;
+
+const SECTION_WORDS = new Set(
+  `a all and & africa americas analysis arts articles asia australia blog breaking business canada china comment comments
+  content culture economy edition education english entertainment entries environment europe featured features feed finance
+  food football for from front full global headlines health home homepage in international latest lifestyle local main
+  market markets middle east money most national new news of opinion page personal politics popular posts recent recipes
+  reviews rss atom science section sport sports stories tech technology the top topics travel u.s. uk updates us world`.split(
+    /\s+/,
+  ),
+);
+
+const FEED_WORDS =
+  /(?: (?:rss|atom|rss2|feeds?|topics|headlines|newsfeed|(?:latest|all|top|full) (?:news|stories|articles|posts|content|text)))+$/i;
+
+/** The name that a presenter would say for a feed's title: "NYT > World News" is "NYT". */
+export function outletName(feedTitle: string): string {
+  const title = feedTitle.replace(/\s+/g, ' ').trim().slice(0, 300);
+  const parts = title
+    .replace(/ ?[([][^)\]]*[)\]]/g, '')
+    .split(SEPARATOR)
+    .map(withoutFeedWords)
+    .filter(Boolean);
+  const names = parts.filter((part) => !isSection(part));
+  const name = names.find((part) => !isSlogan(part)) ?? names[0] ?? parts[0] ?? title;
+  return name.replace(/^www\./i, '').replace(/(?<=\p{L}{3})\.(?:com|co\.uk|com\.au)\b/iu, '');
+}
+
+function withoutFeedWords(part: string): string {
+  return part
+    .replace(/^(?:the )?(?:latest|all|recent|top)(?: \w+)? (?:from|on|at) /i, '')
+    .replace(FEED_WORDS, '')
+    .trim();
+}
+
+function isSection(part: string): boolean {
+  return part
+    .toLowerCase()
+    .split(/[ ,]+/)
+    .every((word) => SECTION_WORDS.has(word));
+}
+
+function isSlogan(part: string): boolean {
+  return part.split(' ').length > 6 || /^["“]/.test(part);
+}
