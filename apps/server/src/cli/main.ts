@@ -12,6 +12,16 @@ function parseMinutes(text: string): number {
 }
 
 program
+  .command('serve')
+  .description('run the API, the web app, mail and jobs')
+  .action(async () => (await import('./serve.ts')).serve());
+
+program
+  .command('worker')
+  .description('run jobs only, beside a server on PostgreSQL')
+  .action(async () => (await import('./serve.ts')).worker());
+
+program
   .command('episode')
   .description('make one episode from feeds')
   .argument('[feed...]', 'addresses or files')

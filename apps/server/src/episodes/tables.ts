@@ -22,11 +22,20 @@ export const episodes = pgTable(
     audioBytes: integer(),
     failureReason: text(),
     retries: integer().notNull().default(0),
+    /** The job that may work on it. */
+    jobId: uuid(),
+    /** Rises each time a worker takes the episode. Only the holder of the latest number may change it. */
+    attempt: integer().notNull().default(0),
+    /** Attempts that came to nothing since the episode, or the listener's last retry, was queued. */
+    faults: integer().notNull().default(0),
+    /** A feed that was checked after this need not be checked again. */
+    freshAfter: instant(),
     createdAt: instant().notNull(),
     readyAt: instant(),
   },
   (table) => [
     index().on(table.userId, table.scheduledFor, table.id),
+    index().on(table.scheduledFor),
     uniqueIndex('one_delivery_a_day').on(table.userId, table.localDate).where(sql`${table.trigger} = 'schedule'`),
   ],
 );

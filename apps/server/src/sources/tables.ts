@@ -1,5 +1,5 @@
 import type { Source } from '@daybrief/contract';
-import { boolean, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { ownedBy } from '../accounts/tables.ts';
 import { instant } from '../database/columns.ts';
 import { episodes } from '../episodes/tables.ts';
@@ -15,6 +15,15 @@ export const feeds = pgTable('feeds', {
   lastFetchedAt: instant(),
   errorState: text().$type<Source['errorState']>().notNull().default('none'),
   errorMessage: text(),
+  errorIsPassing: boolean().notNull().default(false),
+  /** The last time it was asked for, whatever the answer. */
+  checkedAt: instant(),
+  /** From the site's Retry-After. */
+  notBefore: instant(),
+  /** Set, by the database's clock, while one worker fetches it for all. */
+  leasedUntil: instant(),
+  /** Rises whenever its items change. */
+  revision: integer().notNull().default(0),
 });
 
 export const feedItems = pgTable(
@@ -31,6 +40,10 @@ export const feedItems = pgTable(
     categories: text().array().notNull(),
     publishedAt: instant(),
     firstSeenAt: instant().notNull(),
+    /** The feed's revision that first held it. */
+    revision: integer().notNull(),
+    /** Of its content, to notice an edit without reading the text back. */
+    digest: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.feedId, table.key] })],
 );
@@ -47,6 +60,8 @@ export const sources = pgTable(
     catalogId: text(),
     title: text().notNull(),
     enabled: boolean().notNull().default(true),
+    /** The feed's revision that the listener's last episode chose from. Later items are news to them. */
+    offeredRevision: integer().notNull().default(0),
     createdAt: instant().notNull(),
   },
   (table) => [unique().on(table.userId, table.feedId), index().on(table.feedId)],

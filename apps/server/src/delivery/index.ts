@@ -1,0 +1,5 @@
+export { audioPath } from './audio.ts';
+export { eraseListener, releaseFeed } from './erase.ts';
+export { lockListener } from './listener.ts';
+export { generateNow, retryEpisode } from './on-demand.ts';
+export { nextDeliveryAt, reschedule } from './scheduler.ts';

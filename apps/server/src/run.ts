@@ -1,0 +1,38 @@
+import type { Config } from './config.ts';
+import { type Context, type Overrides, openContext } from './context.ts';
+import { startJobs } from './jobs/start.ts';
+
+export interface RunOptions extends Overrides {
+  /** The API, the web app and mail. */
+  api?: boolean;
+  jobs?: boolean;
+}
+
+export interface Running {
+  context: Context;
+  /** Where the API listens. Empty without one. */
+  url: string;
+  /** Finishes the requests in hand and gives unfinished jobs back to the queue. */
+  stop(): Promise<void>;
+}
+
+export async function run(
+  config: Config,
+  { api = true, jobs = true, ...overrides }: RunOptions = {},
+): Promise<Running> {
+  await using started = new AsyncDisposableStack();
+  const context = await openContext(config, overrides);
+  started.defer(() => context.close());
+
+  let url = '';
+  if (api) {
+    const { buildApp } = await import('./http/app.ts');
+    const app = await buildApp(context);
+    started.defer(() => app.close());
+    url = await app.listen({ port: config.port, host: config.host });
+  }
+  if (jobs) await startJobs(context);
+
+  const parts = started.move();
+  return { context, url, stop: () => parts.disposeAsync() };
+}
