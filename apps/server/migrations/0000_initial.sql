@@ -52,6 +52,7 @@ CREATE TABLE "episodes" (
 	"job_id" uuid,
 	"attempt" integer DEFAULT 0 NOT NULL,
 	"faults" integer DEFAULT 0 NOT NULL,
+	"deaths" integer DEFAULT 0 NOT NULL,
 	"fresh_after" timestamp with time zone,
 	"created_at" timestamp with time zone NOT NULL,
 	"ready_at" timestamp with time zone
@@ -119,6 +120,7 @@ CREATE TABLE "feed_items" (
 	"published_at" timestamp with time zone,
 	"first_seen_at" timestamp with time zone NOT NULL,
 	"revision" integer NOT NULL,
+	"position" integer NOT NULL,
 	"digest" text NOT NULL,
 	CONSTRAINT "feed_items_feed_id_key_pk" PRIMARY KEY("feed_id","key")
 );
@@ -134,6 +136,7 @@ CREATE TABLE "feeds" (
 	"error_message" text,
 	"error_is_passing" boolean DEFAULT false NOT NULL,
 	"checked_at" timestamp with time zone,
+	"checks" integer DEFAULT 0 NOT NULL,
 	"not_before" timestamp with time zone,
 	"leased_until" timestamp with time zone,
 	"revision" integer DEFAULT 0 NOT NULL,
