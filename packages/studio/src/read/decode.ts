@@ -16,9 +16,16 @@ export function decodeDocument(bytes: Uint8Array, syntax: 'xml' | 'html', conten
     // Browsers also honour a <meta charset> that comes after long scripts.
     ...(syntax === 'xml' ? { xml: true } : { maxPrescanBytes: 65_536 }),
   });
-  try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
-  } catch {
+  const text = encoding === 'replacement' ? '\ufffd' : new TextDecoder(encoding).decode(bytes);
+  if (isGarbled(text)) {
     throw new ReadError('invalid', `Its bytes are not ${encoding} text, and it declares no other character encoding.`);
   }
+  return text;
+}
+
+/** One character cut in half by a publisher is no reason to refuse a feed whose other accents all decode. */
+function isGarbled(text: string): boolean {
+  if (!text.includes('\ufffd')) return false;
+  const beyondAscii = text.replace(/\p{ASCII}+/gu, '');
+  return beyondAscii.replaceAll('\ufffd', '').length < beyondAscii.length * 0.75;
 }

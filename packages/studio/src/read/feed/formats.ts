@@ -54,7 +54,7 @@ export function toChannel({ format, feed }: AnyFeed): Channel {
 
 function fromRss(item: RssFeed.Item<string>): Entry {
   const id = item.guid?.value;
-  const permalink = item.guid?.isPermaLink === false ? undefined : absoluteOnly(id);
+  const permalink = item.guid?.isPermaLink === false ? undefined : addressOnly(id);
   return {
     id,
     title: item.title ?? item.dc?.titles?.[0] ?? item.media?.title?.value,
@@ -71,7 +71,7 @@ function fromRdf(item: RdfFeed.Item<string>): Entry {
   return {
     id: item.rdf?.about,
     title: item.title,
-    links: [item.link, absoluteOnly(item.rdf?.about)],
+    links: [item.link, addressOnly(item.rdf?.about)],
     dates: [item.dc?.dates?.[0]],
     bodies: [item.content?.encoded, item.description, item.dc?.descriptions?.[0]],
     author: item.dc?.creators?.[0],
@@ -84,7 +84,7 @@ function fromAtom(entry: AtomFeed.Entry<string>): Entry {
     id: entry.id,
     title: entry.title?.value,
     base: entry.xml?.base,
-    links: [entry.feedburner?.origLink, linkOf(entry.links, 'alternate'), absoluteOnly(entry.id)],
+    links: [entry.feedburner?.origLink, linkOf(entry.links, 'alternate'), addressOnly(entry.id)],
     dates: [entry.published, entry.updated, entry.dc?.dates?.[0]],
     bodies: [entry.content?.value, entry.summary?.value, entry.media?.groups?.[0]?.description?.value],
     author: entry.authors?.[0]?.name,
@@ -96,7 +96,7 @@ function fromJson(item: JsonFeed.Item<string>): Entry {
   return {
     id: item.id,
     title: item.title,
-    links: [item.url, item.external_url, absoluteOnly(item.id)],
+    links: [item.url, item.external_url, addressOnly(item.id)],
     dates: [item.date_published, item.date_modified],
     bodies: [item.content_html, item.content_text, item.summary],
     author: item.authors?.[0]?.name,
@@ -108,7 +108,7 @@ function linkOf(links: { href?: string; rel?: string }[] | undefined, relation: 
   return links?.find(({ rel = 'alternate' }) => rel === relation)?.href;
 }
 
-/** An id serves as a link only if it is a whole address; "1042" must not be resolved against the feed. */
-function absoluteOnly(id: string | undefined): string | undefined {
-  return id && /^https?:\/\//i.test(id) ? id : undefined;
+/** An id serves as a link only if it looks like one: "1042" must not be resolved against the feed. */
+function addressOnly(id: string | undefined): string | undefined {
+  return id && /^(?:https?:\/)?\//i.test(id) ? id : undefined;
 }

@@ -1,11 +1,11 @@
-const SEPARATOR = /\s+(?:[-–—>»›/·•~]|::)\s+|\s*\|\s*|:\s+/;
+const SEPARATOR = /\s+(?:[-–—>»›/·•~]|::)\s+|\s*\|\s*| ?:\s+/;
 
 const SECTION_WORDS = new Set(
   `a all and & africa americas analysis arts articles asia australia blog breaking business canada china comment comments
   content culture economy edition education english entertainment entries environment europe featured features feed finance
   food football for from front full global headlines health home homepage in international latest lifestyle local main
-  market markets middle east money most national new news of opinion page personal politics popular posts recent recipes
-  reviews rss atom science section sport sports stories tech technology the top topics travel u.s. uk updates us world`.split(
+  market markets middle east money most national new newest news of opinion page personal politics popular posts recent recipes
+  reviews rss atom science section sport sports stories submissions tech technology the top topics travel u.s. uk updates us world`.split(
     /\s+/,
   ),
 );
@@ -23,17 +23,21 @@ export function outletName(feedTitle: string): string {
     .filter(Boolean);
   const names = parts.filter((part) => !isSection(part));
   const name = names.find((part) => !isSlogan(part)) ?? names[0] ?? parts[0] ?? title;
-  return name.replace(/^www\./i, '').replace(/(?<=\p{L}{3})\.(?:com|co\.uk|com\.au)\b/iu, '');
+  return name
+    .replace(/^www\./i, '')
+    .replace(/(?<=\p{L}{3})\.(?:com\.au|com|co\.uk|ca)\b/iu, '')
+    .replace(/^(The|\p{Lu}{2,})(?=\p{Lu}\p{Ll}{3})/u, '$1 ');
 }
 
 function withoutFeedWords(part: string): string {
   return part
     .replace(/^(?:the )?(?:latest|all|recent|top)(?: \w+)? (?:from|on|at) /i, '')
     .replace(FEED_WORDS, '')
+    .replace(/ (?:in English|on Medium|[-–—|:])$|(?<=\S) by \p{Lu}\S+ \p{Lu}\S+$/u, '')
     .trim();
 }
 
-function isSection(part: string): boolean {
+export function isSection(part: string): boolean {
   return part
     .toLowerCase()
     .split(/[ ,]+/)

@@ -1,8 +1,16 @@
-import { toBlocks } from '../text/blocks.ts';
+import { checkSize, MAX_MAIL_BYTES } from '../limits.ts';
 import { cleanText } from '../text/clean.ts';
+import { tidy } from '../text/tidy.ts';
+import { plainTitle } from '../text/title.ts';
+import { withoutFooter } from './footer.ts';
+import { unwrapForwards } from './forward.ts';
+import { parseEmail, toMessage } from './parse.ts';
+import { isAccountNotice, isAutomaticReply, isPurchase } from './transactional.ts';
+import { findVerification } from './verification.ts';
 
 export interface Mail {
   isVerification: boolean;
+  /** Without spaces or hyphens. */
   code: string | null;
   confirmLink: string | null;
   /** A receipt, welcome note, bounce or account notice, which is never read on air. */
@@ -15,18 +23,33 @@ export interface Mail {
   text: string;
 }
 
+const MAX_SENDER_LENGTH = 254;
+const MAX_NAME_LENGTH = 80;
+
 export async function readMail(bytes: Uint8Array): Promise<Mail> {
-  const { default: PostalMime } = await import('postal-mime');
-  const { from, subject = '', html, text } = await PostalMime.parse(bytes);
-  const sender = from?.address ?? '';
+  checkSize(bytes.length, MAX_MAIL_BYTES);
+  const email = await parseEmail(bytes);
+  const message = unwrapForwards(await toMessage(email));
+  const { subject } = message;
+  const blocks = withoutFooter(message.blocks);
+  const body = blocks.map((block) => block.text).join('\n');
+
+  // A booking's "confirmation code" confirms no subscription.
+  const isReply = isAutomaticReply(email);
+  const { code, confirmLink } =
+    isReply || isPurchase(subject) ? { code: null, confirmLink: null } : findVerification(subject, blocks);
+  const isVerification = code !== null || confirmLink !== null;
+
+  const sender = tidy(message.sender.slice(0, MAX_SENDER_LENGTH));
+  const name = plainTitle(message.senderName) || sender.split('@').at(-1) || 'an unknown sender';
   return {
-    isVerification: false,
-    code: null,
-    confirmLink: null,
-    isTransactional: false,
+    isVerification,
+    code,
+    confirmLink,
+    isTransactional: !isVerification && (isReply || isAccountNotice(subject, body)),
     sender,
-    senderName: from?.name || sender,
+    senderName: tidy(name.slice(0, MAX_NAME_LENGTH)),
     subject,
-    text: text ?? cleanText(toBlocks(html ?? ''), subject),
+    text: cleanText(blocks, subject),
   };
 }

@@ -1,23 +1,18 @@
-import { Parser } from 'htmlparser2';
-import { tidy } from './tidy.ts';
+import { decodeHTML } from 'entities';
+import { MAX_MARKUP_LENGTH } from '../limits.ts';
+import type { Block } from './block.ts';
+import { htmlToBlocks } from './html.ts';
+import { plainToBlocks } from './plain.ts';
 
-export function toBlocks(html: string): string[] {
-  let text = '';
-  let skip = 0;
-  const skipped = /^(script|style|figure|table|pre|head)$/;
-  const block = /^(p|div|br|li|h\d|td|blockquote)$/;
-  new Parser({
-    onopentag: (name) => {
-      if (skipped.test(name)) skip++;
-      if (block.test(name)) text += '\0';
-    },
-    onclosetag: (name) => {
-      if (skipped.test(name)) skip--;
-      if (block.test(name)) text += '\0';
-    },
-    ontext: (piece) => {
-      if (!skip) text += piece;
-    },
-  }).end(html);
-  return text.split('\0').map(tidy).filter(Boolean);
+const TAG = /<(?:\/[a-z][a-z\d]*>|(?:p|br|hr|img|div|a|li|span|iframe|script|style)[\s/>]|!--)/i;
+const ESCAPED_TAG = /&lt;(?:\/(?:p|a|div)&gt;|br ?\/?&gt;|img )/i;
+const PARAGRAPH_TAG = /<(?:p|br|div|li|td)[\s/>]/i;
+
+/** Reads an item's body, which feeds give as HTML, as HTML escaped twice or as plain text, and seldom label truly. */
+export function toBlocks(written: string): Block[] {
+  const body = written.slice(0, MAX_MARKUP_LENGTH);
+  if (!TAG.test(body)) {
+    return ESCAPED_TAG.test(body) ? htmlToBlocks(decodeHTML(body)) : plainToBlocks(decodeHTML(body));
+  }
+  return htmlToBlocks(PARAGRAPH_TAG.test(body) ? body : body.replace(/\n[ \t\r]*\n/g, '<p>'));
 }

@@ -1,19 +1,30 @@
 /** Control bytes, invisible padding, soft hyphens, private-use icons and lone surrogates. */
 const INVISIBLE =
-  /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc\ufffd\p{Co}\p{Cs}]|\u034f|(?<!\S)[\u200c\u200d]+/gu;
+  /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u2800\ufeff\ufffc\ufffd\p{Co}\p{Cs}]|\u034f|(?<![\p{L}\p{M}\p{So}])[\u200c\u200d]/gu;
+
+/** Punctuation that a publisher's database has encoded twice. */
+const MANGLED: Record<string, string> = {
+  'â€™': '’',
+  'â€˜': '‘',
+  'â€œ': '“',
+  'â€\u009d': '”',
+  'â€“': '–',
+  'â€”': '—',
+  'â€¦': '…',
+};
 
 /** One line of visible text with single spaces. */
 export function tidy(text: string): string {
-  return text
-    .replace(INVISIBLE, '')
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim();
-}
-
-export function wordCount(text: string): number {
-  return text.match(/\S+/g)?.length ?? 0;
+  const isPlain = !/[^ -~‘’“”–—]/.test(text);
+  const visible = isPlain ? text : text.replace(/â€./g, (found) => MANGLED[found] ?? found).replace(INVISIBLE, '');
+  return visible.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 export function endsSentence(text: string): boolean {
   return /[.!?。！？]["'”’»)\]]{0,3}$/.test(text.slice(-4));
+}
+
+/** One case-insensitive pattern from many, each of which may itself have alternatives. */
+export function anyOf(patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map((pattern) => pattern.source).join('|'), 'i');
 }

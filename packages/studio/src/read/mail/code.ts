@@ -1,0 +1,78 @@
+import { anyOf } from '../text/tidy.ts';
+
+const SHAPES = [
+  /\d{3}[ -]\d{3}(?:[ -]\d{3})?|\d{4}[ -]\d{4}|\d\d(?: \d\d){2,3}|\d(?: \d){3,7}/,
+  /(?<=\b[A-Z]-)\d{4,8}|[A-Z\d]{3,4}-[A-Z\d]{3,4}|\d{4,9}/,
+  /(?=[A-Za-z]{0,7}\d)[A-Za-z\d]{4,8}|[A-Z]{4,8}/,
+];
+const CANDIDATE = new RegExp(
+  `(?<![\\w$€£@/]|\\d[.,:-])(?:${SHAPES.map((shape) => shape.source).join('|')})(?![\\w%@/]|[.,:-]\\d)`,
+  'g',
+);
+
+const KIND =
+  '(?:verification|confirmation|security|log-?in|sign[ -]?(?:in|up)|one[ -]time|single-use|access|activation|authentication|temporary|\\d-digit|six-digit)';
+const CODE = `(?:(?:pass)?code|pin|otp|${KIND} (?:password|number))`;
+
+/** Words before a code that present it to the reader, as news about some code does not. */
+const PRESENTS = new RegExp(
+  `(?:\\b(?:your|this|following|enter|type|use|with|${KIND})\\b[^.!?\\n]{0,40}|^|\\n)\\b${CODE}\\b`,
+  'i',
+);
+const DIRECTLY_BEFORE = new RegExp(
+  `\\b${CODE}(?: (?:for|to) [^.!?:\\n]{1,60}?)?(?: is|:| is:| -)?\\s[#"“]?(?:[A-Z]-)?$`,
+  'i',
+);
+const DIRECTLY_AFTER = new RegExp(`^ (?:is|as) (?:your|the) [^.!?\\n]{0,40}\\b${CODE}\\b`, 'i');
+const INSTRUCTION =
+  /(?:^|[.!?\n] ?|please )(?:enter|type|use|paste|(?:to )?(?:verify|confirm)(?: it| your \w+(?: address)?)?(?: with| using| by entering|:|,? (?:enter|use))):? $/i;
+
+const PURPOSE = anyOf([
+  new RegExp(`${KIND} ${CODE}|\\byour (?:\\w+ ){0,2}${CODE}\\b`),
+  /\b(?:verify|confirm|activate|verification|(?:sign|log)(?:ging|ing)?[ -]?in|finish (?:signing|subscribing))\b/,
+]);
+const OTHER_KIND_OF_CODE = anyOf([
+  /\b(?:promo(?:tion(?:al)?)?|discount|coupon|offer|voucher|gift|referral|invite|zip|post(?:al)?|area|error|status|tax|source|dress|booking|tracking|door) ?code/,
+  /checkout|(?:%|percent|\$\d+) off|\b(?:like|such as|saying|says|said|reads|reading|for example|e\.g\.)[ ,:]/,
+]);
+const OTHER_NUMBER =
+  /\b(?:order|invoice|issue|reference|ticket|account|member|customer)(?: (?:number|no\.?|id))?(?: is|:)?\s#?$/i;
+
+/** The code that a message hands its reader, without spaces or hyphens. */
+export function findCode(subject: string, lines: string[]): string | null {
+  // Some senders draw each digit in a box of its own.
+  const body = lines.join('\n').replace(/(?<=^\w)\n(?=\w$)/gm, '');
+  const text = `${subject}\n${body}`.replace(
+    /https?:\/\/\S+|["“][^"“”\n]{1,100} [^"“”\n]{1,100} [^"“”\n]{1,100}["”]/g,
+    '…',
+  );
+  if (!PURPOSE.test(text)) return null;
+
+  const candidates = [...text.matchAll(CANDIDATE)].map(({ 0: written, index }) => ({
+    written,
+    weight: weigh(
+      written,
+      text.slice(Math.max(0, index - 200), index),
+      text.slice(index + written.length).slice(0, 100),
+    ),
+  }));
+  const [best] = candidates.filter(({ weight }) => weight > 0).sort((a, b) => b.weight - a.weight);
+  return best?.written.replace(/[ -]/g, '') ?? null;
+}
+
+function weigh(written: string, before: string, after: string): number {
+  const sentence = `${/[^.!?\n]*\n?$/.exec(before)?.[0]}${/^[^.!?\n]*/.exec(after)?.[0]}`;
+  if (OTHER_KIND_OF_CODE.test(sentence) || OTHER_NUMBER.test(before)) return 0;
+
+  const isPresented = PRESENTS.test(before);
+  const isAlone = before.endsWith('\n') && /^\.?(?:\n|$)/.test(after);
+  const isNamed = (isPresented && DIRECTLY_BEFORE.test(before)) || DIRECTLY_AFTER.test(after);
+  // A word in capitals or a year is a code only when the message says so outright.
+  if (!/\d/.test(written)) return isNamed && /(?:is|:)\s$/.test(before) && /^(?:[.,\n]|$)/.test(after) ? 1 : 0;
+  if (/^(?:19|20)\d\d$/.test(written)) return isNamed ? 1 : 0;
+
+  if (isNamed) return 4;
+  if (isPresented && (isAlone || before.endsWith(': '))) return 3;
+  if (INSTRUCTION.test(before) && /verif|confirm|code|(?:sign|log) in/i.test(sentence)) return 2;
+  return isAlone && /\b(?:verify|confirm) your\b/i.test(before) ? 2 : 0;
+}

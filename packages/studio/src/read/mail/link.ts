@@ -1,0 +1,53 @@
+import { webAddress } from '../fetch/address.ts';
+import type { Block } from '../text/block.ts';
+import { anyOf } from '../text/tidy.ts';
+
+/** A request to the reader, which news of someone confirming something is not. */
+const REQUEST = anyOf([
+  /\b(?:confirm|verify|activate|validate|complete|finish) (?:your |my |this |the )?(?:[\w'’-]+ ){0,3}(?:subscription|e-?mail|sign[ -]?up|registration)\b/,
+  /\b(?:confirm|verify|activate) (?:your|my) (?:account|address|membership)|confirm (?:the|this) request|confirm (?:that )?you (?:want|would like|wish)/,
+  /finish (?:subscribing|signing)|forwarding confirmation|subscription confirmation required|yes, (?:subscribe|sign) me|magic link|(?:sign|log)[ -]?in link/,
+  /(?:link|button|click|tap)[^.!?\n]{0,40} to (?:confirm|verify|(?:sign|log) in)|^\W*(?:(?:sign|log) in to |(?:please )?(?:confirm|verify)\W*\n)/,
+]);
+
+const ACTION =
+  /\b(?:confirm|verify|activate|validate|(?:sign|log)(?: me)?[ -]?in|subscribe me|sign me up|^yes\b|complete|finish)/i;
+const ACTION_ADDRESS = /confirm|verif|activat|opt-?in|magic|token=|\/vf-/i;
+const OTHER_ACTION =
+  /unsubscribe|opt[ -]?out|preferences|cancel|privacy|terms|support|help|report|not (?:you|me)|didn['’]t|in (?:your )?browser/i;
+
+export function asksForConfirmation(text: string): boolean {
+  return REQUEST.test(text);
+}
+
+/** The link that confirms or signs in. Senders wrap links in redirects, so their words count above their address. */
+export function findConfirmLink(blocks: Block[]): string | null {
+  const candidates = blocks.flatMap((block, index) =>
+    block.links.map(({ text, href }) => {
+      const words = /^https?:|^(?:click )?here$|^(?:this )?link$/i.test(text) ? '' : text;
+      const own = block.text.replace(/https?:\/\/\S+/g, '').trim();
+      const lead =
+        own ||
+        blocks
+          .slice(Math.max(0, index - 2), index)
+          .map((earlier) => earlier.text)
+          .join(' ');
+      return { address: webAddress(href), weight: weigh(words, lead, href) };
+    }),
+  );
+  const [best] = candidates.filter(({ address, weight }) => address && weight > 0).sort((a, b) => b.weight - a.weight);
+  return best?.address ?? null;
+}
+
+function weigh(words: string, lead: string, href: string): number {
+  const lastSentence =
+    lead
+      .slice(-300)
+      .split(/[.!?] /)
+      .at(-1) ?? '';
+  if (OTHER_ACTION.test(words || (ACTION.test(lastSentence) ? '' : lastSentence)) || /unsub|\/uf-/i.test(href))
+    return 0;
+  const byAddress = ACTION_ADDRESS.test(href) ? 2 : 0;
+  if (words) return byAddress + (ACTION.test(words) ? 3 : 0) + (REQUEST.test(words) ? 1 : 0);
+  return byAddress + (ACTION.test(lead) ? 1 : 0);
+}

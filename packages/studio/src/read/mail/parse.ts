@@ -1,0 +1,45 @@
+import type { Email } from 'postal-mime';
+import { ReadError } from '../error.ts';
+import { MAX_MARKUP_LENGTH } from '../limits.ts';
+import { htmlToBlocks } from '../text/html.ts';
+import { plainToBlocks } from '../text/plain.ts';
+import { plainTitle } from '../text/title.ts';
+import { isForwardSubject, type Message } from './forward.ts';
+
+const MAX_ATTACHED_DEPTH = 3;
+const MAX_NOTE_LENGTH = 1000;
+
+export async function parseEmail(raw: Uint8Array | ArrayBuffer | string): Promise<Email> {
+  const { default: PostalMime } = await import('postal-mime');
+  const email = await PostalMime.parse(raw, { forceRfc822Attachments: true }).catch(() => {
+    throw new ReadError('invalid', 'The message is malformed: its headers are too long or its parts nest too deeply.');
+  });
+  if (!email.headers.some(({ key }) => ['from', 'to', 'subject', 'date', 'content-type'].includes(key))) {
+    throw new ReadError('invalid', 'It is not an e-mail message: it does not start with headers in ASCII or UTF-8.');
+  }
+  return email;
+}
+
+/** The message, or the one attached to it if it was forwarded as an attachment. */
+export async function toMessage(email: Email, depth = 0): Promise<Message> {
+  const message = ownMessage(email);
+  const attached = email.attachments.find(
+    ({ mimeType, filename }) => mimeType === 'message/rfc822' || filename?.toLowerCase().endsWith('.eml'),
+  );
+  if (!attached || depth === MAX_ATTACHED_DEPTH) return message;
+
+  const ownLength = message.blocks.reduce((length, block) => length + block.text.length, 0);
+  const isCoverNote = isForwardSubject(message.subject) || ownLength < MAX_NOTE_LENGTH;
+  return isCoverNote ? toMessage(await parseEmail(attached.content), depth + 1) : message;
+}
+
+function ownMessage({ from, subject, html = '', text = '' }: Email): Message {
+  // The HTML says what is a heading, caption or button, and the text part is often only "view this online".
+  const blocks = htmlToBlocks(html.slice(0, MAX_MARKUP_LENGTH));
+  return {
+    sender: from?.address ?? '',
+    senderName: from?.name ?? '',
+    subject: plainTitle(subject),
+    blocks: blocks.length > 0 ? blocks : plainToBlocks(text.slice(0, MAX_MARKUP_LENGTH)),
+  };
+}

@@ -1,0 +1,45 @@
+import type { Email } from 'postal-mime';
+import { anyOf } from '../text/tidy.ts';
+
+/** An issue of a newsletter may borrow any of these subjects, but runs longer. */
+const MAX_NOTICE_LENGTH = 3000;
+
+const PURCHASE_SUBJECT = anyOf([
+  /\byour (?:[\w.'’&-]+ ){0,4}(?:order|receipt|invoice|payment|purchase|refund|booking|reservation|shipment|package|parcel|itinerary|statement)\b/,
+  /(?:^|: )\W*(?:order|booking|reservation|payment|shipping|purchase|flight) (?:confirm|receipt|received|failed|declined|successful|#|no\b|\d)|^\W*(?:receipt|invoice)(?: (?:for|from|#|\d)|$)/,
+]);
+
+const ACCOUNT_SUBJECT = anyOf([
+  /subscription (?:is |has been )?(?:confirmed|renew|cancel|expir|ending)|\byour (?:[\w.'’&-]+ ){0,4}(?:subscription|membership|trial|account|card) (?:is|has|was|will|ends|expires|renews)/,
+  /(?:reset|change) your (?:\w+ )?password|^\W*password (?:reset|change)|your password (?:was|has)|^\W*security alert|new (?:sign-?in|log-?in|device) (?:to|on|from|detected)/,
+  /you(?:['’]re| are|['’]ve| have)(?: been| now)? (?:(?:un)?subscribed|on the list|signed up)|thanks? (?:you )?for (?:subscribing|signing up|your (?:order|purchase|payment))/,
+  /(?:updates?|changes?) to our (?:terms|privacy)|we(?:['’]re|['’]ve| are| have) updat\w+ our|^(?:automatic reply|auto-?reply|out of office|undeliver|delivery status)/,
+]);
+
+const NOTICE_BODY = anyOf([
+  /your (?:\w+ )?(?:subscription|membership) (?:is (?:now )?(?:confirmed|active)|has been|will (?:auto\w* )?(?:renew|expire|end))|your (?:order|payment) (?:#|number|has|was|of)/,
+  /(?:card|visa|mastercard) ending(?: in)? \d{4}|amount (?:paid|due|charged):? [$€£]|reset your password:|request to reset your password/,
+]);
+const WELCOME_BODY =
+  /for (?:subscribing|signing up|joining)|you(?:['’]re| are|['’]ll| will)(?: now)? (?:subscribed|receive|get|start)|your (?:subscription|account|inbox)/i;
+
+export function isPurchase(subject: string): boolean {
+  return PURCHASE_SUBJECT.test(subject);
+}
+
+/** A receipt, a welcome note or a notice about an account. */
+export function isAccountNotice(subject: string, body: string): boolean {
+  if (body.length > MAX_NOTICE_LENGTH) return false;
+  if (/^\W*welcome\b/i.test(subject) && WELCOME_BODY.test(body)) return true;
+  return isPurchase(subject) || ACCOUNT_SUBJECT.test(subject) || NOTICE_BODY.test(body.slice(0, 600));
+}
+
+/** A bounce or an out-of-office reply. */
+export function isAutomaticReply({ from, headers }: Email): boolean {
+  return (
+    /^(?:mailer-daemon|postmaster)@/i.test(from?.address ?? '') ||
+    headers.some(({ key, value }) =>
+      /^(?:auto-submitted auto-replied|content-type multipart\/report)/i.test(`${key} ${value}`),
+    )
+  );
+}

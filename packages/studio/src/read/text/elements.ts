@@ -1,0 +1,67 @@
+export type Attributes = Record<string, string | undefined>;
+
+const names = (list: string) => new Set(list.split(/\s+/));
+
+const UNSEEN = names(
+  'script style title template noscript svg iframe object video audio canvas select textarea rt rp del',
+);
+const HIDDEN_STYLE = /display: ?none|visibility: ?hidden|(?:^|[; ])(?:max-height|opacity): ?0(?:px)? ?(?:[;!]|$)/i;
+const HIDDEN_CLASS =
+  /sr-only|screen-?reader|visually-?hidden|off-screen|preheader|footnote-(?:anchor|ref)|mw-editsection|rollover-\w+-block|tooltip-(?:text|content)|hover-?card/i;
+
+export const BLOCKS = names(`address article aside blockquote body button caption center dd details div dl dt fieldset
+  figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr label li main nav ol p pre section summary table td th tr ul`);
+
+const FURNITURE = names('aside button caption figcaption footer label nav pre');
+
+/** Words in a class or id that publishing systems give to what surrounds an article. */
+const FURNITURE_WORDS = [
+  'captions?|credits?|cutline|byline|author-(?:bio|box|info|description)|about-author|bio|timestamp|tags|breadcrumbs?|toc|table-of-contents',
+  'related|relatedposts|recommend(?:ed|ations?)|recirc|read-?(?:more|next|also)|more-(?:link|stories|on)|trending|popular',
+  'subscribe|subscription|sign-?up|newsletter-(?:form|box|widget|inline)|cta|promo|donate|paywall-(?:box|message)',
+  'share|sharing|sharedaddy|social|feedflare|comments|footer|footnotes?|disclaimer|disclosure|cookies?|consent',
+  'ad|ads|advert|advertisement|sponsor(?:ed|ship)?',
+  'tweet|instagram|tiktok|bluesky|mastodon|embed|embedded|pull-?quote|gallery|slideshow|kg-(?:bookmark|button|audio|file)',
+];
+const FURNITURE_NAME = new RegExp(`(?:^|[-_ ])(?:${FURNITURE_WORDS.join('|')})(?:$|[-_ ])`);
+const INLINE_FURNITURE_NAME = /caption|credit|read-?more|more-link/;
+/** Classes such as "tag-social" and "has-comments" describe the article and name no part of the page. */
+const DESCRIPTIVE_CLASS = /(?:^| )(?:tag|category|has|with|no|format)-\S+/g;
+
+/** Anything longer is the article itself, whatever its class says. */
+export const MAX_FURNITURE_LENGTH = 1500;
+
+export function isUnseen(name: string, { style, hidden, class: classes, role, href }: Attributes): boolean {
+  if (name === 'html' || name === 'body') return false;
+  return (
+    UNSEEN.has(name) ||
+    hidden !== undefined ||
+    role === 'doc-noteref' ||
+    (href !== undefined && /^#_?(?:fn|ftn|footnote|cite_note)/.test(href)) ||
+    (style !== undefined && HIDDEN_STYLE.test(style)) ||
+    (classes !== undefined && HIDDEN_CLASS.test(classes))
+  );
+}
+
+/** Whether an element is never prose, or is only named like a caption, share bar or other furniture. */
+export function furnitureKind(name: string, attributes: Attributes): 'certain' | 'likely' | null {
+  if (FURNITURE.has(name)) return 'certain';
+  if (name === 'figure' || name === 'form') return 'likely';
+
+  const label = `${attributes.class ?? ''} ${attributes.id ?? ''} ${attributes['data-component-name'] ?? ''}`;
+  // A heading's id is made from its words, and so says nothing of its role.
+  if (label.length === 2 || name === 'body' || /^h\d$/.test(name)) return null;
+  const words = label
+    .slice(0, 300)
+    .replace(/([a-z])([A-Z])/g, '$1-$2')
+    .toLowerCase()
+    .replace(DESCRIPTIVE_CLASS, '');
+  return (BLOCKS.has(name) ? FURNITURE_NAME : INLINE_FURNITURE_NAME).test(words) ? 'likely' : null;
+}
+
+/** Italic, small or centred type, in which captions are set. */
+export function isCaptionType(name: string, { style, align }: Attributes): boolean {
+  if (name === 'em' || name === 'i' || name === 'small' || name === 'cite') return true;
+  if (name === 'p' && (align === 'center' || /text-align: ?center/.test(style ?? ''))) return true;
+  return style !== undefined && /font-style: ?italic|font-size: ?(?:9|1[0-2])px/.test(style);
+}
