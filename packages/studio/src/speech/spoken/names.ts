@@ -1,0 +1,1 @@
+export const BUILT_IN: Record<string, string> = { 'Xi Jinping': 'Shee Jin-ping' };
