@@ -1,0 +1,72 @@
+import {
+  API,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointName,
+  type EndpointReply,
+  planLimitCodeSchema,
+} from '@daybrief/contract';
+import { toast } from '../components/toast';
+import { openUpgrade } from '../navigation/moves';
+import { endSession, useSession } from '../session/store';
+import { useConnectivity } from './connectivity';
+import { ApiError, OFFLINE_MESSAGE } from './error';
+import { CANCELLED, type Input, request, UNREACHABLE } from './request';
+import { serverUrl } from './server';
+
+export const SLOW_CALL_MS = 10_000;
+
+export interface CallOptions {
+  /** For background work: no toast and no Upgrade screen. A 401 still ends the session. */
+  quiet?: boolean;
+  /** The caller shows the server's refusal beside a field, so it is not toasted. */
+  inline?: boolean;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+/** Calls the backend. A failure is shown to the listener here, then thrown as an ApiError. */
+export async function call<Name extends EndpointName>(
+  name: Name,
+  input: EndpointInput<Name>,
+  options: CallOptions = {},
+): Promise<EndpointReply<Name>> {
+  const endpoint: Endpoint = API[name];
+  const { token } = useSession.getState();
+  // An answer that arrives after sign-out must neither refill the wiped stores nor end the next session.
+  const isStale = () => !endpoint.open && (token === null || token !== useSession.getState().token);
+  try {
+    const server = serverUrl();
+    if (isStale()) throw new ApiError(CANCELLED);
+    if (server === null) throw new ApiError(UNREACHABLE);
+    if (!useConnectivity.getState().connected) throw new ApiError({ code: 'offline', message: OFFLINE_MESSAGE });
+    const { timeoutMs = SLOW_CALL_MS, signal } = options;
+    const reply = await request(name, input as Input, {
+      server,
+      token: endpoint.open ? null : token,
+      timeoutMs,
+      signal,
+    });
+    if (isStale()) throw new ApiError(CANCELLED);
+    return reply;
+  } catch (error) {
+    if (isStale()) throw new ApiError(CANCELLED);
+    if (error instanceof ApiError) respondTo(error, endpoint, options);
+    throw error;
+  }
+}
+
+function respondTo(error: ApiError, endpoint: Endpoint, { quiet, inline }: CallOptions): void {
+  if (error.status === 401 && !endpoint.open) {
+    endSession();
+    toast('You were signed out. Sign in again.', 'info');
+    return;
+  }
+  if (quiet || error.code === 'cancelled') return;
+  const limit = planLimitCodeSchema.safeParse(error.code).data;
+  const isEdit = endpoint.method !== 'GET';
+  if (limit) openUpgrade(limit);
+  else if (isEdit && ['offline', 'unreachable'].includes(error.code)) toast(OFFLINE_MESSAGE, 'error');
+  // A read with no network needs no toast: the banner already says so.
+  else if (error.code !== 'offline' && !(inline && error.isRefusal)) toast(error.message, 'error');
+}

@@ -1,0 +1,52 @@
+import { Modal, ScrollView, View } from 'react-native';
+import { CENTERED, RADIUS, SHADOW, SPACE, themedStyles } from '../theme';
+import { Button } from './Button';
+import { useQuestion } from './confirm';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export function DialogHost() {
+  const styles = useStyles();
+  const question = useQuestion((state) => state.open);
+  if (!question) return null;
+  const { title, body, confirmLabel, cancelLabel = 'Cancel', answer } = question;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+        <View style={styles.dialog}>
+          <Text role="heading" variant="dialogTitle">
+            {title}
+          </Text>
+          <Text variant="reading" color="inkSoft">
+            {body}
+          </Text>
+          <Row gap="sm" wrap style={styles.actions}>
+            <Button kind="plain" label={cancelLabel} onPress={() => answer(false)} />
+            <Button kind="destructive" label={confirmLabel} onPress={() => answer(true)} />
+          </Row>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  centre: { ...CENTERED, flexGrow: 1, padding: SPACE.xxl },
+  dialog: {
+    ...SHADOW,
+    width: '100%',
+    maxWidth: 360,
+    gap: SPACE.md,
+    padding: SPACE.xxl,
+    borderRadius: RADIUS.dialog,
+    backgroundColor: colors.chrome,
+  },
+  actions: { justifyContent: 'flex-end', marginTop: SPACE.sm },
+}));
