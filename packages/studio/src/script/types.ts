@@ -1,7 +1,7 @@
 import type { Cast, Scope, Segment, Story } from '../types.ts';
 
-/** One piece of news, edited for the ear. */
-export interface Fact {
+/** Words that state something a source said. */
+export interface Statement {
   text: string;
   /** Which of the story's items says so. */
   item: number;
@@ -9,9 +9,36 @@ export interface Fact {
   evidence: string;
 }
 
+/** A question that a listener might have at some point in a story. */
+export type Cue = 'why' | 'next' | 'money' | 'figures' | 'response' | 'background' | 'harm' | 'words' | 'outlets';
+
+/** One piece of news, edited for the ear. */
+export interface Fact extends Statement {
+  /** A heading to say first, where a feature or a newsletter's topic begins. */
+  signpost?: Statement;
+  /** The question that this fact answers, given the facts before it. */
+  answers?: Cue;
+  /** Whose words it reports, when they have been introduced. */
+  speaker?: string;
+  /** It leans on the fact before it, so nothing should come between them. */
+  continues?: boolean;
+}
+
+export type Theme = 'food' | 'space' | 'animals' | 'sport' | 'games' | 'screen' | 'music' | 'travel' | 'history';
+
+/** `grave`: death or harm. `serious`: conflict, crime or loss. A theme: a light story on that subject. */
+export type Mood = 'grave' | 'serious' | 'plain' | Theme;
+
 /** A story's news, written once for every listener, format and length. Plain JSON. */
 export interface StoryScript {
   title: string;
+  /** A line for the top of the show that none of the facts repeats. */
+  headline?: Statement;
+  mood?: Mood;
+  /** Its country or field, as it follows "Now to". Absent when the story does not make it plain. */
+  subject?: string;
+  /** It is one writer's view or experience rather than a report. */
+  isPersonal?: boolean;
   /** In telling order. The first few, however many, make a whole story. Empty when nothing can be told. */
   facts: Fact[];
   /** `rules`, or the name of the language model that reworded it. */

@@ -1,0 +1,95 @@
+import type { VoiceId } from '@daybrief/contract';
+import { PUBLIC_SCOPE } from '../../types.ts';
+import { localTime, partOfDay } from './calendar.ts';
+import { nameOf, news, otherVoice, outletOf, remark, type Speech, type Stage } from './stage.ts';
+
+const MAX_HEADLINES = 3;
+/** Headlines come from this far down the show, and a show of fewer stories needs none. */
+const STORIES = { headlined: 6, least: 3 };
+
+const WELCOMES = [
+  '{greeting}. It’s {weekday}, {date}, and this is Daybrief.',
+  '{greeting}, and welcome to Daybrief for {weekday}, {date}.',
+  '{greeting}. This is your Daybrief for {weekday}, {date}.',
+  'It’s {weekday}, {date}. {greeting}, and welcome to Daybrief.',
+  '{greeting}. You’re listening to Daybrief, on {weekday}, {date}.',
+];
+const GUEST_INTRODUCTIONS = [
+  'I’m {host}, and my guest today is {partner}. Welcome.',
+  'I’m {host}, and going through the stories with me today is our guest, {partner}.',
+  'I’m {host}, and today’s guest is {partner}. Good to have you here.',
+];
+const GUEST_GREETINGS = [
+  'Thanks, {host}. Glad to be here.',
+  'Hello, {host}. Thanks for having me.',
+  'Good to be with you, {host}.',
+];
+const SHORT = [
+  'Your sources had less news than usual, so today’s show is a shorter one.',
+  'It’s a shorter show today, because there wasn’t enough news from your sources to fill it.',
+  'There’s only a little news from your sources, so we’ll keep this one short.',
+];
+const QUIET = [
+  'There’s nothing new from your sources today, so here’s a short look back at the past week.',
+  'It’s a quiet day, with nothing new from your sources. Here’s a short recap of the past week instead.',
+];
+const EMPTY =
+  'It’s a quiet day. There’s nothing new from your sources, and nothing from the past week to look back on.';
+const COMING_UP = [
+  'First, the headlines.',
+  'Here’s what’s coming up.',
+  'In today’s show.',
+  'Here are the headlines.',
+  'Coming up today.',
+];
+const FROM_OUTLETS = ['Today’s stories come from {outlets}.', 'We have stories today from {outlets}.'];
+
+export function opening(stage: Stage): Speech[] {
+  const { cast, phrases, kind, tellings } = stage;
+  const time = localTime(stage.airsAt, stage.timeZone);
+  const greeting = partOfDay(time) === 'night' ? 'Hello' : `Good ${partOfDay(time)}`;
+  const lines = [
+    ...remark(cast.host, phrases.pick(WELCOMES, 'opening', { greeting, weekday: time.weekday, date: time.date })),
+    ...introductions(stage),
+  ];
+  if (tellings.length === 0) return [...lines, ...remark(cast.host, EMPTY)];
+  if (kind === 'quiet') return [...lines, ...remark(cast.host, phrases.pick(QUIET, 'opening'))];
+  const menu = tellings.length < STORIES.least ? [] : (headlines(stage) ?? outlets(stage));
+  const next = menu.length > 0 ? otherVoice(stage, menu.at(-1)?.voice ?? cast.host) : cast.host;
+  return [
+    ...lines,
+    ...menu,
+    ...remark(cast.format === 'duo' ? next : cast.host, kind === 'short' ? phrases.pick(SHORT, 'opening') : null),
+  ];
+}
+
+function introductions({ cast: { host, partner, format }, phrases }: Stage): Speech[] {
+  if (!partner) return remark(host, `I’m ${nameOf(host)}.`);
+  if (format !== 'guest')
+    return [...remark(host, `I’m ${nameOf(host)}.`), ...remark(partner, `And I’m ${nameOf(partner)}.`)];
+  const names = { host: nameOf(host), partner: nameOf(partner) };
+  return [
+    ...remark(host, phrases.pick(GUEST_INTRODUCTIONS, 'opening', names)),
+    ...remark(partner, phrases.pick(GUEST_GREETINGS, 'opening', names)),
+  ];
+}
+
+function headlines(stage: Stage): Speech[] | null {
+  const { cast, phrases, tellings } = stage;
+  const voiceAt = (index: number): VoiceId =>
+    cast.format === 'duo' && index % 2 ? otherVoice(stage, cast.host) : cast.host;
+  const lines = tellings
+    .slice(0, STORIES.headlined)
+    .flatMap((telling) => (telling.script.headline ? { telling, headline: telling.script.headline } : []))
+    .slice(0, MAX_HEADLINES)
+    .map(({ telling, headline }, index) => news(voiceAt(index), headline, telling));
+  return lines.length < 2 ? null : [...remark(cast.host, phrases.pick(COMING_UP, 'opening')), ...lines];
+}
+
+/** For a show whose stories are too brief to have a headline apart from their telling. */
+function outlets({ cast, phrases, tellings, scope }: Stage): Speech[] {
+  const names = [...new Set(tellings.map(outletOf))];
+  const listed = new Intl.ListFormat('en').format(names.length > 3 ? [...names.slice(0, 3), 'others'] : names);
+  const isPublic = tellings.every((telling) => telling.scope === PUBLIC_SCOPE);
+  return remark(cast.host, phrases.pick(FROM_OUTLETS, 'opening', { outlets: listed }), isPublic ? PUBLIC_SCOPE : scope);
+}

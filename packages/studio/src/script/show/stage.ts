@@ -1,0 +1,48 @@
+import { VOICES, type VoiceId } from '@daybrief/contract';
+import { type Line, PUBLIC_SCOPE, type Scope } from '../../types.ts';
+import type { ShowPlan, Statement, Telling } from '../types.ts';
+import { spokenOutlet } from '../wording.ts';
+import type { Phrasebook } from './phrasebook.ts';
+
+/** What every part of a show is composed from. */
+export interface Stage extends ShowPlan {
+  phrases: Phrasebook;
+}
+
+/** A line before its pause is known. */
+export type Speech = Omit<Line, 'gap'>;
+
+/** A line that states no news, or nothing when the phrasebook has run out. */
+export function remark(voice: VoiceId, text: string | null, scope: Scope = PUBLIC_SCOPE): Speech[] {
+  return text ? [{ voice, text, source: null, scope }] : [];
+}
+
+export function news(voice: VoiceId, { text, item, evidence }: Statement, { story, scope }: Telling): Speech {
+  return { voice, text, source: { itemId: (story.items[item] ?? story.items[0]).id, evidence }, scope };
+}
+
+export function withGaps(speeches: Speech[]): Line[] {
+  return speeches.map((speech, index) => ({
+    ...speech,
+    gap: index === 0 ? 'story' : speeches[index - 1]?.voice === speech.voice ? 'sentence' : 'turn',
+  }));
+}
+
+/** In a solo show, the same voice. */
+export function otherVoice({ cast }: Stage, voice: VoiceId): VoiceId {
+  return voice === cast.host ? (cast.partner ?? voice) : cast.host;
+}
+
+export const nameOf = (voice: VoiceId) => VOICES[voice].name;
+
+/** The item that a story starts from, which its introduction names. */
+export function openingItem({ story, script }: Telling) {
+  return story.items[script.facts[0]?.item ?? 0] ?? story.items[0];
+}
+
+export const outletOf = (telling: Telling) => spokenOutlet(openingItem(telling).sourceTitle);
+
+/** What a story's choices of voice and phrase rest on. It is the same wherever the story falls, in anyone's show. */
+export const keyOf = ({ story }: Telling) => `${story.items[0].sourceTitle} ${story.items[0].title}`;
+
+export const isSombre = ({ script }: Telling) => script.mood === 'grave' || script.mood === 'serious';

@@ -1,0 +1,136 @@
+import { shareKnown, termsOf } from '../../rundown/words.ts';
+import { checkLine } from '../check/index.ts';
+import type { Fact, Statement } from '../types.ts';
+import { countWords, spokenOutlet } from '../wording.ts';
+import { speakerOf } from './attribution.ts';
+import {
+  addressesReader,
+  asOutletsReport,
+  asWritersView,
+  asWritersWords,
+  authorOf,
+  isJudgement,
+  speaksAsWriter,
+} from './credit.ts';
+import { cueOf } from './cues.ts';
+import { type Ear, type Edit, edit } from './edit.ts';
+import type { Passage } from './passages.ts';
+import type { Report } from './report.ts';
+import { MAX_WORDS } from './shorten.ts';
+
+const MAX_FACT_WORDS = 46;
+/** A sentence is a repeat when the listener already has this much of it. Outlets repeat each other in other words. */
+const REPEAT = { sameItem: 0.7, otherItem: 0.45 };
+
+/** A story as it is being written: the facts so far, and what they have told the listener. */
+export class Copy {
+  readonly facts: Fact[] = [];
+  replacedLines = 0;
+  #text = '';
+  #terms = new Set<string>();
+  #last: { passage: Passage | null; report: Report; isCut: boolean } | null = null;
+  #signpost: Statement | null = null;
+  readonly #credits = { outlet: 0, writer: 0, lastWriterAt: Number.NEGATIVE_INFINITY };
+
+  /** Tells a passage next, if it makes sense here, adds something and is `wanted`. */
+  tell(passage: Passage, report: Report, wanted: (edited: Edit) => boolean = () => true): boolean {
+    const ear = this.#earFor(passage, report);
+    for (const verbatim of [false, true]) {
+      const edited = edit(passage, report, ear, { verbatim });
+      if (!edited || this.#isRepeat(edited, report) || !wanted(edited)) return false;
+      const { text, credit } = this.#credited(edited.sentences.join(' '), report);
+      const plain = edited.sentences.join(' ');
+      const lengths = edited.sentences.map(
+        (sentence, at) => countWords(sentence) + (at === 0 ? countWords(text) - countWords(plain) : 0),
+      );
+      if (Math.max(...lengths) > MAX_WORDS || countWords(text) > MAX_FACT_WORDS) return false;
+      const statement = { text, item: report.index, evidence: report.text.slice(edited.start, passage.end) };
+      if (isSupported(statement, report)) {
+        if (credit) this.#credits[credit]++;
+        if (credit === 'writer') this.#credits.lastWriterAt = this.facts.length;
+        this.#add({ ...statement, ...this.#cues(text, report), ...(edited.continues && { continues: true }) });
+        this.#last = { passage, report, isCut: edited.isCut };
+        return true;
+      }
+      if (!verbatim) this.replacedLines++;
+    }
+    return false;
+  }
+
+  tellHeadline(headline: Statement, report: Report): void {
+    this.#add(headline);
+    this.#last = { passage: null, report, isCut: false };
+  }
+
+  /** Starts a topic. Its heading is said only if a fact follows. */
+  beginTopic(signpost: Statement | null): void {
+    this.#signpost = signpost;
+    this.#terms = termsOf(signpost?.evidence ?? '');
+  }
+
+  /** Whether a passage would be heard straight after the sentence that it follows in print. */
+  isNext(passage: Passage, report: Report): boolean {
+    return this.#earFor(passage, report).previous !== 'none';
+  }
+
+  /** How many of a text's terms the listener has met. */
+  familiarTerms(text: string): number {
+    return termsOf(text).intersection(this.#terms).size;
+  }
+
+  #add(fact: Fact): void {
+    this.facts.push(this.#signpost ? { ...fact, signpost: this.#signpost } : fact);
+    this.#signpost = null;
+    this.#text += ` ${fact.text}`;
+    this.#terms = this.#terms.union(termsOf(fact.text));
+  }
+
+  #earFor(passage: Passage, report: Report): Ear {
+    const last = this.#last;
+    // A summary is written to be read under its headline.
+    const before =
+      passage === report.passages[0] && /^The /.test(passage.text) ? null : (passage.previous ?? undefined);
+    const follows = last?.report === report && last.passage === before;
+    return { text: this.#text, terms: this.#terms, previous: follows ? (last.isCut ? 'cut' : 'whole') : 'none' };
+  }
+
+  #isRepeat({ sentences }: Edit, report: Report): boolean {
+    const terms = termsOf(sentences.join(' '));
+    const hasOthers = this.facts.some(({ item }) => item !== report.index);
+    const isRetold = this.facts.some(({ text, item }) => {
+      const told = termsOf(text);
+      const limit = item === report.index ? REPEAT.sameItem : REPEAT.otherItem;
+      return shareKnown(terms, told) >= limit || (item !== report.index && shareKnown(told, terms) >= 0.6);
+    });
+    return isRetold || (this.facts.length > 0 && shareKnown(terms, this.#terms) >= (hasOthers ? 0.6 : 0.8));
+  }
+
+  #credited(text: string, report: Report): { text: string; credit?: 'outlet' | 'writer' } {
+    const { item, isPersonal } = report;
+    const { outlet, writer, lastWriterAt } = this.#credits;
+    const isNewOutlet = this.#last !== null && this.#last.report.item.sourceTitle !== item.sourceTitle;
+    const turn = isNewOutlet ? 0 : writer;
+    if (speaksAsWriter(text) || addressesReader(text))
+      return { text: asWritersWords(text, item, turn), credit: 'writer' };
+    const isReminderDue = isPersonal && this.facts.length - lastWriterAt > 2 && !speakerOf(text);
+    if (isJudgement(text) || isReminderDue) return { text: asWritersView(text, item, turn), credit: 'writer' };
+    return isNewOutlet ? { text: asOutletsReport(text, item, outlet), credit: 'outlet' } : { text };
+  }
+
+  #cues(text: string, report: Report): Pick<Fact, 'answers' | 'speaker'> {
+    if (this.facts.length === 0 || this.#signpost) return {};
+    const answers = cueOf(text, this.#text);
+    if (answers) return { answers };
+    const isSecondOutlet =
+      this.#credits.outlet === 1 && this.#last?.report.item.sourceTitle !== report.item.sourceTitle;
+    if (isSecondOutlet) return { answers: 'outlets' };
+    const speaker = report.people.find(({ surname }) => speakerOf(text) === surname)?.surname;
+    const hasSpoken = this.facts.some((fact) => speaker && speakerOf(fact.text)?.endsWith(speaker));
+    return speaker && !hasSpoken ? { answers: 'words', speaker } : {};
+  }
+}
+
+export function isSupported({ text, evidence }: Statement, { item }: Report): boolean {
+  const names = [item.sourceTitle, spokenOutlet(item.sourceTitle), authorOf(item) ?? 'the author'];
+  return checkLine(text, evidence, { names, publishedAt: item.publishedAt }).supported;
+}

@@ -1,0 +1,74 @@
+import type { Item } from '../../types.ts';
+import { capitalise, countWords, spokenOutlet } from '../wording.ts';
+import { ATTRIBUTES, speakerOf } from './attribution.ts';
+import { decapitalise } from './grammar.ts';
+import { maskQuotes, quotesIn } from './quotes.ts';
+
+const FIRST_PERSON =
+  /\b(I|[Mm]y|me|mine|myself|[Ww]e|[Oo]urs?|us|ourselves)\b(?![.-]\w)(?<!(War|Part|Phase|Charles|Elizabeth|coal|gold|copper|a|the) (I|mine))/;
+const SECOND_PERSON = /\byou(rs?|rself)?\b/i;
+const JUDGES =
+  /\b(should|shouldn['’]t|ought|must|needs? to|deserves?|obviously|clearly|frankly|sadly|thankfully|unfortunately|fortunately|hopefully|probably|perhaps|arguably|surely|seems?|ridiculous|absurd|stupid|terrible|awful|disgrace\w*|shameful|outrageous|brilliant|wonderful|amazing|excellent|delicious|perfect|superb|stunning|gorgeous|is (wrong|right|bad|good|great|a mistake))\b|!/i;
+const OPINION_SECTION = /\b(opinions?|comment(ary|isfree)?|editorials?|columns?|op-ed|reviews?)\b/i;
+
+export const speaksAsWriter = (text: string) => FIRST_PERSON.test(maskQuotes(text));
+export const addressesReader = (text: string) => SECOND_PERSON.test(maskQuotes(text));
+
+/** A column, review or blog post: its claims are one writer's. */
+export function isPersonalPiece(item: Item, sentences: string[]): boolean {
+  const labels = [
+    ...(item.categories ?? []),
+    URL.parse(item.url ?? '')?.pathname.replace(/[^/]*\/?$/, ''),
+    item.title.split(/[:|]/, 2).length > 1 ? item.title.split(/[:|]/)[0] : '',
+  ];
+  const own = sentences.filter((text) => !/[“”]/.test(text) && /\b(I|[Mm]y)\b/.test(text) && speaksAsWriter(text));
+  return OPINION_SECTION.test(labels.join(' ')) || (own.length >= 1 && own.length >= sentences.length * 0.07);
+}
+
+export function isJudgement(text: string): boolean {
+  const own = maskQuotes(text);
+  return JUDGES.test(own) && !ATTRIBUTES.test(own);
+}
+
+/** A quotation of some length with nobody to own it would sound like the presenter's own words. */
+export function hasOrphanQuote(text: string): boolean {
+  const isSpeech = (quote: string) => countWords(quote) >= 3 && /\b\p{Ll}{4}/u.test(quote);
+  return quotesIn(text).some(isSpeech) && !ATTRIBUTES.test(maskQuotes(text));
+}
+
+/** The byline, when it is one person's name. */
+export function authorOf({ author }: Item): string | null {
+  const name = author?.replace(/^by /i, '').split(',')[0]?.trim() ?? '';
+  const isName = /^(\p{Lu}[\p{L}.'’-]*)( \p{Lu}[\p{L}.'’-]*){1,2}$/u.test(name);
+  return isName && !/\b(The|Staff|Desk|News|Team|Editors?|Press|Reporter|Correspondent|Board)\b/.test(name)
+    ? name
+    : null;
+}
+
+const inTurn = (choices: string[], turn: number) => choices[turn % choices.length] as string;
+
+/** `turn` counts the story's earlier credits, so that two in a row differ. */
+export function asWritersWords(text: string, item: Item, turn: number): string {
+  const writer = authorOf(item) ?? spokenOutlet(item.sourceTitle);
+  const other = authorOf(item) ?? 'the author';
+  const lead = inTurn([`${writer} writes`, `In the words of ${other}`, `${other} adds`, `As ${other} puts it`], turn);
+  return `${capitalise(lead)}: “${text.replaceAll('“', '‘').replaceAll('”', '’')}”`;
+}
+
+export function asWritersView(text: string, item: Item, turn: number): string {
+  const writer = authorOf(item) ?? spokenOutlet(item.sourceTitle);
+  const other = authorOf(item) ?? 'the author';
+  return leadInto(text, inTurn([`${writer} writes that`, `According to ${other},`, `${other} says`], turn), item);
+}
+
+export function asOutletsReport(text: string, item: Item, turn: number): string {
+  const outlet = spokenOutlet(item.sourceTitle);
+  const hasOwnSource = speakerOf(text) !== undefined || /^According to/.test(text);
+  const leads = [`${outlet} reports that`, `According to ${outlet},`, `${outlet} adds that`, `${outlet} says`];
+  return leadInto(text, inTurn(hasOwnSource ? leads.slice(0, 1) : leads, turn), item);
+}
+
+function leadInto(text: string, lead: string, item: Item): string {
+  const [, but = '', rest = text] = /^(But |And |Yet )?(.*)$/s.exec(text) ?? [];
+  return `${but ? but + lead.replace(/^According/, 'according') : capitalise(lead)} ${decapitalise(rest, item.text)}`;
+}

@@ -1,0 +1,62 @@
+import type { Cue } from '../types.ts';
+import { maskQuotes } from './quotes.ts';
+
+const MONEY = /[$£€]\d|\d (million |billion )?(dollars|pounds|euros)/;
+const HARM = /\b(injur\w+|wounded|hurt|killed|died|dead|casualties|deaths?)\b/;
+const SHARE = /\d(%| ?per ?cent)/;
+const LATER =
+  /\b(next (week|month|year|spring|summer|autumn|fall|winter|\w+day)|later this|in the coming|(on|in|by|from) (\w+day|January|February|March|April|May|June|July|August|September|October|November|December))\b/;
+
+/** Each rule is narrow: a question that the next line does not answer is worse than none. */
+const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
+  [
+    'why',
+    (fact) =>
+      /^((That|This|It)(['’]s| is| was) (\w+ )?because|The (main )?reason (is|was)|The (aim|goal|idea) is to|The (move|decision|change|delay|closure) (is|was) (\w+ )?(meant|intended|aimed|prompted|caused|due))\b/.test(
+        fact,
+      ),
+  ],
+  [
+    'harm',
+    (fact, heard) =>
+      /\b(no one|nobody|no injuries|people|\d+)\b.{0,25}\b(were|was) (injured|hurt|wounded)\b/i.test(fact) &&
+      !HARM.test(heard),
+  ],
+  [
+    'response',
+    (fact, heard) =>
+      /^[^,]{3,60} (did not (immediately )?(respond|reply)|declined to comment|(has |have )?(denie[ds]|rejected|dismissed|condemned|welcomed) (the|any|all)|responded)\b/.test(
+        fact,
+      ) && !/\b(denie[ds]|respon\w+)\b/.test(heard),
+  ],
+  [
+    'next',
+    (fact) =>
+      /^[^,]{3,70} (will|(is|are) (now )?(expected|due|scheduled|set) to) /.test(fact) &&
+      LATER.test(fact) &&
+      !/\b(was|were|had|said)\b/.test(fact),
+  ],
+  [
+    'money',
+    (fact, heard) =>
+      /\b(costs?|priced at|worth|valued at|starts? at|pay|budget of) (\w+ ){0,3}[$£€]\d/.test(fact) &&
+      !MONEY.test(heard),
+  ],
+  [
+    'figures',
+    (fact, heard) =>
+      SHARE.test(fact) && (fact.match(/\b(?!(19|20)\d\d\b)\d[\d.,]*/g)?.length ?? 0) >= 2 && !SHARE.test(heard),
+  ],
+  [
+    'background',
+    (fact) =>
+      /^(Last (year|month)|Earlier this (year|month)|(Back in|In|Since) (\w+ )?(19|20)\d\d),? |^The \w+ (comes?|came|follows?|followed) (after|amid|as|months|weeks|years)\b/.test(
+        fact,
+      ) && !/\bwill\b/.test(fact),
+  ],
+];
+
+export function cueOf(fact: string, heard: string): Cue | undefined {
+  const own = maskQuotes(fact);
+  return RULES.find(([, answers]) => answers(own, heard))?.[0];
+}

@@ -1,0 +1,35 @@
+import { maskQuotes } from './quotes.ts';
+
+const RELATIVE_DAY =
+  /\b(?<!USA )(?:(?:earlier|later) )?(?:(?:yesterday|today|tomorrow)(?: (?:morning|afternoon|evening|night))?|tonight|last night|this (?:morning|afternoon|evening))\b(['’]s)?/gi;
+const PAST = /\b(\w{3,}ed|said|was|were|told|took|made|met|won|lost|began|fell|rose|gave|held|left|came|went)\b/;
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+/** An item does not say its writer's time zone. In these UTC hours, California and Sydney agree on the date. */
+const SURE_HOURS = { from: 8, to: 13 };
+
+/** Names the day that "yesterday" meant, so that it is right whenever it is heard. Null when that cannot be done. */
+export function withNamedDays(sentence: string, publishedAt: Date | null): string | null {
+  const [match, ...more] = sentence.matchAll(RELATIVE_DAY);
+  if (!match) return sentence;
+  const { 0: phrase, 1: possessive, index } = match;
+  if (more.length > 0 || maskQuotes(sentence)[index] === '_') return null;
+  const before = sentence.slice(0, index);
+  const after = sentence.slice(index + phrase.length);
+  const isFuture = /tomorrow|tonight|later/i.test(phrase) || /\bwill\b/.test(before);
+  const isPast = !isFuture && PAST.test(index === 0 ? after.split(' ', 8).join(' ') : before);
+  const isNowadays = /^today/i.test(phrase) && (possessive !== undefined || !(isPast || isFuture));
+  if (isNowadays || /\b(than|of|as|until|since|from|by|to|for|still|even|exists?|used) $/i.test(before)) return null;
+
+  const day = weekdayOf(phrase, publishedAt);
+  if (day) return before + (possessive ? `${day}’s` : `${index === 0 ? 'On' : 'on'} ${day}`) + after;
+  // What happened is as true without its day.
+  if (!isPast || possessive) return null;
+  return index === 0 ? after.replace(/^,? /, '') : before.trimEnd() + after;
+}
+
+function weekdayOf(phrase: string, publishedAt: Date | null): string | null {
+  const hour = publishedAt?.getUTCHours() ?? -1;
+  if (!publishedAt || hour < SURE_HOURS.from || hour >= SURE_HOURS.to) return null;
+  const shift = /yesterday|last/i.test(phrase) ? 6 : /tomorrow/i.test(phrase) ? 1 : 0;
+  return WEEKDAYS[(publishedAt.getUTCDay() + shift) % 7] ?? null;
+}

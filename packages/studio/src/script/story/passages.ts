@@ -1,0 +1,72 @@
+import { splitSentences } from '../check/index.ts';
+import { countWords } from '../wording.ts';
+import { curlQuotes } from './quotes.ts';
+
+const MAX_PARAGRAPH_CHARS = 6000;
+const MAX_HEADING_WORDS = 14;
+
+/** One sentence of an item, and where it stands in the item's text. */
+export interface Passage {
+  text: string;
+  start: number;
+  end: number;
+  /** The sentence directly before it, unless a heading came between. */
+  previous: Passage | null;
+  /** It begins inside a quotation, or is a block that the paragraph before introduced with a colon. */
+  isQuoted: boolean;
+}
+
+export interface Section {
+  heading: string | null;
+  passages: Passage[];
+}
+
+export function sectionsOf(text: string): Section[] {
+  let section: Section = { heading: null, passages: [] };
+  const sections = [section];
+  let afterColon = false;
+  for (const { 0: paragraph, index } of text.matchAll(/[^\n]+/g)) {
+    if (isHeading(paragraph)) {
+      section = { heading: paragraph.trim(), passages: [] };
+      sections.push(section);
+    } else {
+      addSentences(section.passages, curlQuotes(paragraph.slice(0, MAX_PARAGRAPH_CHARS)), index, afterColon);
+    }
+    afterColon = /:\s*$/.test(paragraph) && !isHeading(paragraph);
+  }
+  return withTeaser(sections, text);
+}
+
+function isHeading(paragraph: string): boolean {
+  const words = countWords(paragraph);
+  return words <= MAX_HEADING_WORDS && (words <= 2 || !/[.!:,;…]["”’')]?\s*$/.test(paragraph));
+}
+
+/** A feed's one-line summary often lacks its full stop, and is no heading. */
+function withTeaser(sections: Section[], text: string): Section[] {
+  const line = text.trim();
+  if (line.includes('\n') || countWords(line) > 40 || !/[\p{L}\d]$/u.test(line)) return sections;
+  const passages: Passage[] = [];
+  addSentences(passages, curlQuotes(line), text.indexOf(line), false);
+  const last = passages.at(-1);
+  // A long one was more likely cut off than left without a stop.
+  if (last && countWords(line) <= 22 && !/\b(the|an?|of|to|and|in|for|with|that)$/.test(line)) last.text += '.';
+  return [{ heading: null, passages }];
+}
+
+function addSentences(passages: Passage[], paragraph: string, offset: number, isBlockQuote: boolean): void {
+  let position = 0;
+  for (const text of splitSentences(paragraph)) {
+    const start = paragraph.indexOf(text, position);
+    if (start < 0) continue;
+    position = start + text.length;
+    const before = paragraph.slice(0, start);
+    passages.push({
+      text,
+      start: offset + start,
+      end: offset + position,
+      previous: passages.at(-1) ?? null,
+      isQuoted: isBlockQuote || before.lastIndexOf('“') > before.lastIndexOf('”'),
+    });
+  }
+}

@@ -1,0 +1,94 @@
+import { capitalise, countWords } from '../wording.ts';
+import { ATTRIBUTES, speakerOf } from './attribution.ts';
+import { hasMainClause, hasVerb, startsWithClause, tag } from './grammar.ts';
+import { maskQuotes, withFullStop } from './quotes.ts';
+
+/** A sentence longer than this is cut or split where that is safe. */
+const EASY_WORDS = 24;
+export const MAX_WORDS = 35;
+const LEAST_WORDS = 8;
+
+/** Words whose loss would change what is left. */
+const QUALIFIES =
+  /\b(but|although|though|unless|if|except|however|despite|den(y|ies|ied|ying)|false(ly)?|without evidence|disput\w+|according to|reported(ly)?|sa(id|ys?)|told)\b/i;
+const ASIDE = /\s?(?:—|\s–|\s--?\s)[^—–]+?(?:—|–\s|\s--?\s)\s?|, (?:which|who|whose) [^,]+,(?= )/g;
+const TRAILER =
+  /(?:,|,?”,?) (?=(?:which|who|where|with|as|after|amid|including|following|while|in what|in an?|an?|the (?:latest|first)|part of|one of|such as|especially|particularly|(?:\w+ )?(?:days?|weeks?|months?|years?) after|\p{Ll}{2,}ing) )|\s?—\s?|\s[–-]\s|; /gu;
+/** Without a comma these are cut only from a sentence that is otherwise too long to use. */
+const BARE_TRAILER = / (?=(?:after|amid|following|as part of|ahead of|in an? (?:bid|effort|attempt|move)) )/g;
+const JOINT = /(?:,”?|”,) (?=(?:but|and|yet) )|; /g;
+
+export interface Shortened {
+  sentences: string[];
+  /** Something that the next sentence could refer to is gone. */
+  isCut: boolean;
+}
+
+export function shorten(sentence: string): Shortened {
+  if (countWords(sentence) <= EASY_WORDS) return { sentences: [sentence], isCut: false };
+  const lean = withoutAside(sentence);
+  const parts = countWords(lean) <= EASY_WORDS ? [lean] : (splitAddition(lean) ?? splitClauses(lean) ?? [lean]);
+  const sentences = parts.map(withoutTrailer);
+  return { sentences, isCut: sentences.at(-1) !== parts.at(-1) };
+}
+
+function withoutAside(sentence: string): string {
+  for (const { 0: aside, index } of maskQuotes(sentence).matchAll(ASIDE)) {
+    const [before, after] = [sentence.slice(0, index), sentence.slice(index + aside.length).trim()];
+    const resumes =
+      !aside.startsWith(',') || (!hasVerb(before) && /^(VERB|AUX)$/.test(tag(`It ${after}`)[1]?.pos ?? ''));
+    if (resumes && !QUALIFIES.test(aside)) return `${before} ${after}`;
+  }
+  return sentence;
+}
+
+/** "Ruiz said A, adding that B" keeps B as Ruiz's claim. */
+function splitAddition(sentence: string): string[] | null {
+  const match = /(?<=[,”]) (?:and )?(?:adding|added|noting) that /.exec(maskQuotes(sentence));
+  const speaker = speakerOf(sentence);
+  if (!match || !speaker || !/^(He|She|They|(\p{Lu}\S+ ?){1,2})$/u.test(speaker)) return null;
+  const addition = sentence.slice(match.index + match[0].length);
+  return [withFullStop(sentence.slice(0, match.index)), `${speaker} added that ${addition}`];
+}
+
+function splitClauses(sentence: string): string[] | null {
+  const masked = maskQuotes(sentence);
+  // A second sentence would turn part of someone's claim, or of a condition, into the presenter's own.
+  if (ATTRIBUTES.test(masked) || /\b(if|unless|whether|that)\b.*(, (and|but|yet) |; )/i.test(masked)) return null;
+  for (const { 0: joint, index } of masked.matchAll(JOINT)) {
+    const head = sentence.slice(0, index + joint.length);
+    const tail = sentence.slice(index + joint.length).replace(/^and /, '');
+    const isList = joint !== '; ' && /^and /.test(masked.slice(index + joint.length)) && /,[^,]{1,30}, $/.test(head);
+    const isWhole = countWords(head) >= 6 && countWords(tail) >= 6 && hasMainClause(head);
+    if (!isList && isWhole && startsWithClause(tail.replace(/^(but|yet) /, ''))) {
+      return [withFullStop(head), capitalise(tail)];
+    }
+  }
+  return null;
+}
+
+function withoutTrailer(sentence: string): string {
+  if (countWords(sentence) <= EASY_WORDS) return sentence;
+  const heads = headsOf(sentence, TRAILER);
+  const head = heads.findLast((words) => countWords(words) <= EASY_WORDS) ?? heads[0] ?? sentence;
+  // "Did not leave after the vote" says less than "did not leave".
+  if (countWords(head) <= MAX_WORDS - 4 || /\b(not|no|never|only)\b|n['’]t/.test(head)) return head;
+  return headsOf(head, BARE_TRAILER).findLast((words) => countWords(words) <= MAX_WORDS - 4) ?? head;
+}
+
+/** The beginnings of a sentence that are true and whole without the rest, shortest first. */
+function headsOf(sentence: string, boundary: RegExp): string[] {
+  const masked = maskQuotes(sentence);
+  return [...masked.matchAll(boundary)].flatMap(({ 0: joint, index }) => {
+    const head = sentence.slice(0, index + joint.length).trim();
+    const tail = masked.slice(index + joint.length);
+    const lastClause = head.replace(/^.*\b(that|said|says|but|because|when|while|whether|if)\b ?/, '');
+    const resumes = /[,—–] ?(\w+ly )?(is|are|was|were|has|have|had|will|would|can|could|\p{Ll}+ed)\b/u.test(tail);
+    const isListItem =
+      /^(an?|\w+ing) /.test(tail) &&
+      /^[^,]{1,45}(,|,? (and|or) )/.test(tail) &&
+      /\b(an?|\w+ing) [^,]{1,35},$/.test(head);
+    const isWhole = countWords(head) >= LEAST_WORDS && hasMainClause(head) && hasMainClause(lastClause);
+    return isWhole && !resumes && !isListItem && !QUALIFIES.test(tail) ? [withFullStop(head)] : [];
+  });
+}
