@@ -1,0 +1,77 @@
+import type { Clock, Player, Reading, Track } from './types.ts';
+
+const PATIENCE_MS = 15_000;
+const LANDED_WITHIN_SEC = 0.25;
+/** A player sent to its very last frame may report the end and never the position. */
+const END_MARGIN_SEC = 0.5;
+
+interface Load {
+  url: string;
+  outcome: 'pending' | 'accepted' | 'refused';
+}
+
+export interface Cue {
+  track: Track;
+  positionSec: number;
+  rate: number;
+  /** Once this is true, something else is wanted and the waiting stops. */
+  isAbandoned(): boolean;
+}
+
+/**
+ * Makes a function that brings the player, silent, to a position in a track. It gives the position reached, or
+ * null if abandoned, and throws if the track does not load or the seek does not land.
+ */
+export function createCuer(player: Player, clock: Clock) {
+  let load: Load | undefined;
+
+  function startLoad(track: Track): Load {
+    const started: Load = { url: track.url, outcome: 'pending' };
+    // Not awaited: in a browser it lasts as long as the network does, and the listener may want something else.
+    player.load(track).then(
+      () => Object.assign(started, { outcome: 'accepted' }),
+      () => Object.assign(started, { outcome: 'refused' }),
+    );
+    return started;
+  }
+
+  function holds(track: Track, { url, phase }: Reading): boolean {
+    if (load?.url !== track.url || load.outcome === 'refused') return false;
+    return load.outcome === 'pending' || (url === track.url && (phase === 'loading' || phase === 'ready'));
+  }
+
+  async function waitFor(cue: Cue, isDone: (reading: Reading) => boolean): Promise<Reading | null> {
+    for (let waitedMs = 0; waitedMs < PATIENCE_MS; ) {
+      if (load?.outcome === 'refused') break;
+      if (load?.outcome === 'accepted') {
+        const reading = await player.read();
+        if (reading.phase === 'failed') break;
+        if (reading.url === cue.track.url && isDone(reading)) return reading;
+        if (reading.url === undefined) break;
+      }
+      if (cue.isAbandoned()) return null;
+      const pauseMs = waitedMs < 500 ? 10 : 100;
+      await clock.sleep(pauseMs);
+      waitedMs += pauseMs;
+    }
+    load = undefined;
+    throw new Error('The player could not reach the position');
+  }
+
+  return async function cueUp(cue: Cue): Promise<number | null> {
+    const before = await player.read();
+    // A player that ended or failed still means to play, and would sound as soon as it had audio.
+    if (before.playing) await player.pause();
+    if (!holds(cue.track, before)) load = startLoad(cue.track);
+
+    // iOS keeps a seek made during a load that fails, and applies it to the next track. So load first.
+    const loaded = await waitFor(cue, (reading) => reading.durationSec > 0);
+    if (!loaded || cue.isAbandoned()) return null;
+    const targetSec = Math.max(0, Math.min(cue.positionSec, loaded.durationSec - END_MARGIN_SEC));
+    // In a browser, a rate set straight after a seek is lost.
+    await player.setRate(cue.rate);
+    await player.seek(targetSec);
+    const landed = await waitFor(cue, (reading) => Math.abs(reading.positionSec - targetSec) <= LANDED_WITHIN_SEC);
+    return landed && targetSec;
+  };
+}
