@@ -22,6 +22,11 @@ program
   .action(async () => (await import('./serve.ts')).worker());
 
 program
+  .command('models')
+  .description('download every model ahead')
+  .action(async () => (await import('./models.ts')).downloadModels());
+
+program
   .command('episode')
   .description('make one episode from feeds')
   .argument('[feed...]', 'addresses or files')

@@ -6,7 +6,7 @@ import type { Config } from '../config.ts';
 
 /** What both drivers return for raw SQL. */
 interface QueryResult extends PgQueryResultHKT {
-  type: { rows: this['row'][] };
+  type: Record<'rows', this['row'][]>;
 }
 
 /** The database or a transaction in it. The embedded one has one connection: in a transaction, use only `tx`. */

@@ -41,12 +41,13 @@ export async function queueEpisodes(context: Context, tx: Transaction, orders: O
 
 /** Earliest deadline first, and every scheduled run before any that a listener asked for. */
 export function jobFor(episode: EpisodeRow): NewJob<'run'> {
-  const minute = Math.floor(episode.scheduledFor.getTime() / MINUTE);
   return {
     id: episode.jobId ?? undefined,
     data: { episodeId: episode.id },
-    priority: isOnDemand(episode) ? -minute : MINUTES_IN_2000_YEARS - minute,
+    priority: priorityByDeadline(episode.scheduledFor) + (isOnDemand(episode) ? 0 : MINUTES_IN_2000_YEARS),
   };
 }
+
+export const priorityByDeadline = (dueAt: Date) => -Math.floor(dueAt.getTime() / MINUTE);
 
 export const isOnDemand = (episode: EpisodeRow) => episode.trigger === 'listener' || episode.retries > 0;

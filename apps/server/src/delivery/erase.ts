@@ -9,6 +9,7 @@ import { episodes } from '../episodes/tables.ts';
 import { feeds, sources } from '../sources/tables.ts';
 import { UNFINISHED } from './episode-jobs.ts';
 import { lockListener } from './listener.ts';
+import type { FollowedFeed } from './newsroom.ts';
 import { feedScope, listenerScope } from './scopes.ts';
 
 /** By then any run that was under way has noticed the deletion, or its worker has died. */
@@ -53,8 +54,9 @@ export async function forget(context: Context, scopes: Scope[]): Promise<void> {
 }
 
 /** After work in the studio: deletes what it wrote for a listener or a pasted feed that was deleted meanwhile. */
-export async function forgetDeparted(context: Context, userId: string, privateFeedIds: string[]): Promise<void> {
+export async function forgetDeparted(context: Context, userId: string, followed: FollowedFeed[]): Promise<void> {
   const { db } = context;
+  const privateFeedIds = followed.filter(({ feed }) => feed.isPrivate).map(({ feed }) => feed.id);
   const scopes = (await db.$count(users, eq(users.id, userId))) === 0 ? [listenerScope(userId)] : [];
   if (privateFeedIds.length > 0) {
     const remaining = await db.select({ id: feeds.id }).from(feeds).where(inArray(feeds.id, privateFeedIds));

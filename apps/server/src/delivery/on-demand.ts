@@ -52,6 +52,7 @@ export function retryEpisode(context: Context, userId: string, episodeId: string
       failureReason: null,
       retries: episode.retries + 1,
       faults: 0,
+      deaths: 0,
       jobId: randomUUID(),
       freshAfter: now,
     };

@@ -26,8 +26,9 @@ export const episodes = pgTable(
     jobId: uuid(),
     /** Rises each time a worker takes the episode. Only the holder of the latest number may change it. */
     attempt: integer().notNull().default(0),
-    /** Attempts that came to nothing since the episode, or the listener's last retry, was queued. */
+    /** Attempts that ended in a passing fault, and in a worker's death, since the listener's last retry. */
     faults: integer().notNull().default(0),
+    deaths: integer().notNull().default(0),
     /** A feed that was checked after this need not be checked again. */
     freshAfter: instant(),
     createdAt: instant().notNull(),

@@ -7,7 +7,7 @@ import type { Connection, Database } from '../database/database.ts';
 interface JobData {
   tick: object;
   run: { episodeId: string };
-  prepare: { timetableId: string };
+  prepare: { timetableId: string; deliveryAt: string };
   forget: { scopes: string[] };
   tidy: object;
   sweep: object;
@@ -37,7 +37,7 @@ const periodic = { policy: 'short', retryLimit: 0 };
 const QUEUES: Record<JobName, QueueOptions & { policy?: string }> = {
   tick: periodic,
   run: { ...insistent, expireInSeconds: 6 * HOUR_SEC },
-  prepare: { retryLimit: 0, expireInSeconds: 12 * HOUR_SEC },
+  prepare: { ...periodic, expireInSeconds: 12 * HOUR_SEC },
   forget: insistent,
   tidy: periodic,
   sweep: { ...periodic, expireInSeconds: 12 * HOUR_SEC },

@@ -1,11 +1,49 @@
 import type { Context } from '../context.ts';
+import { SCHEDULED_PRIORITY } from '../delivery/episode-jobs.ts';
 import { forget } from '../delivery/erase.ts';
+import { sweep, tidy } from '../delivery/housekeeping.ts';
+import { Newsroom } from '../delivery/newsroom.ts';
+import { prepareEpisode, queuePreparations } from '../delivery/prepare.ts';
+import { runEpisode } from '../delivery/run-episode.ts';
 import { startDueRuns } from '../delivery/scheduler.ts';
+
+/** One turn of the scheduler. */
+export async function tick(context: Context): Promise<void> {
+  await startDueRuns(context);
+  await queuePreparations(context);
+}
 
 /** Makes this process a worker. */
 export async function startJobs(context: Context): Promise<void> {
-  const { queue } = context;
-  await queue.work('tick', () => startDueRuns(context));
+  const { queue, config } = context;
+  const newsroom = new Newsroom(context);
+  const runs = new Set<Promise<void>>();
+
+  for (let slot = 0; slot < config.runsAtOnce; slot++) {
+    // One place is kept for scheduled runs, so that they never all wait behind listeners who tapped Generate.
+    const only = slot === 1 ? { minPriority: SCHEDULED_PRIORITY } : {};
+    await queue.work(
+      'run',
+      (job) => {
+        const run = runEpisode(context, newsroom, job).finally(() => runs.delete(run));
+        runs.add(run);
+        return run;
+      },
+      only,
+    );
+  }
+  await queue.work('prepare', async (job) => {
+    while (runs.size > 0) await Promise.allSettled(runs);
+    await prepareEpisode(context, newsroom, job);
+  });
+  await queue.work('tick', () => tick(context));
   await queue.work('forget', ({ data }) => forget(context, data.scopes));
+  await queue.work('tidy', () => tidy(context));
+  await queue.work('sweep', () => sweep(context));
+
+  // Off the hour and the half hour, when most runs start.
+  await queue.repeat('tidy', '17 * * * *');
+  await queue.repeat('sweep', '47 1 * * *');
   await queue.repeat('tick', '* * * * *');
+  await queue.add(context.db, 'tick', [{ data: {} }]);
 }

@@ -18,6 +18,7 @@ export const feeds = pgTable('feeds', {
   errorIsPassing: boolean().notNull().default(false),
   /** The last time it was asked for, whatever the answer. */
   checkedAt: instant(),
+  checks: integer().notNull().default(0),
   /** From the site's Retry-After. */
   notBefore: instant(),
   /** Set, by the database's clock, while one worker fetches it for all. */
@@ -42,6 +43,8 @@ export const feedItems = pgTable(
     firstSeenAt: instant().notNull(),
     /** The feed's revision that first held it. */
     revision: integer().notNull(),
+    /** Where the feed listed it then. Editors put their top stories first. */
+    position: integer().notNull(),
     /** Of its content, to notice an edit without reading the text back. */
     digest: text().notNull(),
   },

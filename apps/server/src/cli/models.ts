@@ -1,0 +1,19 @@
+import { openStudio } from '@daybrief/studio';
+import { readConfig, studioSettings } from '../config.ts';
+import { createProgress } from './progress.ts';
+
+export async function downloadModels(): Promise<void> {
+  const config = readConfig(process.env);
+  const progress = createProgress();
+  const studio = openStudio({
+    ...studioSettings(config),
+    onDownload: ({ name, doneBytes, totalBytes }) => progress.show(`Downloading ${name}`, doneBytes, totalBytes),
+  });
+  try {
+    await studio.downloadModels();
+  } finally {
+    await studio.close();
+  }
+  progress.say('Every model is in place.');
+  console.log(config.modelsDir);
+}

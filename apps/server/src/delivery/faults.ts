@@ -1,0 +1,30 @@
+import type { FollowedFeed } from './newsroom.ts';
+
+/** Why a run could not go on, in words for the listener. */
+export class Fault extends Error {
+  /** Whether the server should try again before it tells them. */
+  readonly passing: boolean;
+
+  constructor(reason: string, { passing }: { passing: boolean }) {
+    super(reason);
+    this.passing = passing;
+  }
+}
+
+export function faultOf(error: unknown): Fault {
+  if (error instanceof Fault) return error;
+  const isDiskFull = error instanceof Error && 'code' in error && (error.code === 'ENOSPC' || error.code === 'EDQUOT');
+  const reason = isDiskFull ? 'The server ran out of disk space.' : 'The server had a fault while making it.';
+  return new Fault(reason, { passing: true });
+}
+
+/** Nothing if at least one feed could be read. */
+export function feedsFault(followed: FollowedFeed[]): Fault | undefined {
+  const [first] = followed;
+  if (!first) return new Fault('You have no sources switched on. Add one in Sources.', { passing: false });
+  if (followed.some(({ feed }) => feed.errorState === 'none')) return undefined;
+  const passing = followed.some(({ feed }) => feed.errorIsPassing);
+  return new Fault(`None of your sources could be read. ${first.source.title}: ${first.feed.errorMessage}`, {
+    passing,
+  });
+}

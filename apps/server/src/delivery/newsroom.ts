@@ -1,0 +1,80 @@
+import type { Item } from '@daybrief/studio';
+import { outletName } from '@daybrief/studio/read';
+import { and, desc, eq } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { before, WEEK } from '../clock.ts';
+import type { Context } from '../context.ts';
+import { FeedRefresher } from '../sources/refresh.ts';
+import { dateOf } from '../sources/refresh-items.ts';
+import { feedItems, feeds, sources } from '../sources/tables.ts';
+import { feedScope } from './scopes.ts';
+
+export type FollowedFeed = { source: typeof sources.$inferSelect; feed: typeof feeds.$inferSelect };
+type StoredItem = typeof feedItems.$inferSelect;
+
+const CACHED_CHARACTERS = 64_000_000;
+const CACHED_MS = 60 * 60_000;
+
+/** One process's view of the feeds: it fetches and loads each once for all the listeners it serves. */
+export class Newsroom {
+  readonly #context: Context;
+  readonly #refresher: FeedRefresher;
+  readonly #items = new LRUCache<string, StoredItem[], string>({
+    maxSize: CACHED_CHARACTERS,
+    sizeCalculation: (items) => items.reduce((size, item) => size + item.text.length + item.title.length, 1),
+    ttl: CACHED_MS,
+    ttlAutopurge: true,
+    // A load that is pushed out by others still has runs waiting for it.
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context: feedId }) =>
+      this.#context.db
+        .select()
+        .from(feedItems)
+        .where(eq(feedItems.feedId, feedId))
+        .orderBy(desc(feedItems.revision), feedItems.position),
+  });
+
+  constructor(context: Context) {
+    this.#context = context;
+    this.#refresher = new FeedRefresher(context);
+  }
+
+  /** The listener's feeds that are switched on, each checked after `freshAfter` unless its site asked us to wait. */
+  async refresh(userId: string, freshAfter: Date): Promise<FollowedFeed[]> {
+    const followed = await this.#followedBy(userId);
+    await Promise.all(followed.map(({ feed }) => this.#refresher.refresh(feed, freshAfter)));
+    return this.#followedBy(userId);
+  }
+
+  /** The past week's items, up to the revision in `feed`. Later ones are left for the next episode. */
+  async itemsOf({ source, feed }: FollowedFeed): Promise<Item[]> {
+    const stored = await this.#items.forceFetch(`${feed.id}:${feed.revision}`, { context: feed.id });
+    const weekAgo = before(this.#context.clock.now(), WEEK);
+    const listing = source.catalogId ? this.#context.catalog.byId.get(source.catalogId) : undefined;
+    const origin = { sourceTitle: outletName(source.title), topic: listing?.topic, scope: feedScope(feed) };
+    return stored
+      .filter((item) => item.revision <= feed.revision && dateOf(item) > weekAgo)
+      .map((item) => ({
+        ...origin,
+        id: `${feed.id}:${item.key}`,
+        kind: 'feed',
+        title: item.title,
+        url: item.url,
+        publishedAt: dateOf(item),
+        text: item.text,
+        author: item.author,
+        categories: item.categories,
+        offeredBefore: item.revision <= source.offeredRevision,
+      }));
+  }
+
+  /** In the feeds' order, not the listener's, so that the same sources give the same stories and share their clips. */
+  #followedBy(userId: string): Promise<FollowedFeed[]> {
+    return this.#context.db
+      .select({ source: sources, feed: feeds })
+      .from(sources)
+      .innerJoin(feeds, eq(feeds.id, sources.feedId))
+      .where(and(eq(sources.userId, userId), eq(sources.enabled, true)))
+      .orderBy(feeds.url);
+  }
+}

@@ -1,0 +1,94 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { ReadError } from '@daybrief/studio/read';
+import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
+import { after, DAY } from '../clock.ts';
+import type { Context } from '../context.ts';
+import { storeItems } from './refresh-items.ts';
+import { feeds } from './tables.ts';
+
+export type FeedRow = typeof feeds.$inferSelect;
+
+const LEASE = sql`interval '20 seconds'`;
+const LEASE_POLL_MS = 200;
+const LONGEST_RETRY_AFTER_MS = DAY;
+
+/** Brings feeds up to date, each with one request however many runs and workers want it. */
+export class FeedRefresher {
+  readonly #context: Context;
+  readonly #inHand = new Map<string, Promise<void>>();
+
+  constructor(context: Context) {
+    this.#context = context;
+  }
+
+  /** Fetches the feed unless it was checked after `freshAfter`. A site's fault is recorded on the feed, not thrown. */
+  async refresh(feed: FeedRow, freshAfter: Date): Promise<void> {
+    if (feed.checkedAt && feed.checkedAt > freshAfter) return;
+    if (feed.notBefore && feed.notBefore > this.#context.clock.now()) return;
+    const refreshing = this.#inHand.get(feed.id) ?? this.#fetchOrWait(feed).finally(() => this.#inHand.delete(feed.id));
+    this.#inHand.set(feed.id, refreshing);
+    await refreshing;
+  }
+
+  /** Ends when the feed has been checked once more than in `seen`, here or by another worker, or is deleted. */
+  async #fetchOrWait(seen: FeedRow): Promise<void> {
+    const { db } = this.#context;
+    const isUnchecked = and(eq(feeds.id, seen.id), eq(feeds.checks, seen.checks));
+    while ((await db.$count(feeds, isUnchecked)) > 0) {
+      const [leased] = await db
+        .update(feeds)
+        .set({ leasedUntil: sql`now() + ${LEASE}` })
+        .where(and(isUnchecked, or(isNull(feeds.leasedUntil), lt(feeds.leasedUntil, sql`now()`))))
+        .returning();
+      if (leased) return this.#fetch(leased);
+      await sleep(LEASE_POLL_MS);
+    }
+  }
+
+  async #fetch(feed: FeedRow): Promise<void> {
+    const { db, reader, clock } = this.#context;
+    const { etag, lastModified } = feed;
+    const result = await reader
+      .fetchFeed(feed.url, { etag, lastModified })
+      .catch((error) => this.#explain(error, feed));
+    const now = clock.now();
+    await db.transaction(async (tx) => {
+      // If the lease ran out and another worker has finished first, its result stands.
+      const [current] = await tx
+        .update(feeds)
+        .set({ checks: feed.checks + 1, checkedAt: now, leasedUntil: null })
+        .where(and(eq(feeds.id, feed.id), eq(feeds.checks, feed.checks)))
+        .returning();
+      if (!current) return;
+      const changes: Partial<FeedRow> =
+        result instanceof ReadError
+          ? failure(result, now)
+          : {
+              etag: result.etag,
+              lastModified: result.lastModified,
+              revision: result.feed ? await storeItems(tx, current, result.feed.items, now) : current.revision,
+              lastFetchedAt: now,
+              errorState: 'none',
+              errorMessage: null,
+              notBefore: null,
+            };
+      await tx.update(feeds).set(changes).where(eq(feeds.id, feed.id));
+    });
+  }
+
+  /** One feed that breaks the reader must not cost its listeners the others. */
+  #explain(err: unknown, feed: FeedRow): ReadError {
+    if (err instanceof ReadError) return err;
+    this.#context.log.error({ err, feedId: feed.id }, 'the reader failed');
+    return new ReadError('invalid', 'The server could not read it.', { passing: true });
+  }
+}
+
+function failure({ kind, message, passing, retryAfterSec }: ReadError, now: Date): Partial<FeedRow> {
+  return {
+    errorState: kind,
+    errorMessage: message,
+    errorIsPassing: passing,
+    notBefore: retryAfterSec ? after(now, Math.min(retryAfterSec * 1000, LONGEST_RETRY_AFTER_MS)) : null,
+  };
+}
