@@ -105,6 +105,7 @@ CREATE TABLE "feedback" (
 CREATE TABLE "inbound_emails" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"fingerprint" text,
 	"sender" text NOT NULL,
 	"subject" text NOT NULL,
 	"body_text" text NOT NULL,
@@ -113,7 +114,8 @@ CREATE TABLE "inbound_emails" (
 	"code" text,
 	"confirm_link" text,
 	"expires_at" timestamp with time zone,
-	"consumed_by_episode_id" uuid
+	"consumed_by_episode_id" uuid,
+	CONSTRAINT "inbound_emails_userId_fingerprint_unique" UNIQUE("user_id","fingerprint")
 );
 --> statement-breakpoint
 CREATE TABLE "device_tokens" (
@@ -226,7 +228,6 @@ CREATE INDEX "episodes_user_id_scheduled_for_id_index" ON "episodes" USING btree
 CREATE INDEX "episodes_scheduled_for_index" ON "episodes" USING btree ("scheduled_for");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_delivery_a_day" ON "episodes" USING btree ("user_id","local_date") WHERE "episodes"."trigger" = 'schedule';--> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "inbound_emails_user_id_index" ON "inbound_emails" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "inbound_emails_consumed_by_episode_id_index" ON "inbound_emails" USING btree ("consumed_by_episode_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_id_index" ON "notices" USING btree ("user_id","id");--> statement-breakpoint
