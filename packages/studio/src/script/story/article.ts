@@ -2,19 +2,24 @@ import { shareKnown, termsOf } from '../../rundown/words.ts';
 import type { Statement } from '../types.ts';
 import { countWords } from '../wording.ts';
 import type { Copy } from './copy.ts';
-import { addressesReader, speaksAsWriter } from './credit.ts';
+import { addressesReader, isJudgement, speaksAsWriter } from './credit.ts';
+import type { Edit } from './edit.ts';
 import { plainTitle } from './headline.ts';
 import type { Passage } from './passages.ts';
 import { withFullStop } from './quotes.ts';
 import type { Report } from './report.ts';
+import { isCommand } from './unfit.ts';
 
 const MAX_FACTS = 14;
 /** How far down the news may be, under an anecdote or a scene. */
 const OPENING_PASSAGES = 5;
 /** A sentence that covers this much of the headline tells the news. */
-const COVERS_HEADLINE = 0.34;
+const COVERS_HEADLINE = 0.28;
 /** Facts from one outlet before another is heard: the first outlet sets the story out. */
 const RUN = { lead: 3, other: 1 };
+
+const PLENTY = 12;
+const EASY_WORDS = 30;
 
 /** Tells one event: the news, then each outlet's account in its own order, taking turns. */
 export function tellArticle(copy: Copy, reports: [Report, ...Report[]], headlines: Statement[]): void {
@@ -56,7 +61,7 @@ function open(
       copy.tell(
         passage,
         report,
-        ({ sentences }) => title.size > 2 && covers(sentences.join(' ')) && !/“.{40}/.test(sentences.join(' ')),
+        ({ sentences }) => title.size > 2 && covers(sentences.join(' ')) && !/: “/.test(sentences.join(' ')),
       )
     );
   };
@@ -76,11 +81,13 @@ function open(
 }
 
 /** A feature has no news to lead with, so its title says what it is about. */
-function titleSignpost({ item, index, text }: Report): Statement | null {
+function titleSignpost({ item, index, text, isPersonal }: Report): Statement | null {
   const title = plainTitle(item.title, text);
   if (!title || text.startsWith(item.title.slice(0, 25))) return null;
-  const isQuestion = /^[^:.]*\?$/.test(title) && !speaksAsWriter(title) && !addressesReader(title);
-  return { text: isQuestion ? title : `It’s headlined: ${withFullStop(title)}`, item: index, evidence: item.title };
+  const isWritersOwn =
+    isPersonal || speaksAsWriter(title) || addressesReader(title) || isJudgement(title) || /^[‘“]/.test(title);
+  const isBillboard = !isWritersOwn && !isCommand(title) && countWords(title) >= 4;
+  return { text: `${isBillboard ? '' : 'It’s headlined: '}${withFullStop(title)}`, item: index, evidence: item.title };
 }
 
 /** Tells up to `count` more facts of a report, and then any that would be lost if parted from them. */
@@ -100,7 +107,10 @@ export function tellRun(
       break;
     }
     waiting.shift();
-    if (isWorthTelling(copy, passage, report) && copy.tell(passage, report)) told++;
+    // While there is plenty to choose from, a mouthful is passed over.
+    const isEasy = ({ sentences }: Edit) =>
+      waiting.length < PLENTY || copy.facts.length < 2 || sentences.every((text) => countWords(text) <= EASY_WORDS);
+    if (isWorthTelling(copy, passage, report) && copy.tell(passage, report, isEasy)) told++;
   }
   return told;
 }
@@ -114,6 +124,8 @@ function isWorthTelling(copy: Copy, passage: Passage, report: Report): boolean {
   const isThin = termsOf(text).size < (isNext ? 4 : 5) || countWords(text) < 7;
   const staysOnSubject =
     isNext || isFirst || copy.familiarTerms(text) >= (copy.facts.length < 2 || report.item.kind === 'mail' ? 1 : 2);
-  const isQuoteAfterQuote = isQuotation(text) && isQuotation(copy.facts.at(-1)?.text ?? '');
+  const isQuoteAfterQuote =
+    (isQuotation(text) || speaksAsWriter(text) || addressesReader(text)) &&
+    copy.facts.slice(-2).some((fact) => isQuotation(fact.text));
   return !isThin && staysOnSubject && !isQuoteAfterQuote;
 }

@@ -1,5 +1,5 @@
 import { capitalise, countWords } from '../wording.ts';
-import { decapitalise, hasVerb, isFinite, tag } from './grammar.ts';
+import { decapitalise, hasMainClause, hasVerb, isFiniteVerb, tag } from './grammar.ts';
 import { maskQuotes, withFullStop } from './quotes.ts';
 
 const SAYS =
@@ -15,34 +15,59 @@ const CLAIM = '^(?<claim>.+?(?:,”?|”,|”(?<=^“_+”)|_”))';
 /** Where and when it was said: "in a statement on Monday". */
 const SETTING = '(?<setting> (?:in|on|at|during|after|earlier|last) [^,“]+)?';
 const SPEAKER_LAST = new RegExp(
-  `${CLAIM} (?<verb>${SAYS}) (?<speaker>(?:the |an? )?[^,“]+?)(?<role>, [^“]+?)?\\.$`,
+  `${CLAIM} (?<verb>said|says|wrote|writes|added|adds|explained|explains|argued|notes) (?<speaker>(?:the |an? )?[^,“]+?)(?<role>, [^“]+?)?\\.$`,
   'd',
 );
 const VERB_LAST = new RegExp(
-  `${CLAIM} (?<speaker>[^,“]+?)(?:(?<role>, [^“]+?),)? (?<verb>${SAYS}|(?:told|tells) [^,“]+?)${SETTING}\\.$`,
+  `${CLAIM} (?<speaker>[^,“]+?)(?:(?<role>, [^“]+?),)? (?<verb>${SAYS}|(?:(?:has |have )?told|tells) [^,“]+?)${SETTING}\\.$`,
   'd',
 );
 const ACCORDING_TO = /^(?<claim>.+(?:,”?|”,?)) according to (?<speaker>[^,“]+)\.$/d;
 
+const INTERRUPTED = new RegExp(`^(?<before>“_+”),? (?<tag>[^“]*\\b(?:${SAYS})\\b[^“]*), (?<after>“_+”)\\.?$`, 'd');
+const RUNS_ON = new RegExp(
+  `^(?<main>.+?[,”] (?:[^,“]{2,40} (?:${SAYS})|(?:${SAYS}) [^,“]{2,60})), (?<rest>(?:\\w+ing|and|while|as|with|which)\\b.+)$`,
+  'd',
+);
+
 /** Print puts the speaker last. A listener needs to know who is talking before hearing what they say. */
 export function speakerFirst(sentence: string, context: string): string {
+  const [, but, afterBut] = /^(But) (.+)$/.exec(sentence) ?? [];
+  if (but && afterBut) {
+    const turned = speakerFirst(capitalise(afterBut), context);
+    return turned === capitalise(afterBut) ? sentence : `But ${decapitalise(turned, context)}`;
+  }
+  const { before, tag: said, after } = partsOf(sentence, INTERRUPTED) ?? {};
+  if (before && after) {
+    const quote = `${before.replace(/,?”$/, '')} ${after.slice(1).replace(/\.?”$/, ',”')}`;
+    return fronted(`${quote} ${said}.`, context) ?? sentence;
+  }
+  const { main, rest = '' } = partsOf(sentence, RUNS_ON) ?? {};
+  const head = main && !/\b(but|although|though|unless)\b/.test(rest) && fronted(`${main}.`, context);
+  if (head)
+    return /^adding that /.test(rest) && !head.includes(': “') ? `${head.replace(/\.(”?)$/, ',$1')} ${rest}` : head;
+  return fronted(sentence, context) ?? sentence;
+}
+
+function fronted(sentence: string, context: string): string | null {
   const cited = partsOf(sentence, ACCORDING_TO);
   if (cited?.claim && countWords(cited.speaker ?? '') <= 9 && !ATTRIBUTES.test(maskQuotes(cited.claim))) {
     return `According to ${cited.speaker}, ${withFullStop(decapitalise(cited.claim, context))}`;
   }
   const parts = partsOf(sentence, SPEAKER_LAST) ?? partsOf(sentence, VERB_LAST);
-  if (!parts) return sentence;
+  if (!parts) return null;
   const { claim = '', speaker = '', role = '', verb = '', setting = '' } = parts;
   const isDirect = /^“_+”,?$/.test(maskQuotes(claim));
   const endsClause = /,[”’]?$/.test(claim) || isDirect;
-  if (!endsClause || !isSpeaker(speaker) || !isRole(role) || !(isDirect || hasVerb(claim))) return sentence;
-  if (!isDirect && /^(but|and|yet|so)\b/i.test(claim)) return sentence;
+  if (!endsClause || !isSpeaker(speaker) || !isRole(role) || !(isDirect || hasMainClause(claim))) return null;
+  if (!isDirect && /^(and|yet|so)\b/i.test(claim)) return null;
 
   const said = verb.replace(/^added$/, 'said').replace(/^adds$/, 'says');
   const where = countWords(setting) <= 4 ? setting : '';
   const who = `${capitalise(speaker)}${role && `${role},`} ${said}${where}`;
   if (isDirect) return `${who}: ${withFullStop(claim)}`;
-  return `${who}${/^sa(id|ys)$/.test(said + where) ? '' : ' that'} ${withFullStop(decapitalise(claim, context))}`;
+  const needsThat = !/^sa(id|ys)$/.test(said + where) || /^(ADP|SCONJ|ADV|VERB)$/.test(tag(claim)[0]?.pos ?? '');
+  return `${who}${needsThat ? ' that' : ''} ${withFullStop(decapitalise(claim, context))}`;
 }
 
 function partsOf(sentence: string, pattern: RegExp): Record<string, string | undefined> | null {
@@ -60,7 +85,7 @@ function isSpeaker(words: string): boolean {
 
 function isRole(words: string): boolean {
   if (/^, (who|whose)\b[^,]*$/.test(words)) return true;
-  const hasClause = tag(words).some((_, index, tokens) => isFinite(tokens, index));
+  const hasClause = tag(words).some((_, index, tokens) => isFiniteVerb(tokens, index));
   return !/^, (and|but|as|\w+ing|with|which|after)\b/.test(words) && !hasClause;
 }
 
@@ -70,4 +95,13 @@ export function speakerOf(sentence: string): string | undefined {
     sentence,
   )?.[1];
   return speaker && !hasVerb(speaker) ? speaker : undefined;
+}
+
+/** The listener would hear someone's words before knowing that they are not the presenter's. */
+export function quotesBeforeSpeaker(sentence: string): boolean {
+  const masked = maskQuotes(sentence);
+  return (
+    /^“_{16}/.test(masked) ||
+    new RegExp(`[,”] (${SAYS}) \\p{Lu}`, 'u').test(masked.replace(/^[^,“]+, [^“]+?, sa(id|ys) /, ''))
+  );
 }

@@ -19,6 +19,7 @@ import type { Report } from './report.ts';
 import { MAX_WORDS } from './shorten.ts';
 
 const MAX_FACT_WORDS = 46;
+const LEANS_ON_TITLE = /^(The|He|She|His|Her|Both) /;
 /** A sentence is a repeat when the listener already has this much of it. Outlets repeat each other in other words. */
 const REPEAT = { sameItem: 0.7, otherItem: 0.45 };
 
@@ -87,10 +88,12 @@ export class Copy {
 
   #earFor(passage: Passage, report: Report): Ear {
     const last = this.#last;
-    // A summary is written to be read under its headline.
-    const before =
-      passage === report.passages[0] && /^The /.test(passage.text) ? null : (passage.previous ?? undefined);
-    const follows = last?.report === report && last.passage === before;
+    // A summary is written to be read under its title.
+    const isUnderTitle =
+      passage === report.passages[0] && LEANS_ON_TITLE.test(passage.text) && report.item.kind !== 'mail';
+    if (isUnderTitle && this.#signpost?.item === report.index)
+      return { text: this.#text, terms: this.#terms, previous: 'whole' };
+    const follows = last?.report === report && last.passage === (isUnderTitle ? null : (passage.previous ?? undefined));
     return { text: this.#text, terms: this.#terms, previous: follows ? (last.isCut ? 'cut' : 'whole') : 'none' };
   }
 

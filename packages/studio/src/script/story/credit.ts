@@ -47,18 +47,23 @@ export function authorOf({ author }: Item): string | null {
 
 const inTurn = (choices: string[], turn: number) => choices[turn % choices.length] as string;
 
+/** The writer's name the first time, and something shorter after that. */
+function writerOf(item: Item, turn: number): string {
+  const author = authorOf(item);
+  if (turn === 0) return author ?? spokenOutlet(item.sourceTitle);
+  return author?.split(' ').at(-1) ?? 'the author';
+}
+
 /** `turn` counts the story's earlier credits, so that two in a row differ. */
 export function asWritersWords(text: string, item: Item, turn: number): string {
-  const writer = authorOf(item) ?? spokenOutlet(item.sourceTitle);
-  const other = authorOf(item) ?? 'the author';
-  const lead = inTurn([`${writer} writes`, `In the words of ${other}`, `${other} adds`, `As ${other} puts it`], turn);
+  const writer = writerOf(item, turn);
+  const lead = inTurn([`${writer} writes`, `As ${writer} puts it`, `${writer} adds`], turn);
   return `${capitalise(lead)}: “${text.replaceAll('“', '‘').replaceAll('”', '’')}”`;
 }
 
 export function asWritersView(text: string, item: Item, turn: number): string {
-  const writer = authorOf(item) ?? spokenOutlet(item.sourceTitle);
-  const other = authorOf(item) ?? 'the author';
-  return leadInto(text, inTurn([`${writer} writes that`, `According to ${other},`, `${other} says`], turn), item);
+  const writer = writerOf(item, turn);
+  return leadInto(text, inTurn([`${writer} writes that`, `${writer} says`, `According to ${writer},`], turn), item);
 }
 
 export function asOutletsReport(text: string, item: Item, turn: number): string {

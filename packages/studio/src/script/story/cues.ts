@@ -5,7 +5,7 @@ const MONEY = /[$£€]\d|\d (million |billion )?(dollars|pounds|euros)/;
 const HARM = /\b(injur\w+|wounded|hurt|killed|died|dead|casualties|deaths?)\b/;
 const SHARE = /\d(%| ?per ?cent)/;
 const LATER =
-  /\b(next (week|month|year|spring|summer|autumn|fall|winter|\w+day)|later this|in the coming|(on|in|by|from) (\w+day|January|February|March|April|May|June|July|August|September|October|November|December))\b/;
+  /\b(next (week|month|year|spring|summer|autumn|fall|winter|\w+day)|later this|in the coming|(on|in|by|from) (January|February|March|April|May|June|July|August|September|October|November|December))\b/;
 
 /** Each rule is narrow: a question that the next line does not answer is worse than none. */
 const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
@@ -25,7 +25,7 @@ const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
   [
     'response',
     (fact, heard) =>
-      /^[^,]{3,60} (did not (immediately )?(respond|reply)|declined to comment|(has |have )?(denie[ds]|rejected|dismissed|condemned|welcomed) (the|any|all)|responded)\b/.test(
+      /^(?!.* (before|after|when|then|and) )([^, ]+ ){1,8}((did not|didn['’]t) (immediately )?(respond|reply)|declined to comment|(has |have )?(denie[ds]|rejected|dismissed|condemned|welcomed) (the|any|all)|responded)\b/.test(
         fact,
       ) && !/\b(denie[ds]|respon\w+)\b/.test(heard),
   ],
@@ -50,7 +50,7 @@ const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
   [
     'background',
     (fact) =>
-      /^(Last (year|month)|Earlier this (year|month)|(Back in|In|Since) (\w+ )?(19|20)\d\d),? |^The \w+ (comes?|came|follows?|followed) (after|amid|as|months|weeks|years)\b/.test(
+      /^(Last (year|month)|Earlier this (year|month)|(Back in|In) (\w+ )?(19|20)\d\d),? |^The \w+ (comes?|came|follows?|followed) (after|amid|as|months|weeks|years)\b/.test(
         fact,
       ) && !/\bwill\b/.test(fact),
   ],

@@ -1,5 +1,5 @@
 import { capitalise } from '../wording.ts';
-import { speakerFirst, speakerOf } from './attribution.ts';
+import { ATTRIBUTES, quotesBeforeSpeaker, speakerFirst, speakerOf } from './attribution.ts';
 import { addressesReader, hasOrphanQuote, speaksAsWriter } from './credit.ts';
 import { withNamedDays } from './days.ts';
 import type { Passage } from './passages.ts';
@@ -7,7 +7,7 @@ import { introduce } from './people.ts';
 import { leanOf } from './references.ts';
 import type { Report } from './report.ts';
 import { shorten } from './shorten.ts';
-import { tidy, withoutConnective } from './tidy.ts';
+import { tidy, withoutConnective, withoutRunInHeading } from './tidy.ts';
 import { isStatement, isUnspeakable } from './unfit.ts';
 
 /** A name is not fetched from further back than this, so that the evidence stays readable. */
@@ -31,22 +31,26 @@ export interface Edit {
 
 /** A passage as it would be said next, or null when it would not make sense there. `verbatim` only tidies it. */
 export function edit(passage: Passage, report: Report, ear: Ear, { verbatim = false } = {}): Edit | null {
-  if (passage.isQuoted || isUnspeakable(passage.text)) return null;
-  const dated = withNamedDays(tidy(passage.text), report.item.publishedAt);
+  const tidied = tidy(report.item.kind === 'mail' ? withoutRunInHeading(passage.text) : passage.text);
+  if (passage.isQuoted || isUnspeakable(passage.text) || isUnspeakable(tidied)) return null;
+  const dated = withNamedDays(tidied, report.item.publishedAt);
   if (!dated || !isStatement(capitalise(dated)) || hasOrphanQuote(dated)) return null;
-  if (addressesReader(dated) && !report.isPersonal) return null;
+  // In a report, "you" is a sales pitch, and "we" beside "said" may be anyone's.
+  if (!report.isPersonal && (addressesReader(dated) || (speaksAsWriter(dated) && ATTRIBUTES.test(dated)))) return null;
 
   let text = ear.previous === 'whole' ? capitalise(dated) : withoutConnective(dated);
   let start = passage.start;
   const keepsItsWords = verbatim || speaksAsWriter(text) || addressesReader(text);
   if (!keepsItsWords) text = speakerFirst(text, report.text);
+  if (!verbatim && quotesBeforeSpeaker(text)) return null;
   const speaker = !keepsItsWords && ear.previous === 'none' && speakerBehind(text, passage, report);
   if (speaker) {
     text = text.replace(/^S?he/i, speaker.name).replace(/^([^,“]+?) (also said|added)\b/, '$1 said');
     start = speaker.start;
   }
 
-  const introduced = introduce(text, report.people, ear.text);
+  const isFirst = passage === report.passages[0];
+  const introduced = introduce(text, isFirst ? [] : report.people, ear.text);
   if (!introduced || (keepsItsWords && introduced.added.length > 0)) return null;
   if (introduced.added.some((person) => person.start > passage.start)) return null;
   start = Math.min(start, ...introduced.added.map((person) => sentenceStart(person.start, report)));
@@ -54,7 +58,9 @@ export function edit(passage: Passage, report: Report, ear: Ear, { verbatim = fa
 
   const named = capitalise(introduced.text);
   const { sentences, isCut } = keepsItsWords ? { sentences: [named], isCut: false } : shorten(named);
-  const lean = leanOf(sentences[0] ?? '', ear.terms);
+  const [opening = ''] = sentences;
+  // An article's first sentence has no earlier one for "another" to lean on.
+  const lean = leanOf(isFirst ? opening.replace(/^Another/, 'A') : opening, ear.terms);
   const makesSense = !lean || ear.previous === 'whole' || (ear.previous === 'cut' && lean === 'person');
   return makesSense ? { sentences, start, isCut, continues: lean !== null } : null;
 }

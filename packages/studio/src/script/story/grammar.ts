@@ -19,7 +19,7 @@ export function tag(text: string): Token[] {
 export const isNoun = (token?: Token) => token?.pos === 'NOUN' || token?.pos === 'PROPN';
 export const isVerb = (token?: Token) => token?.pos === 'VERB' || token?.pos === 'AUX';
 
-export function isFinite(tokens: Token[], index: number): boolean {
+export function isFiniteVerb(tokens: Token[], index: number): boolean {
   const token = tokens[index];
   if (!token || !isVerb(token) || /ing$|^(be|been)$/.test(token.word)) return false;
   const before = tokens.slice(0, index).findLast(({ pos }) => pos !== 'ADV');
@@ -31,18 +31,21 @@ const SUBORDINATE =
 
 /** Whether the words would be a sentence by themselves, and not only a subject or a clause waiting for one. */
 export function hasMainClause(text: string): boolean {
-  const main = text.replace(SUBORDINATE, '').replace(/, (who|which|whose|where)\b[^,]*(,|$)/g, '');
+  const main = text
+    .replace(/—[^—]*(—|$)/g, ' ')
+    .replace(SUBORDINATE, '')
+    .replace(/, (who|which|whose|where)\b[^,]*(,|$)/g, '');
   const tokens = tag(main);
-  const first = tokens.findIndex((_, index) => isFinite(tokens, index));
+  const first = tokens.findIndex((_, index) => isFiniteVerb(tokens, index));
   if (first < 0) return false;
   const isRelative = tokens.slice(1, first).some(({ word }) => /^(who|which|that|whose)$/.test(word));
   const isParticiple = tokens[first]?.pos === 'VERB' && /^(by|,)$/.test(`${tokens[first + 1]?.word}`);
   if (!isRelative && !isParticiple && tokens[first - 1]?.word !== ',') return true;
-  return tokens.some((_, index) => index > first + 1 && isFinite(tokens, index) && !isVerb(tokens[index - 1]));
+  return tokens.some((_, index) => index > first + 1 && isFiniteVerb(tokens, index) && !isVerb(tokens[index - 1]));
 }
 
 export function hasVerb(text: string): boolean {
-  return tag(text).some((_, index, tokens) => isFinite(tokens, index));
+  return tag(text).some((_, index, tokens) => isFiniteVerb(tokens, index));
 }
 
 /** Whether the words begin with a subject and its verb. */
@@ -56,9 +59,10 @@ export function decapitalise(text: string, context: string): string {
   const first = /^\p{Lu}\p{Ll}*(?![\p{L}.\d])/u.exec(text)?.[0];
   if (!first || first === 'I' || first === 'X') return text;
   const lower = first.toLowerCase();
-  const [token, next] = tag(text.slice(0, 80));
+  const [token, next] = tag(lower + text.slice(first.length, 80));
   const isFunctionWord = /^(DET|ADP|PRON|SCONJ|CCONJ|NUM|ADV)$/.test(token?.pos ?? '');
   const startsName = /^\p{Lu}/u.test(next?.word ?? '') || new RegExp(`[a-z,] ${first}\\b`).test(context);
-  const isCommon = context.includes(` ${lower} `) || /^(NOUN|VERB)$/.test(token?.pos ?? '');
+  const isCommon =
+    context.includes(` ${lower} `) || (token?.pos !== 'PROPN' && /(s|ing|ed|al|er|ion|ic|ve|ly|nt)$/.test(lower));
   return isFunctionWord || (isCommon && !startsName) ? lower + text.slice(first.length) : text;
 }

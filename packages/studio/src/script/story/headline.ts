@@ -6,7 +6,8 @@ import { curlQuotes, hasHalfQuote, maskQuotes, withFullStop } from './quotes.ts'
 import { isCommand, isUnspeakable } from './unfit.ts';
 
 const MAX_WORDS = 20;
-const LABEL = /^((fwd?|re|breaking|exclusive|update[d]?|report|analysis|watch|video|show hn|news)\s?: ?)+/i;
+const LABEL =
+  /^((fwd?|re|breaking|exclusive|update[d]?|report|analysis|watch|video|show hn|news|column|opinion|review|media)\s?: ?)+/i;
 const NOT_A_CLAIM =
   /^(how|why|what|when|where|who|which|is|are|can|will|do|does|the \d|\d+ \w+s|inside|this|these|it|they|he|she|here|an? (look|guide))\b/i;
 
@@ -18,7 +19,7 @@ export function plainTitle(title: string, context: string): string | null {
     .trim()
     .replace(LABEL, '');
   const isFit = /\p{L}{2}/u.test(bare) && countWords(bare) <= MAX_WORDS && !isUnspeakable(bare) && !hasHalfQuote(bare);
-  return isFit ? capitalise(inSentenceCase(bare, context)) : null;
+  return isFit ? capitalise(inSentenceCase(bare, context.replaceAll(title, ''))) : null;
 }
 
 function inSentenceCase(title: string, context: string): string {
@@ -48,7 +49,8 @@ function hasPresentVerb(title: string): boolean {
   const tokens = tag(title);
   const index = tokens.findIndex((token, at) => at > 0 && isVerb(token) && !/ing$/.test(token.word));
   const [subject, verb] = [tokens.slice(0, index).findLast(({ pos }) => pos !== 'ADV'), tokens[index]];
-  if (!verb || !(isNoun(subject) || subject?.pos === 'NUM')) return false;
+  if (!verb || !(isNoun(subject) || subject?.pos === 'NUM' || (subject?.word === ',' && /s$/.test(verb.word))))
+    return false;
   if (tokens.slice(0, index).some(({ word }) => /^(that|who|which)$/.test(word))) return false;
   return verb.pos === 'AUX' || !/^(The|An?)$/.test(tokens[0]?.word ?? '') || /s$/.test(verb.word);
 }

@@ -1,28 +1,28 @@
+import { shareKnown } from '../../rundown/words.ts';
 import type { Statement } from '../types.ts';
 import { countWords } from '../wording.ts';
 import { tellRun } from './article.ts';
 import type { Copy } from './copy.ts';
+import { speaksAsWriter } from './credit.ts';
+import { decapitalise, hasVerb } from './grammar.ts';
 import { plainTitle } from './headline.ts';
 import type { Section } from './passages.ts';
 import { withFullStop } from './quotes.ts';
 import type { Report } from './report.ts';
+import { isCommand } from './unfit.ts';
 
 const MAX_FACTS = 30;
 const LEAST_FACTS_A_TOPIC = 3;
 const MAX_FACTS_A_TOPIC = 6;
 const LEAST_TOPIC_WORDS = 45;
 const NOT_NEWS =
-  /\b(sponsor\w*|together with|presented by|partner\w*|a message from|advertis\w+|referrals?|share the|games?$|puzzles?|quiz|trivia|answer|jobs|recs|giveaway|classifieds|footnotes?)\b/i;
-const SIGNPOSTS = [
-  'First in it:',
-  'Its next heading:',
-  'Then:',
-  'Further down:',
-  'Also in it:',
-  'Another heading:',
-  'After that:',
-  'Later on:',
-];
+  /\b(sponsor\w*|together with|presented by|partner\w*|a message from|advertis\w+|referrals?|share the|games?$|puzzles?|quiz|trivia|answer|jobs|recs|giveaway|classifieds|footnotes?|links|what else)\b/i;
+const LEADS = {
+  label: ['Turning to', 'On to', 'Now to', 'Then to'],
+  heading: ['Also in the newsletter:', 'Next up:', 'Then there’s this:', 'Further down:', 'And this:'],
+};
+/** A section that shares this much with the one before it is more of the same topic. */
+const SAME_TOPIC = 0.25;
 
 /** The sections that hold a topic each. Fewer than two means that it is one article. */
 export function topicsOf({ sections }: Report): Section[] {
@@ -37,20 +37,57 @@ export function topicsOf({ sections }: Report): Section[] {
 /** Tells the top of each topic in turn, under its heading. */
 export function tellNewsletter(copy: Copy, report: Report, topics: Section[]): void {
   const share = Math.min(MAX_FACTS_A_TOPIC, Math.max(LEAST_FACTS_A_TOPIC, Math.floor(MAX_FACTS / topics.length) - 1));
-  let signposts = 0;
-  for (const { heading, passages } of topics) {
+  let previous: Section | null = null;
+  let turn = 0;
+  for (const topic of topics) {
     if (copy.facts.length >= MAX_FACTS) break;
-    const isFirst = copy.facts.length === 0;
-    const lead = isFirst ? SIGNPOSTS[0] : SIGNPOSTS[1 + (signposts % (SIGNPOSTS.length - 1))];
-    const signpost = signpostOf(heading, lead as string, report);
-    if (!signpost && !isFirst) continue;
+    const queue = { report, waiting: [...topic.passages] };
+    if (previous && continuesTopic(topic, previous)) {
+      tellRun(copy, queue, 1);
+      continue;
+    }
+    const signpost = signpostOf(topic.heading, previous ? turn : null, report);
+    if (!signpost && previous) continue;
     copy.beginTopic(signpost);
-    if (tellRun(copy, { report, waiting: [...passages] }, share) > 0 && !isFirst) signposts++;
+    if (tellRun(copy, queue, share) === 0) {
+      copy.beginTopic(null);
+      continue;
+    }
+    if (previous) turn++;
+    previous = topic;
   }
   copy.facts.splice(MAX_FACTS);
 }
 
-function signpostOf(heading: string | null, lead: string, { index, text }: Report): Statement | null {
-  const title = heading && plainTitle(heading, text);
-  return title ? { text: `${lead} ${withFullStop(title)}`, item: index, evidence: heading } : null;
+function continuesTopic(section: Section, previous: Section): boolean {
+  const names = ({ passages }: Section) =>
+    new Set(passages.slice(0, 3).flatMap(({ text }) => text.match(/(?<=\w )\p{Lu}\p{Ll}{2,}/gu) ?? []));
+  const known = names(previous);
+  const opening = section.passages[0]?.text ?? '';
+  const isSubheading = countWords(section.heading ?? '') <= 4 && !/\s\p{Lu}/u.test(section.heading ?? '');
+  return (
+    isSubheading && [...known].some((name) => opening.includes(name)) && shareKnown(names(section), known) >= SAME_TOPIC
+  );
+}
+
+/** `turn` is null for the first topic, which needs no link. */
+function signpostOf(heading: string | null, turn: number | null, { index, text }: Report): Statement | null {
+  const title =
+    heading &&
+    plainTitle(
+      heading.replace(/^[\p{Lu} ]{5,}$/u, (capitals) => capitals.toLowerCase()),
+      text,
+    );
+  if (
+    !title ||
+    isCommand(title) ||
+    speaksAsWriter(title) ||
+    /^(It|He|She|They|His|Her|This|That|If|And|But)\b/.test(title)
+  )
+    return null;
+  const isLabel = countWords(title) <= 2 && !hasVerb(title) && !/[?!]/.test(title);
+  const leads = isLabel ? LEADS.label : LEADS.heading;
+  const lead = turn === null ? (isLabel ? 'First,' : '') : leads[turn % leads.length];
+  const words = withFullStop(isLabel ? decapitalise(title, text) : title);
+  return { text: `${lead} ${words}`.trim(), item: index, evidence: heading };
 }

@@ -4,6 +4,8 @@ import { curlQuotes } from './quotes.ts';
 
 const MAX_PARAGRAPH_CHARS = 6000;
 const MAX_HEADING_WORDS = 14;
+/** After "said Ana Ruiz in the Courier", the rest of a paragraph goes on with her argument. */
+const CITES_COMMENTATOR = /[,”] (said|says|writes) (\p{Lu}\S+ ){2,3}(in|on|at) (the )?\p{Lu}/u;
 
 /** One sentence of an item, and where it stands in the item's text. */
 export interface Passage {
@@ -12,7 +14,7 @@ export interface Passage {
   end: number;
   /** The sentence directly before it, unless a heading came between. */
   previous: Passage | null;
-  /** It begins inside a quotation, or is a block that the paragraph before introduced with a colon. */
+  /** It is someone else's words without saying so, as inside a quotation or in a block after a colon. */
   isQuoted: boolean;
 }
 
@@ -66,7 +68,10 @@ function addSentences(passages: Passage[], paragraph: string, offset: number, is
       start: offset + start,
       end: offset + position,
       previous: passages.at(-1) ?? null,
-      isQuoted: isBlockQuote || before.lastIndexOf('“') > before.lastIndexOf('”'),
+      isQuoted:
+        isBlockQuote ||
+        (CITES_COMMENTATOR.test(before) && !/\bsaid\b/.test(text)) ||
+        before.lastIndexOf('“') > before.lastIndexOf('”'),
     });
   }
 }

@@ -4,19 +4,23 @@ import { hasMainClause, hasVerb, startsWithClause, tag } from './grammar.ts';
 import { maskQuotes, withFullStop } from './quotes.ts';
 
 /** A sentence longer than this is cut or split where that is safe. */
-const EASY_WORDS = 24;
+const EASY_WORDS = 22;
 export const MAX_WORDS = 35;
 const LEAST_WORDS = 8;
 
 /** Words whose loss would change what is left. */
 const QUALIFIES =
   /\b(but|although|though|unless|if|except|however|despite|den(y|ies|ied|ying)|false(ly)?|without evidence|disput\w+|according to|reported(ly)?|sa(id|ys?)|told)\b/i;
+/** In "a move that critics say is rash", the speaker owns only what is being cut. */
+const OWN_ATTRIBUTION = /\b(that|which|what|who|where) [^,]{1,40} sa(id|ys?) (?=\w)/g;
 const ASIDE = /\s?(?:—|\s–|\s--?\s)[^—–]+?(?:—|–\s|\s--?\s)\s?|, (?:which|who|whose) [^,]+,(?= )/g;
+const APPOSITIVE = /, (?:an?|the) [^,]+,(?= )/g;
 const TRAILER =
-  /(?:,|,?”,?) (?=(?:which|who|where|with|as|after|amid|including|following|while|in what|in an?|an?|the (?:latest|first)|part of|one of|such as|especially|particularly|(?:\w+ )?(?:days?|weeks?|months?|years?) after|\p{Ll}{2,}ing) )|\s?—\s?|\s[–-]\s|; /gu;
+  /(?:,”?|”,) (?=(?:which|who|whose|where|when|with|as|after|amid|including|following|while|in what|in an?|an?|the (?:latest|first)|part of|one of|such as|especially|particularly|(?:\w+ ){0,2}(?:days?|weeks?|months?|years?) (?:after|before)|(?!during|\w*thing)\p{Ll}{2,}ing) )|\s?—\s?|\s[–-]\s|; /gu;
 /** Without a comma these are cut only from a sentence that is otherwise too long to use. */
-const BARE_TRAILER = / (?=(?:after|amid|following|as part of|ahead of|in an? (?:bid|effort|attempt|move)) )/g;
-const JOINT = /(?:,”?|”,) (?=(?:but|and|yet) )|; /g;
+const BARE_TRAILER =
+  / (?=(?:after|amid|following|during|while|as part of|as (?=[^,]+ \w+(?:s|ed) )(?:the|it|he|she|they|\p{Lu}\S+)|ahead of|in an? (?:bid|effort|attempt|move)) )/gu;
+const JOINT = /(?:,”?|”,) (?=(?:but|and|yet|although|though) )|; /g;
 
 export interface Shortened {
   sentences: string[];
@@ -26,14 +30,16 @@ export interface Shortened {
 
 export function shorten(sentence: string): Shortened {
   if (countWords(sentence) <= EASY_WORDS) return { sentences: [sentence], isCut: false };
-  const lean = withoutAside(sentence);
+  const plain = withoutAside(sentence, ASIDE);
+  // "Ruiz, a harbour pilot, said" introduces her, so it goes only as a last resort.
+  const lean = countWords(withoutTrailer(plain)) > MAX_WORDS ? withoutAside(plain, APPOSITIVE) : plain;
   const parts = countWords(lean) <= EASY_WORDS ? [lean] : (splitAddition(lean) ?? splitClauses(lean) ?? [lean]);
   const sentences = parts.map(withoutTrailer);
   return { sentences, isCut: sentences.at(-1) !== parts.at(-1) };
 }
 
-function withoutAside(sentence: string): string {
-  for (const { 0: aside, index } of maskQuotes(sentence).matchAll(ASIDE)) {
+function withoutAside(sentence: string, pattern: RegExp): string {
+  for (const { 0: aside, index } of maskQuotes(sentence).matchAll(pattern)) {
     const [before, after] = [sentence.slice(0, index), sentence.slice(index + aside.length).trim()];
     const resumes =
       !aside.startsWith(',') || (!hasVerb(before) && /^(VERB|AUX)$/.test(tag(`It ${after}`)[1]?.pos ?? ''));
@@ -53,11 +59,15 @@ function splitAddition(sentence: string): string[] | null {
 
 function splitClauses(sentence: string): string[] | null {
   const masked = maskQuotes(sentence);
-  // A second sentence would turn part of someone's claim, or of a condition, into the presenter's own.
-  if (ATTRIBUTES.test(masked) || /\b(if|unless|whether|that)\b.*(, (and|but|yet) |; )/i.test(masked)) return null;
   for (const { 0: joint, index } of masked.matchAll(JOINT)) {
     const head = sentence.slice(0, index + joint.length);
-    const tail = sentence.slice(index + joint.length).replace(/^and /, '');
+    const tail = sentence
+      .slice(index + joint.length)
+      .replace(/^and /, '')
+      .replace(/^(al)?though /, 'but ');
+    // A second sentence would turn part of someone's claim, or of a condition, into the presenter's own.
+    if (ATTRIBUTES.test(maskQuotes(head)) || /\b(if|unless|whether|that)\b/i.test(head)) return null;
+    if (/, (\S+ ){0,6}(said|says?|according to)\b/.test(tail)) return null;
     const isList = joint !== '; ' && /^and /.test(masked.slice(index + joint.length)) && /,[^,]{1,30}, $/.test(head);
     const isWhole = countWords(head) >= 6 && countWords(tail) >= 6 && hasMainClause(head);
     if (!isList && isWhole && startsWithClause(tail.replace(/^(but|yet) /, ''))) {
@@ -88,7 +98,11 @@ function headsOf(sentence: string, boundary: RegExp): string[] {
       /^(an?|\w+ing) /.test(tail) &&
       /^[^,]{1,45}(,|,? (and|or) )/.test(tail) &&
       /\b(an?|\w+ing) [^,]{1,35},$/.test(head);
-    const isWhole = countWords(head) >= LEAST_WORDS && hasMainClause(head) && hasMainClause(lastClause);
-    return isWhole && !resumes && !isListItem && !QUALIFIES.test(tail) ? [withFullStop(head)] : [];
+    const isInsideDashes = /[—–]/.test(joint) && masked.split(/—|\s–/).length > 2;
+    const isWhole =
+      !isInsideDashes && countWords(head) >= LEAST_WORDS && hasMainClause(head) && hasMainClause(lastClause);
+    return isWhole && !resumes && !isListItem && !QUALIFIES.test(tail.replace(OWN_ATTRIBUTION, ''))
+      ? [withFullStop(head)]
+      : [];
   });
 }

@@ -1,5 +1,6 @@
 import type { Item } from '../../types.ts';
 import type { Fact } from '../types.ts';
+import { COUNTRY } from './countries.ts';
 
 const FIELDS: { name: string; label: RegExp; words: RegExp }[] = [
   {
@@ -43,15 +44,6 @@ const LEAST_MENTIONS = { labelled: 2, unlabelled: 5 };
 /** These are also people or states, or too close to home for "Now to". */
 const UNCLEAR = /^(Georgia|Jordan|Chad|Jersey|Guinea|United .*)$/;
 const ELSEWHERE = /\b(U\.?S\.?|U\.?K\.?|EU|UN|UAE|Americans?|Brit\w+|Europe\w*|Trump|Washington|New Mexico)\b/;
-const COUNTRY = countryPattern();
-
-function countryPattern(): RegExp {
-  const regions = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
-  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-  const names = letters.flatMap((first) => letters.flatMap((second) => regions.of(first + second) ?? []));
-  const plain = names.filter((name) => /^[A-Za-z ]+$/.test(name) && !/Islands|Republic|Union|zone|Region/.test(name));
-  return new RegExp(`(?<!Northern )\\b(${[...plain, 'Turkey', 'Gaza'].join('|')})\\b`, 'g');
-}
 
 export function subjectOf(item: Item, facts: Fact[]): string | undefined {
   if (item.kind !== 'feed') return undefined;

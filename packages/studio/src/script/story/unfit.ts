@@ -10,7 +10,7 @@ const INSTRUCTIONS = [
 ];
 
 const PAGE_FURNITURE = [
-  /https?:|www\.|\S@\w|(^|\s)[@#]\w|[<>{}|©*=→]|\bpic\.twitter|\.(com|org|net)\/\w/,
+  /https?:|www\.|\S@\w|(^|\s)[@#]\w|[<>{}|©*=→]|\/\/|.•|\bpic\.twitter|\.(com|org|net)\/\w/,
   /\b(click|tap) (here|on|the)\b|\b(sign(ed)? up (for|to|here|now)|unsubscribe|subscribe (to|for|now|here)|log in to|all rights reserved)\b/i,
   /\b(read|learn|find out) more\b|\bcontinue reading\b|\bappeared first on\b|\b(originally|first) (published|appeared)\b/i,
   /\b(this|our|today['’]s) (article|story|post|newsletter|episode|podcast|video|issue|edition|email|blog|column|guide|list|page|site|image|chart)\b/i,
@@ -42,10 +42,10 @@ export function isEnglish(text: string): boolean {
 }
 
 const COMMAND =
-  /^(please|don['’]t|do not|never|be sure|make sure|visit|go|get|buy|try|join|follow|check|read|listen|watch|see|send|call|share|imagine|consider|note|remember|think|look|take|meet|say|stay|enter|save|download|register|discover|explore|grab|add|place|use|keep|put|give|find|let|start|book|order|email|reply|support|mix|stir|pour|serve)\b(?! (of|is|are|was|were|has|have|for the)\b)/i;
+  /^(please|don['’]t|do not|never|be sure|make sure|visit|go|get|buy|try|join|follow|check|read|listen|watch|see|send|call|share|imagine|consider|note|remember|think|look|take|meet|say|stay|enter|save|download|register|discover|explore|grab|add|place|use|keep|put|give|find|let|start|book|order|email|reply|support|heat|fill|cook|bake|remove|combine|bring|cover|turn|mix|stir|pour|serve)\b(?! (of|is|are|was|were|has|have|for the)\b)/i;
 
 export function isCommand(text: string): boolean {
-  const clause = text.replace(/^(if|to|for|when|once|so|and|but|now|then)\b([^,]*,)? /i, '');
+  const clause = text.replace(/^(if|to|for|when|before|after|while|once|so|and|but|now|then)\b([^,]*,)? /i, '');
   const [first, second] = tag(text.slice(0, 120));
   const isBareVerb = first?.pos === 'VERB' && !/(ing|ed|s|n)$/.test(first.word) && /DET|PRON/.test(second?.pos ?? '');
   return isBareVerb || COMMAND.test(text) || COMMAND.test(clause);
@@ -65,6 +65,22 @@ export function isStatement(text: string): boolean {
     !hasHalfQuote(text) &&
     (words < 9 || isEnglish(text)) &&
     !isCommand(own) &&
-    hasVerb(text)
+    !isBareList(own) &&
+    !isTitleCase(own) &&
+    !isFragment(text)
   );
+}
+
+function isBareList(text: string): boolean {
+  return /(,[^,]{1,18}){5}/.test(text) && !/\b(is|are|was|were|ha[sd]|have|will|said|\w+ed|includes?)\b/.test(text);
+}
+
+function isTitleCase(text: string): boolean {
+  return countWords(text) >= 6 && !/\s(?!with|from|over|into)\p{Ll}{4}|“|\b(is|was|has|had|are|won|met)\b/u.test(text);
+}
+
+/** The tagger takes some verbs for nouns, so a longer sentence gets the benefit of the doubt. */
+function isFragment(text: string): boolean {
+  if (/^(Besides|Like|Including|Especially|Not|Just|Such as|Because|With|From)\b[^,]*$/.test(text)) return true;
+  return !hasVerb(text) && (countWords(text) < 9 || /\wing\b|^An? /.test(text));
 }
