@@ -72,7 +72,7 @@ function knownZone(zone: string): string {
 
 /** The day as year/month/day. A day such as 05/03/2019 could be either of two, and gives null. */
 function calendarDay(text: string): string | null {
-  const yearFirst = /\b(\d{4})[-/.](\d\d?)[-/.](\d\d?)\b/.exec(text);
+  const yearFirst = /\b([12]\d{3})[-/.](\d\d?)[-/.](\d\d?)\b/.exec(text);
   if (yearFirst) return yearFirst.slice(1).join('/');
 
   const yearLast = /\b(\d\d?)([-/.])(\d\d?)\2(\d{4})\b/.exec(text);

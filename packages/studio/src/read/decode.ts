@@ -17,15 +17,20 @@ export function decodeDocument(bytes: Uint8Array, syntax: 'xml' | 'html', conten
     ...(syntax === 'xml' ? { xml: true } : { maxPrescanBytes: 65_536 }),
   });
   const text = encoding === 'replacement' ? '\ufffd' : new TextDecoder(encoding).decode(bytes);
-  if (isGarbled(text)) {
-    throw new ReadError('invalid', `Its bytes are not ${encoding} text, and it declares no other character encoding.`);
-  }
+  checkDecoded(text, encoding);
   return text;
 }
 
-/** One character cut in half by a publisher is no reason to refuse a feed whose other accents all decode. */
-function isGarbled(text: string): boolean {
-  if (!text.includes('\ufffd')) return false;
+/** Refuses garbled text. One character cut in half by a publisher passes, if the other accents all decoded. */
+export function checkDecoded(text: string, encoding: string): void {
+  if (!text.includes('\ufffd')) return;
   const beyondAscii = text.replace(/\p{ASCII}+/gu, '');
-  return beyondAscii.replaceAll('\ufffd', '').length < beyondAscii.length * 0.75;
+  if (beyondAscii.replaceAll('\ufffd', '').length >= beyondAscii.length * 0.75) return;
+  throw new ReadError('invalid', `Its bytes are not ${encoding} text, and it declares no other character encoding.`);
+}
+
+/** A blank first line would hide a feed's XML declaration, or a message's headers. */
+export function withoutLeadingSpace(bytes: Uint8Array): Uint8Array {
+  const start = bytes.findIndex((byte) => ![0x09, 0x0a, 0x0d, 0x20].includes(byte));
+  return bytes.subarray(Math.max(start, 0));
 }

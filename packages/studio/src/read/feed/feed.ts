@@ -1,11 +1,10 @@
-import { DetectError, parseFeed } from 'feedsmith';
-import { decodeDocument, type Provenance } from '../decode.ts';
-import { ReadError } from '../error.ts';
+import type { Provenance } from '../decode.ts';
 import { webAddress } from '../fetch/address.ts';
 import { type Fetcher, NOT_MODIFIED } from '../fetch/fetcher.ts';
 import { plainTitle } from '../text/title.ts';
 import { toChannel } from './formats.ts';
 import { type FeedItem, toItems } from './item.ts';
+import { parseDocument } from './parse.ts';
 
 export interface Feed {
   title: string;
@@ -23,10 +22,9 @@ export interface FetchedFeed {
 const ACCEPT = 'application/rss+xml, application/atom+xml, application/feed+json, application/xml;q=0.9, */*;q=0.8';
 
 export function readFeed(bytes: Uint8Array, { url, contentType }: Provenance = {}): Feed {
-  const channel = toChannel(parse(decodeDocument(withoutLeadingSpace(bytes), 'xml', contentType)));
+  const channel = toChannel(parseDocument(bytes, contentType));
   const site = webAddress(channel.site, url);
-  // Links are made absolute against the feed's address without its password, since listeners pass links on.
-  const address = url?.replace(/^(https?:\/\/)[^/]*@/, '$1') ?? webAddress(channel.self) ?? site;
+  const address = (url && withoutSecrets(url)) ?? webAddress(channel.self) ?? site;
   const base = webAddress(channel.base, address) ?? address;
   return {
     title: plainTitle(channel.title) || (URL.parse(site ?? '')?.hostname.replace(/^www\./, '') ?? 'Untitled feed'),
@@ -53,21 +51,8 @@ export async function fetchFeed(
   };
 }
 
-/** Blog software often prints a blank line first, which would hide the XML declaration and its encoding. */
-function withoutLeadingSpace(bytes: Uint8Array): Uint8Array {
-  const start = bytes.findIndex((byte) => ![0x09, 0x0a, 0x0d, 0x20].includes(byte));
-  return bytes.subarray(Math.max(start, 0));
-}
-
-function parse(document: string) {
-  if (document.trim() === '') throw new ReadError('invalid', 'It is empty.');
-  try {
-    return parseFeed(document.trim());
-  } catch (error) {
-    if (/<!doctype html|<html[\s>]/i.test(document.slice(0, 500))) {
-      throw new ReadError('invalid', 'It is a web page, not a feed.');
-    }
-    if (error instanceof DetectError) throw new ReadError('invalid', 'It is not an RSS, Atom or JSON feed.');
-    throw new ReadError('invalid', 'The feed is malformed or cut off.');
-  }
+/** Relative links inherit from the feed's address, and they end up in show notes. */
+function withoutSecrets(address: string): string | null {
+  const url = URL.parse(address);
+  return url && url.origin + url.pathname;
 }

@@ -38,8 +38,8 @@ function toItem(entry: Entry, base: string | null): Omit<FeedItem, 'key'> {
   const title = plainTitle(entry.title);
   const text = fullestText(entry.bodies, title);
   return {
-    title: title || titleFromText(text),
-    url: entry.links.map((link) => webAddress(link, base)).find(Boolean) ?? null,
+    title: title || titleFromText(text || (toBlocks(entry.bodies.find(Boolean) ?? '')[0]?.text ?? '')),
+    url: entry.links.map((link) => (/^[#?]/.test(link ?? '') ? null : webAddress(link, base))).find(Boolean) ?? null,
     publishedAt: entry.dates.map(parseDate).find(Boolean) ?? null,
     text,
     author: plainTitle(entry.author).replace(/^by /i, '') || null,

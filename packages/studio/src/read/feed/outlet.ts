@@ -22,7 +22,7 @@ export function outletName(feedTitle: string): string {
     .map(withoutFeedWords)
     .filter(Boolean);
   const names = parts.filter((part) => !isSection(part));
-  const name = names.find((part) => !isSlogan(part)) ?? names[0] ?? parts[0] ?? title;
+  const name = names.find(isCapitalised) ?? names.find((part) => !isSlogan(part)) ?? names[0] ?? parts[0] ?? title;
   return name
     .replace(/^www\./i, '')
     .replace(/(?<=\p{L}{3})\.(?:com\.au|com|co\.uk|ca)\b/iu, '')
@@ -46,4 +46,9 @@ export function isSection(part: string): boolean {
 
 function isSlogan(part: string): boolean {
   return part.split(' ').length > 6 || /^["“]/.test(part);
+}
+
+/** Names are set in capitals ("The Quay Post"), and descriptions are not ("Ships and shipping"). */
+function isCapitalised(part: string): boolean {
+  return !isSlogan(part) && !/ \p{Ll}{4}/u.test(part);
 }

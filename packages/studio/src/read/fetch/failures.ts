@@ -18,7 +18,7 @@ function secondsUntil(retryAfter: string): number | undefined {
 
 /** The network's own messages name the host, so each is replaced by one of ours. */
 export function networkFailure(error: unknown): ReadError {
-  const { code = '', message = '' } = error as NodeJS.ErrnoException;
+  const { code = '', message = '' } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
   const passing = (text: string) => new ReadError('unreachable', text, { passing: true });
 
   if (message.includes('is not allowed. Because')) {

@@ -16,7 +16,7 @@ const CODE = `(?:(?:pass)?code|pin|otp|${KIND} (?:password|number))`;
 
 /** Words before a code that present it to the reader, as news about some code does not. */
 const PRESENTS = new RegExp(
-  `(?:\\b(?:your|this|following|enter|type|use|with|${KIND})\\b[^.!?\\n]{0,40}|^|\\n)\\b${CODE}\\b`,
+  `(?:\\b(?:your|this|following|here(?: i|['’])s the|enter|type|use|with|${KIND})\\b[^.!?\\n]{0,40}|^|\\n)\\b${CODE}\\b`,
   'i',
 );
 const DIRECTLY_BEFORE = new RegExp(
@@ -64,6 +64,8 @@ function weigh(written: string, before: string, after: string): number {
   const sentence = `${/[^.!?\n]*\n?$/.exec(before)?.[0]}${/^[^.!?\n]*/.exec(after)?.[0]}`;
   if (OTHER_KIND_OF_CODE.test(sentence) || OTHER_NUMBER.test(before)) return 0;
 
+  if (/\b(?:use|with|enter) code\b/i.test(sentence) && !PURPOSE.test(sentence)) return 0;
+
   const isPresented = PRESENTS.test(before);
   const isAlone = before.endsWith('\n') && /^\.?(?:\n|$)/.test(after);
   const isNamed = (isPresented && DIRECTLY_BEFORE.test(before)) || DIRECTLY_AFTER.test(after);
@@ -73,6 +75,6 @@ function weigh(written: string, before: string, after: string): number {
 
   if (isNamed) return 4;
   if (isPresented && (isAlone || before.endsWith(': '))) return 3;
-  if (INSTRUCTION.test(before) && /verif|confirm|code|(?:sign|log) in/i.test(sentence)) return 2;
+  if (INSTRUCTION.test(before) && (isPresented || PURPOSE.test(sentence))) return 2;
   return isAlone && /\b(?:verify|confirm) your\b/i.test(before) ? 2 : 0;
 }

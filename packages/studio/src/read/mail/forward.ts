@@ -70,7 +70,8 @@ function readHeader(blocks: Block[], start: number) {
     const field = readField(text);
     const last = fields.at(-1);
     // A value may stand in the table cell beside its name, or be wrapped on to the next line.
-    const isWrapped = follows === 'line' && (readField(lines[length + 1]?.text ?? '') || /^\S*@\S*$/.test(text));
+    const isWrapped =
+      follows === 'line' && (readField(lines[length + 1]?.text ?? '') || /@\S+$/.test(text.slice(-100)));
     if (field) fields.push(field);
     else if (last && (last.value === '' || isWrapped)) last.value = `${last.value} ${text}`.trim();
     else break;

@@ -4,10 +4,11 @@ import { anyOf } from '../text/tidy.ts';
 
 /** A request to the reader, which news of someone confirming something is not. */
 const REQUEST = anyOf([
-  /\b(?:confirm|verify|activate|validate|complete|finish) (?:your |my |this |the )?(?:[\w'’-]+ ){0,3}(?:subscription|e-?mail|sign[ -]?up|registration)\b/,
+  /\b(?:confirm|verify|activate|validate|complete|finish) (?:your|my) (?:[\w'’-]+ ){0,3}(?:subscription|e-?mail|sign[ -]?up|registration)\b(?! (?:preferences|settings))/,
+  /(?:^\W{0,4}|\n|: |please |to )(?:confirm|verify) (?:the |this )?(?:subscription|e-?mail|address|sign[ -]?up)(?: address)?(?: to | for |\W{0,3}(?:\n|$))|(?:^|: )(?:e-?mail verification|subscription confirmation)$/,
   /\b(?:confirm|verify|activate) (?:your|my) (?:account|address|membership)|confirm (?:the|this) request|confirm (?:that )?you (?:want|would like|wish)/,
   /finish (?:subscribing|signing)|forwarding confirmation|subscription confirmation required|yes, (?:subscribe|sign) me|magic link|(?:sign|log)[ -]?in link/,
-  /(?:link|button|click|tap)[^.!?\n]{0,40} to (?:confirm|verify|(?:sign|log) in)|^\W*(?:(?:sign|log) in to |(?:please )?(?:confirm|verify)\W*\n)/,
+  /(?:link|button|click|tap)[^.!?\n]{0,40} to (?:confirm|verify|(?:sign|log) in)|^\W*(?:(?:sign|log) in to |(?:please )?(?:confirm|verify)\W{0,3}(?:\n|$))/,
 ]);
 
 const ACTION =
@@ -16,6 +17,8 @@ const ACTION_ADDRESS = /confirm|verif|activat|opt-?in|magic|token=|\/vf-/i;
 const OTHER_ACTION =
   /unsubscribe|opt[ -]?out|preferences|cancel|privacy|terms|support|help|report|not (?:you|me)|didn['’]t|in (?:your )?browser/i;
 
+const MAX_LINKS_PER_BLOCK = 10;
+
 export function asksForConfirmation(text: string): boolean {
   return REQUEST.test(text);
 }
@@ -23,7 +26,7 @@ export function asksForConfirmation(text: string): boolean {
 /** The link that confirms or signs in. Senders wrap links in redirects, so their words count above their address. */
 export function findConfirmLink(blocks: Block[]): string | null {
   const candidates = blocks.flatMap((block, index) =>
-    block.links.map(({ text, href }) => {
+    block.links.slice(0, MAX_LINKS_PER_BLOCK).map(({ text, href }) => {
       const words = /^https?:|^(?:click )?here$|^(?:this )?link$/i.test(text) ? '' : text;
       const own = block.text.replace(/https?:\/\/\S+/g, '').trim();
       const lead =
@@ -37,6 +40,13 @@ export function findConfirmLink(blocks: Block[]): string | null {
   );
   const [best] = candidates.filter(({ address, weight }) => address && weight > 0).sort((a, b) => b.weight - a.weight);
   return best?.address ?? null;
+}
+
+/** In a message whose subject asks for confirmation, the one link that does nothing else. */
+export function findOnlyLink(blocks: Block[]): string | null {
+  const links = blocks.flatMap((block) => block.links.filter(({ text }) => !OTHER_ACTION.test(text || block.text)));
+  const addresses = new Set(links.map(({ href }) => webAddress(href)).filter(Boolean));
+  return addresses.size === 1 ? ([...addresses][0] ?? null) : null;
 }
 
 function weigh(words: string, lead: string, href: string): number {

@@ -1,3 +1,4 @@
+import { checkDecoded } from '../decode.ts';
 import { checkSize, MAX_MAIL_BYTES } from '../limits.ts';
 import { cleanText } from '../text/clean.ts';
 import { tidy } from '../text/tidy.ts';
@@ -6,7 +7,7 @@ import { withoutFooter } from './footer.ts';
 import { unwrapForwards } from './forward.ts';
 import { parseEmail, toMessage } from './parse.ts';
 import { isAccountNotice, isAutomaticReply, isPurchase } from './transactional.ts';
-import { findVerification } from './verification.ts';
+import { findVerification, NO_VERIFICATION } from './verification.ts';
 
 export interface Mail {
   isVerification: boolean;
@@ -37,8 +38,9 @@ export async function readMail(bytes: Uint8Array): Promise<Mail> {
   // A booking's "confirmation code" confirms no subscription.
   const isReply = isAutomaticReply(email);
   const { code, confirmLink } =
-    isReply || isPurchase(subject) ? { code: null, confirmLink: null } : findVerification(subject, blocks);
+    isReply || isPurchase(subject) ? NO_VERIFICATION : findVerification(subject, message.blocks, blocks);
   const isVerification = code !== null || confirmLink !== null;
+  if (!isVerification) checkDecoded(email.html ?? email.text ?? '', 'UTF-8');
 
   const sender = tidy(message.sender.slice(0, MAX_SENDER_LENGTH));
   const name = plainTitle(message.senderName) || sender.split('@').at(-1) || 'an unknown sender';

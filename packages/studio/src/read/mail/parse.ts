@@ -1,4 +1,6 @@
+import sniffEncoding from 'html-encoding-sniffer';
 import type { Email } from 'postal-mime';
+import { withoutLeadingSpace } from '../decode.ts';
 import { ReadError } from '../error.ts';
 import { MAX_MARKUP_LENGTH } from '../limits.ts';
 import { htmlToBlocks } from '../text/html.ts';
@@ -9,13 +11,16 @@ import { isForwardSubject, type Message } from './forward.ts';
 const MAX_ATTACHED_DEPTH = 3;
 const MAX_NOTE_LENGTH = 1000;
 
-export async function parseEmail(raw: Uint8Array | ArrayBuffer | string): Promise<Email> {
+export async function parseEmail(bytes: Uint8Array): Promise<Email> {
+  // An editor that saves a message may give the whole file a byte-order mark.
+  const marked = sniffEncoding(bytes.subarray(0, 3), { defaultEncoding: '' });
+  const raw = marked ? new TextDecoder(marked).decode(bytes) : withoutLeadingSpace(bytes);
   const { default: PostalMime } = await import('postal-mime');
   const email = await PostalMime.parse(raw, { forceRfc822Attachments: true }).catch(() => {
     throw new ReadError('invalid', 'The message is malformed: its headers are too long or its parts nest too deeply.');
   });
   if (!email.headers.some(({ key }) => ['from', 'to', 'subject', 'date', 'content-type'].includes(key))) {
-    throw new ReadError('invalid', 'It is not an e-mail message: it does not start with headers in ASCII or UTF-8.');
+    throw new ReadError('invalid', 'It is not an e-mail message: it does not start with headers.');
   }
   return email;
 }
@@ -30,7 +35,9 @@ export async function toMessage(email: Email, depth = 0): Promise<Message> {
 
   const ownLength = message.blocks.reduce((length, block) => length + block.text.length, 0);
   const isCoverNote = isForwardSubject(message.subject) || ownLength < MAX_NOTE_LENGTH;
-  return isCoverNote ? toMessage(await parseEmail(attached.content), depth + 1) : message;
+  return isCoverNote
+    ? toMessage(await parseEmail(new Uint8Array(attached.content as ArrayBuffer)), depth + 1)
+    : message;
 }
 
 function ownMessage({ from, subject, html = '', text = '' }: Email): Message {

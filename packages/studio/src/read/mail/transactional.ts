@@ -5,7 +5,7 @@ import { anyOf } from '../text/tidy.ts';
 const MAX_NOTICE_LENGTH = 3000;
 
 const PURCHASE_SUBJECT = anyOf([
-  /\byour (?:[\w.'’&-]+ ){0,4}(?:order|receipt|invoice|payment|purchase|refund|booking|reservation|shipment|package|parcel|itinerary|statement)\b/,
+  /\byour (?:[\w.'’&-]+ ){0,4}(?:order|receipt|invoice|payment|purchase|refund|booking|reservation|shipment|package|parcel|itinerary|statement)\b(?! of)/,
   /(?:^|: )\W*(?:order|booking|reservation|payment|shipping|purchase|flight) (?:confirm|receipt|received|failed|declined|successful|#|no\b|\d)|^\W*(?:receipt|invoice)(?: (?:for|from|#|\d)|$)/,
 ]);
 

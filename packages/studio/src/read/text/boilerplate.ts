@@ -21,6 +21,7 @@ const POINTER_OPENINGS = [
 ];
 
 const APPEAL_OPENINGS = [
+  /that['’]s (?:all|it) (?:for )?(?:today|this (?:week|month)|now)|see you (?:next|tomorrow)|.{0,40}(?:feedback|comments|questions|suggestions)\? (?:please )?(?:send|reply|e-?mail|write|just|hit)/,
   /(?:please )?(?:subscribe|sign[ -]up|register|log ?in|sign in|upgrade|donate)(?:\W*$| (?:to|for|now|here|today|and|at|or|below|if)\b)/,
   /(?:follow|like|join|support|contact|e-?mail|find|connect with|advertise with|write to) (?:us|me|our)\b|follow .{0,60}(?: on (?:twitter|x|facebook|instagram|bluesky|threads|linkedin|mastodon|google)\b|@\w)/,
   /share(?: (?:this|on|via|it)\b.{0,50})?\W*$|leave a (?:comment|reply)|add a comment|like this:|become a (?:paid |paying |free )?(?:member|subscriber|supporter|patron)/,
@@ -33,9 +34,9 @@ const APPEAL_OPENINGS = [
 const LABEL_OPENINGS = [
   /(?:advertisement|advertising|ad|comments?|\d+ comments?|permalink|source|loading|tweet|print|e-?mail|save|like|restack|paid|(?:story|article) continues.*|scroll to continue.*)\W*$/,
   /(?:tags?|tagged|filed under|posted (?:in|on|by)|categor(?:y|ies)|topics|article url|comments url|points|updated|published|last updated)(?::| (?:on |at )?(?:\w+\.? )?\d)|submitted by |\d+[ -]min(?:ute)?s? read/,
-  /(?:prep|cook|total) time:? \d|servings:? \d|\d+ \w+ ago\b|by .{0,80}\b\d{4}\b/,
+  /(?:prep|cook|total) time:? \d|servings:? \d|\d+ \w+ ago\b|by .{0,80}\b\d{4}\b|.{0,60}\b(?:view|read) (?:online|in browser)/,
   /(?:copyright )?(?:©|\(c\) ?\d{4})|copyright \d{4}|your browser (?:does not|doesn['’]t)|media playback is|list of \d+ items|list \d+ of \d+|end of list/,
-  /(?:[a-z]{3,9},? )?(?:[a-z]{3,9}\.? \d\d?(?:st|nd|rd|th)?|\d\d? [a-z]{3,9}),? \d{4}$/,
+  /(?:[a-z]{3,9},? )?(?:[a-z]{3,9}\.? \d\d?(?:st|nd|rd|th)?|\d\d? [a-z]{3,9}),? \d{4}$|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w*\.? \d\d?$/,
 ];
 
 const ANYWHERE = anyOf([
@@ -43,7 +44,7 @@ const ANYWHERE = anyOf([
   /contributed (?:reporting|to this (?:report|story|article))|is a reader-supported publication|pic\.twitter\.com|a post shared by|view this post on instagram/,
   /(?:subscribe|sign(?:ing)? up) (?:to|for) (?:our|my|this)\b|(?:straight|delivered|directly|right) (?:to|in|into) your inbox|(?:becoming|become) a (?:free or )?paid subscriber/,
   /(?:this (?:web)?site|^we) uses? (?:cookies|akismet)|(?:enable|turn on) javascript (?:to|in|and)|^(?:please )?enable javascript/,
-  /\bfollow (?:him|her|them|us|me) (?:on|at) |would love to hear from you|\bour tip jar|document is subject to copyright/,
+  /\bfollow (?:him|her|them|us|me) (?:on|at) |would love to hear from you|check out (?:our )?job openings|\bour tip jar|document is subject to copyright/,
   /(?:let (?:us|me) know|a note|questions|thoughts)[^.]{0,60} in the comments|opinions expressed (?:in this|here|are)|views expressed (?:in this|here|are)/,
 ]);
 

@@ -110,9 +110,15 @@ class BlockCollector implements Visitor {
     this.#block = newBlock(block.text === '' && block.follows !== 'line' ? block.follows : follows);
   }
 
-  #noteImage({ width, height, class: classes = '' }: Attributes): void {
+  #noteImage({ width, height, alt = '', class: classes = '' }: Attributes): void {
+    if (this.#block.text !== '') return;
+    const href = this.#elements.at(-1)?.style.link?.href;
+    // A button drawn as a picture is not spoken, but may be the one that confirms a subscription.
+    const text = href ? tidy(alt) : '';
+    if (href && text) this.blocks.push({ ...newBlock('paragraph', text), links: [{ text, href }], isFurniture: true });
+
     const isIcon = Number(width) < 100 || Number(height) < 50 || /emoji|smiley|icon/.test(classes);
-    if (this.#block.text === '' && !isIcon) this.#block.follows = 'image';
+    if (!isIcon) this.#block.follows = 'image';
   }
 }
 

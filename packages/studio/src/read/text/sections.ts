@@ -14,7 +14,7 @@ const SPONSORED_PARAGRAPH =
   /^\W{0,3}(?:a message from [^:.]{1,50}|sponsor(?:ed)?(?: by [^:.]{1,50})?):|[.!]\*$|[([]sponsor(?:ed)?[)\]]$|^\*\w[^*]*$/i;
 
 const HOUSEKEEPING_HEADING = anyOf([
-  /^(?:share (?:the|this|with)\b|refer(?:rals?| a friend)|spread the word|become a (?:member|subscriber)|advertise|about the authors?|classifieds)/,
+  /^(?:share (?:the|this|with)\b|refer(?:rals?| a friend)|spread the word|become a (?:member|subscriber)|advertise|about the authors?|classifieds|work with (?:us|me)|we['’]re hiring)/,
   /^(?:want more\b|check out more|(?:what['’]d|what did|how did) you (?:think|like)|rate (?:this|today)|what['’]s in today|in (?:this|today['’]s) (?:issue|edition))/,
   /^(?:games?|puzzles?|answers?|(?:\w+ )?trivia|footnotes|references)\W*$/,
 ]);
@@ -61,14 +61,13 @@ function isLinkLike(block: Block | undefined): boolean {
   return !isHeading(block) && block.text.length < 120 && !endsSentence(block.text);
 }
 
-/** A section runs to the next heading or rule after its own text. With neither in sight, only its first paragraph goes. */
+/** A section runs to the next heading or rule after its own text. With neither in sight, only its first paragraph and list go. */
 function endOfSection(blocks: Block[], start: number): number {
   const ahead = blocks.slice(start, start + MAX_SECTION_BLOCKS);
   const firstText = ahead.findIndex((block) => !isHeading(block));
   const next = ahead.findIndex((block, index) => index > firstText && (isHeading(block) || block.follows === 'rule'));
   if (next >= 0) return start + next;
 
-  const rest = ahead.slice(firstText + 1);
-  const isLast = start + ahead.length === blocks.length && rest.every((block) => block.text.length < 120);
-  return isLast ? blocks.length : start + firstText + 1;
+  const nextParagraph = ahead.findIndex((block, index) => index > firstText && block.kind === 'paragraph');
+  return start + (nextParagraph >= 0 ? nextParagraph : ahead.length);
 }

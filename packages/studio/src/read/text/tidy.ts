@@ -21,7 +21,7 @@ export function tidy(text: string): string {
 }
 
 export function endsSentence(text: string): boolean {
-  return /[.!?。！？]["'”’»)\]]{0,3}$/.test(text.slice(-4));
+  return /[.!?。！？।؟]["'”’»)\]]{0,3}$/.test(text.slice(-4));
 }
 
 /** One case-insensitive pattern from many, each of which may itself have alternatives. */
