@@ -2,6 +2,7 @@ import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import type { StudioSettings } from '@daybrief/studio';
 import { z } from 'zod';
+import { appleEnvironment, readAppleSettings } from './accounts/apple/settings.ts';
 
 const path = z.string().transform((name) => resolve(name));
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
@@ -32,6 +33,15 @@ const environmentSchema = z.object({
   RUNS_AT_ONCE: wholeNumber(1, 64).default(4),
   PREPARE_HOURS: wholeNumber(0, 12).default(3),
   KEEP_EPISODES_DAYS: wholeNumber(14, 36_500).optional(),
+  TRUST_PROXY: list.default([]),
+  ALLOW_FREE_PURCHASES: z.stringbool({ error: 'must be true or false' }).optional(),
+  WEB_APP_DIR: path.optional(),
+  OPERATOR_CONTACT: z.string().optional(),
+  ...appleEnvironment,
+  MAIL_DOMAIN: z.string().trim().toLowerCase().optional(),
+  SMTP_PORT: wholeNumber(0, 65_535).optional(),
+  SMTP_CERT_FILE: path.optional(),
+  SMTP_KEY_FILE: path.optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], { error: 'must be debug, info, warn, error or silent' })
     .default('info'),
@@ -47,6 +57,7 @@ export function readConfig(environment: Record<string, string | undefined>) {
     throw new Error(parsed.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`).join('; '));
   }
   const env = parsed.data;
+  const apple = readAppleSettings(env);
   return {
     port: env.PORT,
     host: env.HOST,
@@ -65,6 +76,16 @@ export function readConfig(environment: Record<string, string | undefined>) {
     runsAtOnce: env.RUNS_AT_ONCE,
     prepareHours: env.PREPARE_HOURS,
     keepEpisodesDays: env.KEEP_EPISODES_DAYS,
+    trustProxy: env.TRUST_PROXY,
+    apple,
+    /** Purchases charge nothing, so a server that anyone can join takes them only when its operator says so. */
+    purchases: env.ALLOW_FREE_PURCHASES ?? apple === undefined,
+    webAppDir: env.WEB_APP_DIR,
+    operatorContact: env.OPERATOR_CONTACT,
+    mailDomain: env.MAIL_DOMAIN ?? URL.parse(env.PUBLIC_URL ?? '')?.hostname ?? 'localhost',
+    smtpPort: env.SMTP_PORT,
+    smtpCertFile: env.SMTP_CERT_FILE,
+    smtpKeyFile: env.SMTP_KEY_FILE,
     logLevel: env.LOG_LEVEL,
   };
 }

@@ -12,6 +12,8 @@ export interface Running {
   context: Context;
   /** Where the API listens. Empty without one. */
   url: string;
+  /** Where mail is received. Zero without an API. */
+  smtpPort: number;
   /** Finishes the requests in hand and gives unfinished jobs back to the queue. */
   stop(): Promise<void>;
 }
@@ -25,14 +27,20 @@ export async function run(
   started.defer(() => context.close());
 
   let url = '';
+  let smtpPort = 0;
   if (api) {
     const { buildApp } = await import('./http/app.ts');
     const app = await buildApp(context);
     started.defer(() => app.close());
     url = await app.listen({ port: config.port, host: config.host });
+
+    const { startMailListener } = await import('./mail/smtp.ts');
+    const mail = await startMailListener(context);
+    started.defer(() => mail.close());
+    smtpPort = mail.port;
   }
   if (jobs) await startJobs(context);
 
   const parts = started.move();
-  return { context, url, stop: () => parts.disposeAsync() };
+  return { context, url, smtpPort, stop: () => parts.disposeAsync() };
 }

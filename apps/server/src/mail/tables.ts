@@ -1,4 +1,4 @@
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { ownedBy } from '../accounts/tables.ts';
 import { instant } from '../database/columns.ts';
 import { episodes } from '../episodes/tables.ts';
@@ -8,6 +8,9 @@ export const inboundEmails = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     userId: ownedBy(),
+    /** A hash of what the message says, so that a second copy is recognised. */
+    fingerprint: text(),
+    /** The name of the sender; of a forward, the original sender. */
     sender: text().notNull(),
     subject: text().notNull(),
     bodyText: text().notNull(),
@@ -19,5 +22,5 @@ export const inboundEmails = pgTable(
     expiresAt: instant(),
     consumedByEpisodeId: uuid().references(() => episodes.id, { onDelete: 'cascade' }),
   },
-  (table) => [index().on(table.userId), index().on(table.consumedByEpisodeId)],
+  (table) => [unique().on(table.userId, table.fingerprint), index().on(table.consumedByEpisodeId)],
 );
