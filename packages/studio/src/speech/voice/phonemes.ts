@@ -1,0 +1,63 @@
+import { phonemize } from 'phonemizer';
+
+type Respelling = [RegExp, string];
+
+/** Marks that shape the tune of a sentence. eSpeak drops them, so it gets only the words between them. */
+const PUNCTUATION = /([,;:.!?…]+(?=\s|$)|—)/;
+
+/** eSpeak writes IPA, and Kokoro learnt English in an alphabet with one symbol for each diphthong and affricate. */
+const SHARED: Respelling[] = [
+  [/ʔˌ?n\u0329/g, 'tᵊn'],
+  [/(.)\u0329/g, 'ᵊ$1'],
+  [/aɪ/g, 'I'],
+  [/aʊ/g, 'W'],
+  [/ɔɪ/g, 'Y'],
+  [/eɪ/g, 'A'],
+  [/dʒ/g, 'ʤ'],
+  [/tʃ/g, 'ʧ'],
+  [/ʲ(?=[oə])/g, 'j'],
+  [/ɚɹ?/g, 'əɹ'],
+  [/r/g, 'ɹ'],
+  [/[xç]/g, 'k'],
+  [/ɬ/g, 'l'],
+  [/ɾ/g, 'T'],
+  [/ʔ/g, 't'],
+  [/\u0303/g, 'n'],
+];
+const AMERICAN: Respelling[] = [
+  [/oʊ/g, 'O'],
+  [/ɜːɹ?/g, 'ɜɹ'],
+  [/ɪə/g, 'iə'],
+  [/ː/g, ''],
+];
+const BRITISH: Respelling[] = [
+  [/əʊ/g, 'Q'],
+  [/eə/g, 'ɛː'],
+  [/iə/g, 'ɪə'],
+  [/æ/g, 'a'],
+];
+const LONE_VOWELS: Respelling[] = [
+  [/e/g, 'A'],
+  [/o/g, 'ɔ'],
+];
+
+/** Spoken words in Kokoro's phonemes, with their punctuation. */
+export async function phonemesOf(spoken: string, british: boolean): Promise<string> {
+  const respellings = [...SHARED, ...(british ? BRITISH : AMERICAN), ...LONE_VOWELS];
+  const plain = spoken
+    .replace(/[‘’]/g, "'")
+    .replace(/["“”]/g, '')
+    .replace(/\s*[()]|\s+[-–](?=\s)/g, ',');
+  let phonemes = '';
+  for (const [index, part] of plain.split(PUNCTUATION).entries()) {
+    const isMark = index % 2 === 1;
+    if (isMark) {
+      phonemes += phonemes && part.at(-1);
+    } else if (/[\p{L}\p{N}]/u.test(part)) {
+      const ipa = (await phonemize(part, british ? 'en' : 'en-us')).join(' ');
+      phonemes += ` ${respellings.reduce((text, [from, to]) => text.replace(from, to), ipa)}`;
+    }
+  }
+  // A heading has no full stop, and without one the voice breaks off in mid-air.
+  return phonemes.trim().replace(/([^.!?…,;:—])[,;:—]*$/, '$1.');
+}

@@ -1,0 +1,20 @@
+import type { VoiceId } from '@daybrief/contract';
+
+/** The speed that brings each voice to the show's one pace. */
+export const VOICE_SPEEDS: Record<VoiceId, number> = {
+  af_bella: 1.05,
+  af_sarah: 1.05,
+  am_fenrir: 1,
+  bm_george: 1.1,
+  af_heart: 1,
+  bf_emma: 1,
+  am_michael: 1.1,
+  am_puck: 1,
+};
+
+export const isBritish = (voice: VoiceId): boolean => voice.startsWith('b');
+
+/** A voice's style vectors, which come with the kokoro-js package. */
+export function voiceFile(voice: VoiceId): URL {
+  return new URL(`../voices/${voice}.bin`, import.meta.resolve('kokoro-js'));
+}
