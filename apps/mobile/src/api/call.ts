@@ -11,10 +11,13 @@ import { openUpgrade } from '../navigation/moves';
 import { endSession, useSession } from '../session/store';
 import { useConnectivity } from './connectivity';
 import { ApiError, OFFLINE_MESSAGE } from './error';
-import { CANCELLED, type Input, request, UNREACHABLE } from './request';
+import { CANCELLED, type Input, request } from './request';
 import { serverUrl } from './server';
 
-export const SLOW_CALL_MS = 10_000;
+const SLOW_CALL_MS = 10_000;
+
+/** For a call during which the server fetches a page. It allows itself ten seconds, and then says what went wrong. */
+export const FETCHING_CALL_MS = SLOW_CALL_MS + 3000;
 
 export interface CallOptions {
   /** For background work: no toast and no Upgrade screen. A 401 still ends the session. */
@@ -38,7 +41,7 @@ export async function call<Name extends EndpointName>(
   try {
     const server = serverUrl();
     if (isStale()) throw new ApiError(CANCELLED);
-    if (server === null) throw new ApiError(UNREACHABLE);
+    if (server === null) throw new ApiError({ code: 'no_server', message: 'Open your sign-in link first.' });
     if (!useConnectivity.getState().connected) throw new ApiError({ code: 'offline', message: OFFLINE_MESSAGE });
     const { timeoutMs = SLOW_CALL_MS, signal } = options;
     const reply = await request(name, input as Input, {
@@ -62,7 +65,7 @@ function respondTo(error: ApiError, endpoint: Endpoint, { quiet, inline }: CallO
     toast('You were signed out. Sign in again.', 'info');
     return;
   }
-  if (quiet || error.code === 'cancelled') return;
+  if (quiet || ['cancelled', 'no_server'].includes(error.code)) return;
   const limit = planLimitCodeSchema.safeParse(error.code).data;
   const isEdit = endpoint.method !== 'GET';
   if (limit) openUpgrade(limit);

@@ -4,7 +4,7 @@ export const OFFLINE_MESSAGE = "You're offline";
 
 /** A call that failed. Its message is written for the listener. */
 export class ApiError extends Error {
-  /** The server's code, or with no answer one of `offline`, `unreachable`, `slow` and `cancelled`. */
+  /** The server's code, or with no answer one of `offline`, `no_server`, `unreachable`, `slow` and `cancelled`. */
   readonly code: string;
   /** Null when the server did not answer. */
   readonly status: number | null;

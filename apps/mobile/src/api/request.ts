@@ -16,7 +16,7 @@ export interface Transport {
 }
 
 export const CANCELLED = { code: 'cancelled', message: 'The request was cancelled.' };
-export const UNREACHABLE = { code: 'unreachable', message: "Can't reach the server. Try again soon." };
+const UNREACHABLE = { code: 'unreachable', message: "Can't reach the server. Try again soon." };
 const SLOW = { code: 'slow', message: 'The server is taking too long. Try again soon.' };
 const UNREADABLE = { code: 'bad_reply', message: 'The server sent something unexpected. Try again soon.' };
 

@@ -2,7 +2,7 @@ import { API, type EndpointInput, type EndpointName, type EndpointReply } from '
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { z } from 'zod';
-import { create } from 'zustand';
+import { createStore, type StoreApi, useStore } from 'zustand';
 import { storedState } from '../storage/storedState';
 import { type CallOptions, call } from './call';
 import { onReconnect } from './connectivity';
@@ -20,47 +20,55 @@ type PlainRead = {
 export function resource<Name extends PlainRead>(name: Name) {
   type Data = EndpointReply<Name>;
   const schema = z.object({ data: API[name].reply.optional() }) as z.ZodType<{ data?: Data }>;
-  const useCache = storedState('account', name, schema, {});
-  const useFailed = create(() => false);
+  const cache = storedState('account', name, schema, {});
+  const failure = createStore(() => false);
   let revision = 0;
 
   /** Never rejects. An answer that an edit or a later fetch has overtaken is dropped. */
   async function refresh(options?: CallOptions): Promise<void> {
     const started = ++revision;
-    useFailed.setState(false);
+    failure.setState(false);
     try {
       const data = await call(name, {} as EndpointInput<Name>, options);
-      if (started === revision) useCache.setState({ data });
+      if (started === revision) cache.setState({ data });
     } catch (error) {
       ignoreApiError(error);
-      if (started === revision) useFailed.setState(true);
+      if (started === revision) failure.setState(true);
     }
   }
 
   function set(data: Data): void {
     revision++;
-    useCache.setState({ data });
+    cache.setState({ data });
   }
 
   /** Applies an edit that the server has accepted. */
   function update(change: (data: Data) => Data): void {
-    const { data } = useCache.getState();
+    const { data } = cache.getState();
     if (data === undefined) void refresh();
     else set(change(data));
   }
 
-  const useCached = () => useCache((state) => state.data);
+  return { cache, failure, refresh, set, update };
+}
 
-  /** Fetches whenever the screen comes into view, or the connection comes back. */
-  function useFresh() {
-    useFocusEffect(
-      useCallback(() => {
-        void refresh();
-        return onReconnect(() => void refresh({ quiet: true }));
-      }, []),
-    );
-    return { data: useCached(), failed: useFailed(), retry: () => refresh() };
-  }
+interface Resource<Data> {
+  cache: StoreApi<{ data?: Data }>;
+  failure: StoreApi<boolean>;
+  refresh(options?: CallOptions): Promise<void>;
+}
 
-  return { refresh, set, update, useCached, useFresh };
+export function useCached<Data>({ cache }: Resource<Data>): Data | undefined {
+  return useStore(cache, (state) => state.data);
+}
+
+/** Fetches whenever the screen comes into view, or the connection comes back. */
+export function useFresh<Data>(source: Resource<Data>) {
+  useFocusEffect(
+    useCallback(() => {
+      void source.refresh();
+      return onReconnect(() => void source.refresh({ quiet: true }));
+    }, [source]),
+  );
+  return { data: useCached(source), failed: useStore(source.failure), retry: () => source.refresh() };
 }

@@ -18,6 +18,7 @@ const KINDS = {
   secondary: { fill: 'well', ink: 'accent' },
   destructive: { fill: 'dangerWell', ink: 'danger' },
   plain: { fill: null, ink: 'accent' },
+  apple: { fill: 'apple', ink: 'appleInk' },
 } as const;
 
 export function Button({

@@ -9,7 +9,7 @@ export function DialogHost() {
   const styles = useStyles();
   const question = useQuestion((state) => state.open);
   if (!question) return null;
-  const { title, body, confirmLabel, cancelLabel = 'Cancel', answer } = question;
+  const { title, body, confirmLabel, cancelLabel = 'Cancel', harmless, answer } = question;
   return (
     <Modal
       transparent
@@ -28,7 +28,7 @@ export function DialogHost() {
           </Text>
           <Row gap="sm" wrap style={styles.actions}>
             <Button kind="plain" label={cancelLabel} onPress={() => answer(false)} />
-            <Button kind="destructive" label={confirmLabel} onPress={() => answer(true)} />
+            <Button kind={harmless ? 'primary' : 'destructive'} label={confirmLabel} onPress={() => answer(true)} />
           </Row>
         </View>
       </ScrollView>

@@ -5,6 +5,8 @@ export interface Question {
   body: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Draws the confirming button in the accent colour, not as a danger. */
+  harmless?: boolean;
 }
 
 export const useQuestion = create<{ open: (Question & { answer: (yes: boolean) => void }) | null }>(() => ({

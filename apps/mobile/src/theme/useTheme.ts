@@ -18,6 +18,7 @@ export function useTheme(): { scheme: Scheme; colors: Colors } {
 /** Builds a style sheet for each scheme, and returns the hook that picks the current one. */
 export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(build: (colors: Colors) => Sheet) {
   const sheets = { light: StyleSheet.create(build(COLORS.light)), dark: StyleSheet.create(build(COLORS.dark)) };
+  // biome-ignore lint/correctness/noComponentHookFactories: called once per module, so each hook keeps its identity
   return function useStyles(): Sheet {
     return sheets[useTheme().scheme];
   };

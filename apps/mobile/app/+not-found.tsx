@@ -1,0 +1,6 @@
+import { Redirect } from 'expo-router';
+import { FIRST_SCREEN, useStage } from '../src/navigation/stage';
+
+export default function NotFound() {
+  return <Redirect href={FIRST_SCREEN[useStage()]} />;
+}

@@ -1,0 +1,1 @@
+export { UpgradeModal as default } from '../../src/billing/UpgradeScreen';

@@ -1,0 +1,1 @@
+export { ShowSettingsScreen as default } from '../src/show/ShowSettingsScreen';

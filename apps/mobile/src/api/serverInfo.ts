@@ -1,0 +1,3 @@
+import { resource } from './resource';
+
+export const serverInfo = resource('serverInfo');

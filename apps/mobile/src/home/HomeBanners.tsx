@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { z } from 'zod';
+import { useFresh } from '../api/resource';
+import { Banner, useNow } from '../components';
+import { openUpgrade } from '../navigation/moves';
+import { dismissNotice, useNotices } from '../notifications/notices';
+import { openNotificationSettings, useNotificationPermission } from '../notifications/permission';
+import { sources } from '../sources/data';
+import { storedState } from '../storage/storedState';
+
+const CODE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+const useNotificationsHint = storedState('account', 'notificationsHint', z.object({ dismissed: z.boolean() }), {
+  dismissed: false,
+});
+
+export function HomeBanners() {
+  return (
+    <>
+      <CodeBanner />
+      <NotificationsBanner />
+      <NoticeBanner />
+      <NoSourcesBanner />
+    </>
+  );
+}
+
+/** One banner stands for every code that is waiting. */
+function CodeBanner() {
+  const now = useNow().getTime();
+  const codes = useNotices((state) => state.notices).filter(
+    ({ kind, createdAt }) => kind === 'code_received' && now - Date.parse(createdAt) < CODE_LIFETIME_MS,
+  );
+  if (codes.length === 0) return null;
+  function dismiss() {
+    for (const { id } of codes) dismissNotice(id);
+  }
+  function view() {
+    dismiss();
+    router.navigate('/sources?tab=newsletters');
+  }
+  return (
+    <Banner
+      icon="mark-email-unread"
+      message="Verification code received"
+      action={{ label: 'View', onPress: view }}
+      onClose={dismiss}
+    />
+  );
+}
+
+function NotificationsBanner() {
+  const denied = useNotificationPermission((state) => state.status === 'denied');
+  const dismissed = useNotificationsHint((state) => state.dismissed);
+  if (!denied || dismissed) return null;
+  return (
+    <Banner
+      icon="notifications-off"
+      message="Notifications are off. Your episodes are still delivered on time."
+      action={openNotificationSettings && { label: 'Turn on', onPress: openNotificationSettings }}
+      onClose={() => useNotificationsHint.setState({ dismissed: true })}
+    />
+  );
+}
+
+/** One at a time, so that a pile of them cannot push Home off the screen. */
+function NoticeBanner() {
+  const notice = useNotices((state) =>
+    state.notices.find(({ kind }) => kind === 'plan_lapsed' || kind === 'item_dropped'),
+  );
+  if (!notice) return null;
+  const action = notice.kind === 'plan_lapsed' ? { label: 'Renew', onPress: () => openUpgrade() } : undefined;
+  return (
+    <Banner icon="info-outline" message={notice.message} action={action} onClose={() => dismissNotice(notice.id)} />
+  );
+}
+
+function NoSourcesBanner() {
+  const { data } = useFresh(sources);
+  if (!data || data.some(({ enabled }) => enabled)) return null;
+  const action = { label: 'Browse', onPress: () => router.navigate('/sources?tab=catalog') };
+  return <Banner icon="rss-feed" message="Your show has no sources switched on." action={action} />;
+}

@@ -1,0 +1,29 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { Screen, Scroll } from '../components';
+import { refreshEpisodes } from '../episodes/actions';
+import { LatestEpisodeCard } from '../episodes/LatestEpisodeCard';
+import { FeedbackCard } from '../feedback/FeedbackCard';
+import { refreshAccount } from '../session/account';
+import { sharedItems } from '../share/queue';
+import { showSettings } from '../show/data';
+import { HomeBanners } from './HomeBanners';
+import { NextDeliveryCard } from './NextDeliveryCard';
+import { SharedItemsCard } from './SharedItemsCard';
+
+const refreshAll = () =>
+  Promise.all([refreshAccount(), refreshEpisodes(), showSettings.refresh(), sharedItems.refresh()]);
+
+export function HomeScreen() {
+  useFocusEffect(useCallback(() => void refreshAccount(), []));
+  return (
+    <Screen title="Daybrief" banners={<HomeBanners />}>
+      <Scroll onRefresh={refreshAll}>
+        <NextDeliveryCard />
+        <LatestEpisodeCard />
+        <SharedItemsCard />
+        <FeedbackCard />
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useFresh } from '../api/resource';
+import { Button, Card, Icon, Row, Text, Touchable, useNow } from '../components';
+import { generateEpisode } from '../episodes/actions';
+import { useEpisodes } from '../episodes/store';
+import { useAccount } from '../session/store';
+import { nextDeliveryOf, showSettings } from '../show/data';
+import { describeDay, describeShow, describeTime } from '../show/wording';
+
+export function NextDeliveryCard() {
+  const now = useNow();
+  const account = useAccount();
+  const show = useFresh(showSettings).data;
+  const noneUnderWay = useEpisodes((state) => state.episodes.every(({ status }) => status === 'failed'));
+
+  // The server's word stands until its time has passed; after that, and offline, the schedule gives the next.
+  const promised = account?.nextDeliveryAt ? new Date(account.nextDeliveryAt) : null;
+  const next = promised && promised > now ? promised : show && nextDeliveryOf(show, now);
+  const [time, day] = next ? [describeTime(next), describeDay(next, now)] : ['--:--', 'Not known yet'];
+  return (
+    <Card label="Next delivery">
+      <Touchable
+        label={`Next delivery: ${day} at ${time}. Open Show Settings`}
+        onPress={() => router.navigate('/show-settings')}
+      >
+        <Row>
+          <View style={styles.text}>
+            <Text variant="display">{time}</Text>
+            <Text variant="cardTitle">{day}</Text>
+            {show && (
+              <Text variant="supporting" color="inkSoft">
+                {describeShow(show)}
+              </Text>
+            )}
+          </View>
+          <Icon name="chevron-right" />
+        </Row>
+      </Touchable>
+      {!account?.firstEpisodeAt && noneUnderWay && (
+        <Button icon="auto-awesome" label="Generate first episode now" onPress={generateEpisode} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, gap: 2 },
+});

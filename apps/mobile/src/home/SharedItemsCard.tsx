@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { useFresh } from '../api/resource';
+import { Card, IconButton, IconTile, MediaRow } from '../components';
+import { onNotice } from '../notifications/notices';
+import { deleteSharedItem, sharedItems, unqueue, useShareQueue } from '../share/queue';
+import { hostOf } from '../sources/rules';
+
+export function SharedItemsCard() {
+  const waiting = useFresh(sharedItems).data ?? [];
+  const unsent = useShareQueue((state) => state.items).filter(({ id }) => !waiting.some((item) => item.id === id));
+  useEffect(() => onNotice(() => void sharedItems.refresh({ quiet: true })), []);
+  if (waiting.length + unsent.length === 0) return null;
+  return (
+    <Card label="Shared for your next episode">
+      {waiting.map((item) => (
+        <MediaRow key={item.id} inset leading={<IconTile name="link" />} title={item.title} detail={hostOf(item.url)}>
+          <IconButton icon="close" size={20} label={`Remove ${item.title}`} onPress={() => deleteSharedItem(item)} />
+        </MediaRow>
+      ))}
+      {unsent.map(({ id, url, title = hostOf(url) }) => (
+        <MediaRow key={id} inset leading={<IconTile name="cloud-off" />} title={title} detail="Waiting to be sent">
+          <IconButton icon="close" size={20} label={`Remove ${title}`} onPress={() => unqueue(id)} />
+        </MediaRow>
+      ))}
+    </Card>
+  );
+}

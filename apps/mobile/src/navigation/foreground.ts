@@ -1,0 +1,6 @@
+import { AppState } from 'react-native';
+
+export function onForeground(handler: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && handler());
+  return () => subscription?.remove();
+}

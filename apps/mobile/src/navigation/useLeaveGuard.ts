@@ -1,0 +1,24 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { confirm } from '../components';
+import { goBack } from './moves';
+
+/** Asks before unsaved changes are lost. Returns the way to leave without being asked, for after a save. */
+export function useLeaveGuard(unsaved: boolean): () => void {
+  const navigation = useNavigation();
+  const saved = useRef(false);
+  usePreventRemove(unsaved, async ({ data }) => {
+    const question = {
+      title: 'Discard changes?',
+      body: 'Your changes have not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    };
+    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+  return () => {
+    saved.current = true;
+    goBack();
+  };
+}

@@ -1,0 +1,85 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useCached } from '../api/resource';
+import { Button, ProgressBar, Screen, Scroll, Text } from '../components';
+import { askForNotifications } from '../notifications/permission';
+import { saveShow } from '../show/data';
+import { FIRST_SHOW, isValid, problemsOf } from '../show/draft';
+import { FormatCard } from '../show/FormatCard';
+import { LengthCard } from '../show/LengthCard';
+import { ScheduleCard } from '../show/ScheduleCard';
+import { VoicesCard } from '../show/VoicesCard';
+import { sources } from '../sources/data';
+import { SPACE } from '../theme';
+import { PacksStep } from './PacksStep';
+
+const STEPS = [
+  { title: 'What do you read?', hint: 'Pick a pack or two. You can add your own feeds and newsletters later.' },
+  { title: 'Who tells it?', hint: 'Choose how your show sounds. Every voice has a preview.' },
+  { title: 'When do you listen?', hint: 'A new episode will be waiting at this time.' },
+];
+
+export function OnboardingScreen() {
+  const [step, setStep] = useState(1);
+  const [show, setShow] = useState(FIRST_SHOW);
+  const hasSources = (useCached(sources) ?? []).length > 0;
+  const back = () => setStep(step - 1);
+  const next = () => setStep(step + 1);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || step === 1) return;
+      return BackHandler.addEventListener('hardwareBackPress', () => {
+        setStep(step - 1);
+        return true;
+      }).remove;
+    }, [step]),
+  );
+
+  async function finish() {
+    await saveShow(show);
+    void askForNotifications();
+  }
+
+  const { cohostVoice, guestPool } = problemsOf(show);
+  const footer = {
+    1: hasSources ? (
+      <Button label="Continue" onPress={next} />
+    ) : (
+      <Button kind="secondary" label="Skip for now" onPress={next} />
+    ),
+    2: <Button label="Continue" disabled={Boolean(cohostVoice ?? guestPool)} onPress={next} />,
+    3: <Button label="Finish" disabled={!isValid(show)} onPress={finish} />,
+  }[step];
+  const card = { show, onChange: setShow };
+  return (
+    <Screen
+      title={`Step ${step} of ${STEPS.length}`}
+      leading={step > 1 ? 'back' : undefined}
+      onLeave={back}
+      banners={<ProgressBar label="Setting up" fraction={step / STEPS.length} />}
+      footer={footer}
+    >
+      <Scroll key={step}>
+        <View style={styles.intro}>
+          <Text role="heading" variant="screenTitle">
+            {STEPS[step - 1]?.title}
+          </Text>
+          <Text variant="reading" color="inkSoft">
+            {STEPS[step - 1]?.hint}
+          </Text>
+        </View>
+        {step === 1 && <PacksStep />}
+        {step === 2 && <FormatCard {...card} />}
+        {step === 2 && <VoicesCard {...card} />}
+        {step === 3 && <LengthCard {...card} />}
+        {step === 3 && <ScheduleCard {...card} />}
+      </Scroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: SPACE.xs, paddingTop: SPACE.sm },
+});

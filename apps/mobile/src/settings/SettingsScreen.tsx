@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFresh } from '../api/resource';
+import { Divider, LinkRow, Screen, Scroll, Sheet, SheetRow, Text } from '../components';
+import { usePlan } from '../session/store';
+import { showSettings } from '../show/data';
+import { describeShow } from '../show/wording';
+import { SPACE, type ThemeChoice, useThemeChoice } from '../theme';
+
+const THEMES: Record<ThemeChoice, string> = { system: 'Same as the system', light: 'Light', dark: 'Dark' };
+
+export function SettingsScreen() {
+  const show = useFresh(showSettings).data;
+  const plan = usePlan() === 'paid' ? 'Daybrief Plus' : 'Free plan';
+  return (
+    <Screen title="Settings">
+      <Scroll flush>
+        <Group label="Your show">
+          <LinkRow
+            icon="tune"
+            title="Show Settings"
+            summary={show ? describeShow(show) : 'Format, voices and schedule'}
+            onPress={() => router.navigate('/show-settings')}
+          />
+        </Group>
+        <Group label="This device">
+          <LinkRow
+            icon="file-download"
+            title="Downloads"
+            summary="Episodes kept for offline listening"
+            onPress={() => router.navigate('/downloads')}
+          />
+          <View style={styles.inset}>
+            <Divider />
+          </View>
+          <ThemeRow />
+        </Group>
+        <Group label="You">
+          <LinkRow
+            icon="account-circle"
+            title="Account"
+            summary={`${plan} · Private feed`}
+            onPress={() => router.navigate('/account')}
+          />
+        </Group>
+      </Scroll>
+    </Screen>
+  );
+}
+
+function Group({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View>
+      <Text role="heading" weight={600} color="accent" style={styles.label}>
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function ThemeRow() {
+  const current = useThemeChoice((state) => state.choice);
+  const [open, setOpen] = useState(false);
+  function choose(choice: ThemeChoice) {
+    useThemeChoice.setState({ choice });
+    setOpen(false);
+  }
+  return (
+    <>
+      <LinkRow icon="brightness-6" title="Theme" summary={THEMES[current]} onPress={() => setOpen(true)} />
+      <Sheet visible={open} title="Theme" onClose={() => setOpen(false)}>
+        {(Object.keys(THEMES) as ThemeChoice[]).map((choice) => (
+          <SheetRow key={choice} label={THEMES[choice]} selected={choice === current} onPress={() => choose(choice)} />
+        ))}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.xl, paddingBottom: SPACE.xs },
+  inset: { marginLeft: 60, marginRight: SPACE.xl },
+});

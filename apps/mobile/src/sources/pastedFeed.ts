@@ -1,0 +1,45 @@
+import type { EndpointReply } from '@daybrief/contract';
+import { create } from 'zustand';
+import { call, FETCHING_CALL_MS } from '../api/call';
+import { ApiError } from '../api/error';
+import { toast } from '../components';
+import { onSignOut } from '../session/store';
+import { addSource } from './data';
+
+interface PastedFeed {
+  text: string;
+  preview: EndpointReply<'validateFeed'> | null;
+  problem: string | null;
+}
+
+const EMPTY: PastedFeed = { text: '', preview: null, problem: null };
+const OPTIONS = { inline: true, timeoutMs: FETCHING_CALL_MS };
+
+/** Kept outside the card, so that a look at another tab does not lose the address. */
+export const usePastedFeed = create(() => EMPTY);
+
+export const typeAddress = (text: string) => usePastedFeed.setState({ ...EMPTY, text });
+
+onSignOut(() => typeAddress(''));
+
+/** Runs a step, and shows its result only if the field still holds the same address. */
+async function step(action: (url: string) => Promise<Partial<PastedFeed>>): Promise<void> {
+  const { text } = usePastedFeed.getState();
+  const result = await action(text).catch((error: unknown) => {
+    if (!(error instanceof ApiError && error.isRefusal)) throw error;
+    const unnamed =
+      ['invalid_feed', 'invalid_request'].includes(error.code) && !error.message.startsWith('Invalid feed');
+    return { preview: null, problem: unnamed ? `Invalid feed. ${error.message}` : error.message };
+  });
+  if (usePastedFeed.getState().text === text) usePastedFeed.setState(result);
+}
+
+export const checkAddress = () =>
+  step(async (url) => ({ preview: await call('validateFeed', { body: { url } }, OPTIONS), problem: null }));
+
+export const addPreviewed = ({ feedUrl, title }: NonNullable<PastedFeed['preview']>) =>
+  step(async () => {
+    await addSource({ kind: 'rss', feedUrl }, OPTIONS);
+    toast(`Added ${title}`);
+    return EMPTY;
+  });
