@@ -4,12 +4,14 @@ import { type Config, studioSettings } from './config.ts';
 import { connect, type Database } from './database/database.ts';
 import { Queue } from './jobs/queue.ts';
 import { openLog } from './log.ts';
+import { type LoadedCatalog, loadCatalog } from './sources/catalog.ts';
 import { openReader, type Reader } from './studio/reader.ts';
 import { openStudioProcess, type ServerStudio } from './studio/studio.ts';
 
 /** Everything that routes and jobs depend on. */
 export interface Context {
   config: Config;
+  catalog: LoadedCatalog;
   db: Database;
   clock: Clock;
   log: Logger;
@@ -25,6 +27,7 @@ export type Overrides = Partial<Pick<Context, 'clock' | 'log' | 'studio'>>;
 /** Connects and migrates. No job is taken and no child process starts until something asks. */
 export async function openContext(config: Config, overrides: Overrides = {}): Promise<Context> {
   const { clock = systemClock, log = openLog(config) } = overrides;
+  const catalog = await loadCatalog(config.catalogFile);
   await using opened = new AsyncDisposableStack();
   const closeLater = <Part extends { close(): Promise<void> }>(part: Part) => opened.adopt(part, () => part.close());
 
@@ -36,5 +39,5 @@ export async function openContext(config: Config, overrides: Overrides = {}): Pr
 
   const parts = opened.move();
   const { db, vacuum } = connection;
-  return { config, db, clock, log, queue, reader, studio, vacuum, close: () => parts.disposeAsync() };
+  return { config, catalog, db, clock, log, queue, reader, studio, vacuum, close: () => parts.disposeAsync() };
 }

@@ -1,5 +1,6 @@
 import type { Config } from './config.ts';
 import { type Context, type Overrides, openContext } from './context.ts';
+import { ownOrigin } from './http/origin.ts';
 import { startJobs } from './jobs/start.ts';
 
 export interface RunOptions extends Overrides {
@@ -33,6 +34,10 @@ export async function run(
     const app = await buildApp(context);
     started.defer(() => app.close());
     url = await app.listen({ port: config.port, host: config.host });
+
+    const { openOperatorChannel } = await import('./operator/channel.ts');
+    const channel = await openOperatorChannel(context, ownOrigin(config, Number(new URL(url).port || 80)));
+    started.defer(() => channel.close());
 
     const { startMailListener } = await import('./mail/smtp.ts');
     const mail = await startMailListener(context);

@@ -26,7 +26,7 @@ export const serverInfoSchema = z.object({
   /** Whether Apple sign-in is set up; without it, the owner signs in by link. */
   appleSignIn: z.boolean(),
   /** For Apple's web flow, on Android and in browsers. */
-  appleWeb: z.object({ clientId: z.string(), redirectUri: z.string() }).nullable(),
+  appleWeb: z.object({ clientId: z.string(), redirectUri: z.string(), authorizeUrl: z.string() }).nullable(),
   purchases: z.boolean(),
   termsUrl: z.string(),
   privacyUrl: z.string(),

@@ -22,6 +22,23 @@ program
   .action(async () => (await import('./serve.ts')).worker());
 
 program
+  .command('link')
+  .description("print a new sign-in link for the running server's owner")
+  .action(async () => (await import('./link.ts')).link());
+
+program
+  .command('feedback')
+  .description("print listeners' feedback from the running server, newest first")
+  .option('--count <n>', 'how many', '100')
+  .action(async (flags) => (await import('./feedback.ts')).printFeedback(flags));
+
+program
+  .command('check-catalog')
+  .description('fetch every feed of a catalog and say which cannot be read')
+  .argument('[file]', 'a catalog file (default: the one that the server uses)')
+  .action(async (file) => (await import('./check-catalog.ts')).checkCatalog(file));
+
+program
   .command('models')
   .description('download every model ahead')
   .action(async () => (await import('./models.ts')).downloadModels());

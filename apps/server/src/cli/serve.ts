@@ -1,9 +1,12 @@
 import { readConfig } from '../config.ts';
 import { type Running, run } from '../run.ts';
+import { printOwnerLinks } from './link.ts';
 
 export async function serve(): Promise<void> {
   const running = await run(readConfig(process.env));
   running.context.log.info({ url: running.url }, 'serving');
+  const { apple, dataDir } = running.context.config;
+  if (!apple) await printOwnerLinks(dataDir);
   await workUntilStopped(running);
 }
 

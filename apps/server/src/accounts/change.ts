@@ -1,0 +1,18 @@
+import type { Plan } from '@daybrief/contract';
+import { planOf } from '../billing/plan.ts';
+import type { Context } from '../context.ts';
+import type { Transaction } from '../database/database.ts';
+import { lockListener } from '../delivery/listener.ts';
+import { signedOut } from '../http/refusal.ts';
+
+/** Makes one listener's changes one after another, so that simultaneous requests cannot pass a limit together. */
+export function changeListener<Result>(
+  { db, clock }: Context,
+  userId: string,
+  change: (tx: Transaction, plan: Plan) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    if (!(await lockListener(tx, userId))) throw signedOut();
+    return change(tx, await planOf(tx, userId, clock.now()));
+  });
+}

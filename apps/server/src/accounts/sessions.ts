@@ -1,0 +1,39 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Database } from '../database/database.ts';
+import { signedOut } from '../http/refusal.ts';
+import { bearerToken, digest, newSecret } from './secrets.ts';
+import { sessions, users } from './tables.ts';
+
+/** Who is asking. */
+export interface Caller {
+  userId: string;
+  sessionHash: string;
+  feedToken: string;
+}
+
+export async function startSession(db: Database, userId: string, now: Date): Promise<string> {
+  const token = newSecret();
+  await db.insert(sessions).values({ tokenHash: digest(token), userId, createdAt: now });
+  return token;
+}
+
+export async function endSession(db: Database, sessionHash: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, sessionHash));
+}
+
+/** Asks the database each time, so that a sign-out holds at once in every process. */
+export function authenticator(db: Database): (authorization: string | undefined) => Promise<Caller> {
+  const findCaller = db
+    .select({ userId: sessions.userId, sessionHash: sessions.tokenHash, feedToken: users.feedToken })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_caller');
+
+  return async (authorization) => {
+    const token = bearerToken(authorization);
+    const [caller] = token ? await findCaller.execute({ tokenHash: digest(token) }) : [];
+    if (!caller) throw signedOut();
+    return caller;
+  };
+}

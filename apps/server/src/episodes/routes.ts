@@ -1,0 +1,41 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context.ts';
+import { generateNow, retryEpisode } from '../delivery/index.ts';
+import { notFound } from '../http/refusal.ts';
+import { addRoute } from '../http/route.ts';
+import { describeEpisode, describePlayback, describeScript } from './describe.ts';
+import { playbackWriter } from './playback.ts';
+import { findEpisode, libraryReader } from './queries.ts';
+
+export function episodeRoutes(app: FastifyInstance, context: Context): void {
+  const { db, clock } = context;
+  const readLibrary = libraryReader(db);
+  const writePlayback = playbackWriter(db);
+
+  addRoute(app, 'listEpisodes', { perMinute: 600 }, async (call) => {
+    const page = await readLibrary({ userId: call.userId, ...call.query });
+    return page.map((listed) => describeEpisode(listed, call));
+  });
+
+  addRoute(app, 'getEpisode', { perMinute: 600 }, async (call) => {
+    const found = await findEpisode(db, call.userId, call.params.id);
+    if (!found) throw notFound('episode');
+    return { ...describeEpisode(found, call), ...describeScript(found.script) };
+  });
+
+  addRoute(app, 'generateEpisode', { perMinute: 30 }, async (call) => {
+    const episode = await generateNow(context, call.userId);
+    return describeEpisode({ episode, playback: null }, call);
+  });
+
+  addRoute(app, 'retryEpisode', { perMinute: 30 }, async (call) => {
+    const episode = await retryEpisode(context, call.userId, call.params.id);
+    return describeEpisode({ episode, playback: null }, call);
+  });
+
+  addRoute(app, 'savePlayback', { perMinute: 600 }, async ({ userId, body }) => {
+    const standing = await writePlayback(userId, body, clock.now());
+    if (!standing) throw notFound('episode');
+    return describePlayback(standing);
+  });
+}

@@ -1,0 +1,27 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context.ts';
+import { addRoute } from '../http/route.ts';
+import { noticesAfter } from './notices.ts';
+import { deviceTokens } from './tables.ts';
+import { openWaitingRoom } from './waiting-room.ts';
+
+export function noticeRoutes(app: FastifyInstance, context: Context): void {
+  const { db } = context;
+  const room = openWaitingRoom(context);
+  app.addHook('preClose', async () => room.close());
+
+  addRoute(app, 'listNotices', { perMinute: 300 }, async ({ userId, query: { after, waitSec }, reply }) => {
+    const hungUp = new Promise((resolve) => reply.raw.once('close', resolve));
+    const found = await noticesAfter(db, userId, after);
+    if (found.length > 0 || waitSec === 0) return found;
+    await room.wait(userId, after, waitSec, hungUp);
+    return reply.raw.destroyed ? [] : noticesAfter(db, userId, after);
+  });
+
+  addRoute(app, 'registerDevice', { perMinute: 30 }, async ({ userId, sessionHash, body }) => {
+    await db
+      .insert(deviceTokens)
+      .values({ ...body, userId, sessionHash })
+      .onConflictDoUpdate({ target: deviceTokens.sessionHash, set: body });
+  });
+}

@@ -1,0 +1,48 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context.ts';
+import { limitedTo } from '../http/route.ts';
+import { type Section, sendPage } from './html.ts';
+
+const TERMS: Section[] = [
+  [
+    'The service',
+    'Daybrief reads the sources you choose and makes a spoken show from them. Its scripts and voices are made by software and can be wrong, so follow the links in the show notes before you rely on a story. It comes without warranty.',
+  ],
+  [
+    'Your sources',
+    'Add only feeds, articles and newsletters that you are entitled to read. Their publishers keep their rights. Episodes are for your own listening: do not publish them or your private feed address.',
+  ],
+  [
+    'The paid plan',
+    'The plan runs for the period shown when you buy it. This server is connected to no store, so it charges nothing and does not renew the plan for you. When the period ends, your show is fitted to the free plan and you are told. Your episodes stay.',
+  ],
+  [
+    'Leaving',
+    'You can delete your account at any time under Account. The operator may close an account that harms the service.',
+  ],
+];
+
+const PRIVACY: Section[] = [
+  [
+    'What is kept',
+    'Your Apple account identifier and the e-mail address that Apple passes on, your time zone, show settings, sources, plan, episodes and listening positions, the articles you share, mail sent to your alias, your feedback and a token for each of your devices. Verification codes are deleted after 24 hours.',
+  ],
+  [
+    'What it is used for',
+    'Only to make, deliver and play your show. The operator of this server can read your feedback and has access to its storage. There is no advertising, analytics or sale of data.',
+  ],
+  [
+    'Who else sees it',
+    "Scripts and voices are made on this server, and nothing is sent to an AI service. Publishers see this server fetch their feeds and the pages you share. Apple handles sign-in. Dictation uses your device's own speech recognition, which may send the sound to its maker. A podcast app that you give your private feed address can fetch your episodes, and so can anyone else who has it, until you regenerate it.",
+  ],
+  [
+    'Deleting it',
+    "Deleting your account removes your records, your audio and your alias from this server at once, and asks Apple to end its link to Daybrief. Copies in the operator's backups last as long as those backups do.",
+  ],
+];
+
+export function legalRoutes(app: FastifyInstance, { config }: Context): void {
+  const contact: Section = ['Contact', config.operatorContact ?? 'Use the feedback box on the Home tab.'];
+  app.get('/terms', limitedTo(120), (_request, reply) => sendPage(reply, 'Terms of use', [...TERMS, contact]));
+  app.get('/privacy', limitedTo(120), (_request, reply) => sendPage(reply, 'Privacy', [...PRIVACY, contact]));
+}

@@ -1,0 +1,54 @@
+import { and, eq } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+import { changeListener } from '../accounts/change.ts';
+import type { Context } from '../context.ts';
+import { releaseFeed } from '../delivery/index.ts';
+import { notFound } from '../http/refusal.ts';
+import { addRoute } from '../http/route.ts';
+import { addFromCatalog, addPack, addPasted, previewFeed } from './adding.ts';
+import { sourcesOf } from './queries.ts';
+import { requireRoomForPasted, requireUnlocked } from './rules.ts';
+import { sources } from './tables.ts';
+
+export function sourceRoutes(app: FastifyInstance, context: Context): void {
+  const { catalog, db } = context;
+
+  addRoute(app, 'getCatalog', { perMinute: 120 }, async () => catalog);
+
+  addRoute(app, 'listSources', { perMinute: 300 }, ({ userId }) => sourcesOf(db, userId));
+
+  addRoute(app, 'validateFeed', { perMinute: 60 }, ({ userId, body }) => previewFeed(context, userId, body.url));
+
+  addRoute(app, 'addSource', { perMinute: 120 }, ({ userId, body }) => {
+    if (body.kind === 'catalog') return addFromCatalog(context, userId, body.catalogId);
+    if (body.kind === 'pack') return addPack(context, userId, body.packId);
+    return addPasted(context, userId, body.feedUrl);
+  });
+
+  addRoute(app, 'updateSource', { perMinute: 240 }, ({ userId, params, body: { enabled } }) =>
+    changeListener(context, userId, async (tx, plan) => {
+      const followed = await sourcesOf(tx, userId);
+      const source = followed.find(({ id }) => id === params.id);
+      if (!source) throw notFound('source');
+
+      // A lapse switches off what the free plan does not cover, and it must stay off.
+      if (enabled && !source.enabled) {
+        const entry = catalog.find(source.catalogId ?? '');
+        const switchedOn = followed.filter((other) => other.enabled);
+        if (entry) requireUnlocked(entry, plan);
+        if (source.kind === 'rss') requireRoomForPasted(switchedOn, plan);
+      }
+      await tx.update(sources).set({ enabled }).where(eq(sources.id, source.id));
+      return { ...source, enabled };
+    }),
+  );
+
+  addRoute(app, 'deleteSource', { perMinute: 240 }, ({ userId, params }) =>
+    changeListener(context, userId, async (tx) => {
+      const isTheSource = and(eq(sources.id, params.id), eq(sources.userId, userId));
+      const [deleted] = await tx.delete(sources).where(isTheSource).returning();
+      if (!deleted) throw notFound('source');
+      await releaseFeed(context, tx, deleted.feedId);
+    }),
+  );
+}
