@@ -1,10 +1,41 @@
+import { sayAbbreviations } from './abbreviations.ts';
+import { sayAddresses } from './addresses.ts';
+import { calmShouting, sayCapitals } from './capitals.ts';
+import { sayCodes, sayLabels } from './codes.ts';
+import { sayDates } from './dates.ts';
+import { stripMarkup } from './markup.ts';
+import { sayMoney } from './money.ts';
+import { sayArithmetic, sayNumbers } from './numbers.ts';
 import { loadPronunciations, type Pronunciations, pronounce } from './pronunciations.ts';
+import { sayRomanNumerals } from './roman.ts';
+import { sayComparisons, saySymbols } from './symbols.ts';
+import { sayTimes } from './times.ts';
+import { sayUnits } from './units.ts';
 
 export { loadPronunciations, type Pronunciations };
 
 const builtIn = loadPronunciations();
 
-/** The words of a text as a newsreader says them. */
+/** The particular comes before the general: each step takes the figures it understands and leaves the rest. */
+const STEPS = [
+  calmShouting,
+  sayComparisons,
+  sayMoney,
+  sayAbbreviations,
+  sayRomanNumerals,
+  sayDates,
+  sayTimes,
+  sayLabels,
+  sayUnits,
+  sayArithmetic,
+  sayCodes,
+  sayNumbers,
+  sayCapitals,
+  saySymbols,
+];
+
+/** The words of a text as a newsreader says them, with the punctuation that guides the voice. */
 export function spokenForm(text: string, pronunciations: Pronunciations = builtIn): string {
-  return pronounce(text, pronunciations).replace(/\s+/g, ' ').trim();
+  const plain = pronounce(sayAddresses(stripMarkup(text)), pronunciations);
+  return STEPS.reduce((said, step) => step(said), plain);
 }

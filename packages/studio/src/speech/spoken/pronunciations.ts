@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { BUILT_IN } from './names.ts';
+import { anyOf, END, pattern } from './words.ts';
 
 /** Written forms and how to say them, ready to apply. */
 export interface Pronunciations {
@@ -8,8 +9,7 @@ export interface Pronunciations {
 }
 
 function compile(sayings: Map<string, string>): Pronunciations {
-  const longestFirst = [...sayings.keys()].sort((a, b) => b.length - a.length).map(RegExp.escape);
-  return { sayings, pattern: new RegExp(`(?<![\\p{L}\\p{N}])(?:${longestFirst.join('|')})(?![\\p{L}\\p{N}])`, 'gu') };
+  return { sayings, pattern: pattern(String.raw`(?<![\p{L}\d])${anyOf(sayings.keys())}${END}`) };
 }
 
 function parse(text: string, file: string): [string, string][] {
@@ -40,9 +40,9 @@ function readList(file: string): string {
 
 /** The built-in list, with the operator's file on top of it. */
 export function loadPronunciations(file?: string): Pronunciations {
-  return compile(new Map([...Object.entries(BUILT_IN), ...(file ? parse(readList(file), file) : [])]));
+  return compile(new Map([...BUILT_IN, ...(file ? parse(readList(file), file) : [])]));
 }
 
-export function pronounce(text: string, { sayings, pattern }: Pronunciations): string {
-  return text.replace(pattern, (written) => sayings.get(written) ?? written);
+export function pronounce(text: string, list: Pronunciations): string {
+  return text.replace(list.pattern, (written) => list.sayings.get(written) ?? written);
 }

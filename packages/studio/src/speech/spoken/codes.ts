@@ -1,0 +1,62 @@
+import { rewrite } from './context.ts';
+import { anyOf, digits, END, inPairs, letters, pattern, quantity, START, table } from './words.ts';
+
+const IDIOMS = table(`24/7 = twenty-four seven; 9/11 = nine eleven; 7/7 = seven seven; 50/50, 50-50 = fifty-fifty
+  20/20 = twenty-twenty; 401(k), 401k, 401K = four oh one K; 7-Eleven = Seven Eleven; 007 = double oh seven
+  1080p = ten eighty P; 720p = seven twenty P; 1440p = fourteen forty P`);
+
+const IDIOM = pattern(String.raw`(?<![\p{L}\d\p{Sc}/]|\d[.,])${anyOf(IDIOMS.keys())}(?![\d/%]|\p{L}{2})`);
+const PHONE = pattern(
+  String.raw`(?<![\p{L}\d\p{Sc}]|\d[.,])(?:\+\d{1,3}(?:[ .-]\(?\d{1,5}\)?){2,5}|(?:1[ -])?(?:\(\d{3}\) ?|\d{3}[.-])\d{3}[.-]\d{4}` +
+    String.raw`|0\d{2,4} \d{3,6}(?: \d{3,4})?|555-\d{4})${END}`,
+);
+const DIALLED = pattern(
+  String.raw`(?<=\b(?:call(?:s|ed|ing)?|dial(?:l?ed|l?ing)?|text(?:ing)?|code(?: is)?|zip|PIN|extension):? )\d{3,10}(?:-\d{4})?(?![\p{L}\d]|[.,]\d| (?:people|times))` +
+    String.raw`|${START}(?:911|999|988)(?= (?:call|dispatch|operator|emergency|hotline|lifeline))`,
+  'i',
+);
+const DOTTED = pattern(
+  String.raw`(?<![\d.\p{Sc}])(?<v>\bv)?(?<parts>\d{1,9}(?:\.\d{1,9}){2,7})(?!\d)|\bv(?<short>\d{1,3}\.\d{1,3})${END}`,
+);
+const MODEL = pattern(
+  String.raw`(?<=\b(?:Boeing|Airbus|Flight|flight|Room|room|Route|Highway|Interstate|Porsche|RTX|GTX|RX|Xbox|Microsoft|Office|Section|Form) )(?<figure>[1-9]\d{2,3})(?![\d]|[.,]\d|%)`,
+);
+const LETTER_DASH = pattern(String.raw`(?<=\p{L})(?<!\bA)-(?=\d)`);
+const MIXED = pattern(
+  String.raw`(?<![\p{L}\d])(?=[\p{L}\d.]{0,30}?(?:\p{L}\d|\d\p{L}))(?:[\p{L}\d]|(?<=\d)[.,](?=\d))+`,
+);
+
+const sayGroups = (written: string) => (written.match(/\d+/g) ?? []).map(digits).join(', ');
+const sayVersion = (written: string) => written.split('.').map(quantity).join(' point ');
+
+/** Figures that are labels and not quantities: telephone numbers, versions and model numbers. */
+export function sayLabels(text: string): string {
+  let said = rewrite(text, IDIOM, (_, __, written) => IDIOMS.get(written));
+  said = rewrite(said, PHONE, (_, __, written) => (written.startsWith('+') ? 'plus ' : '') + sayGroups(written));
+  said = rewrite(said, DIALLED, (_, __, written) => sayGroups(written));
+  said = rewrite(said, DOTTED, ({ v, parts, short }) => {
+    if (parts && /^\d{1,3}(?:\.\d{3})+(?:,\d\d)?$/.test(parts)) return undefined;
+    return (v || short ? 'version ' : '') + sayVersion(parts ?? short ?? '');
+  });
+  return rewrite(said, MODEL, ({ figure = '' }) => inPairs(figure));
+}
+
+function sayPiece(piece: string): string {
+  if (/^[1-9]\d{2,3}$/.test(piece)) return inPairs(piece);
+  if (/\d/.test(piece))
+    return piece
+      .split(/,(?!\d{3})/)
+      .map(quantity)
+      .join(' ');
+  return piece.length === 1 ? letters(piece) : piece;
+}
+
+/** Names that mix letters and digits, such as G7, H5N1, GPT-4o and A320. */
+export function sayCodes(text: string): string {
+  return rewrite(text.replace(LETTER_DASH, ' '), MIXED, (_, __, code) => {
+    const pieces = code.match(/\d+(?:,\d{3})*(?:\.\d+)?|\p{L}+/gu) ?? [];
+    const said = pieces.map(sayPiece).join(' ');
+    // A hyphen keeps the letter A from being read as the article.
+    return said.replace(/(?<=\p{L}{3}) S$/u, code.endsWith('s') ? 's' : ' S').replace(/\bA /g, 'A-');
+  });
+}
