@@ -27,6 +27,12 @@ program
   .action(async () => (await import('./link.ts')).link());
 
 program
+  .command('deliveries')
+  .description("print how late the running server's scheduled deliveries were")
+  .option('--hours <n>', 'how far back to look', '24')
+  .action(async (flags) => (await import('./deliveries.ts')).printDeliveries(flags));
+
+program
   .command('feedback')
   .description("print listeners' feedback from the running server, newest first")
   .option('--count <n>', 'how many', '100')

@@ -1,14 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Database, Transaction } from './database.ts';
 
 const BATCH_SIZE = 100;
 
 /** Repeats `step`, which returns how many rows it took, in short transactions until it takes less than it may. */
 export async function inBatches(db: Database, step: (tx: Transaction, size: number) => Promise<number>): Promise<void> {
-  while ((await db.transaction((tx) => step(tx, BATCH_SIZE))) === BATCH_SIZE) {
-    // The embedded database answers without ever returning to the event loop, which would keep requests waiting.
-    await setImmediate();
-  }
+  let taken: number;
+  do taken = await db.transaction((tx) => step(tx, BATCH_SIZE));
+  while (taken === BATCH_SIZE);
 }
 
 /** Splits values so that one statement stays within PostgreSQL's limit on parameters. */

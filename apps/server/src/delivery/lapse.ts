@@ -52,7 +52,7 @@ async function switchOffPaidSources(context: Context, tx: Transaction, userId: s
     .where(and(eq(sources.userId, userId), eq(sources.enabled, true)))
     .orderBy(sources.createdAt, sources.id);
   const paid = [
-    ...enabled.filter(({ catalogId }) => catalogId && context.catalog.byId.get(catalogId)?.tier === 'full'),
+    ...enabled.filter(({ catalogId }) => catalogId && context.catalog.find(catalogId)?.tier === 'full'),
     ...enabled.filter(({ catalogId }) => !catalogId).slice(FREE.maxPastedFeeds),
   ].map((source) => source.id);
   if (paid.length > 0) await tx.update(sources).set({ enabled: false }).where(inArray(sources.id, paid));

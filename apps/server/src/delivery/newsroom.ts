@@ -42,7 +42,9 @@ export class Newsroom {
   /** The listener's feeds that are switched on, each checked after `freshAfter` unless its site asked us to wait. */
   async refresh(userId: string, freshAfter: Date): Promise<FollowedFeed[]> {
     const followed = await this.#followedBy(userId);
-    await Promise.all(followed.map(({ feed }) => this.#refresher.refresh(feed, freshAfter)));
+    const due = followed.filter(({ feed }) => this.#refresher.isDue(feed, freshAfter));
+    if (due.length === 0) return followed;
+    await Promise.all(due.map(({ feed }) => this.#refresher.refresh(feed)));
     return this.#followedBy(userId);
   }
 
@@ -50,7 +52,7 @@ export class Newsroom {
   async itemsOf({ source, feed }: FollowedFeed): Promise<Item[]> {
     const stored = await this.#items.forceFetch(`${feed.id}:${feed.revision}`, { context: feed.id });
     const weekAgo = before(this.#context.clock.now(), WEEK);
-    const listing = source.catalogId ? this.#context.catalog.byId.get(source.catalogId) : undefined;
+    const listing = source.catalogId ? this.#context.catalog.find(source.catalogId) : undefined;
     const origin = { sourceTitle: outletName(source.title), topic: listing?.topic, scope: feedScope(feed) };
     return stored
       .filter((item) => item.revision <= feed.revision && dateOf(item) > weekAgo)

@@ -110,7 +110,7 @@ async function getsNewsletters({ db, clock }: Context, userId: string): Promise<
 async function recover(context: Context, episode: EpisodeRow, error: unknown, signal: AbortSignal): Promise<void> {
   const now = context.clock.now();
   if (signal.aborted) {
-    await putBack(context, episode, {});
+    await putBack(context, episode, { freshAfter: now });
     throw new TryLater();
   }
   const fault = faultOf(error);

@@ -21,10 +21,14 @@ export class FeedRefresher {
     this.#context = context;
   }
 
-  /** Fetches the feed unless it was checked after `freshAfter`. A site's fault is recorded on the feed, not thrown. */
-  async refresh(feed: FeedRow, freshAfter: Date): Promise<void> {
-    if (feed.checkedAt && feed.checkedAt > freshAfter) return;
-    if (feed.notBefore && feed.notBefore > this.#context.clock.now()) return;
+  /** Whether it was not checked after `freshAfter`, and its site has not asked us to wait. */
+  isDue({ checkedAt, notBefore }: FeedRow, freshAfter: Date): boolean {
+    const isFresh = checkedAt !== null && checkedAt > freshAfter;
+    return !isFresh && (notBefore === null || notBefore <= this.#context.clock.now());
+  }
+
+  /** A site's fault is recorded on the feed, not thrown. */
+  async refresh(feed: FeedRow): Promise<void> {
     const refreshing = this.#inHand.get(feed.id) ?? this.#fetchOrWait(feed).finally(() => this.#inHand.delete(feed.id));
     this.#inHand.set(feed.id, refreshing);
     await refreshing;
