@@ -26,6 +26,7 @@ export class Phone {
   failsLoads = false;
   clockErrorMs = 0;
   now = NOTHING_PLAYING;
+  changedAtMs = 0;
   engine!: Engine;
   player!: FakePlayer;
   private knownToken = 0;
@@ -109,7 +110,7 @@ export class Phone {
       positions: createPositions(storage, clock, String(++this.launches)),
       lastEpisode: { get: () => this.lastEpisodeId, set: (id) => Object.assign(this, { lastEpisodeId: id }) },
       durationOf: (episodeId) => LENGTHS[episodeId],
-      onChange: (now) => Object.assign(this, { now }),
+      onChange: (now) => Object.assign(this, { now, changedAtMs: time.nowMs }),
       trackFor: async (episodeId, afresh) => {
         if (afresh) await sleep(time.upTo(200));
         if (afresh && this.isOnline) this.knownToken = this.server.feedToken;

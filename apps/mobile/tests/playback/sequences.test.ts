@@ -46,7 +46,7 @@ const ACTIONS = {
   },
   unplug: ({ phone }) => phone.player.pauseBySystem(),
   async call({ phone, amount }) {
-    const wasPaused = phone.now.status === 'paused' && phone.time.nowMs - phone.player.silentSinceMs > 2500;
+    const wasPaused = phone.now.status === 'paused' && phone.time.nowMs - phone.changedAtMs > 2000;
     phone.player.pauseBySystem();
     await phone.wait(amount / 3);
     phone.engine.interruptionBegan();

@@ -1,0 +1,1 @@
+export { PlayerScreen as default } from '../../src/audio/player/PlayerScreen';

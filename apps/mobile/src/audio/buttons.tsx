@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Spinner, Text, Touchable } from '../components';
+import type { ListedEpisode } from '../episodes/merge';
+import { CENTERED, RADIUS, SHADOW, TOUCH_TARGET } from '../theme';
+import { usePlayToggle } from './controls';
+import { SKIP_BACK_SEC, SKIP_FORWARD_SEC } from './engine/engine.ts';
+import { playback } from './playback';
+
+interface Look {
+  ink: string;
+  fill?: string;
+}
+
+interface DiscProps {
+  fill?: string;
+  label: string;
+  size?: number;
+  raised?: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** A round control. However small it is drawn, a thumb's width of it can be tapped. */
+export function Disc({ label, size = TOUCH_TARGET, fill, raised, onPress, children }: DiscProps) {
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.target}>
+      <View style={[styles.disc, raised && SHADOW, { width: size, height: size, backgroundColor: fill }]}>
+        {children}
+      </View>
+    </Touchable>
+  );
+}
+
+interface PlayProps extends Look {
+  episode: ListedEpisode;
+  size?: number;
+  iconSize: number;
+  /** Where several episodes are on screen, the label says which. */
+  named?: boolean;
+}
+
+export function PlayButton({ episode, size, iconSize, ink, fill, named }: PlayProps) {
+  const { isOn, isWaiting, toggle } = usePlayToggle(episode.id);
+  const verb = isOn ? 'Pause' : 'Play';
+  return (
+    <Disc label={named ? `${verb} ${episode.title}` : verb} size={size} fill={fill} raised={!!fill} onPress={toggle}>
+      {isWaiting ? <Spinner ink={ink} /> : <Icon name={isOn ? 'pause' : 'play-arrow'} size={iconSize} ink={ink} />}
+    </Disc>
+  );
+}
+
+type SkipProps = Look & { episodeId: string; size?: number };
+
+const SKIP_ICON = 26;
+
+export function SkipBack({ episodeId, ink, ...disc }: SkipProps) {
+  return (
+    <Disc {...disc} label={`Back ${SKIP_BACK_SEC} seconds`} onPress={() => playback()?.skip(-SKIP_BACK_SEC, episodeId)}>
+      {/* The icon set has no glyph for 15 seconds. */}
+      <Icon name="replay" size={SKIP_ICON} ink={ink} />
+      <Text aria-hidden weight={700} allowFontScaling={false} style={[styles.digits, { color: ink }]}>
+        {SKIP_BACK_SEC}
+      </Text>
+    </Disc>
+  );
+}
+
+export function SkipForward({ episodeId, ink, ...disc }: SkipProps) {
+  const skip = () => playback()?.skip(SKIP_FORWARD_SEC, episodeId);
+  return (
+    <Disc {...disc} label={`Forward ${SKIP_FORWARD_SEC} seconds`} onPress={skip}>
+      <Icon name="forward-30" size={SKIP_ICON} ink={ink} />
+    </Disc>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { ...CENTERED, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
+  disc: { ...CENTERED, borderRadius: RADIUS.round },
+  digits: { position: 'absolute', fontSize: 7, lineHeight: 10, paddingTop: 4 },
+});

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { call } from '../api/call';
+import { useConnectivity } from '../api/connectivity';
+import { ApiError } from '../api/error';
+import { toast } from '../components/toast';
+import { localAudioUrl } from '../downloads/actions';
+import { longDate } from '../episodes/format';
+import { fetchEpisode } from '../episodes/scripts';
+import { findEpisode, onServerPosition } from '../episodes/store';
+import { onSignOut, useSession } from '../session/store';
+import { slot } from '../storage/slot';
+import { storedState } from '../storage/storedState';
+import { createEngine, type Engine, NOTHING_PLAYING, type NowPlaying } from './engine/engine.ts';
+import type { PlaybackWrite } from './engine/outbox.ts';
+import type { Track } from './engine/types.ts';
+import { clock, positions } from './positions';
+import { trackPlayer } from './trackPlayer';
+
+export const NOT_DOWNLOADED_MESSAGE = "You're offline, and this episode isn't downloaded.";
+
+export const useNowPlaying = create(() => NOTHING_PLAYING);
+export const useSpeed = storedState('device', 'speed', z.object({ rate: z.number() }), { rate: 1 });
+
+const lastEpisode = slot('account', 'lastEpisode', z.string().nullable());
+
+/** The file if there is one, else the stream. After a failure, the stream at the address that the server gives now. */
+async function trackFor(episodeId: string, afresh: boolean): Promise<Track> {
+  const fresh = afresh ? await fetchEpisode(episodeId, { quiet: true }).catch(() => undefined) : undefined;
+  const episode = findEpisode(episodeId);
+  const url = fresh?.audioUrl ?? (await localAudioUrl(episodeId)) ?? episode?.audioUrl;
+  if (!episode || !url) throw new Error('The episode has no audio');
+  const { title, date, artworkUrl, durationSec } = episode;
+  return { url, title, durationSec, subtitle: `Daybrief · ${longDate(date)}`, artworkUrl: artworkUrl ?? undefined };
+}
+
+async function send(body: PlaybackWrite) {
+  try {
+    return await call('savePlayback', { body }, { quiet: true });
+  } catch (error) {
+    // Sending it again would only hold up the rest.
+    if (error instanceof ApiError && (error.code === 'not_found' || error.code === 'invalid_request')) return null;
+    throw error;
+  }
+}
+
+function onChange(now: NowPlaying) {
+  useNowPlaying.setState(now);
+  if (now.status !== 'failed') return;
+  if (now.sampleUrl) toast("The sample didn't play. Try again.", 'error');
+  else if (useConnectivity.getState().online) toast("The episode didn't play. Your place is saved.", 'error');
+  else toast(NOT_DOWNLOADED_MESSAGE, 'error');
+}
+
+let engine: Engine | undefined;
+
+/** The signed-in account's engine, made on first use. It needs no screen. */
+export function playback(): Engine | undefined {
+  if (engine || !useSession.getState().token) return engine;
+  engine = createEngine({
+    player: trackPlayer,
+    clock,
+    positions,
+    send,
+    trackFor,
+    onChange,
+    lastEpisode: { get: () => lastEpisode.get() ?? null, set: lastEpisode.set },
+    durationOf: (episodeId) => findEpisode(episodeId)?.durationSec,
+  });
+  engine.setRate(useSpeed.getState().rate);
+  return engine;
+}
+
+useSpeed.subscribe(({ rate }) => engine?.setRate(rate));
+onServerPosition((state) => playback()?.adopt(state));
+onSignOut(() => {
+  engine?.shutDown();
+  engine = undefined;
+});

@@ -1,0 +1,71 @@
+import { Linking, StyleSheet, View } from 'react-native';
+import { Icon, Row, Text, Touchable, toast } from '../../components';
+import { clockTime } from '../../episodes/format';
+import type { Script } from '../../episodes/scripts';
+import { CENTERED, RADIUS, SPACE, TOUCH_TARGET } from '../../theme';
+import { playFrom } from '../controls';
+import { usePlace } from '../positions';
+import { noteStarts, spokenAt } from './outline';
+
+/** A note's link comes from a feed, so nothing but a web page is opened. */
+const isWebAddress = (url: string | null): url is string => /^https?:\/\//i.test(url ?? '');
+
+const openArticle = (url: string) => Linking.openURL(url).catch(() => toast("That link didn't open.", 'error'));
+
+export function ShowNotes({ episodeId, script, ink }: { episodeId: string; script: Script; ink: string }) {
+  const starts = noteStarts(script);
+  const currentSec = usePlace(episodeId, ({ positionSec }) => starts[spokenAt(starts, positionSec)] ?? -1);
+  if (script.showNotes.length === 0) {
+    return (
+      <Text color="inkSoft" center style={styles.none}>
+        This episode cites no sources.
+      </Text>
+    );
+  }
+
+  return (
+    <View style={styles.list}>
+      {script.showNotes.map(({ title, url, sourceTitle }, index) => {
+        const startSec = starts[index] ?? 0;
+        const isCurrent = startSec === currentSec;
+        return (
+          <Row
+            key={`${startSec} ${sourceTitle} ${url} ${title}`}
+            gap="xs"
+            style={[styles.note, isCurrent && { backgroundColor: `${ink}1F` }]}
+          >
+            <Touchable
+              label={`Play from ${clockTime(startSec)}: ${title}, ${sourceTitle}`}
+              aria-current={isCurrent}
+              onPress={() => playFrom(episodeId, startSec)}
+              style={styles.text}
+            >
+              <Text variant="episodeTitle">{title}</Text>
+              <Text variant="supporting" color="inkSoft" numberOfLines={1}>
+                {clockTime(startSec)} · {sourceTitle}
+              </Text>
+            </Touchable>
+            {isWebAddress(url) && (
+              <Touchable
+                role="link"
+                label={`Read at ${sourceTitle}: ${title}`}
+                onPress={() => openArticle(url)}
+                style={styles.link}
+              >
+                <Icon name="open-in-new" size={20} ink={ink} />
+              </Touchable>
+            )}
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: SPACE.md, paddingTop: SPACE.sm },
+  none: { padding: SPACE.xxl },
+  note: { borderRadius: RADIUS.field },
+  text: { flex: 1, gap: 2, paddingHorizontal: SPACE.md, paddingVertical: 10 },
+  link: { ...CENTERED, width: TOUCH_TARGET, height: TOUCH_TARGET },
+});

@@ -1,0 +1,44 @@
+import { useSyncExternalStore } from 'react';
+import { onSignOut } from '../session/store';
+import { slot, storedKeys } from '../storage/slot';
+import { createPositions, type Place, type PlaceStorage, placeSchema } from './engine/positions.ts';
+import type { Clock } from './engine/types.ts';
+
+const PREFIX = 'position:';
+
+export const clock: Clock = {
+  wallMs: () => Date.now(),
+  steadyMs: () => performance.now() - launchedAtMs,
+  sleep: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+};
+const launchedAtMs = performance.now();
+
+// One key an episode, so that a tick writes a few bytes however large the Library is.
+const slotOf = (episodeId: string) => slot('account', PREFIX + episodeId, placeSchema);
+const remembered = new Map<string, Place | undefined>();
+onSignOut(() => remembered.clear());
+
+const storage: PlaceStorage = {
+  get(episodeId) {
+    if (!remembered.has(episodeId)) remembered.set(episodeId, slotOf(episodeId).get());
+    return remembered.get(episodeId);
+  },
+  set(episodeId, place) {
+    remembered.set(episodeId, place);
+    slotOf(episodeId).set(place);
+  },
+  ids: () =>
+    storedKeys('account')
+      .filter((key) => key.startsWith(PREFIX))
+      .map((key) => key.slice(PREFIX.length)),
+};
+
+export const positions = createPositions(storage, clock, Math.random().toString(36));
+
+/** Redraws only when what `select` picks has changed, so a row need not follow every tick. */
+export function usePlace<Picked extends string | number | boolean>(
+  episodeId: string,
+  select: (place: Place) => Picked,
+): Picked {
+  return useSyncExternalStore(positions.subscribe, () => select(positions.get(episodeId)));
+}

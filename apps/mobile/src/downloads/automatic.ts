@@ -1,0 +1,32 @@
+import { useConnectivity } from '../api/connectivity';
+import { useNowPlaying } from '../audio/playback';
+import { positions } from '../audio/positions';
+import { findEpisode, useEpisodes } from '../episodes/store';
+import { download, removeDownload } from './actions';
+import { nextDownload, type Situation, surplusDownloads } from './policy';
+import { downloadedIds, useDownloadSettings, useDownloads } from './store';
+
+function situation(): Situation {
+  const { online, metered } = useConnectivity.getState();
+  const network = metered ? 'metered' : 'wifi';
+  return {
+    episodes: useEpisodes
+      .getState()
+      .episodes.filter(({ status }) => status === 'ready')
+      .map(({ id }) => ({ id, played: positions.get(id).completed })),
+    downloads: useDownloads.getState(),
+    settings: useDownloadSettings.getState(),
+    connection: online ? network : 'none',
+    loadedId: useNowPlaying.getState().episodeId,
+  };
+}
+
+/** Fetches the newest episode if the settings say so, and deletes what is no longer wanted. */
+export async function tendDownloads(): Promise<void> {
+  const wanted = nextDownload(situation());
+  if (wanted) await download(wanted, false);
+  const orphans = downloadedIds(useDownloads.getState()).filter(
+    (id) => useEpisodes.getState().loaded && !findEpisode(id),
+  );
+  await Promise.all([...surplusDownloads(situation()), ...orphans].map(removeDownload));
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useConnectivity } from '../api/connectivity';
+import { checkPlayable, openPlayer } from '../audio/controls';
+import { Touchable } from '../components';
+import { useDownloadState } from '../downloads/store';
+import { longDate } from './format';
+import type { ListedEpisode } from './merge';
+import { useEpisodeLabel } from './parts';
+
+interface Props {
+  episode: ListedEpisode;
+  onLongPress?: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The part of a row or card that opens the Player, once the episode is ready. */
+export function EpisodeBody({ episode, onLongPress, style, children }: Props) {
+  const label = useEpisodeLabel(episode, longDate(episode.date));
+  if (episode.status !== 'ready') return <View style={style}>{children}</View>;
+  return (
+    <Touchable
+      label={label}
+      onPress={() => checkPlayable(episode.id) && openPlayer(episode.id)}
+      onLongPress={onLongPress}
+      style={style}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+export function useIsOutOfReach({ id, status }: ListedEpisode): boolean {
+  const isConnected = useConnectivity((state) => state.connected);
+  return useDownloadState(id) !== 'done' && !isConnected && status === 'ready';
+}

@@ -1,0 +1,95 @@
+import { useEffect } from 'react';
+import { AppState, Platform } from 'react-native';
+import { onReconnect, useConnectivity } from '../api/connectivity';
+import { playback, useNowPlaying } from '../audio/playback';
+import { preparePlayer } from '../audio/trackPlayer';
+import { tendDownloads } from '../downloads/automatic';
+import { useDownloadSettings } from '../downloads/store';
+import { refreshEpisodes } from '../episodes/actions';
+import { isBeingMade } from '../episodes/merge';
+import { useEpisodes } from '../episodes/store';
+import { openDestination } from '../notifications/open';
+import { useNotificationPermission } from '../notifications/permission';
+import { listenForNotices } from '../notifications/receive';
+import { planDeliveries, setReminders } from '../notifications/reminders';
+import { tray } from '../notifications/tray';
+import { useSession } from '../session/store';
+import { requestBackgroundWakes } from './backgroundWake';
+import { catchUp } from './catchUp';
+
+const POLL_MS = 2000;
+/** With no episode in the making, the list is read on one poll in this many. */
+const IDLE_POLLS = 15;
+
+type Stop = () => void;
+
+/** Notices, live statuses, and other devices' positions. */
+function stayInTouch(): Stop {
+  const control = new AbortController();
+  void listenForNotices(control.signal);
+  let polls = 0;
+  let isReading = false;
+  const timer = setInterval(async () => {
+    const isDue = ++polls % IDLE_POLLS === 0 || useEpisodes.getState().episodes.some(isBeingMade);
+    if (!isDue || isReading) return;
+    isReading = true;
+    await Promise.all([refreshEpisodes(), playback()?.flush()]);
+    isReading = false;
+  }, POLL_MS);
+  return () => {
+    control.abort();
+    clearInterval(timer);
+  };
+}
+
+function followAppState(): Stop {
+  let stopTouch: Stop | undefined;
+  function arrive() {
+    stopTouch ??= stayInTouch();
+    // A failure here is met again, and shown, when the listener presses play.
+    preparePlayer().catch(() => {});
+    void catchUp();
+  }
+  function leave() {
+    void playback()?.saveNow();
+    // A hidden tab has no background wake, so it goes on listening.
+    if (Platform.OS === 'web') return;
+    stopTouch?.();
+    stopTouch = undefined;
+  }
+  arrive();
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') arrive();
+    else if (state === 'background') leave();
+  });
+  return () => {
+    subscription.remove();
+    stopTouch?.();
+  };
+}
+
+function start(): Stop {
+  playback()?.restore();
+  requestBackgroundWakes();
+  const stops = [
+    followAppState(),
+    onReconnect(catchUp),
+    tray.onTap(openDestination),
+    useEpisodes.subscribe(() => Promise.all([tendDownloads(), setReminders()])),
+    useDownloadSettings.subscribe(tendDownloads),
+    useConnectivity.subscribe((now, before) => before.metered && !now.metered && tendDownloads()),
+    useNowPlaying.subscribe((now, before) => now.episodeId !== before.episodeId && tendDownloads()),
+    // Saving the show's settings refreshes the account.
+    useSession.subscribe(({ account }) => account && planDeliveries()),
+    useNotificationPermission.subscribe(setReminders),
+  ];
+  return () => {
+    for (const stop of stops) stop();
+  };
+}
+
+/** Runs playback, downloads and notices for as long as a listener is signed in and the navigator is mounted. */
+export function useServices(isReady: boolean): void {
+  const accountId = useSession((state) => state.account?.id);
+  useEffect(() => (isReady && accountId ? start() : undefined), [isReady, accountId]);
+}

@@ -1,0 +1,2 @@
+/** A phone has the app installed. Only a browser needs to keep a copy. */
+export function keepOfflineCopy(): void {}

@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { noteStarts, spokenAt } from '../../src/audio/player/outline.ts';
+import { DEFAULT_SETTINGS, nextDownload, type Situation, surplusDownloads } from '../../src/downloads/policy.ts';
+import { withEpisodes, withoutDeleted } from '../../src/episodes/merge.ts';
+import { episodeOn } from './episode.ts';
+
+const days = (...numbers: number[]) => numbers.map((day) => episodeOn(day));
+
+describe('the stored list', () => {
+  test('a poll that brings no news leaves the very same list, and news replaces only its own row', () => {
+    const known = days(3, 2, 1);
+    assert.equal(withEpisodes(known, days(3, 2)), known);
+    const merged = withEpisodes(known, [episodeOn(4), episodeOn(3, { title: 'Renamed' }), episodeOn(2)]);
+    assert.deepEqual(merged, [episodeOn(4), episodeOn(3, { title: 'Renamed' }), ...days(2, 1)]);
+    assert.equal(merged[2], known[1]);
+  });
+
+  test('what the server no longer has is dropped, but not what is merely on a later page', () => {
+    assert.deepEqual(withoutDeleted(days(5, 4, 3, 2), days(5, 3), false), days(5, 3, 2));
+    assert.deepEqual(withoutDeleted(days(5, 4, 3, 2), days(5, 3), true), days(5, 3));
+  });
+});
+
+describe('downloads', () => {
+  const done = { state: 'done', byHand: false } as const;
+  const situation = (changes: Partial<Situation>): Situation => ({
+    episodes: ['d', 'c', 'b', 'a'].map((id) => ({ id, played: id === 'b' })),
+    downloads: {},
+    settings: DEFAULT_SETTINGS,
+    connection: 'wifi',
+    loadedId: null,
+    ...changes,
+  });
+
+  test('the newest episode downloads by itself on Wi-Fi, and on mobile data only if allowed', () => {
+    assert.equal(nextDownload(situation({})), 'd');
+    assert.equal(nextDownload(situation({ connection: 'metered' })), undefined);
+    const settings = { ...DEFAULT_SETTINGS, wifiOnly: false };
+    assert.equal(nextDownload(situation({ connection: 'metered', settings })), 'd');
+  });
+
+  test('a failed download is tried again, and one that the listener removed is not', () => {
+    assert.equal(nextDownload(situation({ downloads: { d: { ...done, state: 'failed' } } })), 'd');
+    assert.equal(nextDownload(situation({ downloads: { d: { ...done, state: 'removed' } } })), undefined);
+  });
+
+  test('the oldest go first, but never one in the player or one that was asked for', () => {
+    const downloads = { d: done, c: done, b: done, a: { ...done, byHand: true } };
+    const settings = { ...DEFAULT_SETTINGS, keep: 1 };
+    assert.deepEqual(surplusDownloads(situation({ downloads, settings, loadedId: 'c' })), ['b']);
+  });
+
+  test('a played episode is deleted only if the listener chose that', () => {
+    const downloads = { c: done, b: done };
+    assert.deepEqual(surplusDownloads(situation({ downloads })), []);
+    const settings = { ...DEFAULT_SETTINGS, deleteWhenPlayed: true };
+    assert.deepEqual(surplusDownloads(situation({ downloads, settings })), ['b']);
+  });
+});
+
+describe('the outline of an episode', () => {
+  test("a note starts with its story's chapter, also when no line quotes it", () => {
+    const lines = [
+      { startSec: 0, note: null },
+      { startSec: 12, note: 0 },
+      { startSec: 44, note: 2 },
+    ];
+    const chapters = [
+      { startSec: 10, endSec: 40 },
+      { startSec: 40, endSec: 90 },
+    ];
+    assert.deepEqual(noteStarts({ showNotes: [{}, {}, {}], chapters, lines }), [10, 10, 40]);
+  });
+
+  test('a seek that lands a hair early marks the line that was asked for', () => {
+    assert.deepEqual(
+      [0, 9, 9.9, 99].map((positionSec) => spokenAt([2, 10], positionSec)),
+      [-1, 0, 1, 1],
+    );
+  });
+});

@@ -1,0 +1,37 @@
+// Stand-ins for the native modules behind playback, downloads and notifications.
+jest.mock('react-native-track-player/src/TrackPlayerModule', () => require('./trackPlayer').nativePlayer);
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
+  requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
+  scheduleNotificationAsync: jest.fn(async () => ''),
+  getAllScheduledNotificationsAsync: jest.fn(async () => []),
+  cancelScheduledNotificationAsync: jest.fn(async () => {}),
+  cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+
+jest.mock('../../src/downloads/files', () => {
+  const saved = new Set<string>();
+  return {
+    audioFiles: {
+      save: jest.fn(async (id: string) => void saved.add(id)),
+      urlOf: async (id: string) => (saved.has(id) ? `file:///episodes/${id}.mp3` : null),
+      remove: async (id: string) => void saved.delete(id),
+      removeAll: jest.fn(async () => saved.clear()),
+    },
+  };
+});
