@@ -16,6 +16,7 @@ import { mailRoutes } from '../mail/routes.ts';
 import { noticeRoutes } from '../notices/routes.ts';
 import { legalRoutes } from '../pages/legal.ts';
 import { webAppRoutes } from '../pages/web-app.ts';
+import { assetRoutes } from '../shows/asset-routes.ts';
 import { showRoutes } from '../shows/routes.ts';
 import { sourceRoutes } from '../sources/routes.ts';
 import { sharedItemRoutes } from '../sources/shared-item-routes.ts';
@@ -32,6 +33,7 @@ const SUBJECTS = [
   accountRoutes,
   billingRoutes,
   showRoutes,
+  assetRoutes,
   sourceRoutes,
   sharedItemRoutes,
   mailRoutes,

@@ -14,11 +14,13 @@ const FRAMEWORK_REFUSALS: Record<number, ErrorBody> = {
 };
 
 export function errorHandler(log: Logger) {
-  return (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
+  return (error: FastifyError & { headers?: Record<string, string> }, request: FastifyRequest, reply: FastifyReply) => {
     const refusal = asRefusal(error);
     if (!refusal) log.error({ err: error, route: request.routeOptions.url }, 'request failed');
     const { status, code, message, field } =
       refusal ?? new Refusal(500, 'internal', 'Something went wrong. Try again.');
+    // A refused range comes with the header that gives the file's length.
+    if (status === 416) reply.headers(error.headers ?? {});
     reply.code(status).type('application/json').header('cache-control', 'no-store');
     return reply.send({ code, message, field } satisfies ErrorBody);
   };

@@ -2,6 +2,8 @@ import { networkInterfaces } from 'node:os';
 import type { FastifyRequest } from 'fastify';
 import type { Config } from '../config.ts';
 
+type Adapters = ReturnType<typeof networkInterfaces>;
+
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const EVERY_INTERFACE = ['0.0.0.0', '::'];
 /** Adapters of containers, virtual machines and tunnels, which a phone cannot reach. */
@@ -19,15 +21,15 @@ export function ownOrigin(config: Config, port: number): string {
 }
 
 /** For an address that is carried to another device, where "localhost" would mean that device. */
-export function originForOtherDevices(config: Config, origin: string): string {
+export function originForOtherDevices(config: Config, origin: string, adapters?: Adapters): string {
   const url = new URL(origin);
   if (config.publicUrl || !EVERY_INTERFACE.includes(config.host) || !LOOPBACK.test(url.hostname)) return origin;
-  url.hostname = addressOnNetwork() ?? url.hostname;
+  url.hostname = addressOnNetwork(adapters) ?? url.hostname;
   return url.origin;
 }
 
-function addressOnNetwork(): string | undefined {
-  return Object.entries(networkInterfaces())
+function addressOnNetwork(adapters = networkInterfaces()): string | undefined {
+  return Object.entries(adapters)
     .filter(([name]) => !VIRTUAL_ADAPTER.test(name))
     .flatMap(([, addresses]) => addresses ?? [])
     .find(({ family, internal, address }) => family === 'IPv4' && !internal && !address.startsWith('169.254.'))
