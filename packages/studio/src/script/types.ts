@@ -10,7 +10,22 @@ export interface Statement {
 }
 
 /** A question that a listener might have at some point in a story. */
-export type Cue = 'why' | 'next' | 'money' | 'figures' | 'response' | 'background' | 'harm' | 'words' | 'outlets';
+export type Cue =
+  | 'why'
+  | 'next'
+  | 'money'
+  | 'figures'
+  | 'response'
+  | 'background'
+  | 'harm'
+  | 'words'
+  | 'quote'
+  | 'critics'
+  | 'experts'
+  | 'outlets';
+
+/** Something in a fact that a presenter might remark on: a long wait, or a large sum. */
+export type Surprise = 'wait' | 'sum';
 
 /** One piece of news, edited for the ear. */
 export interface Fact extends Statement {
@@ -18,6 +33,7 @@ export interface Fact extends Statement {
   signpost?: Statement;
   /** The question that this fact answers, given the facts before it. */
   answers?: Cue;
+  surprise?: Surprise;
   /** Whose words it reports, when they have been introduced. */
   speaker?: string;
   /** It leans on the fact before it, so nothing should come between them. */

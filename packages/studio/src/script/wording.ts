@@ -16,6 +16,8 @@ export function numberFrom(seed: string): number {
 const SPOKEN_NAMES: Record<string, string> = {
   NYT: 'the New York Times',
   WSJ: 'the Wall Street Journal',
+  'BBC News': 'the BBC',
+  'EL PAÍS': 'El País',
   FT: 'the Financial Times',
   TheWeek: 'The Week',
 };

@@ -3,8 +3,8 @@ import { PUBLIC_SCOPE } from '../../types.ts';
 import type { Fact, Telling } from '../types.ts';
 import { countWords } from '../wording.ts';
 import { LINKS } from './link-phrases.ts';
-import { keyOf, nameOf, news, otherVoice, outletOf, remark, type Speech, type Stage } from './stage.ts';
-import { BANTER, INVITATIONS, QUESTIONS, REACTIONS, SOLO_CUES } from './talk-phrases.ts';
+import { isSombre, keyOf, nameOf, news, otherVoice, outletOf, remark, type Speech, type Stage } from './stage.ts';
+import { BANTER, INVITATIONS, QUESTIONS, REACTIONS, SOLO_CUES, SURPRISES } from './talk-phrases.ts';
 
 /** The news in one turn. A link or a question may join it, and the whole stays within 70 words. */
 const MAX_TURN_WORDS = 50;
@@ -31,6 +31,8 @@ export function conversation(stage: Stage, telling: Telling, lead: VoiceId, name
       turnWords = 0;
     } else if (index > 0 && isTurnOver) {
       voice = otherVoice(stage, voice);
+      const isMidStory = !fact.signpost && lines.at(-1)?.source;
+      if (isMidStory) lines.push(...remark(voice, reactionTo(stage, telling, index - 1), telling.scope));
       turnWords = 0;
     }
     if (fact.signpost) lines.push(news(voice, fact.signpost, telling));
@@ -51,12 +53,22 @@ function questionFor({ cast, phrases, kind }: Stage, telling: Telling, fact: Fac
   const occasion = `${keyOf(telling)} ${fact.evidence}`;
   // What was still to come last week may have happened since.
   const isStale = kind === 'quiet' && answers === 'next';
-  if (answers && !isStale && (cast.partner || SOLO_CUES.includes(answers))) {
+  const isRoutine = answers === 'outlets' && phrases.chance(2, occasion);
+  if (answers && !isStale && !isRoutine && (cast.partner || SOLO_CUES.includes(answers))) {
     return phrases.pick(QUESTIONS[answers], occasion, { speaker });
   }
   const invites =
     cast.format === 'guest' && mayInvite && !fact.continues && !fact.signpost && telling.script.facts.length > 2;
   return invites && cast.partner ? phrases.pick(INVITATIONS, occasion, { name: nameOf(cast.partner) }) : null;
+}
+
+function reactionTo({ cast, phrases }: Stage, telling: Telling, index: number): string | null {
+  const { facts } = telling.script;
+  const isFirstSurprise = facts.findIndex(({ surprise }) => surprise) === index;
+  const surprise = facts[index]?.surprise;
+  return surprise && isFirstSurprise && cast.partner && !isSombre(telling)
+    ? phrases.pick(SURPRISES[surprise], keyOf(telling))
+    : null;
 }
 
 function lateCredit(stage: Stage, telling: Telling, voice: VoiceId): Speech[] {

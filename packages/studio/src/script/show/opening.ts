@@ -1,5 +1,7 @@
 import type { VoiceId } from '@daybrief/contract';
+import { termsOf } from '../../rundown/words.ts';
 import { PUBLIC_SCOPE } from '../../types.ts';
+import type { Statement } from '../types.ts';
 import { localTime, partOfDay } from './calendar.ts';
 import { nameOf, news, otherVoice, outletOf, remark, type Speech, type Stage } from './stage.ts';
 
@@ -81,10 +83,13 @@ function headlines(stage: Stage): Speech[] | null {
   const lines = tellings
     .slice(0, STORIES.headlined)
     .flatMap((telling) => (telling.script.headline ? { telling, headline: telling.script.headline } : []))
+    .filter(({ headline }, index, all) => !all.slice(0, index).some((earlier) => areAlike(earlier.headline, headline)))
     .slice(0, MAX_HEADLINES)
     .map(({ telling, headline }, index) => news(voiceAt(index), headline, telling));
   return lines.length < 2 ? null : [...remark(cast.host, phrases.pick(COMING_UP, 'opening')), ...lines];
 }
+
+const areAlike = (a: Statement, b: Statement) => termsOf(a.text).intersection(termsOf(b.text)).size >= 2;
 
 /** For a show whose stories are too brief to have a headline apart from their telling. */
 function outlets({ cast, phrases, tellings, scope }: Stage): Speech[] {

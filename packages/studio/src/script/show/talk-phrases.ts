@@ -1,4 +1,4 @@
-import type { Cue, Theme } from '../types.ts';
+import type { Cue, Surprise, Theme } from '../types.ts';
 
 export const QUESTIONS: Record<Cue, string[]> = {
   why: ['Why is that?', 'What’s the reason?', 'And why?', 'What’s behind it?'],
@@ -14,6 +14,9 @@ export const QUESTIONS: Record<Cue, string[]> = {
   ],
   harm: ['Was anyone hurt?', 'Do we know if anyone was hurt?'],
   words: ['What did {speaker} say?', 'And what does {speaker} have to say?', 'Have we heard from {speaker}?'],
+  quote: ['What’s being said about it?', 'Has anyone spoken about it?', 'Do we have anyone’s own words on this?'],
+  critics: ['Does everyone agree?', 'Any objections?', 'Is there another side to this?'],
+  experts: ['What do the experts say?', 'And what do those who study this make of it?'],
   outlets: [
     'What are other outlets saying?',
     'Is anyone else covering this?',
@@ -37,6 +40,12 @@ export const INVITATIONS = [
   '{name}, pick it up from there.',
   'What can you add, {name}?',
 ];
+
+/** Said while taking a story over. */
+export const SURPRISES: Record<Surprise, string[]> = {
+  wait: ['That’s a long time.', 'It’s been a while, then.'],
+  sum: ['That’s not small change.', 'That’s a lot of zeros.'],
+};
 
 /** After a story that ends on the answer to one of these questions. */
 export const REACTIONS: Partial<Record<Cue, string[]>> = {

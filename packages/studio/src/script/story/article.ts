@@ -4,7 +4,7 @@ import { countWords } from '../wording.ts';
 import type { Copy } from './copy.ts';
 import { addressesReader, isJudgement, speaksAsWriter } from './credit.ts';
 import type { Edit } from './edit.ts';
-import { plainTitle } from './headline.ts';
+import { plainTitle, verbOf } from './headline.ts';
 import type { Passage } from './passages.ts';
 import { withFullStop } from './quotes.ts';
 import type { Report } from './report.ts';
@@ -14,7 +14,7 @@ const MAX_FACTS = 14;
 /** How far down the news may be, under an anecdote or a scene. */
 const OPENING_PASSAGES = 5;
 /** A sentence that covers this much of the headline tells the news. */
-const COVERS_HEADLINE = 0.28;
+const COVERS_TITLE = { first: 0.28, further: 0.5, summary: 0.45 };
 /** Facts from one outlet before another is heard: the first outlet sets the story out. */
 const RUN = { lead: 3, other: 1 };
 
@@ -54,15 +54,8 @@ function open(
   const [lead] = reports;
   const tellsTheNews = (report: Report, at: number) => {
     const passage = report.passages[at];
-    const title = termsOf(report.item.title);
-    const covers = (text: string) => shareKnown(title, termsOf(text)) >= (at === 0 ? COVERS_HEADLINE : 0.5);
     return (
-      passage !== undefined &&
-      copy.tell(
-        passage,
-        report,
-        ({ sentences }) => title.size > 2 && covers(sentences.join(' ')) && !/: “/.test(sentences.join(' ')),
-      )
+      passage !== undefined && copy.tell(passage, report, ({ sentences }) => isTheNews(sentences.join(' '), at, report))
     );
   };
   const candidates = lead.item.kind === 'feed' ? reports : [lead];
@@ -80,9 +73,22 @@ function open(
   return { report: lead, resumeAt: 0 };
 }
 
+function isTheNews(text: string, at: number, { item, passages }: Report): boolean {
+  const title = termsOf(item.title);
+  const covered = title.size > 2 ? shareKnown(title, termsOf(text)) : 0;
+  if (/: “/.test(text)) return false;
+  if (at > 0) return covered >= COVERS_TITLE.further && !/\b(had|also)\b/.test(text);
+  // A summary often leaves the news to its headline.
+  if (passages.length <= 2) {
+    const sharesVerb = termsOf(verbOf(item.title) ?? '').intersection(termsOf(text)).size > 0;
+    return covered >= (sharesVerb ? COVERS_TITLE.first : COVERS_TITLE.summary);
+  }
+  return covered >= COVERS_TITLE.first || (covered > 0 && /\b(on )?[A-Z]\w+day\b/.test(text));
+}
+
 /** A feature has no news to lead with, so its title says what it is about. */
 function titleSignpost({ item, index, text, isPersonal }: Report): Statement | null {
-  const title = plainTitle(item.title, text);
+  const title = plainTitle(item.title);
   if (!title || text.startsWith(item.title.slice(0, 25))) return null;
   const isWritersOwn =
     isPersonal || speaksAsWriter(title) || addressesReader(title) || isJudgement(title) || /^[‘“]/.test(title);

@@ -3,7 +3,7 @@ import { decapitalise, hasMainClause, hasVerb, isFiniteVerb, tag } from './gramm
 import { maskQuotes, withFullStop } from './quotes.ts';
 
 const SAYS =
-  'said|says|added|adds|wrote|writes|warned|explained|explains|argued|noted|notes|reported|reports|announced';
+  'said|says|added|adds|wrote|writes|warned|explained|explains|argued|noted|notes|reported|reports|announced|posted|confirmed';
 
 /** Any word that hands a claim to someone. */
 export const ATTRIBUTES = new RegExp(
@@ -22,7 +22,7 @@ const VERB_LAST = new RegExp(
   `${CLAIM} (?<speaker>[^,“]+?)(?:(?<role>, [^“]+?),)? (?<verb>${SAYS}|(?:(?:has |have )?told|tells) [^,“]+?)${SETTING}\\.$`,
   'd',
 );
-const ACCORDING_TO = /^(?<claim>.+(?:,”?|”,?)) according to (?<speaker>[^,“]+)\.$/d;
+const ACCORDING_TO = /^(?<claim>.+(?:,”?|”,?)) according to (?<speaker>[^,“]+)(?:, (?:which|who) [^,]+)?\.$/d;
 
 const INTERRUPTED = new RegExp(`^(?<before>“_+”),? (?<tag>[^“]*\\b(?:${SAYS})\\b[^“]*), (?<after>“_+”)\\.?$`, 'd');
 const RUNS_ON = new RegExp(
@@ -51,15 +51,24 @@ export function speakerFirst(sentence: string, context: string): string {
 
 function fronted(sentence: string, context: string): string | null {
   const cited = partsOf(sentence, ACCORDING_TO);
-  if (cited?.claim && countWords(cited.speaker ?? '') <= 9 && !ATTRIBUTES.test(maskQuotes(cited.claim))) {
+  if (cited?.claim && countWords(cited.speaker ?? '') <= 13 && !ATTRIBUTES.test(maskQuotes(cited.claim))) {
     return `According to ${cited.speaker}, ${withFullStop(decapitalise(cited.claim, context))}`;
   }
-  const parts = partsOf(sentence, SPEAKER_LAST) ?? partsOf(sentence, VERB_LAST);
+  const inverted = partsOf(sentence, SPEAKER_LAST);
+  const parts = inverted ?? partsOf(sentence, VERB_LAST);
   if (!parts) return null;
   const { claim = '', speaker = '', role = '', verb = '', setting = '' } = parts;
   const isDirect = /^“_+”,?$/.test(maskQuotes(claim));
   const endsClause = /,[”’]?$/.test(claim) || isDirect;
-  if (!endsClause || !isSpeaker(speaker) || !isRole(role) || !(isDirect || hasMainClause(claim))) return null;
+  if (
+    !endsClause ||
+    !isSpeaker(speaker) ||
+    !isRole(role) ||
+    !(isDirect || hasMainClause(claim) || (!inverted && countWords(claim) > 8))
+  )
+    return null;
+  // In "Acme will close, the company said", the speaker cannot come before its name.
+  if (!isDirect && /^the (company|firm)$/.test(speaker) && tag(claim)[0]?.pos === 'PROPN') return null;
   if (!isDirect && /^(and|yet|so)\b/i.test(claim)) return null;
 
   const said = verb.replace(/^added$/, 'said').replace(/^adds$/, 'says');

@@ -12,7 +12,7 @@ import {
   isJudgement,
   speaksAsWriter,
 } from './credit.ts';
-import { cueOf } from './cues.ts';
+import { cueOf, surpriseOf } from './cues.ts';
 import { type Ear, type Edit, edit } from './edit.ts';
 import type { Passage } from './passages.ts';
 import type { Report } from './report.ts';
@@ -21,7 +21,7 @@ import { MAX_WORDS } from './shorten.ts';
 const MAX_FACT_WORDS = 46;
 const LEANS_ON_TITLE = /^(The|He|She|His|Her|Both) /;
 /** A sentence is a repeat when the listener already has this much of it. Outlets repeat each other in other words. */
-const REPEAT = { sameItem: 0.7, otherItem: 0.45 };
+const REPEAT = { sameItem: 0.7, otherItem: 0.45, summary: 0.5, amongOutlets: 0.65, alone: 0.8 };
 
 /** A story as it is being written: the facts so far, and what they have told the listener. */
 export class Copy {
@@ -80,7 +80,8 @@ export class Copy {
   }
 
   #add(fact: Fact): void {
-    this.facts.push(this.#signpost ? { ...fact, signpost: this.#signpost } : fact);
+    const surprise = surpriseOf(fact.text);
+    this.facts.push({ ...fact, ...(this.#signpost && { signpost: this.#signpost }), ...(surprise && { surprise }) });
     this.#signpost = null;
     this.#text += ` ${fact.text}`;
     this.#terms = this.#terms.union(termsOf(fact.text));
@@ -91,7 +92,9 @@ export class Copy {
     // A summary is written to be read under its title.
     const isUnderTitle =
       passage === report.passages[0] && LEANS_ON_TITLE.test(passage.text) && report.item.kind !== 'mail';
-    if (isUnderTitle && this.#signpost?.item === report.index)
+    const isTitleKnown =
+      /^The /.test(passage.text) && this.facts.length > 0 && shareKnown(termsOf(report.item.title), this.#terms) >= 0.5;
+    if (isUnderTitle && (this.#signpost?.item === report.index || isTitleKnown))
       return { text: this.#text, terms: this.#terms, previous: 'whole' };
     const follows = last?.report === report && last.passage === (isUnderTitle ? null : (passage.previous ?? undefined));
     return { text: this.#text, terms: this.#terms, previous: follows ? (last.isCut ? 'cut' : 'whole') : 'none' };
@@ -100,12 +103,14 @@ export class Copy {
   #isRepeat({ sentences }: Edit, report: Report): boolean {
     const terms = termsOf(sentences.join(' '));
     const hasOthers = this.facts.some(({ item }) => item !== report.index);
+    const isSummary = report.passages.length <= 3;
+    const mostKnown = hasOthers ? (isSummary ? REPEAT.summary : REPEAT.amongOutlets) : REPEAT.alone;
     const isRetold = this.facts.some(({ text, item }) => {
       const told = termsOf(text);
       const limit = item === report.index ? REPEAT.sameItem : REPEAT.otherItem;
       return shareKnown(terms, told) >= limit || (item !== report.index && shareKnown(told, terms) >= 0.6);
     });
-    return isRetold || (this.facts.length > 0 && shareKnown(terms, this.#terms) >= (hasOthers ? 0.6 : 0.8));
+    return isRetold || (this.facts.length > 0 && shareKnown(terms, this.#terms) >= mostKnown);
   }
 
   #credited(text: string, report: Report): { text: string; credit?: 'outlet' | 'writer' } {
@@ -115,7 +120,8 @@ export class Copy {
     const turn = isNewOutlet ? 0 : writer;
     if (speaksAsWriter(text) || addressesReader(text))
       return { text: asWritersWords(text, item, turn), credit: 'writer' };
-    const isReminderDue = isPersonal && this.facts.length - lastWriterAt > 2 && !speakerOf(text);
+    const isReminderDue =
+      isPersonal && this.facts.length - lastWriterAt > 2 && !speakerOf(text) && !/^According to/.test(text);
     if (isJudgement(text) || isReminderDue) return { text: asWritersView(text, item, turn), credit: 'writer' };
     return isNewOutlet ? { text: asOutletsReport(text, item, outlet), credit: 'outlet' } : { text };
   }
@@ -129,7 +135,11 @@ export class Copy {
     if (isSecondOutlet) return { answers: 'outlets' };
     const speaker = report.people.find(({ surname }) => speakerOf(text) === surname)?.surname;
     const hasSpoken = this.facts.some((fact) => speaker && speakerOf(fact.text)?.endsWith(speaker));
-    return speaker && !hasSpoken ? { answers: 'words', speaker } : {};
+    if (speaker && !hasSpoken) return { answers: 'words', speaker };
+    const isFirstWord =
+      /^(?!He |She |They )[^“]+ (said|says|told [^“]+): “/.test(text) &&
+      !this.facts.some((fact) => speakerOf(fact.text));
+    return isFirstWord ? { answers: 'quote' } : {};
   }
 }
 

@@ -2,13 +2,13 @@ import type { Item } from '../../types.ts';
 import { capitalise, countWords, spokenOutlet } from '../wording.ts';
 import { ATTRIBUTES, speakerOf } from './attribution.ts';
 import { decapitalise } from './grammar.ts';
-import { maskQuotes, quotesIn } from './quotes.ts';
+import { hasHalfQuote, maskQuotes, quotesIn } from './quotes.ts';
 
 const FIRST_PERSON =
   /\b(I|[Mm]y|me|mine|myself|[Ww]e|[Oo]urs?|us|ourselves)\b(?![.-]\w)(?<!(War|Part|Phase|Charles|Elizabeth|coal|gold|copper|a|the) (I|mine))/;
 const SECOND_PERSON = /\byou(rs?|rself)?\b/i;
 const JUDGES =
-  /\b(should|shouldn['’]t|ought|must|needs? to|deserves?|obviously|clearly|frankly|sadly|thankfully|unfortunately|fortunately|hopefully|probably|perhaps|arguably|surely|seems?|ridiculous|absurd|stupid|terrible|awful|disgrace\w*|shameful|outrageous|brilliant|wonderful|amazing|excellent|delicious|perfect|superb|stunning|gorgeous|is (wrong|right|bad|good|great|a mistake))\b|!/i;
+  /\b(should|shouldn['’]t|ought|must(?! still| now| be (at|over|under))|obviously|clearly|frankly|sadly|thankfully|unfortunately|fortunately|hopefully|probably|perhaps|arguably|surely|seems?|ridiculous|absurd|silly|dumb|crap|crud|garbage|dubious|stupid|terrible|awful|disgrace\w*|shameful|outrageous|brilliant|wonderful|amazing|excellent|delicious|perfect|superb|stunning|gorgeous|is (wrong|right|bad|good|great|a mistake))\b|!/i;
 const OPINION_SECTION = /\b(opinions?|comment(ary|isfree)?|editorials?|columns?|op-ed|reviews?)\b/i;
 
 export const speaksAsWriter = (text: string) => FIRST_PERSON.test(maskQuotes(text));
@@ -21,8 +21,10 @@ export function isPersonalPiece(item: Item, sentences: string[]): boolean {
     URL.parse(item.url ?? '')?.pathname.replace(/[^/]*\/?$/, ''),
     item.title.split(/[:|]/, 2).length > 1 ? item.title.split(/[:|]/)[0] : '',
   ];
-  const own = sentences.filter((text) => !/[“”]/.test(text) && /\b(I|[Mm]y)\b/.test(text) && speaksAsWriter(text));
-  return OPINION_SECTION.test(labels.join(' ')) || (own.length >= 1 && own.length >= sentences.length * 0.07);
+  const own = sentences.filter(
+    (text) => !hasHalfQuote(text) && /\b(I|[Mm]y)\b/.test(maskQuotes(text)) && speaksAsWriter(text),
+  );
+  return OPINION_SECTION.test(labels.join(' ')) || (own.length >= 1 && own.length >= sentences.length * 0.05);
 }
 
 export function isJudgement(text: string): boolean {
@@ -75,5 +77,8 @@ export function asOutletsReport(text: string, item: Item, turn: number): string 
 
 function leadInto(text: string, lead: string, item: Item): string {
   const [, but = '', rest = text] = /^(But |And |Yet )?(.*)$/s.exec(text) ?? [];
+  // "Writes that ironically," stumbles where "writes: Ironically," does not.
+  if (!but && /^(\w+ly|\w+(ing|ed) [^,]+), /.test(rest) && !lead.endsWith(','))
+    return `${capitalise(lead.replace(/ that$/, ''))}: ${rest}`;
   return `${but ? but + lead.replace(/^According/, 'according') : capitalise(lead)} ${decapitalise(rest, item.text)}`;
 }

@@ -1,4 +1,4 @@
-import type { Cue } from '../types.ts';
+import type { Cue, Surprise } from '../types.ts';
 import { maskQuotes } from './quotes.ts';
 
 const MONEY = /[$£€]\d|\d (million |billion )?(dollars|pounds|euros)/;
@@ -15,6 +15,19 @@ const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
       /^((That|This|It)(['’]s| is| was) (\w+ )?because|The (main )?reason (is|was)|The (aim|goal|idea) is to|The (move|decision|change|delay|closure) (is|was) (\w+ )?(meant|intended|aimed|prompted|caused|due))\b/.test(
         fact,
       ),
+  ],
+  [
+    'critics',
+    (fact) =>
+      /^(But |However, )?(some |many )?(critics|opponents|activists|campaigners|rights groups|sceptics|skeptics) (have )?(say|said|argued?|warn(ed)?|fear)\b/i.test(
+        fact,
+      ),
+  ],
+  [
+    'experts',
+    (fact, heard) =>
+      /^(But )?(\w+ )?(experts|analysts|economists) (have )?(say|said|warn(ed)?|expect|believe)\b/i.test(fact) &&
+      !/experts|analysts|economists/.test(heard),
   ],
   [
     'harm',
@@ -59,4 +72,9 @@ const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
 export function cueOf(fact: string, heard: string): Cue | undefined {
   const own = maskQuotes(fact);
   return RULES.find(([, answers]) => answers(own, heard))?.[0];
+}
+
+export function surpriseOf(fact: string): Surprise | undefined {
+  if (/\bfirst (\w+ ){1,3}in (more than |nearly )?(\d\d+ years|a century|(\w+ )?decades)/.test(fact)) return 'wait';
+  return /[$£€][\d.]+ ?(bn|billion|trillion)/.test(fact) ? 'sum' : undefined;
 }

@@ -2,7 +2,9 @@ import { maskQuotes } from './quotes.ts';
 
 const RELATIVE_DAY =
   /\b(?<!USA )(?:(?:earlier|later) )?(?:(?:yesterday|today|tomorrow)(?: (?:morning|afternoon|evening|night))?|tonight|last night|this (?:morning|afternoon|evening))\b(['’]s)?/gi;
-const PAST = /\b(\w{3,}ed|said|was|were|told|took|made|met|won|lost|began|fell|rose|gave|held|left|came|went)\b/;
+/** Something happened, or was happening as the item was written. */
+const PAST =
+  /\b((is|are) (launch|announc|releas|introduc|unveil|roll)ing|\w{3,}ed|said|was|were|told|took|made|met|won|lost|began|fell|rose|gave|held|left|came|went)\b/;
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 /** An item does not say its writer's time zone. In these UTC hours, California and Sydney agree on the date. */
 const SURE_HOURS = { from: 8, to: 13 };

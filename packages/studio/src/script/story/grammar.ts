@@ -54,15 +54,18 @@ export function startsWithClause(text: string): boolean {
   return /^(DET|PRON|PROPN)$/.test(tokens[0]?.pos ?? '') && hasMainClause(text.split(',')[0] ?? '');
 }
 
+const COMMON_OPENER =
+  /^(world|police|civil|former|many|most|more|several|other|last|recent|local|new|top|senior|public|global|early|good|big|\w{3,}(ers|ists|ents|ants|ions|ings))$/;
+
 /** Readies a sentence to follow other words. A name keeps its capital; `context` helps to tell which is which. */
 export function decapitalise(text: string, context: string): string {
   const first = /^\p{Lu}\p{Ll}*(?![\p{L}.\d])/u.exec(text)?.[0];
   if (!first || first === 'I' || first === 'X') return text;
   const lower = first.toLowerCase();
-  const [token, next] = tag(lower + text.slice(first.length, 80));
+  const [token, next] = tag(text.slice(0, 80));
   const isFunctionWord = /^(DET|ADP|PRON|SCONJ|CCONJ|NUM|ADV)$/.test(token?.pos ?? '');
   const startsName = /^\p{Lu}/u.test(next?.word ?? '') || new RegExp(`[a-z,] ${first}\\b`).test(context);
   const isCommon =
-    context.includes(` ${lower} `) || (token?.pos !== 'PROPN' && /(s|ing|ed|al|er|ion|ic|ve|ly|nt)$/.test(lower));
+    context.includes(` ${lower} `) || /^(NOUN|VERB)$/.test(token?.pos ?? '') || COMMON_OPENER.test(lower);
   return isFunctionWord || (isCommon && !startsName) ? lower + text.slice(first.length) : text;
 }

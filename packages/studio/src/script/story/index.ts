@@ -16,7 +16,7 @@ export function writeStory({ items }: Story): StoryScript {
   const reports = items.map(reportOf) as [Report, ...Report[]];
   const [lead] = reports;
   const whole = reports.map(({ text }) => text).join('\n');
-  const headlines = reports.flatMap((report) => headlineStatement(report, whole) ?? []);
+  const headlines = reports.flatMap((report) => headlineStatement(report) ?? []);
 
   const copy = new Copy();
   const topics = lead.item.kind === 'mail' ? topicsOf(lead) : [];
@@ -26,8 +26,7 @@ export function writeStory({ items }: Story): StoryScript {
   const { facts, replacedLines } = copy;
   const headline = unusedHeadline(headlines, facts);
   const subject = subjectOf(lead.item, facts);
-  const title =
-    (headline ?? headlines[0])?.text.replace(/(?<!\.\w)\.(”?)$/, '$1') ?? plainTitle(lead.item.title, whole);
+  const title = (headline ?? headlines[0])?.text.replace(/(?<!\.\w)\.(”?)$/, '$1') ?? plainTitle(lead.item.title);
   return {
     title: title ?? capitalise(spokenOutlet(lead.item.sourceTitle)),
     ...(headline && { headline }),
@@ -40,10 +39,10 @@ export function writeStory({ items }: Story): StoryScript {
   };
 }
 
-function headlineStatement(report: Report, context: string): Statement | null {
+function headlineStatement(report: Report): Statement | null {
   const { item, index, text, isPersonal } = report;
   const isForeign = countWords(text) > 12 && !isEnglish(text);
-  const headline = !isPersonal && !isForeign && headlineOf(item, context);
+  const headline = !isPersonal && !isForeign && headlineOf(item);
   const statement = headline && { text: headline, item: index, evidence: item.title };
   return statement && isSupported(statement, report) ? statement : null;
 }

@@ -72,12 +72,7 @@ function continuesTopic(section: Section, previous: Section): boolean {
 
 /** `turn` is null for the first topic, which needs no link. */
 function signpostOf(heading: string | null, turn: number | null, { index, text }: Report): Statement | null {
-  const title =
-    heading &&
-    plainTitle(
-      heading.replace(/^[\p{Lu} ]{5,}$/u, (capitals) => capitals.toLowerCase()),
-      text,
-    );
+  const title = heading && plainTitle(heading.replace(/^[\p{Lu} ]{5,}$/u, (capitals) => capitals.toLowerCase()));
   if (
     !title ||
     isCommand(title) ||

@@ -4,6 +4,7 @@ import { curlQuotes } from './quotes.ts';
 
 const MAX_PARAGRAPH_CHARS = 6000;
 const MAX_HEADING_WORDS = 14;
+const TRANSCRIPT = /^(Q|A|[A-Z]{2}|\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}+( \([\d:]+\))?): /u;
 /** After "said Ana Ruiz in the Courier", the rest of a paragraph goes on with her argument. */
 const CITES_COMMENTATOR = /[,”] (said|says|writes) (\p{Lu}\S+ ){2,3}(in|on|at) (the )?\p{Lu}/u;
 
@@ -70,6 +71,7 @@ function addSentences(passages: Passage[], paragraph: string, offset: number, is
       previous: passages.at(-1) ?? null,
       isQuoted:
         isBlockQuote ||
+        TRANSCRIPT.test(paragraph) ||
         (CITES_COMMENTATOR.test(before) && !/\bsaid\b/.test(text)) ||
         before.lastIndexOf('“') > before.lastIndexOf('”'),
     });

@@ -19,7 +19,10 @@ const TRAILER =
   /(?:,”?|”,) (?=(?:which|who|whose|where|when|with|as|after|amid|including|following|while|in what|in an?|an?|the (?:latest|first)|part of|one of|such as|especially|particularly|(?:\w+ ){0,2}(?:days?|weeks?|months?|years?) (?:after|before)|(?!during|\w*thing)\p{Ll}{2,}ing) )|\s?—\s?|\s[–-]\s|; /gu;
 /** Without a comma these are cut only from a sentence that is otherwise too long to use. */
 const BARE_TRAILER =
-  / (?=(?:after|amid|following|during|while|as part of|as (?=[^,]+ \w+(?:s|ed) )(?:the|it|he|she|they|\p{Lu}\S+)|ahead of|in an? (?:bid|effort|attempt|move)) )/gu;
+  / (?=(?:after|amid|following|during|while|due to|as (?:he|she|they|more)|and (?:had|has|was|were|gave|took|made|\w{3,}ed) (?:an?|the|no|to|its|his|her|their|\w+ed)|as part of|ahead of|in an? (?:bid|effort|attempt|move)) )/gu;
+/** "Came days after", "is due to" and "as much as he" cannot lose what follows. */
+const DANGLES =
+  /\b(c[ao]mes?|is|are|was|were|be|an?|the|and|or|for|much|many|long|soon|far|well|shortly|just|only|even|named|look\w*|sought|partly|largely|mainly|(second|minute|hour|day|week|month|year|decade)s?)\.$/;
 const JOINT = /(?:,”?|”,) (?=(?:but|and|yet|although|though) )|; /g;
 
 export interface Shortened {
@@ -83,7 +86,8 @@ function withoutTrailer(sentence: string): string {
   const head = heads.findLast((words) => countWords(words) <= EASY_WORDS) ?? heads[0] ?? sentence;
   // "Did not leave after the vote" says less than "did not leave".
   if (countWords(head) <= MAX_WORDS - 4 || /\b(not|no|never|only)\b|n['’]t/.test(head)) return head;
-  return headsOf(head, BARE_TRAILER).findLast((words) => countWords(words) <= MAX_WORDS - 4) ?? head;
+  const shorter = headsOf(head, BARE_TRAILER).filter((words) => !DANGLES.test(words));
+  return shorter.findLast((words) => countWords(words) <= MAX_WORDS - 4) ?? shorter[0] ?? head;
 }
 
 /** The beginnings of a sentence that are true and whole without the rest, shortest first. */

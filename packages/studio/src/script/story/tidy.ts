@@ -6,7 +6,7 @@ const DATELINE =
   /^(?:\p{Lu}[\p{Lu} .'’/-]{2,}(?:, [\p{L}\d. ]{2,20}){0,2}|[\p{L}\d,. ]{0,40}\((?:Reuters|AP|AFP|CNN|Bloomberg)\))(?: ?\([^)]+\))?(?: ?[—–]+ ?| -+ |(?<=\p{Lu}{5}): )(?=[\p{Lu}“\d])/u;
 const PLACE_LINE = /^\p{Lu}[\p{L}. ]{2,20}(, \p{Lu}[\p{L}. ]{1,20}){1,2}(:| ?[—–]| -) ?(?=\p{Lu})/u;
 const LABEL =
-  /^(why it matters|the big picture|big picture|zoom (in|out)|bottom line|driving the news|what['’]s (new|next)|what happened|looking ahead|behind the news|between the lines|yes, but|breaking|exclusive|summary|abstract)\s?(:|…|\.\.\.) ?/i;
+  /^(why it matters|the big picture|big picture|zoom (in|out)|bottom line|driving the news|what['’]s (new|next)|what happened|looking ahead|behind the news|between the lines|yes, but|breaking|exclusive|summary|abstract|from (a|the) report)\s?(:|…|\.\.\.) ?/i;
 const THROAT_CLEARING =
   /^(it is (worth (mentioning|noting)|pertinent to (mention|note))( here)? that|in fact,|indeed,|of course,|well,|notably,|interestingly,|importantly,|needless to say,|to be sure,|basically,|honestly,|actually,) /i;
 /** A bracket that limits the claim is no aside. */
@@ -21,6 +21,7 @@ export function tidy(sentence: string): string {
   const opened = bare.replace(DATELINE, '').replace(PLACE_LINE, '').replace(LABEL, '').replace(THROAT_CLEARING, '');
   const plain = replaceUnquoted(opened, / \([^()]*\)/g, (aside) => (QUALIFIES.test(aside) ? aside : ''));
   const text = replaceUnquoted(plain, /, (of course|meanwhile|in fact|for example|for instance),/g, () => '')
+    .replace(/, [RDI]-[A-Z][\w.]*( \w+)?,/g, '')
     .replace(/\s+/g, ' ')
     .replace(/ ([.,])(?= |$)/g, '$1');
   return opened === bare ? text : capitalise(text);

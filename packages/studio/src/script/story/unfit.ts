@@ -10,7 +10,7 @@ const INSTRUCTIONS = [
 ];
 
 const PAGE_FURNITURE = [
-  /https?:|www\.|\S@\w|(^|\s)[@#]\w|[<>{}|©*=→]|\/\/|.•|\bpic\.twitter|\.(com|org|net)\/\w/,
+  /https?:|www\.|\S@\w|(^|\s)[@#]\w|[<>{}|©*=→]|\/\/|.•|“”|::|\bpic\.twitter|\.(com|org|net)\/\w/,
   /\b(click|tap) (here|on|the)\b|\b(sign(ed)? up (for|to|here|now)|unsubscribe|subscribe (to|for|now|here)|log in to|all rights reserved)\b/i,
   /\b(read|learn|find out) more\b|\bcontinue reading\b|\bappeared first on\b|\b(originally|first) (published|appeared)\b/i,
   /\b(this|our|today['’]s) (article|story|post|newsletter|episode|podcast|video|issue|edition|email|blog|column|guide|list|page|site|image|chart)\b/i,
