@@ -1,2 +1,3 @@
 export type * from './episode/types.ts';
+export { openStudio } from './studio.ts';
 export * from './types.ts';
