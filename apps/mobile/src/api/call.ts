@@ -14,7 +14,7 @@ import { ApiError, OFFLINE_MESSAGE } from './error';
 import { CANCELLED, type Input, request } from './request';
 import { serverUrl } from './server';
 
-const SLOW_CALL_MS = 10_000;
+export const SLOW_CALL_MS = 10_000;
 
 /** For a call during which the server fetches a page. It allows itself ten seconds, and then says what went wrong. */
 export const FETCHING_CALL_MS = SLOW_CALL_MS + 3000;

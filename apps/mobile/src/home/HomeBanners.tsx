@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import { z } from 'zod';
 import { useFresh } from '../api/resource';
-import { Banner, useNow } from '../components';
+import { Banner } from '../components';
 import { openUpgrade } from '../navigation/moves';
 import { dismissNotice, useNotices } from '../notifications/notices';
 import { openNotificationSettings, useNotificationPermission } from '../notifications/permission';
 import { sources } from '../sources/data';
 import { storedState } from '../storage/storedState';
-
-const CODE_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 const useNotificationsHint = storedState('account', 'notificationsHint', z.object({ dismissed: z.boolean() }), {
   dismissed: false,
@@ -27,10 +25,7 @@ export function HomeBanners() {
 
 /** One banner stands for every code that is waiting. */
 function CodeBanner() {
-  const now = useNow().getTime();
-  const codes = useNotices((state) => state.notices).filter(
-    ({ kind, createdAt }) => kind === 'code_received' && now - Date.parse(createdAt) < CODE_LIFETIME_MS,
-  );
+  const codes = useNotices((state) => state.notices).filter(({ kind }) => kind === 'code_received');
   if (codes.length === 0) return null;
   function dismiss() {
     for (const { id } of codes) dismissNotice(id);

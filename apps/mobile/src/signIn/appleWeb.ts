@@ -11,14 +11,15 @@ import { receiveLink } from './arrivingLink';
 import type { SignInLink } from './link';
 import { createNonce } from './nonce';
 
-const APPLE = { authorizationEndpoint: 'https://appleid.apple.com/auth/authorize' };
-const CANCELLED = ['user_cancelled_authorize', 'cancelled'];
-
 /** Stored, because the page unloads, or Android may stop the app, while the listener is at Apple. */
 const attempt = slot('device', 'appleAttempt', z.object({ state: z.string(), nonce: z.string() }));
 
 /** Sends the listener to Apple, which posts to the backend, which sends them back with a sign-in link. */
-export async function leaveForApple({ clientId, redirectUri }: NonNullable<ServerInfo['appleWeb']>): Promise<void> {
+export async function leaveForApple({
+  clientId,
+  redirectUri,
+  authorizeUrl,
+}: NonNullable<ServerInfo['appleWeb']>): Promise<void> {
   const nonce = await createNonce();
   const state = `${Platform.OS === 'web' ? 'web' : 'app'}.${randomUUID()}`;
   const url = await new AuthRequest({
@@ -29,7 +30,7 @@ export async function leaveForApple({ clientId, redirectUri }: NonNullable<Serve
     scopes: ['email'],
     usePKCE: false,
     extraParams: { response_mode: 'form_post', nonce: nonce.hashed },
-  }).makeAuthUrlAsync(APPLE);
+  }).makeAuthUrlAsync({ authorizationEndpoint: authorizeUrl });
   attempt.set({ state, nonce: nonce.raw });
   if (Platform.OS === 'web') return window.location.assign(url);
   const result = await openAuthSessionAsync(url, 'daybrief://sign-in');
@@ -38,7 +39,7 @@ export async function leaveForApple({ clientId, redirectUri }: NonNullable<Serve
 
 /** Null when the listener cancelled. */
 export async function returnFromApple({ code, state, error }: SignInLink): Promise<Session | null> {
-  if (error && CANCELLED.includes(error)) return null;
+  if (error === 'cancelled') return null;
   const started = attempt.get();
   if (!code || started?.state !== state) throw new Error('This answer belongs to no sign-in that was started here');
   attempt.remove();

@@ -27,9 +27,7 @@ async function step(action: (url: string) => Promise<Partial<PastedFeed>>): Prom
   const { text } = usePastedFeed.getState();
   const result = await action(text).catch((error: unknown) => {
     if (!(error instanceof ApiError && error.isRefusal)) throw error;
-    const unnamed =
-      ['invalid_feed', 'invalid_request'].includes(error.code) && !error.message.startsWith('Invalid feed');
-    return { preview: null, problem: unnamed ? `Invalid feed. ${error.message}` : error.message };
+    return { preview: null, problem: error.message };
   });
   if (usePastedFeed.getState().text === text) usePastedFeed.setState(result);
 }

@@ -1,0 +1,4 @@
+export * from './app.ts';
+export * from './axe.ts';
+export * from './browser.ts';
+export * from './page.ts';
