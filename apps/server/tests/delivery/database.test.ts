@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { readConfig } from '../../src/config.ts';
+import { openContext } from '../../src/context.ts';
+import { feeds } from '../../src/sources/tables.ts';
+import { setUp } from './support/surroundings.ts';
+
+const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
+
+test('the embedded database flushes each commit, refuses a second process and survives a cut-off first start', {
+  skip: onPostgres && 'is about the embedded database',
+}, async (t) => {
+  const { config, tearDown } = await setUp();
+  fs.mkdirSync(join(config.dataDir, 'database.part'), { recursive: true });
+  fs.writeFileSync(join(config.dataDir, 'database.part', 'PG_VERSION'), '19');
+  const first = await openContext(config);
+  await assert.rejects(openContext(config), /Another Daybrief process is using/);
+
+  const fsync = t.mock.method(fs, 'fsyncSync');
+  for (let count = 0; count < 5; count++)
+    await first.db.insert(feeds).values({ url: `feed ${count}`, isPrivate: true });
+  assert.ok(fsync.mock.callCount() >= 5);
+  await first.vacuum();
+  await first.close();
+
+  const second = await openContext(config);
+  t.after(() => second.close().finally(tearDown));
+  assert.equal(await second.db.$count(feeds), 5);
+});
+
+test('several processes can start together on an empty PostgreSQL database', {
+  skip: !onPostgres && 'needs TEST_DATABASE_URL',
+}, async (t) => {
+  const { config, tearDown } = await setUp();
+  const contexts = await Promise.all([1, 2, 3, 4].map(() => openContext(config)));
+  t.after(() => Promise.all(contexts.map((context) => context.close())).finally(tearDown));
+  for (const { db } of contexts) assert.equal(await db.$count(feeds), 0);
+});
+
+test('a bad setting is named with what it should be, and an empty one counts as not set', () => {
+  assert.throws(() => readConfig({ PORT: 'eighty' }), /PORT must be a whole number from 0 to 65535/);
+  assert.throws(
+    () => readConfig({ DATABASE_URL: 'mysql://user:secret@host' }),
+    (error: Error) => {
+      return error.message.startsWith('DATABASE_URL must be') && !error.message.includes('secret');
+    },
+  );
+  assert.partialDeepStrictEqual(readConfig({ PORT: '', DATABASE_URL: ' ' }), { port: 3000, databaseUrl: undefined });
+});
