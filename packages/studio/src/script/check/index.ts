@@ -1,6 +1,8 @@
-import { splitSentences } from './sentences.ts';
+import { withWeekdays } from './days.ts';
+import { readPassage } from './passage.ts';
+import { support } from './support.ts';
 
-export { splitSentences };
+export { splitSentences } from './sentences.ts';
 
 export interface Context {
   /** The outlet and author, which a line may credit. */
@@ -14,19 +16,24 @@ export interface Verdict {
   reason?: string;
 }
 
-const FRAME = new Set('a an the that reports writes says said according to on'.split(' '));
-const wordsOf = (text: string) => text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+const keysOf = (names: string[]) =>
+  new Set(readPassage(names.join('\n')).flatMap(({ words }) => words.map((word) => word.key)));
 
-export function checkLine(line: string, evidence: string, context: Context = {}): Verdict {
-  const known = new Set(wordsOf([evidence, ...(context.names ?? [])].join(' ')));
-  const added = wordsOf(line).find((word) => !known.has(word) && !FRAME.has(word));
-  return added ? { supported: false, reason: `"${added}" is not in the source` } : { supported: true };
+/** Whether a line says only what its evidence says. When in doubt, it does not. */
+export function checkLine(line: string, evidence: string, { names = [], publishedAt }: Context = {}): Verdict {
+  if (line.trim() !== '' && line.trim() === evidence.trim()) return { supported: true };
+  const dated = (text: string) => (publishedAt ? withWeekdays(text, publishedAt) : text);
+  const { reason } = support(dated(line), readPassage(dated(evidence)), keysOf(names));
+  return reason ? { supported: false, reason } : { supported: true };
 }
 
+/** For each line, whether a whole source supports it, and the passage that does. */
 export function findSupport(source: string, lines: string[]): { supported: boolean; evidence: string | null }[] {
-  const sentences = splitSentences(source);
+  const passage = readPassage(source);
   return lines.map((line) => {
-    const evidence = sentences.find((sentence) => checkLine(line, sentence).supported) ?? null;
+    const { rests } = support(line, passage, new Set());
+    const [first, last] = rests ? [passage[Math.min(...rests)], passage[Math.max(...rests)]] : [];
+    const evidence = first && last ? source.slice(first.start, last.start + last.text.length) : null;
     return { supported: evidence !== null, evidence };
   });
 }

@@ -8,7 +8,8 @@ const INITIALISMS = wordSet(`AI EU UK UN USA UAE CEO CIA FBI EPA FDA IRS NBA IMF
 const SHORT_WORDS =
   wordSet(`ALL AND ANY ARE BAD BAN BIG BUT BUY CAN COP DAY DID END FOR FOX GET GIF HAS HER HIS HOT HOW ICE
   ITS LOT MAN MAX NET NEW NOT NOW OFF OLD ONE OUR OUT PAC PIN PRO RAM RED ROM SAY SEE SHE SIM SIX TED TEN THE TOO TOP TWO
-  WAR WAS WAY WHY WIN WOW YES YET YOU ZIP DO GO IF IS MY NO OF ON SO TO UP WE`);
+  WAR WAS WAY WHY WIN WOW ACT AIR ART BOX CAR CUT DOG FUN HIT HUB JOB KEY LAB LAW LET LOW MAP MAY PAY RUN SET SKY SUN TAX WEB
+  YES YET YOU ZIP DO GO IF IS MY NO OF ON SO TO UP WE`);
 const ONSET = /^(?:[^AEIOUY]?|[BCFGPS]L|[BCDFGPTW]R|[CGPSTW]H|S[CKMNPQTW]|[DT]W|KN|S(?:CH|CR|PL|PR|TR|HR)|THR|CHR)$/;
 const CODA =
   /^(?:[^AEIOUY]?|[LMNR][BCDFGKLMNPTZ]|C[HKT]|[FPSX]T|S[HKMPS]|[GPT]H|FF|TT|ZZ|W[DLN]|GN|GHT|[NRT]CH|[LMNR]TH|RLD|[NR]ST|MPT|NGTH)S?$/;
@@ -16,7 +17,9 @@ const CODA =
 const SHOUTING = pattern(
   String.raw`(?<![\p{L}\d])\p{Lu}[\p{Lu}']+(?:[,:!]? (?:\p{Lu}[\p{Lu}']*|\d+)(?![\p{L}\d.]\p{L}|\p{Ll})){2,}`,
 );
-const CAPITALS = pattern(String.raw`(?<!\p{Lu})(?<word>\p{Lu}{2,})(?:(?<ending>'?s|'[ST])(?!\p{L})|(?!\p{Ll}))`);
+const CAPITALS = pattern(
+  String.raw`(?<!\p{Lu})(?<word>\p{Lu}{2,})(?:(?<ending>'?s|'[ST])(?!\p{L})|(?=\p{Lu}\p{Ll})|(?!\p{L}))`,
+);
 
 function isPronounceable(word: string): boolean {
   const clusters = word
@@ -50,9 +53,10 @@ export function calmShouting(text: string): string {
 
 /** NATO becomes a word and FBI its letters. */
 export function sayCapitals(text: string): string {
-  return rewrite(text, CAPITALS, ({ word = '', ending = '' }, { before }) => {
+  return rewrite(text, CAPITALS, ({ word = '', ending = '' }, { before, after }) => {
+    const gap = /^\p{L}/u.test(after) ? ' ' : '';
     const space = /\p{Ll}$/u.test(before) ? ' ' : '';
-    if (isWord(word) || ending === "'T") return space + word.charAt(0) + (word.slice(1) + ending).toLowerCase();
-    return `${space}${letters(word)}${ending && "'s"}`;
+    if (isWord(word) || ending === "'T") return space + word.charAt(0) + (word.slice(1) + ending).toLowerCase() + gap;
+    return `${space}${letters(word)}${ending && "'s"}${gap}`;
   });
 }

@@ -12,7 +12,7 @@ const PHONE = pattern(
 );
 const DIALLED = pattern(
   String.raw`(?<=\b(?:call(?:s|ed|ing)?|dial(?:l?ed|l?ing)?|text(?:ing)?|code(?: is)?|zip|PIN|extension):? )\d{3,10}(?:-\d{4})?(?![\p{L}\d]|[.,]\d| (?:people|times))` +
-    String.raw`|${START}(?:911|999|988)(?= (?:call|dispatch|operator|emergency|hotline|lifeline))`,
+    `|${START}(?:911|999|988)(?= (?:call|dispatch|operator|emergency|hotline|lifeline))`,
   'i',
 );
 const DOTTED = pattern(

@@ -38,8 +38,8 @@ const NOT_NOUNS =
   today tomorrow toward towards under until up upfront versus via was we weekly were when where which while who will with within
   without worth would yearly yesterday you monday tuesday wednesday thursday friday saturday sunday`);
 
-const MEASURED_THINGS = wordSet(`acquisition bailout battery bet bid bill bond bonus bounty budget buyout cap contract
-  deal deficit donation drive earthquake facility fee fine fund funding gap grant hike investment lawsuit limit loan mark
+const MEASURED_THINGS = wordSet(`acquisition bailout battery bet bid bill bond bounty budget buyout cap contract
+  deal deficit donation drive earthquake facility fee fine fund funding gap grant hike investment lawsuit limit loan loss mark
   merger offer package payout penalty plan price prize program programme project race reward round run salary settlement
   shortfall stake takeover tag valuation walk zone`);
 
@@ -60,7 +60,7 @@ export function describesNoun({ before, after }: Around): boolean {
   const determiner = DETERMINER.exec(before);
   const between = determiner?.groups?.word ?? '';
   if (determiner && !NOT_NOUNS.has(between) && !/[^s]s$/.test(between)) return true;
-  return after.startsWith('-') || MEASURED_THINGS.has(nextWord(after) ?? '');
+  return after.startsWith('-') || MEASURED_THINGS.has(nextWord(after)?.replace(/s$/, '') ?? '');
 }
 
 /** The full stop of an abbreviation, where it also ends the sentence. */

@@ -7,7 +7,7 @@ const WEEKDAYS = table(`Mon = Monday; Tue, Tues = Tuesday; Wed = Wednesday; Thu,
 
 const MONTH = String.raw`(?<month>${MONTHS.join('|')}|(?:Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec)\b\.?)`;
 const day = (name: string) => String.raw`(?<${name}>3[01]|[12]\d|0?[1-9])(?:st|nd|rd|th)?`;
-const DAYS = String.raw`${day('first')}(?:(?<link> ?[-–] ?| and | to | through )${day('last')})?`;
+const DAYS = `${day('first')}(?:(?<link> ?[-–] ?| and | to | through )${day('last')})?`;
 const YEAR = String.raw`(?<year>(?:1\d|20)\d\d)`;
 const NOT_A_COUNT = String.raw`(?![\p{L}\d%]|[.,:]\d| (?:percent|million|billion|people|[ap]\.?m\b))`;
 

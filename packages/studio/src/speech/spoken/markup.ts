@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
 
-const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\u20e3]|\p{Variation_Selector}/gu;
+const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]|\u20e3|\p{Variation_Selector}/gu;
 const BLOCK_TAG = /<\/?(?:p|br|div|li|h[1-6]|tr|blockquote|break)\b[^<>]{0,500}>/gi;
 const TAG = /<\/?[a-z][\w:-]{0,30}(?:\s[^<>]{0,500})?\/?>|<!--[^<>]{0,500}-->/gi;
 const SPEAKER_LABEL = /^(?:(?:co-?)?host|guest|narrator|speaker|anchor)(?: ?[\dAB])?: /i;

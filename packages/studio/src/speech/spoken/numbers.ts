@@ -1,5 +1,5 @@
 import { type Around, rewrite } from './context.ts';
-import { END, inPairs, NUMBER, ordinal, pattern, quantity, START, table } from './words.ts';
+import { END, inPairs, NUMBER, ordinal, pair, pattern, quantity, START, table } from './words.ts';
 
 const PARTS = table('2 = half; 4 = quarter');
 
@@ -41,11 +41,12 @@ export function sayArithmetic(text: string): string {
   said = rewrite(said, FRACTION, ({ whole, top, bottom }) => sayFraction(whole, Number(top), Number(bottom)));
   said = rewrite(said, ORDINAL, ({ figure = '' }) => ordinal(figure));
   said = rewrite(said, POWER, ({ plain, raised = '' }) => ` to the power of ${plain ?? raised.normalize('NFKC')}`);
-  said = rewrite(said, RANGE, (_, { before, after }) => {
-    if (/\p{L}-?\d+$/u.test(before)) return ' ';
+  said = rewrite(said, RANGE, (_, { before }) => {
+    if (/\p{L}-?[\d.]+$/u.test(before)) return ' ';
     return /between [\d.,]+$/i.test(before) ? ' and ' : ' to ';
   });
   return said
+    .replace(/(?<=^| )'(\d\d)(?![\w',.]*')/g, (_, year) => pair(Number(year)))
     .replace(MINUS, 'minus ')
     .replace(DOTTED_THOUSANDS, (figure) => figure.replaceAll('.', ','))
     .replace(/(?<=\d):(?=\d)/g, ' to ')

@@ -21,10 +21,11 @@ export function sayComparisons(text: string): string {
 export function saySymbols(text: string): string {
   return text
     .replace(/\b([CF])#/g, '$1 sharp')
+    .replace(/\b(he|his|him|yes)\/(?=(?:she|her|no)\b)/gi, '$1 or ')
     .replace(/={2,}/g, ' ')
     .replace(NAMED, (sign) => ` ${NAMES.get(sign)} `)
     .replace(/\.{3,}|(?:\. ){2,}\./g, '…')
-    .replace(/ [-–] |-{2,}|[—―]/g, ' — ')
+    .replace(/ [-–](?: |$)|-{2,}|[—―]/g, ' — ')
     .replace(/–/g, '-')
     .replace(/ [|·•] /g, ', ')
     .replace(/[[\]]/g, '')

@@ -5,7 +5,7 @@ const ZONES = table(`ET, EST, EDT = Eastern; CT, CST, CDT = Central; MT, MST, MD
   GMT = G.M.T; UTC, Z = U.T.C; BST = B.S.T; CET, CEST = Central European time; IST = I.S.T; JST = Japan time`);
 
 const HALF_DAY = String.raw`[aApP](?:\.[mM]\b\.?|[mM]${END})`;
-const ZONE = String.raw`(?: ?(?<zone>${anyOf(ZONES.keys())})${END})`;
+const ZONE = `(?: ?(?<zone>${anyOf(ZONES.keys())})${END})`;
 const CLOCK = String.raw`\d\d?(?:[:.][0-5]\d)?`;
 
 const SPAN = pattern(String.raw`(?<=${START}${CLOCK}(?: ?${HALF_DAY})?) ?[-–] ?(?=${CLOCK} ?${HALF_DAY}|\d\d?:\d\d)`);

@@ -19,14 +19,12 @@ const UNITS = table(`km = kilometer; cm = centimeter; mm = millimeter; nm = nano
   kcal = calorie; bp, bps = basis point; pp = percentage point; pt, pts = point; °, º = degree
   °C, ° C, ºC = degree* Celsius; °F, ° F, ºF = degree* Fahrenheit; °N = degree* north; °S = degree* south`);
 const PER = table(`mo, month = month; yr, year = year; wk, week = week; day = day; h, hr, hour = hour; min = minute
-  lb = pound; kg = kilogram; oz = ounce; gal, gallon = gallon; l, L, litre, liter = liter; bbl, barrel = barrel
+  lb = pound; kg = kilogram; oz = ounce; gal, gallon = gallon; ml, mL = milliliter; l, L, litre, liter = liter; bbl, barrel = barrel
   kWh = kilowatt hour; MWh = megawatt hour; GB = gigabyte; share = share; user = user; person = person; night = night
   ton, tonne = ton; km = kilometer`);
 
 const FIGURE = `${START}(?<figure>${NUMBER})`;
-const MEASURE = pattern(
-  String.raw`${FIGURE}(?<scale> (?:million|billion))?(?<gap>[ -]?)(?<unit>${anyOf(UNITS.keys())})${END}`,
-);
+const MEASURE = pattern(`${FIGURE}(?<scale> (?:million|billion))?(?<gap>[ -]?)(?<unit>${anyOf(UNITS.keys())})${END}`);
 const HEIGHT = pattern(
   String.raw`${START}(?<feet>\d)(?: ?ft ?|['′] ?)(?<inches>1[01]|\d)(?: ?ins?\b|["″]|(?![\d\p{L}]))`,
 );
@@ -34,7 +32,7 @@ const INCHES = pattern(`${FIGURE}(?:in${END}|″|-in${END}(?!-))`);
 const TEMPERATURE = pattern(String.raw`${START}(?<figure>\d{1,3}(?:\.\d)?)(?<scale>[CF])${END}`);
 const SHORT_SCALE = pattern(`${FIGURE}(?<gap> ?)(?<scale>bn|mn|tn|trn|[mMBk]|K)${END}(?!')`);
 const RATE = pattern(
-  String.raw`(?<=(?:dollar|pound|euro|cent|rupee|gram|meter|byte)s?|pence) ?/ ?(?<unit>${anyOf(PER.keys())})${END}`,
+  `(?<=(?:dollar|pound|euro|cent|rupee|gram|meter|byte)s?|pence) ?/ ?(?<unit>${anyOf(PER.keys())})${END}`,
 );
 
 const LENGTH_AFTER =

@@ -1,0 +1,143 @@
+import { type Alignment, type Objection, pairsOf } from './align.ts';
+import { phraseEnd, phraseStart, span } from './grammar.ts';
+import { CONTAINERS, PRONOUNS, TIMES } from './lexicon.ts';
+import { descriptionAt, standsIn } from './referents.ts';
+import { isPastForm } from './stem.ts';
+import { isAttached, isNominal, isReport, type Word } from './words.ts';
+
+type Pair = ReturnType<typeof pairsOf>[number];
+type Rule = (pair: Pair, alignment: Alignment) => boolean;
+
+const senseOf = (preposition: string) => (/^(?:in|on|at|into|onto)$/.test(preposition) ? 'in' : preposition);
+
+/** Every word from the start of the source's clause up to this one is kept, so its grammar cannot have changed. */
+function isUncut({ at, place }: Pair, { places, source }: Alignment): boolean {
+  const start = Math.min(place, ...(source.subjects.get(place) ?? []));
+  return start < place && span(start, place).every((earlier) => places[at - (place - earlier)] === earlier);
+}
+
+const keepsSubject: Rule = (pair, alignment) => {
+  const { line, source, places } = alignment;
+  const [own, original] = [line.subjects.get(pair.at), source.subjects.get(pair.place)];
+  if (!own?.length || !original || isUncut(pair, alignment)) return true;
+  if (own.some((at) => original.includes(places[at] ?? -1))) return true;
+  if (own.every((at) => places[at] === undefined))
+    return (
+      own.some((at) => PRONOUNS.has(line.words[at]?.stem ?? '')) ||
+      (places[Math.max(...own) + 1] !== undefined && original.includes(places[Math.max(...own) + 1] ?? -1))
+    );
+  // "Ruiz spoke and she left" may be told as "Ruiz left".
+  const topic = [...source.subjects.values()][0] ?? [];
+  const isPronoun = original.some((place) => source.words[place]?.kind === 'pronoun');
+  return isPronoun && own.some((at) => topic.includes(places[at] ?? -1));
+};
+
+const keepsVoice: Rule = ({ word, original, at, place }, { line, source }) => {
+  if (word.isPassive === original.isPassive) return true;
+  const [active, after] = word.isPassive ? [original, source.words[place + 1]] : [word, line.words[at + 1]];
+  const hasObject = after && isNominal(after) && !after.preposition && !after.afterPause && !TIMES.has(after.stem);
+  const gainsDoer =
+    (word.isPassive ? line.words[at + 1] : source.words[place + 1])?.preposition === 'by' &&
+    after?.preposition !== 'by';
+  // "A man held on Friday" is passive without saying so.
+  return isPastForm(active.text) && !active.hasAuxiliary && !hasObject && !gainsDoer;
+};
+
+/** After a cut, the words must still belong to the verb that they had. */
+const keepsClause: Rule = ({ at, place, word }, { line, source, places }) => {
+  const previous = places.slice(0, at).findLast((earlier) => earlier !== undefined);
+  if (previous === undefined || previous === place - 1 || source.words[place]?.kind === 'verb' || word.kind === 'verb')
+    return true;
+  const skipsVerb = span(previous + 1, place).some((skipped) => source.words[skipped]?.kind === 'verb');
+  const owner = places[line.owners[at] ?? -1];
+  if (owner === undefined)
+    return !skipsVerb || line.owners[at] === undefined || source.owners[place] === source.owners[previous];
+  return (
+    owner === source.owners[place] ||
+    (!skipsVerb && !source.words[place]?.afterPause && source.owners[place] === source.owners[previous])
+  );
+};
+
+const keepsPreposition: Rule = ({ at, place, word, original }, { line, source, places }) => {
+  const start = isNominal(original) ? phraseStart(source.words, place) : place;
+  const lineStart = isNominal(word) ? phraseStart(line.words, at) : at;
+  if (span(start, place).some((earlier) => places.includes(earlier)))
+    return !word.preposition || word.preposition === 'of' || word.preposition === original.preposition;
+  const [had, has] = [source.words[start]?.preposition ?? '', line.words[lineStart]?.preposition ?? ''];
+  if (senseOf(had) === senseOf(has)) return true;
+  if (had && has) return (had === 'of' || has === 'of') && word.kind !== 'number' && ![had, has].includes('by');
+  if (has) return has === 'of' || TIMES.has(word.stem) || (has === 'by' && word.kind === 'number');
+  if (original.kind === 'verb') return had !== 'to' && word.text === original.text;
+  if (
+    TIMES.has(word.stem) ||
+    CONTAINERS.has(source.words[start - 1]?.stem ?? '') ||
+    (had === 'by' && word.kind === 'number')
+  )
+    return true;
+  // What a preposition governed may open a sentence of its own; its verb then has to agree.
+  return (line.owners[at] ?? -1) > at && word.kind !== 'number';
+};
+
+/** Words that the line sets side by side, as in "five officers", must describe one thing in the source too. */
+const keepsPhrase: Rule = ({ at, place, word }, { line, source, places }) => {
+  const [before, previous] = [line.words[at - 1], places[at - 1]];
+  if (!before || previous === undefined || previous === place - 1 || !isAttached(word) || !isNominal(before))
+    return true;
+  if (line.owners[at] !== line.owners[at - 1] || before.kind === 'pronoun' || word.kind === 'pronoun') return true;
+  if (before.kind === 'number' || word.kind === 'number') return phraseStart(source.words, place) <= previous;
+  return descriptionAt(source.words, place).includes(source.words[previous] as Word);
+};
+
+/** "The school library" is not "the school", nor "five percent" "five", nor "Lee's lawyer" "Lee". */
+const keepsHead: Rule = ({ at, place, word, original }, { line, source, places }) => {
+  if (!isNominal(original) || original.kind === 'pronoun') return true;
+  if (word.isPossessive && !original.isPossessive) {
+    const next = source.words[place + 1];
+    return !next || isAttached(next) || next.link === 'whose' || original.preposition === 'of' || standsIn(original);
+  }
+  const rest = span(place + 1, phraseEnd(source.words, place));
+  if (rest.length === 0 || places[at + 1] === place + 1) return true;
+  if (original.kind === 'number' && /^(?:percent|dollar|pound|euro|\d)/.test(source.words[place + 1]?.text ?? ''))
+    return false;
+  if (rest.some((later) => places.includes(later)))
+    return !original.isPossessive || word.isPossessive || isAttached(line.words[at + 1] ?? word);
+  const head = source.words[rest.at(-1) as number] as Word;
+  return (
+    !original.isPossessive &&
+    (head.kind !== 'noun' || (head.isName && !original.isName) || source.owners[place] !== source.owners[place + 1])
+  );
+};
+
+const RULES: [Rule, string][] = [
+  [keepsSubject, 'has another subject'],
+  [keepsVoice, 'is done by the other party'],
+  [keepsClause, 'belongs to another clause'],
+  [keepsPreposition, 'has another role'],
+  [keepsPhrase, 'describes something else'],
+  [keepsHead, 'is only part of a phrase'],
+];
+
+/** An added "is" may only spell out what the source says by setting two phrases side by side. */
+function objectToEquation({ line, source, places }: Alignment): Objection {
+  for (const [at, word] of line.words.entries()) {
+    if (word.key !== 'be' || places[at] !== undefined) continue;
+    const after = places.slice(at).find((place) => place !== undefined);
+    const before = places.slice(0, at).findLast((place) => place !== undefined);
+    if (after === undefined || !isNominal(source.words[after] as Word)) continue;
+    const isBeside =
+      before !== undefined &&
+      (before === after - 1 || descriptionAt(source.words, after).includes(source.words[before] as Word));
+    if (!isBeside && !isReport(source.words[after - 1] ?? word))
+      return `the source does not say who or what "${word.text}" that`;
+  }
+  return undefined;
+}
+
+/** Who did what to whom must be the same in the line as in the source. */
+export function objectToRoles(alignment: Alignment): Objection {
+  for (const pair of pairsOf(alignment)) {
+    const broken = RULES.find(([holds]) => !holds(pair, alignment));
+    if (broken) return `"${pair.word.text}" ${broken[1]} in the source`;
+  }
+  return objectToEquation(alignment);
+}
