@@ -5,7 +5,7 @@ import type { Entry } from './desk.ts';
 const BATCH = 8;
 /** A story of so few lines is a brief. A run of them makes a choppy show. */
 const BRIEF_FACTS = 2;
-/** Briefs are held back only while fuller stories may still be found this far down the rundown. */
+/** Briefs and essays are held back only while fuller stories may still be found this far down the rundown. */
 const PATIENCE = 24;
 
 /** The written stories in the order they are offered a place. Each is written only when the show might need it. */
@@ -19,10 +19,11 @@ export async function* lineUp(
   for (let batch = nextBatch(rundown); batch.length > 0; batch = nextBatch(rundown)) {
     for (const entry of await Promise.all(batch.map(write))) {
       const [{ sourceTitle, kind }] = entry.story.items;
-      const isMinor = kind === 'feed' && heard.has(sourceTitle) && outletsOf(entry.story.items).size === 1;
+      const isLone = kind === 'feed' && outletsOf(entry.story.items).size === 1;
+      const isMinor = entry.script.isPersonal || (heard.has(sourceTitle) && entry.script.facts.length <= BRIEF_FACTS);
       if (entry.script.facts.length === 0) {
         onUntellable(entry);
-      } else if (isMinor && entry.script.facts.length <= BRIEF_FACTS) {
+      } else if (isLone && isMinor) {
         held.push(entry);
       } else {
         heard.add(sourceTitle);

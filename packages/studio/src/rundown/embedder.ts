@@ -64,12 +64,9 @@ export class Embedder {
 }
 
 async function loadModel(settings: ModelSettings): Promise<(text: string) => Promise<Uint8Array>> {
-  const [weights, vocabulary, runtime, { Tokenizer }] = await Promise.all([
-    ensureModel(WEIGHTS, settings),
-    ensureModel(VOCABULARY, settings),
-    loadOnnxRuntime(),
-    import('@huggingface/tokenizers'),
-  ]);
+  const vocabulary = await ensureModel(VOCABULARY, settings);
+  const weights = await ensureModel(WEIGHTS, settings);
+  const [runtime, { Tokenizer }] = await Promise.all([loadOnnxRuntime(), import('@huggingface/tokenizers')]);
   const tokenizer = new Tokenizer(JSON.parse(await readFile(vocabulary, 'utf8')), {});
   const session = await runtime.InferenceSession.create(weights, { intraOpNumThreads: 1 });
   const row = (values: number[]) => new runtime.Tensor('int64', BigInt64Array.from(values, BigInt), [1, values.length]);
