@@ -37,8 +37,7 @@ export function composeShow(plan: ShowPlan): Show {
 
 /** Who starts a story depends on the story alone, so that listeners with the same voices share its clips. */
 function usualLead({ cast }: ShowPlan, telling: Telling): VoiceId {
-  const isHostsToOpen = cast.format === 'guest' && telling.script.facts.length > 2;
-  return isHostsToOpen || numberFrom(keyOf(telling)) % 2 === 0 ? cast.host : (cast.partner ?? cast.host);
+  return numberFrom(keyOf(telling)) % 2 === 0 ? cast.host : (cast.partner ?? cast.host);
 }
 
 function unfairness(segments: Segment[], host: VoiceId): number {

@@ -60,15 +60,21 @@ function fittingLinks(stage: Stage, index: number, isHandover: boolean): string[
   if (!previous)
     return [isPersonal ? LINKS.firstPersonal : subject && canCreditLater ? LINKS.firstSubject : LINKS.first];
   const isSameOutlet = outletOf(previous) === outletOf(telling);
+  const isSameSubject = subject === previous.script.subject || (isLight(telling) && mood === previous.script.mood);
   const options: [unknown, string[]][] = [
     [isPersonal, LINKS.personal],
     [index === tellings.length - 1 && index > 1 && mood !== 'grave', LINKS.last],
     [isLight(telling) && previous.script.mood === 'serious', LINKS.lighter],
     [isLight(previous) && mood === 'grave', LINKS.graver],
-    [subject && subject === previous.script.subject, LINKS.sameSubject],
-    [subject && subject !== previous.script.subject, canCreditLater ? LINKS.subjectAlone : LINKS.subject],
+    [subject && isSameSubject, LINKS.sameSubject],
+    [subject && !isSameSubject, canCreditLater ? LINKS.subjectAlone : LINKS.subject],
     [isSameOutlet, LINKS.sameOutlet],
-    [isHandover && mood !== 'grave' && phrases.chance(2, `handover ${keyOf(telling)}`), LINKS.handover],
+    [
+      isHandover &&
+        mood !== 'grave' &&
+        (stage.cast.format === 'guest' || phrases.chance(2, `handover ${keyOf(telling)}`)),
+      LINKS.handover,
+    ],
   ];
   return options.flatMap(([fits, choices]) => (fits ? [choices] : []));
 }

@@ -23,6 +23,8 @@ const LEANS_ON_TITLE = /^(The|He|She|His|Her|Both) /;
 /** A sentence is a repeat when the listener already has this much of it. Outlets repeat each other in other words. */
 const REPEAT = { sameItem: 0.7, otherItem: 0.45, summary: 0.5, amongOutlets: 0.65, alone: 0.8 };
 
+const PARAPHRASE = { terms: 5, share: 0.38 };
+
 /** A story as it is being written: the facts so far, and what they have told the listener. */
 export class Copy {
   readonly facts: Fact[] = [];
@@ -110,7 +112,10 @@ export class Copy {
       const limit = item === report.index ? REPEAT.sameItem : REPEAT.otherItem;
       return shareKnown(terms, told) >= limit || (item !== report.index && shareKnown(told, terms) >= 0.6);
     });
-    return isRetold || (this.facts.length > 0 && shareKnown(terms, this.#terms) >= mostKnown);
+    const shared = terms.intersection(this.#terms).size;
+    const isParaphrase =
+      hasOthers && isSummary && shared >= PARAPHRASE.terms && shared >= terms.size * PARAPHRASE.share;
+    return isRetold || isParaphrase || (this.facts.length > 0 && shareKnown(terms, this.#terms) >= mostKnown);
   }
 
   #credited(text: string, report: Report): { text: string; credit?: 'outlet' | 'writer' } {

@@ -8,7 +8,7 @@ const FIRST_PERSON =
   /\b(I|[Mm]y|me|mine|myself|[Ww]e|[Oo]urs?|us|ourselves)\b(?![.-]\w)(?<!(War|Part|Phase|Charles|Elizabeth|coal|gold|copper|a|the) (I|mine))/;
 const SECOND_PERSON = /\byou(rs?|rself)?\b/i;
 const JUDGES =
-  /\b(should|shouldn['’]t|ought|must(?! still| now| be (at|over|under))|obviously|clearly|frankly|sadly|thankfully|unfortunately|fortunately|hopefully|probably|perhaps|arguably|surely|seems?|ridiculous|absurd|silly|dumb|crap|crud|garbage|dubious|stupid|terrible|awful|disgrace\w*|shameful|outrageous|brilliant|wonderful|amazing|excellent|delicious|perfect|superb|stunning|gorgeous|is (wrong|right|bad|good|great|a mistake))\b|!/i;
+  /\b(should|shouldn['’]t|ought|must(?! still| now| be (at|over|under))|obviously|clearly|frankly|sadly|thankfully|unfortunately|fortunately|hopefully|probably|perhaps|arguably|surely|seems?|ridiculous|absurd|fascinating|silly|dumb|crap|crud|garbage|dubious|stupid|terrible|awful|disgrace\w*|shameful|outrageous|brilliant|wonderful|amazing|excellent|delicious|perfect|superb|stunning|gorgeous|is (wrong|right|bad|good|great|a mistake))\b|!/i;
 const OPINION_SECTION = /\b(opinions?|comment(ary|isfree)?|editorials?|columns?|op-ed|reviews?)\b/i;
 
 export const speaksAsWriter = (text: string) => FIRST_PERSON.test(maskQuotes(text));
@@ -24,7 +24,9 @@ export function isPersonalPiece(item: Item, sentences: string[]): boolean {
   const own = sentences.filter(
     (text) => !hasHalfQuote(text) && /\b(I|[Mm]y)\b/.test(maskQuotes(text)) && speaksAsWriter(text),
   );
-  return OPINION_SECTION.test(labels.join(' ')) || (own.length >= 1 && own.length >= sentences.length * 0.05);
+  return (
+    OPINION_SECTION.test(labels.join(' ')) || (own.length >= 1 && own.length >= Math.min(3, sentences.length * 0.05))
+  );
 }
 
 export function isJudgement(text: string): boolean {

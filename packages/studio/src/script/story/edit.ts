@@ -2,8 +2,8 @@ import { capitalise } from '../wording.ts';
 import { ATTRIBUTES, quotesBeforeSpeaker, speakerFirst, speakerOf } from './attribution.ts';
 import { addressesReader, hasOrphanQuote, speaksAsWriter } from './credit.ts';
 import { withNamedDays } from './days.ts';
+import { introduce } from './introduce.ts';
 import type { Passage } from './passages.ts';
-import { introduce } from './people.ts';
 import { leanOf } from './references.ts';
 import type { Report } from './report.ts';
 import { shorten } from './shorten.ts';
@@ -57,7 +57,7 @@ export function edit(passage: Passage, report: Report, ear: Ear, { verbatim = fa
   if (passage.end - start > MAX_EVIDENCE_CHARS) return null;
 
   const named = capitalise(introduced.text);
-  const { sentences, isCut } = keepsItsWords ? { sentences: [named], isCut: false } : shorten(named);
+  const { sentences, isCut } = keepsItsWords ? { sentences: [named], isCut: false } : shorten(named, report.people);
   const [opening = ''] = sentences;
   // An article's first sentence has no earlier one for "another" to lean on.
   const lean = leanOf(isFirst ? opening.replace(/^Another/, 'A') : opening, ear.terms);

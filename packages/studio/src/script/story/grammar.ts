@@ -27,7 +27,7 @@ export function isFiniteVerb(tokens: Token[], index: number): boolean {
 }
 
 const SUBORDINATE =
-  /^(while|although|though|if|when|whenever|as|after|before|because|since|unless|once|whether|despite|with|until|even|given|by|for|from|in|amid|according|\w+ing)\b[^,]*(,|$)/i;
+  /^(besides|beyond|like|unlike|under|at|on|among|instead|rather|per|while|although|though|if|when|whenever|as|after|before|because|since|unless|once|whether|despite|with|until|even|given|by|for|from|in|amid|according|\w+ing)\b[^,]*(,|$)/i;
 
 /** Whether the words would be a sentence by themselves, and not only a subject or a clause waiting for one. */
 export function hasMainClause(text: string): boolean {

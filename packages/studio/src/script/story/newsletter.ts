@@ -1,14 +1,15 @@
 import { shareKnown } from '../../rundown/words.ts';
 import type { Statement } from '../types.ts';
 import { countWords } from '../wording.ts';
-import { tellRun } from './article.ts';
 import type { Copy } from './copy.ts';
 import { speaksAsWriter } from './credit.ts';
 import { decapitalise, hasVerb } from './grammar.ts';
 import { plainTitle } from './headline.ts';
+import { titleSignpost } from './opening.ts';
 import type { Section } from './passages.ts';
 import { withFullStop } from './quotes.ts';
 import type { Report } from './report.ts';
+import { tellRun } from './run.ts';
 import { isCommand } from './unfit.ts';
 
 const MAX_FACTS = 30;
@@ -22,7 +23,7 @@ const LEADS = {
   heading: ['Also in the newsletter:', 'Next up:', 'Then there’s this:', 'Further down:', 'And this:'],
 };
 /** A section that shares this much with the one before it is more of the same topic. */
-const SAME_TOPIC = 0.25;
+const SAME_TOPIC = 0.15;
 
 /** The sections that hold a topic each. Fewer than two means that it is one article. */
 export function topicsOf({ sections }: Report): Section[] {
@@ -48,7 +49,7 @@ export function tellNewsletter(copy: Copy, report: Report, topics: Section[]): v
     }
     const signpost = signpostOf(topic.heading, previous ? turn : null, report);
     if (!signpost && previous) continue;
-    copy.beginTopic(signpost);
+    copy.beginTopic(signpost ?? titleSignpost(report));
     if (tellRun(copy, queue, share) === 0) {
       copy.beginTopic(null);
       continue;
@@ -61,7 +62,7 @@ export function tellNewsletter(copy: Copy, report: Report, topics: Section[]): v
 
 function continuesTopic(section: Section, previous: Section): boolean {
   const names = ({ passages }: Section) =>
-    new Set(passages.slice(0, 3).flatMap(({ text }) => text.match(/(?<=\w )\p{Lu}\p{Ll}{2,}/gu) ?? []));
+    new Set(passages.slice(0, 3).flatMap(({ text }) => text.match(/(?<=[\w,] )\p{Lu}\p{Ll}{2,}/gu) ?? []));
   const known = names(previous);
   const opening = section.passages[0]?.text ?? '';
   const isSubheading = countWords(section.heading ?? '') <= 4 && !/\s\p{Lu}/u.test(section.heading ?? '');

@@ -1,7 +1,6 @@
 import { countWords } from '../wording.ts';
 import { isCountry } from './countries.ts';
-import { hasVerb } from './grammar.ts';
-import { maskQuotes } from './quotes.ts';
+import { hasVerb, tag } from './grammar.ts';
 
 export interface Person {
   surname: string;
@@ -18,12 +17,16 @@ const NAME = new RegExp(
   `(?:\\b[A-Z]{2,} )*(?:${WORD}(?:['’]s)? (?:(?:\\p{Lu}\\.|de|da|van|von|der|bin|al) )*){1,6}(?:al-)?${WORD}`,
   'gu',
 );
-const NOT_A_NAME =
+const HONORIFIC = /^(Mrs?|Ms|Dr) \S+$/;
+export const NOT_A_NAME =
   /^((The|A|An|But|And|In|On|At|For|As|When|While|If|After|Before|With|By|From|To|Now|Then|Last|That|This|Yet|So|Both|Since|Under|Meanwhile|However|Although|Like|\w+day) )+/;
 const TITLE =
   /\b(President|Minister|Secretary|Senator|Governor|Mayor|Judge|Justice|Chair(man|woman)?|Chancellor|Director|CEO|Professor|General|Leader|Coach|Chief|Rep|Sen|Dr|Sir)\b/;
 const JOB =
-  /(?:(?:[\p{Lu}][\p{L}’'.]+ ){0,3}(?:\b(?:former|senior|chief|lead|head|executive|prime|foreign|defen[cs]e|vice) )*\b(?:spokes\w+|director|leader|minister|president|secretary|analyst|coach|editor|(?:co-)?founder|executive|professor|economist|researcher|author|lawyer|attorney|host|manager|activist|candidate|envoy|chief|chair\w*|senator|governor|scientist|actor|singer|writer|reporter|journalist) )$/u;
+  /(?:(?:(?:\p{Lu}[\p{L}’']+|(?:\p{Lu}\.)+) ){0,3}(?:\b(?:former|senior|chief|lead|head|executive|prime|foreign|defen[cs]e|vice) )*\b(?:spokes\w+|director|leader|minister|president|secretary|analyst|coach|editor|(?:co-)?founder|executive|professor|economist|researcher|author|lawyer|attorney|host|manager|activist|candidate|envoy|chief|chair\w*|senator|governor|scientist|actor|singer|writer|reporter|journalist) )$/u;
+/** Part of a title is a wrong title: "deputy director" is not "director". It is kept only when it surely starts here. */
+const TITLE_STARTS =
+  /(^|[\n“"]|[.,:;”"] |\b(the|said|says|told|by|with|to|from|for|and|but|that|when|after|as|on|\w+day) )$/i;
 const PLACE_WORD =
   /\b(North|South|East|West|Central|New|San|Los|Las|Saint|Fort|Mount|Lake|Port|United|Great|Air|Team|Bank|Street|City|Island)(ern)?\b/;
 const SPELLED_OUT =
@@ -33,42 +36,60 @@ const ACTS = 'said|says|told|added|wrote|writes|argued|explained|noted|thinks|be
 
 /** The people whom an item names in full and later by surname. */
 export function peopleIn(text: string): Person[] {
-  const people = new Map<string, Person>();
-  const seen = new Set<string>();
+  const people = new Map<string, Person | null>();
   for (const { 0: run, index } of text.matchAll(NAME)) {
-    const name = run.replace(NOT_A_NAME, '');
+    const opened = run.replace(NOT_A_NAME, '');
+    const name = opened.replace(/ \w+day$/, '');
     const surname = name.split(' ').at(-1) ?? '';
-    if (countWords(name) < 2 || seen.has(surname) || TITLE.test(surname) || /day$/.test(surname)) continue;
-    seen.add(surname);
-    const start = index + run.length - name.length;
-    const before = text.slice(Math.max(0, start - 80), start);
-    const after = text.slice(index + run.length, index + run.length + 120);
-    const job = JOB.exec(before)?.[0].replace(NOT_A_NAME, '') ?? '';
-    const acts = new RegExp(
-      `(?<!\\p{Lu}\\S* |the )${surname},? (${ACTS})\\b|\\b(said|says|Mrs?\\.?|Ms\\.?|Dr\\.?) ${surname}\\b`,
-      'u',
-    );
-    const isPerson =
-      job !== '' ||
-      TITLE.test(name) ||
-      /^, (\d\d,|who )/.test(after) ||
-      acts.test(text) ||
-      isUsedLikeSurname(name, start, text);
-    if (!isPerson || (!job && !TITLE.test(name) && /\bthe $/i.test(before))) continue;
-    const role = /^, ((?:an?|the|\p{Ll}+ (?:of|at|for)) [^,.“”"()]+)[,.](?!\w)/u.exec(after)?.[1];
-    const isRole = role !== undefined && !job && countWords(role) <= 10 && !hasVerb(role);
-    people.set(surname, { surname, fullName: job + name, role: isRole ? role : null, start: start - job.length });
+    if (countWords(name) < 2 || TITLE.test(surname) || surname === 'Jr' || HONORIFIC.test(name)) continue;
+    const known = people.get(surname);
+    if (known === undefined) people.set(surname, personAt(text, index + run.length - opened.length, name));
+    // With two of one surname, a bare one could be either.
+    else if (known && !isSamePerson(known, name)) people.set(surname, null);
   }
-  return [...people.values(), ...initialsIn(text)];
+  return [...people.values().filter((person) => person !== null), ...initialsIn(text)];
 }
 
-/** Named in full before it is ever used alone, and never as a place or a thing. */
+function isSamePerson({ fullName, role }: Person, name: string): boolean {
+  return `${fullName} ${role}`.toLowerCase().includes(name.split(' ').at(-2)?.toLowerCase() ?? '');
+}
+
+function personAt(text: string, start: number, name: string): Person | null {
+  const surname = name.split(' ').at(-1) ?? '';
+  const before = text.slice(Math.max(0, start - 80), start);
+  const after = text.slice(start + name.length, start + name.length + 120);
+  const job = JOB.exec(before)?.[0].replace(NOT_A_NAME, '') ?? '';
+  const hasTitle = job !== '' || TITLE.test(name);
+  const acts = new RegExp(
+    `(?<!\\p{Lu}\\S* |the )${surname},? (${ACTS})\\b|\\b(said|says|Mrs?\\.?|Ms\\.?|Dr\\.?) ${surname}\\b`,
+    'u',
+  );
+  const isPerson = hasTitle || /^, (\d\d,|who )/.test(after) || acts.test(text) || isUsedLikeSurname(name, start, text);
+  if (!isPerson || (!hasTitle && /\bthe $/i.test(before))) return null;
+
+  const isWholeTitle = TITLE_STARTS.test(before.slice(0, before.length - job.length));
+  const fullName = isWholeTitle ? job + name : (/\S+ (\p{Ll}+ |\p{Lu}\. )*\S+$/u.exec(name)?.[0] ?? name);
+  if (!isWholeTitle && TITLE.test(fullName)) return null;
+  const role = /^, ((?:an?|the|\p{Ll}+ (?:of|at|for)) [^,.“”"()]+\w\w)[,.](?!\w)/u.exec(after)?.[1];
+  const isRole = role !== undefined && !job && countWords(role) <= 10 && !hasVerb(role);
+  return { surname, fullName, role: isRole ? role : null, start: start - job.length };
+}
+
+/** Named in full before it is used alone, never as a place or an adjective, and then as someone who does or has things. */
 function isUsedLikeSurname(name: string, start: number, text: string): boolean {
   const surname = name.split(' ').at(-1) ?? '';
+  const later = text.slice(start + name.length);
+  if (countWords(name) > 3 || /['’]s /.test(name) || text.indexOf(surname) < start) return false;
+  if (!new RegExp(`(?<!\\p{Lu}\\p{L}* )${surname}(['’]s|,| (is|was|ha[sd]|will|\\w+ed)\\b)`, 'u').test(later))
+    return false;
   const isPlace =
-    PLACE_WORD.test(name) || new RegExp(`\\b(in|at|the|across|near) ${surname}\\b(?!['’])`, 'i').test(text);
-  const isNamedFirst = text.indexOf(surname) >= start && !text.includes(` ${surname.toLowerCase()}`);
-  return countWords(name) <= 3 && isNamedFirst && !isPlace && !/['’]s /.test(name) && !isCountry(surname);
+    PLACE_WORD.test(name) ||
+    isCountry(surname) ||
+    new RegExp(`\\b(in|at|the|an?|across|near) ${surname}\\b(?!['’])`, 'i').test(text);
+  const isAllNames = tag(`with ${name}`)
+    .slice(1)
+    .every(({ pos }) => pos === 'PROPN');
+  return !isPlace && isAllNames && !text.includes(` ${surname.toLowerCase()} `);
 }
 
 /** Bodies that go by their initials after "Harbour Safety Board (HSB)". */
@@ -78,37 +99,4 @@ function initialsIn(text: string): Person[] {
     const isSpelledOut = name[0] === initials[0] && !FAMILIAR_INITIALS.test(initials);
     return isSpelledOut ? { surname: initials, fullName: name, role: null, start: index } : [];
   });
-}
-
-/**
- * Gives the full name of anyone whom the listener would otherwise meet as a bare surname.
- * Null when that cannot be done, as inside a quotation.
- */
-export function introduce(sentence: string, people: Person[], heard: string): { text: string; added: Person[] } | null {
-  let text = sentence;
-  const added: Person[] = [];
-  for (const person of people) {
-    if (!text.includes(person.surname) || heard.includes(person.fullName.split(' ').slice(-2).join(' '))) continue;
-    const mention = new RegExp(
-      `(?<![\\p{L}-])((?:Mrs?|Ms|Dr)\\.? |\\p{Lu}[\\p{L}.]* |(?:de|van|von|bin|al|the|The) )?${person.surname}(?![\\p{L}-])`,
-      'u',
-    ).exec(text);
-    const prefix = mention?.[1] ?? '';
-    const isHonorific = /^(Mrs?|Ms|Dr)\.? $/.test(prefix);
-    const isInitials = person.surname === person.surname.toUpperCase();
-    if (!mention || (prefix && !isHonorific && !isInitials && (!NOT_A_NAME.test(prefix) || prefix === 'The ')))
-      continue;
-    if (text.includes(person.fullName)) continue;
-    const start = mention.index + (isHonorific ? 0 : prefix.length);
-    const rest = text.slice(mention.index + mention[0].length);
-    if (/^ \p{Lu}/u.test(rest)) continue;
-    if (maskQuotes(text)[start] === '_') return null;
-    const role =
-      person.role && start === 0 && /^ \p{Ll}/u.test(rest) && !/^ and /.test(rest) ? `, ${person.role},` : '';
-    const article =
-      isInitials && !/\bthe $/i.test(text.slice(0, start)) && !/['’]s $/.test(text.slice(0, start)) ? 'the ' : '';
-    text = text.slice(0, start) + article + person.fullName + role + rest;
-    added.push(person);
-  }
-  return { text, added };
 }

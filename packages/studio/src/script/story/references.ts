@@ -8,12 +8,12 @@ const TIME_WORD = /^(week|weekend|month|year|season|summer|winter|spring|autumn|
 const LEANING_START =
   /^(yes|no,|sure|better yet|worse|closer to|one more|among (them|those)|but|and|yet|so|or|nor|then|instead|still|however|also|even so|even then|thus|hence|therefore|otherwise|similarly|likewise|as a result|in (response|turn|return|contrast|other words|practice|both|short|the meantime|the end|addition|comparison)|by (contrast|then|comparison)|on the other hand|for (example|instance|one|now|starters)|at the time|since then|after(wards?| all)|later|soon|earlier,|there,|that|both|neither|either|each|others?|another|the (other|rest|latter|former|same|first|second|third|last|result|answer|problem|idea|point|two|three|pair)|one (of them|such|is|was)|(some|many|most|all|none|several|few) (say|said|are|were|have|had|of)|first,|second|third|next|which|because|not|what|asked|(\w+ ){1,3}(later|earlier))\b/i;
 const LEANING_WORD =
-  /\b(the (latter|former(?= [a-z]+s\b)|same(?! (time|day)))|(do|did|does|doing|hope|think) so|(will|would|was|were) then|as well\.|aforementioned|\w, too\b|either\.)/i;
+  /\b(the (latter|former(?= [a-z]+s\b)|same(?! (time|day)))|(do|did|does|doing|hope|think) so|(do|did|does) it|(will|would|was|were) then|as well\.|aforementioned|\w, too\b|either\.)/i;
 const EMPTY_IT =
   /^It(?: is|['’]s| was| remains| has been) (?:\w+ ){0,2}(?:(?:un)?clear|(?:im)?possible|hard|difficult|easy|time) (?:to|that|whether|if|how|why|what|when|who)\b/;
 /** After "the", these stand for something that was named earlier. */
 const STAND_IN =
-  /^(company|firm|startup|group|agency|organi[sz]ation|report|study|paper|survey|poll|statement|letter|post|move|decision|deal|plan|proposal|bill|case|lawsuit|suit|ruling|incident|attack|project|program(me)?|team|researchers|authors?|officials?|spokes\w+|sources?|publication|outlet|network|app|device|tool|model|film|show|book|man|woman|pair|couple|suspect|victim|comments|remarks|findings|announcement|change|issue|meeting|event|interview|document|video|ministry|minister|judge|feature|site|figure)s?$/;
+  /^(company|firm|startup|group|agency|organi[sz]ation|report|study|paper|survey|poll|statement|letter|post|move|decision|deal|plan|proposal|bill|case|lawsuit|suit|ruling|incident|attack|project|program(me)?|team|researchers|authors?|officials?|spokes\w+|sources?|publication|outlet|network|app|device|tool|model|film|show|book|man|woman|pair|couple|suspect|victim|comments|remarks|findings|announcement|change|issue|meeting|event|interview|document|video|ministry|minister|judge|feature|site|figure|warrant|raid|trip|visit|vote|talk|crash|blaze)s?$/;
 
 /** A story often has several of these, so having heard the word does not say which is meant. */
 const ONE_OF_MANY =

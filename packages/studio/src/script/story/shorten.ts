@@ -1,6 +1,7 @@
 import { capitalise, countWords } from '../wording.ts';
 import { ATTRIBUTES, speakerOf } from './attribution.ts';
 import { hasMainClause, hasVerb, startsWithClause, tag } from './grammar.ts';
+import type { Person } from './people.ts';
 import { maskQuotes, withFullStop } from './quotes.ts';
 
 /** A sentence longer than this is cut or split where that is safe. */
@@ -14,9 +15,9 @@ const QUALIFIES =
 /** In "a move that critics say is rash", the speaker owns only what is being cut. */
 const OWN_ATTRIBUTION = /\b(that|which|what|who|where) [^,]{1,40} sa(id|ys?) (?=\w)/g;
 const ASIDE = /\s?(?:—|\s–|\s--?\s)[^—–]+?(?:—|–\s|\s--?\s)\s?|, (?:which|who|whose) [^,]+,(?= )/g;
-const APPOSITIVE = /, (?:an?|the) [^,]+,(?= )/g;
+const APPOSITIVE = /(?<=^(?:[\p{Lu}\d]\S* )*\p{Lu}\S*), (?:an?|the) [^,]+,(?= )/gu;
 const TRAILER =
-  /(?:,”?|”,) (?=(?:which|who|whose|where|when|with|as|after|amid|including|following|while|in what|in an?|an?|the (?:latest|first)|part of|one of|such as|especially|particularly|(?:\w+ ){0,2}(?:days?|weeks?|months?|years?) (?:after|before)|(?!during|\w*thing)\p{Ll}{2,}ing) )|\s?—\s?|\s[–-]\s|; /gu;
+  /(?:,”?|”,) (?=(?:which|who|whose|where|with|as|after|amid|including|following|while|in what|in an?|an?|the (?:latest|first)|part of|one of|such as|especially|particularly|(?:\w+ ){0,2}(?:days?|weeks?|months?|years?) (?:after|before)|(?!during|\w*thing)\p{Ll}{2,}ing) )|\s?—\s?|\s[–-]\s|; /gu;
 /** Without a comma these are cut only from a sentence that is otherwise too long to use. */
 const BARE_TRAILER =
   / (?=(?:after|amid|following|during|while|due to|as (?:he|she|they|more)|and (?:had|has|was|were|gave|took|made|\w{3,}ed) (?:an?|the|no|to|its|his|her|their|\w+ed)|as part of|ahead of|in an? (?:bid|effort|attempt|move)) )/gu;
@@ -31,12 +32,12 @@ export interface Shortened {
   isCut: boolean;
 }
 
-export function shorten(sentence: string): Shortened {
+export function shorten(sentence: string, people: Person[]): Shortened {
   if (countWords(sentence) <= EASY_WORDS) return { sentences: [sentence], isCut: false };
   const plain = withoutAside(sentence, ASIDE);
   // "Ruiz, a harbour pilot, said" introduces her, so it goes only as a last resort.
   const lean = countWords(withoutTrailer(plain)) > MAX_WORDS ? withoutAside(plain, APPOSITIVE) : plain;
-  const parts = countWords(lean) <= EASY_WORDS ? [lean] : (splitAddition(lean) ?? splitClauses(lean) ?? [lean]);
+  const parts = countWords(lean) <= EASY_WORDS ? [lean] : (splitAddition(lean, people) ?? splitClauses(lean) ?? [lean]);
   const sentences = parts.map(withoutTrailer);
   return { sentences, isCut: sentences.at(-1) !== parts.at(-1) };
 }
@@ -52,12 +53,14 @@ function withoutAside(sentence: string, pattern: RegExp): string {
 }
 
 /** "Ruiz said A, adding that B" keeps B as Ruiz's claim. */
-function splitAddition(sentence: string): string[] | null {
+function splitAddition(sentence: string, people: Person[]): string[] | null {
   const match = /(?<=[,”]) (?:and )?(?:adding|added|noting) that /.exec(maskQuotes(sentence));
   const speaker = speakerOf(sentence);
-  if (!match || !speaker || !/^(He|She|They|(\p{Lu}\S+ ?){1,2})$/u.test(speaker)) return null;
+  const surname = people.find((person) => speaker?.endsWith(person.surname))?.surname;
+  const again = surname ?? (/^(He|She|They|\p{Lu}\S+)$/u.test(speaker ?? '') ? speaker : undefined);
+  if (!match || !again) return null;
   const addition = sentence.slice(match.index + match[0].length);
-  return [withFullStop(sentence.slice(0, match.index)), `${speaker} added that ${addition}`];
+  return [withFullStop(sentence.slice(0, match.index)), `${again} added that ${addition}`];
 }
 
 function splitClauses(sentence: string): string[] | null {

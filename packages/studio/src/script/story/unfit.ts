@@ -13,7 +13,7 @@ const PAGE_FURNITURE = [
   /https?:|www\.|\S@\w|(^|\s)[@#]\w|[<>{}|©*=→]|\/\/|.•|“”|::|\bpic\.twitter|\.(com|org|net)\/\w/,
   /\b(click|tap) (here|on|the)\b|\b(sign(ed)? up (for|to|here|now)|unsubscribe|subscribe (to|for|now|here)|log in to|all rights reserved)\b/i,
   /\b(read|learn|find out) more\b|\bcontinue reading\b|\bappeared first on\b|\b(originally|first) (published|appeared)\b/i,
-  /\b(this|our|today['’]s) (article|story|post|newsletter|episode|podcast|video|issue|edition|email|blog|column|guide|list|page|site|image|chart)\b/i,
+  /\b(this|our|today['’]s) (special )?(article|story|post|newsletter|episode|podcast|video|issue|edition|email|blog|column|guide|list|page|site|image|chart)\b/i,
   /\b(sponsored by|brought to you|affiliate|promo code|use code|may earn|enable javascript|use cookies|privacy policy)\b/i,
   /^(photo|image|picture|credit|source|caption|file|video|watch|related|update[ds]?|correction|editor['’]s note|published|reporting by|additional reporting|written by|p\.?s)\b[^.]{0,20}(:|\bby\b|\d)/i,
   /\b(getty images|ap photo|pictured|contributed (to this|reporting)|readers?\b.{0,20}\bfamiliar)\b|[,(] ?(left|right|center|centre)[,)]/i,

@@ -1,0 +1,41 @@
+import { NOT_A_NAME, type Person } from './people.ts';
+import { maskQuotes } from './quotes.ts';
+
+const HONORIFIC = /^(Mrs?|Ms|Dr)\.? $/;
+
+/**
+ * Gives the full name of anyone whom the listener would otherwise meet as a bare surname.
+ * Null when that cannot be done, as inside a quotation.
+ */
+export function introduce(sentence: string, people: Person[], heard: string): { text: string; added: Person[] } | null {
+  let text = sentence;
+  const added: Person[] = [];
+  for (const person of people) {
+    const name = person.fullName.split(' ').slice(-2).join(' ');
+    if (!text.includes(person.surname) || text.includes(name) || heard.includes(name)) continue;
+    const mention = bareMention(text, person);
+    if (!mention) continue;
+    const [before, after] = [text.slice(0, mention.start), text.slice(mention.end)];
+    if (maskQuotes(text)[mention.start] === '_') return null;
+    const article = isInitials(person) && !/(\bthe|['’]s) $/i.test(before) ? 'the ' : '';
+    const role = person.role && !before && /^ (?!and )\p{Ll}/u.test(after) ? `, ${person.role},` : '';
+    text = before + article + person.fullName + role + after;
+    added.push(person);
+  }
+  return { text, added };
+}
+
+const isInitials = ({ surname }: Person) => surname === surname.toUpperCase();
+
+/** Where the surname first stands, unless it is part of a longer name there. */
+function bareMention(text: string, person: Person): { start: number; end: number } | null {
+  const word = '\\p{Lu}[\\p{L}.]*|de|der|van|von|bin|al|the';
+  const match = new RegExp(`(?<![\\p{L}-])((?:${word}) )?${person.surname}(?![\\p{L}-])`, 'u').exec(text);
+  if (!match) return null;
+  const { 0: whole, 1: prefix = '', index } = match;
+  const end = index + whole.length;
+  if (/^ (?!\w+day)\p{Lu}/u.test(text.slice(end))) return null;
+  if (HONORIFIC.test(prefix)) return { start: index, end };
+  const standsAlone = !prefix || isInitials(person) || (NOT_A_NAME.test(prefix) && prefix !== 'The ');
+  return standsAlone ? { start: index + prefix.length, end } : null;
+}

@@ -1,0 +1,69 @@
+import { shareKnown, termsOf } from '../../rundown/words.ts';
+import type { Statement } from '../types.ts';
+import { countWords, numberFrom } from '../wording.ts';
+import type { Copy } from './copy.ts';
+import { addressesReader, isJudgement, speaksAsWriter } from './credit.ts';
+import { plainTitle, verbOf } from './headline.ts';
+import { withFullStop } from './quotes.ts';
+import type { Report } from './report.ts';
+import { isCommand } from './unfit.ts';
+
+/** How far down the news may be, under an anecdote or a scene. */
+const OPENING_PASSAGES = 5;
+/** A sentence that covers this much of the title tells the news. */
+const COVERS_TITLE = { first: 0.28, further: 0.5, summary: 0.45, summaryWithoutVerb: 0.7 };
+const TITLE_LEADS = ['It’s headlined:', 'The title:', 'It’s called:'];
+
+/** Leads with a sentence that tells the news, else with a headline, else under the title. */
+export function open(
+  copy: Copy,
+  reports: [Report, ...Report[]],
+  headlines: Statement[],
+): { report: Report; resumeAt: number } {
+  const [lead] = reports;
+  const tellsTheNews = (report: Report, at: number) => {
+    const passage = report.passages[at];
+    return (
+      passage !== undefined && copy.tell(passage, report, ({ sentences }) => isTheNews(sentences.join(' '), at, report))
+    );
+  };
+  const candidates = lead.item.kind === 'feed' ? reports : [lead];
+  for (const report of candidates) if (!report.isPersonal && tellsTheNews(report, 0)) return { report, resumeAt: 1 };
+  for (let at = 1; at < OPENING_PASSAGES && !lead.isPersonal; at++) {
+    if (tellsTheNews(lead, at)) return { report: lead, resumeAt: at + 1 };
+  }
+  for (const report of candidates) {
+    const headline = headlines.find(({ item }) => item === report.index);
+    if (!headline) continue;
+    copy.tellHeadline(headline, report);
+    return { report, resumeAt: 0 };
+  }
+  copy.beginTopic(titleSignpost(lead));
+  return { report: lead, resumeAt: 0 };
+}
+
+function isTheNews(text: string, at: number, { item, passages }: Report): boolean {
+  const title = termsOf(item.title);
+  const covered = title.size > 2 ? shareKnown(title, termsOf(text)) : 0;
+  if (/: “/.test(text)) return false;
+  if (at > 0) return covered >= COVERS_TITLE.further && !/\b(had|also)\b/.test(text);
+  // A summary often leaves the news to its headline.
+  if (passages.length <= 2) {
+    const verb = verbOf(item.title);
+    if (!verb) return covered >= COVERS_TITLE.summary;
+    const sharesVerb = termsOf(verb).intersection(termsOf(text)).size > 0;
+    return covered >= (sharesVerb ? COVERS_TITLE.first : COVERS_TITLE.summaryWithoutVerb);
+  }
+  return covered >= COVERS_TITLE.first || (covered > 0 && /\b(on )?[A-Z]\w+day\b/.test(text));
+}
+
+/** A feature has no news to lead with, so its title says what it is about. */
+export function titleSignpost({ item, index, text, isPersonal }: Report): Statement | null {
+  const title = plainTitle(item.title);
+  if (!title || text.startsWith(item.title.slice(0, 25))) return null;
+  const isWritersOwn =
+    isPersonal || speaksAsWriter(title) || addressesReader(title) || isJudgement(title) || /^[‘“]/.test(title);
+  const isBillboard = !isWritersOwn && !isCommand(title) && countWords(title) >= 4;
+  const lead = isBillboard ? '' : `${TITLE_LEADS[numberFrom(title) % TITLE_LEADS.length]} `;
+  return { text: lead + withFullStop(title), item: index, evidence: item.title };
+}

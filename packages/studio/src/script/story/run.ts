@@ -1,0 +1,50 @@
+import { termsOf } from '../../rundown/words.ts';
+import { countWords } from '../wording.ts';
+import type { Copy } from './copy.ts';
+import { addressesReader, speaksAsWriter } from './credit.ts';
+import type { Edit } from './edit.ts';
+import type { Passage } from './passages.ts';
+import { quotesIn } from './quotes.ts';
+import type { Report } from './report.ts';
+
+/** While this many passages are left to choose from, a mouthful is passed over. */
+const PLENTY = 8;
+const MOUTHFUL_WORDS = 29;
+
+/** A report's passages that have not had their turn. */
+export interface Queue {
+  report: Report;
+  waiting: Passage[];
+}
+
+/** Tells up to `count` more facts of a report, and then one that would be lost if parted from them. */
+export function tellRun(copy: Copy, { report, waiting }: Queue, count: number): number {
+  const isEasy = ({ sentences }: Edit) =>
+    waiting.length < PLENTY || copy.facts.length < 2 || sentences.every((text) => countWords(text) < MOUTHFUL_WORDS);
+  const tell = (passage: Passage | undefined, wanted: (edited: Edit) => boolean) =>
+    passage !== undefined && isWorthTelling(copy, passage, report) && copy.tell(passage, report, wanted);
+  let told = 0;
+  while (told < count && waiting.length > 0) {
+    if (tell(waiting.shift(), isEasy)) told++;
+  }
+  if (!tell(waiting[0], (edited) => edited.continues && isEasy(edited))) return told;
+  waiting.shift();
+  return told + 1;
+}
+
+const isQuotation = (text: string) => /“[^”]{45}/.test(text);
+
+function isWorthTelling(copy: Copy, passage: Passage, report: Report): boolean {
+  const { text } = passage;
+  const isFirst = passage === report.passages[0] || (passage.previous === null && report.item.kind === 'mail');
+  const isNext = copy.isNext(passage, report);
+  const isThin = termsOf(text).size < (isNext ? 4 : 5) || countWords(text) < 7;
+  const staysOnSubject =
+    isNext || isFirst || copy.familiarTerms(text) >= (copy.facts.length < 2 || report.item.kind === 'mail' ? 1 : 2);
+  const isQuoteAfterQuote =
+    (isQuotation(text) || speaksAsWriter(text) || addressesReader(text)) &&
+    copy.facts.slice(-2).some((fact) => isQuotation(fact.text));
+  // A listener cannot hear where each of several snippets begins and ends.
+  const isPatchwork = quotesIn(text).length > 2 && !isFirst;
+  return !isThin && !isPatchwork && staysOnSubject && !isQuoteAfterQuote;
+}
