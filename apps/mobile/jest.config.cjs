@@ -1,9 +1,13 @@
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/**/*.test.tsx'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.ts'],
+    globalSetup: '<rootDir>/tests/support/startBackend.cjs',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.ts', '<rootDir>/tests/support/playbackModules.ts'],
+    // Its default build here is the browser's, which has nothing to send with.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
     // Libraries that are published as ES modules only.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(temporal-|@gorhom|@shopify|'),

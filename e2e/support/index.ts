@@ -1,4 +1,5 @@
 export * from './app.ts';
 export * from './axe.ts';
 export * from './browser.ts';
+export * from './mail.ts';
 export * from './page.ts';

@@ -11,10 +11,17 @@ interface Ink {
   ink?: string;
 }
 
-/** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = 24, color = 'inkSoft', ink }: Ink & { name: IconName; size?: number }) {
+/** Without a label it is decoration, and the control around it speaks. */
+export function Icon({
+  name,
+  size = 24,
+  color = 'inkSoft',
+  ink,
+  label,
+}: Ink & { name: IconName; size?: number; label?: string }) {
   const { colors } = useTheme();
-  return <MaterialIcons aria-hidden name={name} size={size} color={ink ?? colors[color]} />;
+  const meaning = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
+  return <MaterialIcons {...meaning} name={name} size={size} color={ink ?? colors[color]} />;
 }
 
 export function IconTile({ name, size = 38, round }: { name: IconName; size?: number; round?: boolean }) {

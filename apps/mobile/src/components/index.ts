@@ -17,6 +17,7 @@ export * from './Screen';
 export * from './Sheet';
 export * from './Slider';
 export * from './Text';
+export * from './Toggle';
 export * from './TopTabs';
 export * from './Touchable';
 export * from './toast';

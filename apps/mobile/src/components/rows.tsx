@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { Platform, Switch, View } from 'react-native';
-import { type ColorName, SPACE, TOUCH_TARGET, themedStyles, useTheme } from '../theme';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { type ColorName, SPACE, themedStyles } from '../theme';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Text } from './Text';
+import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
 
 interface MediaRowProps {
@@ -62,36 +63,12 @@ export function LinkRow({
   );
 }
 
-interface Switching {
-  value: boolean;
-  onChange: (value: boolean) => void;
-}
-
-export function Toggle({ label, value, onChange }: Switching & { label: string }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  // The web's switch is thinner, and names its thumb's colour differently.
-  const web = Platform.OS === 'web' && { activeThumbColor: colors.white, style: styles.webSwitch };
-  return (
-    <View style={styles.toggle}>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        thumbColor={colors.white}
-        trackColor={{ true: colors.switchOn, false: colors.switchOff }}
-        {...web}
-      />
-    </View>
-  );
-}
-
 export function SwitchRow({
   icon,
   title,
   detail,
   ...switching
-}: Switching & { icon: IconName; title: string; detail: string }) {
+}: Omit<ComponentProps<typeof Toggle>, 'label'> & { icon: IconName; title: string; detail: string }) {
   const styles = useStyles();
   return (
     <View style={styles.inset}>
@@ -128,7 +105,5 @@ const useStyles = themedStyles((colors) => ({
   link: { ...line, minHeight: 72, gap: SPACE.lg, paddingHorizontal: SPACE.xl, paddingVertical: 14 },
   text: { flex: 1, gap: 2 },
   controls: line,
-  toggle: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACE.xs },
-  webSwitch: { width: 46, height: 24 },
   divider: { height: 1, backgroundColor: colors.rule },
 }));

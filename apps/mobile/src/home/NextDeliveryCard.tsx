@@ -21,6 +21,7 @@ export function NextDeliveryCard() {
   return (
     <Card label="Next delivery">
       <Touchable
+        namedByText
         label={`Next delivery: ${day} at ${time}. Open Show Settings`}
         onPress={() => router.navigate('/show-settings')}
       >
@@ -34,7 +35,7 @@ export function NextDeliveryCard() {
               </Text>
             )}
           </View>
-          <Icon name="chevron-right" />
+          <Icon name="chevron-right" label="Show Settings" />
         </Row>
       </Touchable>
       {!account?.firstEpisodeAt && noneUnderWay && (

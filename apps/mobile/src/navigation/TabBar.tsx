@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { MiniPlayer } from '../audio/MiniPlayer';
 import { Icon, type IconName, Text, Touchable } from '../components';
@@ -19,9 +20,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const offersUpgrade = useSession(({ account }) => account?.plan === 'free' && account.firstEpisodeAt !== null);
   const current = state.routes[state.index]?.name;
-  useEffect(() => () => useDockHeight.setState(0), []);
+  const [height, setHeight] = useState(0);
+  const inView = useIsFocused();
+  useEffect(() => {
+    useDockHeight.setState(inView ? height : 0);
+    return () => useDockHeight.setState(0);
+  }, [inView, height]);
   return (
-    <View onLayout={({ nativeEvent }) => useDockHeight.setState(nativeEvent.layout.height)}>
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <MiniPlayer />
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>

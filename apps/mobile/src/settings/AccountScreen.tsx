@@ -2,12 +2,14 @@ import { PLAN_LIMITS, PRODUCTS } from '@daybrief/contract';
 import { format } from 'date-fns/format';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFresh } from '../api/resource';
 import { entitlements } from '../billing/purchase';
 import { Button, Card, CopyRow, IconTile, MediaRow, Screen, Scroll, Section, Text } from '../components';
 import { openUpgrade } from '../navigation/moves';
 import { refreshAccount } from '../session/account';
 import { useAccount, usePlan } from '../session/store';
+import { SPACE } from '../theme';
 import { deleteAccount, regenerateFeed, signOut } from './accountActions';
 
 export function AccountScreen() {
@@ -25,7 +27,7 @@ export function AccountScreen() {
         </Card>
         <Section label="Signed in">
           {account.email && (
-            <Text color="inkSoft" style={{ paddingHorizontal: 4 }}>
+            <Text color="inkSoft" numberOfLines={1} style={styles.email}>
               {account.email}
             </Text>
           )}
@@ -64,3 +66,7 @@ function CurrentPlan() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  email: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
+});

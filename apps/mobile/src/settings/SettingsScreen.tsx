@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
 import { Divider, LinkRow, Screen, Scroll, Sheet, SheetRow, Text } from '../components';
+import { useDownloadSettings } from '../downloads/store';
 import { usePlan } from '../session/store';
 import { showSettings } from '../show/data';
 import { describeShow } from '../show/wording';
@@ -12,6 +13,10 @@ const THEMES: Record<ThemeChoice, string> = { system: 'Same as the system', ligh
 
 export function SettingsScreen() {
   const show = useFresh(showSettings).data;
+  const downloads = useDownloadSettings(({ automatic, wifiOnly }) => {
+    if (!automatic) return 'Only when you ask';
+    return wifiOnly ? 'Automatic, on Wi-Fi' : 'Automatic';
+  });
   const plan = usePlan() === 'paid' ? 'Daybrief Plus' : 'Free plan';
   return (
     <Screen title="Settings">
@@ -28,7 +33,7 @@ export function SettingsScreen() {
           <LinkRow
             icon="file-download"
             title="Downloads"
-            summary="Episodes kept for offline listening"
+            summary={downloads}
             onPress={() => router.navigate('/downloads')}
           />
           <View style={styles.inset}>

@@ -1,5 +1,6 @@
 import { call } from '../api/call';
 import { ignoreApiError } from '../api/error';
+import { playback } from '../audio/playback';
 import { confirm, toast } from '../components';
 import { refreshEpisodes } from '../episodes/actions';
 import { endSession, useSession } from '../session/store';
@@ -25,6 +26,7 @@ function leave(): void {
 export async function signOut(): Promise<void> {
   const body = 'Downloads and anything not yet sent are removed from this device. Your show keeps being delivered.';
   if (!(await confirm({ title: 'Sign out?', body, confirmLabel: 'Sign out' }))) return;
+  await playback()?.saveNow();
   await call('signOut', {}, { quiet: true, timeoutMs: 3000 }).catch(ignoreApiError);
   leave();
 }

@@ -8,8 +8,8 @@ import { FORMAT_NAMES } from './wording';
 
 const FORMATS: Record<ShowFormat, { icon: IconName; hint: string }> = {
   solo: { icon: 'person', hint: 'One narrator' },
-  duo: { icon: 'people', hint: 'A pair who banter' },
-  guest: { icon: 'record-voice-over', hint: 'Changes day to day' },
+  duo: { icon: 'people', hint: 'They banter' },
+  guest: { icon: 'record-voice-over', hint: 'Changes daily' },
 };
 
 export function FormatCard({ show, onChange }: ShowCardProps) {

@@ -40,7 +40,7 @@ function SeatRow({ seat }: { seat: Seat }) {
   const names = nameAll(seat.chosen);
   return (
     <>
-      <Touchable label={`${seat.title}: ${names}`} onPress={() => setOpen(true)}>
+      <Touchable namedByText label={`${seat.title}: ${names}`} onPress={() => setOpen(true)}>
         <MediaRow inset leading={<InitialsArtwork name={names} size={48} />} title={names} detail={seat.title}>
           <Icon name="chevron-right" />
         </MediaRow>

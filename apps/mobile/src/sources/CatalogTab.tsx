@@ -98,14 +98,14 @@ function CatalogRow({ entry, held }: { entry: CatalogSource; held?: Source }) {
       )}
       {locked && (
         <View style={styles.lock}>
-          <Icon name="lock" />
+          <Icon name="lock" label="Locked" />
         </View>
       )}
     </MediaRow>
   );
   if (!locked) return row;
   return (
-    <Touchable label={`Unlock ${title}`} onPress={() => openUpgrade('limit_catalog')}>
+    <Touchable namedByText label={`Unlock ${title}`} onPress={() => openUpgrade('limit_catalog')}>
       {row}
     </Touchable>
   );

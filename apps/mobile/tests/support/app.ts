@@ -1,0 +1,35 @@
+import type { Session } from '@daybrief/contract';
+import { configure, fireEvent, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { renderRouter } from 'expo-router/testing-library';
+import { useChosenServer } from '../../src/api/server';
+import { endSession, startSession } from '../../src/session/store';
+import type { Actions } from './backend.child.ts';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+export const SERVER_URL = process.env.TEST_SERVER_URL ?? '';
+
+/** Does on the test server what the app cannot. */
+export async function stage<Name extends keyof Actions>(name: Name, input: Parameters<Actions[Name]>[0] = {}) {
+  const { data } = await axios.post(`${process.env.TEST_STAGEHAND_URL}/${name}`, input);
+  return data as Awaited<ReturnType<Actions[Name]>>;
+}
+
+/** Launches the whole app on a freshly wiped phone. */
+export function openApp(session: Session | null, initialUrl = '/', server: string | null = SERVER_URL) {
+  endSession();
+  useChosenServer.setState({ url: server });
+  if (session) startSession(session);
+  const app = renderRouter('./app', { initialUrl });
+  // The router's helper stops the clock, which a real server would wait on for ever.
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
+  return app;
+}
+
+export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export const see = (text: string | RegExp) => screen.findAllByText(text);
