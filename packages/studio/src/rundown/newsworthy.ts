@@ -56,7 +56,7 @@ const ENGLISH_MARKERS = new Set(
 );
 
 /** The voices speak English only. A text too short to judge counts as English if its script is Latin. */
-export function isEnglish(item: Item): boolean {
+export function isEnglish(item: Pick<Item, 'title' | 'text'>): boolean {
   const words = wordsOf(`${item.title} ${item.text.slice(0, 600)}`.toLowerCase());
   const latin = words.filter((word) => /^[a-z\d]/.test(word));
   if (latin.length < words.length * 0.7) return false;
