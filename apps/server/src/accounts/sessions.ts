@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.ts';
+import { together } from '../database/together.ts';
 import { signedOut } from '../http/refusal.ts';
 import { bearerToken, digest, newSecret } from './secrets.ts';
 import { sessions, users } from './tables.ts';
@@ -23,16 +24,20 @@ export async function endSession(db: Database, sessionHash: string): Promise<voi
 
 /** Asks the database each time, so that a sign-out holds at once in every process. */
 export function authenticator(db: Database): (authorization: string | undefined) => Promise<Caller> {
-  const findCaller = db
+  const findCallers = db
     .select({ userId: sessions.userId, sessionHash: sessions.tokenHash, feedToken: users.feedToken })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_caller');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')}::text[])`)
+    .prepare('find_callers');
+  const findCaller = together(async (hashes: readonly string[]) => {
+    const callers = await findCallers.execute({ hashes });
+    return hashes.map((hash) => callers.find((caller) => caller.sessionHash === hash));
+  });
 
   return async (authorization) => {
     const token = bearerToken(authorization);
-    const [caller] = token ? await findCaller.execute({ tokenHash: digest(token) }) : [];
+    const caller = token && (await findCaller(digest(token)));
     if (!caller) throw signedOut();
     return caller;
   };

@@ -1,4 +1,4 @@
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import type { Database } from '../database/database.ts';
 import { episodes, playbackStates, scripts } from './tables.ts';
@@ -22,27 +22,6 @@ export interface ListedEpisode {
 }
 
 export const newestFirst = [desc(episodes.scheduledFor), desc(episodes.id)];
-
-/** The app asks for this every two seconds while an episode is made, so the statements are built once. */
-export function libraryReader(db: Database) {
-  const userId = sql.placeholder('userId');
-  const page = (name: string, from?: SQL) =>
-    db
-      .select({ episode: listedColumns, playback: playbackStates })
-      .from(episodes)
-      .leftJoin(playbackStates, eq(playbackStates.episodeId, episodes.id))
-      .where(and(eq(episodes.userId, userId), from))
-      .orderBy(...newestFirst)
-      .limit(sql.placeholder('limit'))
-      .prepare(name);
-
-  const lastSeen = sql`select scheduled_for, id from ${episodes} where id = ${sql.placeholder('before')} and user_id = ${userId}`;
-  const firstPage = page('first_episodes');
-  const laterPage = page('later_episodes', sql`(${episodes.scheduledFor}, ${episodes.id}) < (${lastSeen})`);
-
-  return (query: { userId: string; before?: string; limit: number }): Promise<ListedEpisode[]> =>
-    (query.before ? laterPage : firstPage).execute(query);
-}
 
 export async function findEpisode(db: Database, userId: string, episodeId: string) {
   const [found] = await db

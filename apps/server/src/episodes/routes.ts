@@ -4,13 +4,14 @@ import { generateNow, retryEpisode } from '../delivery/index.ts';
 import { notFound } from '../http/refusal.ts';
 import { addRoute } from '../http/route.ts';
 import { describeEpisode, describePlayback, describeScript } from './describe.ts';
+import { libraryReader } from './library.ts';
 import { playbackWriter } from './playback.ts';
-import { findEpisode, libraryReader } from './queries.ts';
+import { findEpisode } from './queries.ts';
 
 export function episodeRoutes(app: FastifyInstance, context: Context): void {
   const { db, clock } = context;
   const readLibrary = libraryReader(db);
-  const writePlayback = playbackWriter(db);
+  const writePlayback = playbackWriter(db, clock);
 
   addRoute(app, 'listEpisodes', { perMinute: 600 }, async (call) => {
     const page = await readLibrary({ userId: call.userId, ...call.query });
@@ -34,7 +35,7 @@ export function episodeRoutes(app: FastifyInstance, context: Context): void {
   });
 
   addRoute(app, 'savePlayback', { perMinute: 600 }, async ({ userId, body }) => {
-    const standing = await writePlayback(userId, body, clock.now());
+    const standing = await writePlayback(userId, body);
     if (!standing) throw notFound('episode');
     return describePlayback(standing);
   });

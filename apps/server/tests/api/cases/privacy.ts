@@ -38,6 +38,31 @@ export function privacy({ api: visitor, apple, context, logLines, signIn, site, 
     assert.deepEqual(await belongings(owner.api), before);
   });
 
+  test('listeners whose requests are answered together each get only their own', async () => {
+    const listeners = await Promise.all(
+      [1, 2, 3, 4, 5].map(async (positionSec) => {
+        const { api, id } = await signIn();
+        return {
+          api,
+          position: { episodeId: await seedEpisode(context, id, { durationSec: 9 }), positionSec, completed: false },
+        };
+      }),
+    );
+    const everyPair = listeners.flatMap(({ api, position }) =>
+      listeners.map(async ({ position: { episodeId } }) => {
+        const saving = api.savePlayback({ body: { ...position, episodeId } });
+        if (episodeId === position.episodeId) assert.partialDeepStrictEqual(await saving, position);
+        else await assert.rejects(saving, { status: 404 });
+      }),
+    );
+    await Promise.all(everyPair);
+    const libraries = await Promise.all(listeners.map(({ api }) => api.listEpisodes()));
+    assert.deepEqual(
+      libraries.map((library) => library.map(({ playback }) => [playback?.episodeId, playback?.positionSec])),
+      listeners.map(({ position }) => [[position.episodeId, position.positionSec]]),
+    );
+  });
+
   test("an episode's address opens no other episode, and does not reveal the feed", async () => {
     const [first, second] = [await signIn(), await signIn()];
     const id = await seedEpisode(context, first.id);

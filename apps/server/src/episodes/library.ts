@@ -1,0 +1,58 @@
+import { sql } from 'drizzle-orm';
+import type { Database } from '../database/database.ts';
+import { together } from '../database/together.ts';
+import type { ListedEpisode } from './queries.ts';
+
+interface PageRequest {
+  userId: string;
+  /** The last episode of the page before. */
+  before?: string;
+  limit: number;
+}
+
+type AsJson<Row> = { [Key in keyof Row]: Row[Key] extends Date ? string : Row[Key] };
+type Entry = AsJson<ListedEpisode['episode']> &
+  ({ playedAt: string; positionSec: number; completed: boolean } | { playedAt: null });
+
+/** Each page comes back as one JSON value, which both drivers read far faster than hundreds of fields. */
+const PAGE = sql<Entry[] | null>`(
+  select json_agg(page order by "scheduledFor" desc, id desc) from (
+    select id, title, status, retries, scheduled_for as "scheduledFor", local_date as "localDate",
+      voice_tier as "voiceTier", duration_sec as "durationSec", failure_reason as "failureReason",
+      created_at as "createdAt", position_sec as "positionSec", completed, updated_at as "playedAt"
+    from episodes left join playback_states on episode_id = id
+    where user_id = request.listener and (request.before is null or (scheduled_for, id) <
+      (select scheduled_for, id from episodes where id = request.before and user_id = request.listener))
+    order by scheduled_for desc, id desc
+    limit request.size
+  ) page
+)`;
+
+/** A page of a listener's episodes, newest first. The app asks every two seconds while an episode is made. */
+export function libraryReader(db: Database): (request: PageRequest) => Promise<ListedEpisode[]> {
+  const value = sql.placeholder;
+  const readPages = db
+    .select({ entries: PAGE })
+    .from(
+      sql`unnest(${value('listeners')}::uuid[], ${value('befores')}::uuid[], ${value('sizes')}::integer[])
+          with ordinality as request(listener, before, size, place)`,
+    )
+    .orderBy(sql`request.place`)
+    .prepare('read_libraries');
+
+  return together(async (requests) => {
+    const pages = await readPages.execute({
+      listeners: requests.map(({ userId }) => userId),
+      befores: requests.map(({ before }) => before ?? null),
+      sizes: requests.map(({ limit }) => limit),
+    });
+    return pages.map(({ entries }) => entries?.map(fromJson) ?? []);
+  });
+}
+
+function fromJson(entry: Entry): ListedEpisode {
+  const episode = { ...entry, scheduledFor: new Date(entry.scheduledFor), createdAt: new Date(entry.createdAt) };
+  if (entry.playedAt === null) return { episode, playback: null };
+  const { id: episodeId, positionSec, completed, playedAt } = entry;
+  return { episode, playback: { episodeId, positionSec, completed, updatedAt: new Date(playedAt) } };
+}
