@@ -120,7 +120,12 @@ export function parse(words: Word[]): Parse {
       const apposed = waiting === undefined ? [] : headWords(words, afterOpening(words, waiting, start), start);
       subjects.set(at, [...nounBefore, ...whole, ...apposed]);
     } else if (isParticiple) {
-      subjects.set(at, [...(opener.afterPause ? [] : nounBefore), ...inherited(last), ...inherited(main)]);
+      subjects.set(at, [
+        ...(opener.afterPause ? [] : nounBefore),
+        ...inherited(last),
+        ...inherited(main),
+        ...(isReport(word) ? ([...subjects.values()][0] ?? []) : []),
+      ]);
     } else if (opener.link || (nounBefore.length === 0 && !opener.afterPause)) {
       lastIsAside = wasAside && !opener.afterPause && !!opener.link;
       const stillWaiting = waiting !== undefined && !lastIsAside;

@@ -26,7 +26,7 @@ export const STAND_INS = stems('company firm group agency organisation organizat
 
 export const NEGATIONS =
   stems(`not no never none nobody nothing neither nor without hardly barely scarcely unable unlikely
-  fail refuse deny reject false falsely wrongly untrue instead rather prevent avoid stop myth`);
+  fail refuse deny reject false falsely wrongly untrue instead rather prevent avoid exclude stop myth`);
 
 export const HEDGES = new Set([
   ...MODALS,
@@ -64,7 +64,7 @@ export const PHRASES: ReadonlyMap<string, string> = new Map(
   per cent=percent, went up=rose, gone up=risen, go up=rise, goes up=rises, going up=rising, went down=fell, gone down=fallen,
   go down=fall, goes down=falls, prior to=before, due to=because, because of=because, in order to=to, as well as=and,
   as long as=if, subject to=if, according to=according, united states=usa, united kingdom=uk, european union=eu,
-  united nations=un, artificial intelligence=ai, chief executive=ceo, not only=also, shut down=shut, no one=nobody`
+  united nations=un, artificial intelligence=ai, chief executive=ceo, not only=also, shut down=shut, ruled out=excluded, rule out=exclude, rules out=excludes, ruling out=excluding, no one=nobody`
     .split(/,\s+/)
     .map((pair) => pair.split('=') as [string, string]),
 );
@@ -72,7 +72,7 @@ export const PHRASES: ReadonlyMap<string, string> = new Map(
 const SYNONYMS = `about approximately roughly around; nearly almost; buy purchase acquire; rise increase climb grow
   fall drop decline decrease; begin start commence; close shut; injure hurt; help assist; need require; show demonstrate
   use utilize utilise; get receive obtain; try attempt; big large; may might could; quit resign; ask request; film movie
-  cut reduce; about regarding; because owing; company firm; child kid; buyer purchaser; enough sufficient; extra additional
+  cut reduce;  because owing; company firm; child kid; buyer purchaser; enough sufficient; extra additional
   pick choose select; allow permit; job role; home house; spokesperson spokesman spokeswoman; usa america`;
 
 /** One stem for each group of words that mean the same in a news line. */

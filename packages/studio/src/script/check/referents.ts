@@ -1,5 +1,5 @@
 import { type Parse, span } from './grammar.ts';
-import { PERSONAL, PRONOUNS, STAND_INS, TIMES } from './lexicon.ts';
+import { NEGATIONS, PERSONAL, PRONOUNS, STAND_INS, TIMES } from './lexicon.ts';
 import type { Sentence } from './passage.ts';
 import { isNominal, type Word } from './words.ts';
 
@@ -18,6 +18,7 @@ export function descriptionAt(words: Word[], at: number): Word[] {
   const continues = (next: number) => {
     const [before, word] = [words[next - 1], words[next]];
     if (!before || !word || !isNominal(before) || !isNominal(word) || word.link || TIMES.has(word.stem)) return false;
+    if (NEGATIONS.has(word.stem) || NEGATIONS.has(before.stem)) return false;
     if (word.afterPause)
       return !word.preposition && (before.isName !== word.isName || word.hasArticle || !before.isName);
     return word.preposition ? word.preposition === 'of' : !word.hasArticle;

@@ -1,6 +1,6 @@
 import { type Alignment, type Objection, pairsOf } from './align.ts';
 import { phraseEnd, phraseStart, span } from './grammar.ts';
-import { CONTAINERS, PRONOUNS, TIMES } from './lexicon.ts';
+import { CONTAINERS, PRONOUNS, SUBORDINATORS, TIMES } from './lexicon.ts';
 import { descriptionAt, standsIn } from './referents.ts';
 import { isPastForm } from './stem.ts';
 import { isAttached, isNominal, isReport, type Word } from './words.ts';
@@ -48,7 +48,17 @@ const keepsClause: Rule = ({ at, place, word }, { line, source, places }) => {
   const previous = places.slice(0, at).findLast((earlier) => earlier !== undefined);
   if (previous === undefined || previous === place - 1 || source.words[place]?.kind === 'verb' || word.kind === 'verb')
     return true;
-  const skipsVerb = span(previous + 1, place).some((skipped) => source.words[skipped]?.kind === 'verb');
+  const skipped = source.words.slice(previous + 1, place);
+  const skipsVerb = skipped.some((other) => other.kind === 'verb');
+  // "A died and B is missing after the flood" says both of the flood.
+  if (
+    SUBORDINATORS.has(word.stem) &&
+    skipped[0]?.link === 'and' &&
+    !skipped.some((other) => other.afterPause) &&
+    !skipped.some((other) => other.preposition)
+  )
+    return true;
+  if (skipped.length === 1 && skipped[0]?.text.endsWith('ing') && !skipped[0].hasAuxiliary) return true;
   const owner = places[line.owners[at] ?? -1];
   if (owner === undefined)
     return !skipsVerb || line.owners[at] === undefined || source.owners[place] === source.owners[previous];
@@ -59,6 +69,7 @@ const keepsClause: Rule = ({ at, place, word }, { line, source, places }) => {
 };
 
 const keepsPreposition: Rule = ({ at, place, word, original }, { line, source, places }) => {
+  if (place > 0 && places[at - 1] === place - 1 && word.preposition === original.preposition) return true;
   const start = isNominal(original) ? phraseStart(source.words, place) : place;
   const lineStart = isNominal(word) ? phraseStart(line.words, at) : at;
   if (span(start, place).some((earlier) => places.includes(earlier)))

@@ -1,21 +1,22 @@
 import model from 'wink-eng-lite-web-model';
 import winkNLP, { type WinkMethods } from 'wink-nlp';
+import { ARTICLES, AUXILIARIES, HEDGES, PREPOSITIONS, REPORTING } from './lexicon.ts';
+import { stem } from './stem.ts';
 import type { Token } from './tokens.ts';
 
 const LONGEST_WORD = 30;
 
 let tagger: WinkMethods | undefined;
 
-/** Each token's part of speech, as a Universal Dependencies tag. */
-export function tagsOf(tokens: Token[]): string[] {
+function guessTags(tokens: Token[]): string[] {
   tagger ??= winkNLP(model, ['pos']);
   let text = '';
   const starts = tokens.map((token) => {
     text += token.afterPause ? ' , ' : ' ';
     const start = text.length;
     const word = /^-?\d/.test(token.text) ? '10' : token.text.slice(0, LONGEST_WORD);
-    text +=
-      (token.isCapitalized ? word.charAt(0).toUpperCase() + word.slice(1) : word) + (token.isPossessive ? "'s" : '');
+    text += token.isCapitalized ? word.charAt(0).toUpperCase() + word.slice(1) : word;
+    if (token.isPossessive) text += "'s";
     return start;
   });
   const found = tagger.readDoc(`${text} .`).tokens();
@@ -28,4 +29,41 @@ export function tagsOf(tokens: Token[]): string[] {
     position += value.length;
   }
   return starts.map((start) => tagAt.get(start) ?? 'NOUN');
+}
+
+/** The tagger takes many present-tense verbs for plural nouns: "the firm claims that", "Acme buys a rival". */
+function isMissedVerb(tokens: Token[], tags: string[], at: number): boolean {
+  const [before, token, after] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  if (!before || !token || token.isCapitalized || before.isPossessive || tags[at] !== 'NOUN') return false;
+  const followsSubject =
+    token.afterPause ||
+    before.isCapitalized ||
+    /^(?:NOUN|PROPN|PRON)$/.test(tags[at - 1] ?? '') ||
+    ARTICLES.has(tokens[at - 2]?.text ?? '');
+  if (!followsSubject || ARTICLES.has(before.text) || PREPOSITIONS.has(before.text)) return false;
+  if (!token.text.endsWith('s') && !before.text.endsWith('s')) return false;
+  const root = stem(token.text);
+  if (!after) return REPORTING.has(root) && tokens.slice(Math.max(0, at - 5), at).some((earlier) => earlier.afterPause);
+  if (after.afterPause) return false;
+  const takesClause = after.text === 'that' || after.text === 'to' || ARTICLES.has(after.text);
+  return takesClause && (REPORTING.has(root) || HEDGES.has(root));
+}
+
+/** Each token's part of speech, as a Universal Dependencies tag. */
+export function tagsOf(tokens: Token[]): string[] {
+  const isTitleCase = tokens.filter((token) => token.isCapitalized).length > tokens.length * 0.7;
+  const tags = guessTags(tokens).map((tag, at, guessed) => {
+    const isName = at > 0 && tokens[at]?.isCapitalized && !tokens[at]?.afterPause && !isTitleCase;
+    if (isName && tag === 'VERB') return 'PROPN';
+    return isMissedVerb(tokens, guessed, at) ? 'VERB' : tag;
+  });
+  if (tags.includes('VERB') || tokens.some((token) => AUXILIARIES.has(token.text))) return tags;
+  const likeliest = tokens.findIndex(
+    (token, at) =>
+      tags[at] === 'NOUN' &&
+      /[^s]s$/.test(token.text) &&
+      /NOUN|PROPN|PRON/.test(tags[at - 1] ?? '') &&
+      at < tokens.length - 1,
+  );
+  return likeliest < 0 ? tags : tags.with(likeliest, 'VERB');
 }

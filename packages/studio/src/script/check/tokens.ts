@@ -14,6 +14,12 @@ export interface Token {
 const PIECE =
   /(?<word>\p{L}(?:\.\p{L})+(?!\p{L})|\p{L}[\p{L}\p{M}\d]*(?:['’]\p{L}+)*)|(?<figure>(?:(?<![\p{L}\d])[-−](?=\d))?\d+(?:,\d{3})*(?:[.:]\d+)*(?:st|nd|rd|th|s)?)|(?<sign>[\p{Sc}%&])|(?<quote>["“”‘’'`])|(?<pause>[,;:()[\]—]|\s[-–]+\s|--)/gu;
 
+/** Text that has been through a tokenizer has "56, 000" and "7. 8". "May 5, 200 people" is two numbers. */
+const SPLIT_FIGURE = new RegExp(
+  String.raw`(?<=(?<!\d|(?:${[...MONTHS].join('|')}) )\d{1,3})(,(?= \d{3}\b)|\.(?= \d)) `,
+  'gi',
+);
+
 const pairs = (list: string) => new Map(list.split(/,\s+/).map((pair) => pair.split('=') as [string, string]));
 const SIGNS = pairs('$=dollars, £=pounds, €=euros, ¥=yen, ₹=rupees, %=percent, &=and');
 const CONTRACTED = pairs("won't=will not, can't=can not, cannot=can not, shan't=shall not, let's=let us");
@@ -85,7 +91,8 @@ function orderDates(tokens: Token[]): Token[] {
   return tokens;
 }
 
-export function tokenize(sentence: string, quotes: QuoteTracker): Token[] {
+export function tokenize(written: string, quotes: QuoteTracker): Token[] {
+  const sentence = written.replace(SPLIT_FIGURE, '$1');
   const tokens: Token[] = [];
   let afterPause = false;
   for (const match of sentence.matchAll(PIECE)) {

@@ -57,7 +57,7 @@ function kindOf(token: Token, tag: string, before: typeof NOTHING_BEFORE, previo
   if (/^-?\d/.test(token.text)) return token.text.endsWith('th') ? 'modifier' : 'number';
   if (lexicon.PRONOUNS.has(root)) return /^(?:his|its|their|my|our)$/.test(root) ? 'modifier' : 'pronoun';
   if (lexicon.AUXILIARIES.has(token.text) || /^(?:said|says|told|according)$/.test(token.text)) return 'verb';
-  if (lexicon.SUBORDINATORS.has(root)) return 'joint';
+  if (lexicon.SUBORDINATORS.has(root) || token.text === 'following') return 'joint';
   const isDetermined = before.hasArticle || (previous?.isPossessive && !token.afterPause);
   if (token.text === 'may' && (before.preposition || token.isCapitalized)) return 'noun';
   if (token.text === 'not' || (lexicon.MODALS.has(root) && !isDetermined)) return 'adverb';
@@ -71,6 +71,7 @@ function kindOf(token: Token, tag: string, before: typeof NOTHING_BEFORE, previo
 
 function keyOf(text: string): string {
   if (lexicon.AUXILIARIES.has(text)) return lexicon.BE.has(text) ? 'be' : text.startsWith('h') ? 'have' : 'do';
+  if (text === 'following') return 'after';
   const root = /\d/.test(text) ? text : stem(text);
   return lexicon.SAME_AS.get(root) ?? root;
 }
