@@ -20,12 +20,13 @@ export function MiniPlayer() {
   return (
     <View role="region" aria-label="Now playing" style={styles.bar}>
       <View style={styles.row}>
-        <Touchable label="Open the player" onPress={open}>
+        <Touchable label="Open the player" aria-hidden tabIndex={-1} onPress={open}>
           <Artwork date={episode.date} size={isTablet ? 80 : 72} radius={RADIUS.segment} />
         </Touchable>
         <View style={[styles.beside, isTablet && styles.besideOnTablet]}>
           <Touchable
             label={`Now playing: ${episode.title}`}
+            namedByText
             onPress={open}
             style={[styles.text, isTablet && styles.grow]}
           >

@@ -52,7 +52,8 @@ export function PlayButton({ episode, size, iconSize, ink, fill, named }: PlayPr
 
 type SkipProps = Look & { episodeId: string; size?: number };
 
-const SKIP_ICON = 26;
+/** Large enough for the digits inside it to be read. */
+const SKIP_ICON = 30;
 
 export function SkipBack({ episodeId, ink, ...disc }: SkipProps) {
   return (
@@ -78,5 +79,5 @@ export function SkipForward({ episodeId, ink, ...disc }: SkipProps) {
 const styles = StyleSheet.create({
   target: { ...CENTERED, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
   disc: { ...CENTERED, borderRadius: RADIUS.round },
-  digits: { position: 'absolute', fontSize: 7, lineHeight: 10, paddingTop: 4 },
+  digits: { position: 'absolute', fontSize: 8, lineHeight: 10, paddingTop: 4 },
 });

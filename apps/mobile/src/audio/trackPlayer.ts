@@ -63,6 +63,7 @@ export const trackPlayer: Player = {
     mediaSession.describe(track);
     await TrackPlayer.load({
       url: track.url,
+      contentType: 'audio/mpeg',
       title: track.title,
       artist: track.subtitle,
       artwork: track.artworkUrl,

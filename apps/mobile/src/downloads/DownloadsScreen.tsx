@@ -26,22 +26,22 @@ export function DownloadsScreen() {
         <Card label="Automatic downloads">
           <SwitchRow
             icon="file-download"
-            title="Download the newest episode"
-            detail="So that it plays without a connection"
+            title="Newest episode"
+            detail="Ready to play offline"
             value={settings.automatic}
             onChange={(automatic) => change({ automatic })}
           />
           <SwitchRow
             icon="wifi"
             title="Only on Wi-Fi"
-            detail="Downloads that you start use any network"
+            detail="Saves mobile data"
             value={settings.wifiOnly}
             onChange={(wifiOnly) => change({ wifiOnly })}
           />
           <SwitchRow
             icon="auto-delete"
             title="Delete when played"
-            detail="Downloads that you start are kept"
+            detail="Saves space"
             value={settings.deleteWhenPlayed}
             onChange={(deleteWhenPlayed) => change({ deleteWhenPlayed })}
           />
@@ -49,8 +49,8 @@ export function DownloadsScreen() {
         <Card style={{ padding: 0 }}>
           <LinkRow
             icon="inventory-2"
-            title="Automatic downloads kept"
-            summary={`The newest ${settings.keep}`}
+            title="Keep"
+            summary={`The newest ${settings.keep}, and any that you download yourself`}
             onPress={() => setChoosing(true)}
           />
         </Card>

@@ -22,6 +22,7 @@ export function EpisodeBody({ episode, onLongPress, style, children }: Props) {
   return (
     <Touchable
       label={label}
+      namedByText
       onPress={() => checkPlayable(episode.id) && openPlayer(episode.id)}
       onLongPress={onLongPress}
       style={style}

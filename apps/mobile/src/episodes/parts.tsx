@@ -53,8 +53,8 @@ export function LengthAndMarks({ episode }: Props) {
       <Text variant="meta" color="inkSoft">
         {isStarted ? `${minutes(leftSec)} left` : minutes(episode.durationSec)}
       </Text>
-      {isPlayed && <Icon name="check" size={16} color="good" />}
-      {download === 'done' && <Icon name="file-download" size={16} color="accent" />}
+      {isPlayed && <Icon name="check" label="Played" size={16} color="good" />}
+      {download === 'done' && <Icon name="file-download" label="Downloaded" size={16} color="accent" />}
       {download === 'downloading' && (
         <View style={styles.smallSpinner}>
           <Spinner label="Downloading" />

@@ -28,6 +28,7 @@ export function createDeck(player: Player, clock: Clock, onStatus: (status: Stat
   let wantsSound = false;
   let rate = 1;
   let run: Run | null = null;
+  let cued: Pick<Run, 'programme' | 'track'> | null = null;
   let brokeAtSec: number | null = null;
   let request = 0;
   let served = 0;
@@ -97,7 +98,10 @@ export function createDeck(player: Player, clock: Clock, onStatus: (status: Stat
   async function start(wanted: Programme, afresh: boolean) {
     const asOf = request;
     const isAbandoned = () => asOf !== request;
-    const track = await wanted.track(afresh);
+    // Changing from the stream to a finished download unloads the player, and with it go the lock screen's
+    // controls. So that waits for the next sound.
+    const track = !wantsSound && cued?.programme === wanted ? cued.track : await wanted.track(afresh);
+    cued = { programme: wanted, track };
     const reachedSec = await cueUp({ track, positionSec: wanted.positionSec(), rate, isAbandoned });
     if (reachedSec === null || isAbandoned() || !wantsSound) return;
     run = { programme: wanted, track, reachedSec, request: asOf, overruled: false };

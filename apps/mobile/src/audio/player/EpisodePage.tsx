@@ -9,6 +9,7 @@ import { ShowNotes } from './ShowNotes';
 import { Transcript } from './Transcript';
 
 const TABS = { notes: 'Show notes', transcript: 'Transcript' };
+const SMALLEST_ARTWORK = 140;
 const TABS_HEIGHT = 49;
 /** The bar, title, tabs, first note and controls, which the artwork shrinks to keep in view. */
 const OTHER_HEIGHT = 590;
@@ -19,13 +20,14 @@ function useArtworkSize(): number {
   const { width, height } = useWindowDimensions();
   const tabletSize = width >= 800 ? 220 : 240;
   const widest = width >= TABLET_WIDTH ? tabletSize : Math.min(300, width - 64);
-  return Math.max(140, Math.min(widest, height - OTHER_HEIGHT));
+  return Math.max(SMALLEST_ARTWORK, Math.min(widest, height - OTHER_HEIGHT));
 }
 
 /** The part of the Player that scrolls. */
 export function EpisodePage({ episode, ink, page }: { episode: ListedEpisode; ink: string; page: string }) {
   const [tab, setTab] = useState<keyof typeof TABS>('notes');
   const script = useScript(episode.id);
+  const artworkSize = useArtworkSize();
   const scroller = useRef<ScrollView>(null);
   const view = useRef({ coverHeight: 0, top: 0, height: 0 }).current;
 
@@ -52,8 +54,8 @@ export function EpisodePage({ episode, ink, page }: { episode: ListedEpisode; in
         style={styles.cover}
         onLayout={({ nativeEvent }) => Object.assign(view, { coverHeight: nativeEvent.layout.height })}
       >
-        <Artwork date={episode.date} size={useArtworkSize()} radius={RADIUS.tile} style={[SHADOW, styles.artwork]} />
-        <Text role="heading" variant="screenTitle" center numberOfLines={3}>
+        <Artwork date={episode.date} size={artworkSize} radius={RADIUS.tile} style={[SHADOW, styles.artwork]} />
+        <Text role="heading" variant={artworkSize > SMALLEST_ARTWORK ? 'screenTitle' : 'sheetTitle'} center>
           {episode.title}
         </Text>
         <Text variant="supporting" color="inkSoft" center>

@@ -36,6 +36,7 @@ export function ShowNotes({ episodeId, script, ink }: { episodeId: string; scrip
           >
             <Touchable
               label={`Play from ${clockTime(startSec)}: ${title}, ${sourceTitle}`}
+              namedByText
               aria-current={isCurrent}
               onPress={() => playFrom(episodeId, startSec)}
               style={styles.text}
