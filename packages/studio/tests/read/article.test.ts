@@ -35,6 +35,11 @@ test('a page without html or body tags, or inside one big form, is read', async 
   assert.equal((await read(`<body><form>${BODY.repeat(10)}</form></body>`)).text.split('\n\n').length, 20);
 });
 
+test('a short article is found inside a misleading class, or in a part that is streamed hidden', async () => {
+  assert.equal((await read(`<body><div class="page ad-free"><main>${BODY}</main></div></body>`)).text, PROSE);
+  assert.equal((await read(`<body><div hidden id="S:0"><article>${BODY}</article></div></body>`)).text, PROSE);
+});
+
 test('an article split among advertisements is read whole', async () => {
   const part = `<section><div class="text">${BODY.repeat(2)}</div></section><div class="ad-slot">Advertisement</div>`;
   assert.equal((await read(page(part.repeat(3)))).text, Array(6).fill(PROSE).join('\n\n'));

@@ -195,3 +195,8 @@ describe('the name a presenter says', () => {
   for (const [title, name] of Object.entries(names))
     test(`${title} is ${name}`, () => assert.equal(outletName(title), name));
 });
+
+test('a feed titled only by its section is named for its site', () => {
+  assert.equal(outletName('World', 'https://www.quay.example/a'), 'quay.example');
+  assert.equal(outletName('Quay Post', 'https://www.quay.example/a'), 'Quay Post');
+});

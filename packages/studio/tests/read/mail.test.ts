@@ -97,6 +97,7 @@ describe('a message saved another way reads the same', () => {
   const plain = saved('utf-8', '8bit', text);
   const savings = {
     'Windows line ends': Buffer.from(plain.replaceAll('\n', '\r\n')),
+    'old Macintosh line ends': Buffer.from(plain.replaceAll('\n', '\r')),
     'a byte-order mark': Buffer.from(`\ufeff${plain}`),
     'a blank first line': Buffer.from(`\r\n${plain}`),
     'a mailbox’s first line': Buffer.from(`From desk@quay.example Mon May  4 07:30:00 2026\n${plain}`),

@@ -50,6 +50,8 @@ describe('news that resembles boilerplate stays', () => {
     'The article that started the row was published in a trade paper.',
     'Advertising on the sea wall will pay for part of it.',
     'By 2029 the channel should be four metres deep.',
+    '“Thank you for your support,” the chair told the crowd.',
+    'Join us or lose the harbour, the union told skippers.',
     'More than 40 boats use the channel.',
     'Together with the council, the board will borrow the money.',
     'Credit unions have offered loans to idle crews.',
@@ -97,6 +99,17 @@ test('lines wrapped to a width are joined', () => {
   const wrapped = FIRST.replace(' before', '\nbefore');
   assert.equal(textOf(`${wrapped}\n\n${SECOND}`), PROSE);
   assert.equal(textOf(`${wrapped.replace('\n', '<br>')}<br><br>${SECOND}`), PROSE);
+});
+
+test('a sentence that a paragraph break cut in two is joined', () => {
+  assert.equal(textOf(`<p>${FIRST} ${SECOND.replace(' touch', '</p><p>touch')}</p>`), `${FIRST} ${SECOND}`);
+});
+
+test('a block quotation is marked as someone else’s words', () => {
+  assert.equal(
+    textOf(`<p>${FIRST}</p><blockquote><p>I call it “mud”.</p></blockquote>`),
+    `${FIRST}\n\n“I call it ‘mud’.”`,
+  );
 });
 
 test('HTML that was escaped twice is still HTML', () => {

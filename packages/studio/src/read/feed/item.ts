@@ -3,6 +3,7 @@ import { parseDate } from '../date.ts';
 import { webAddress } from '../fetch/address.ts';
 import { toBlocks } from '../text/blocks.ts';
 import { cleanText } from '../text/clean.ts';
+import { isTeaser } from '../text/teaser.ts';
 import { plainTitle, titleFromText } from '../text/title.ts';
 import type { Entry } from './formats.ts';
 
@@ -54,6 +55,7 @@ function fullestText(bodies: Entry['bodies'], title: string): string {
     if (!body || body.length <= fullest.length) continue;
     const text = cleanText(toBlocks(body), title);
     if (text.length > fullest.length) fullest = text;
+    if (!isTeaser(fullest)) break;
   }
   return fullest;
 }

@@ -13,8 +13,11 @@ const SECTION_WORDS = new Set(
 const FEED_WORDS =
   /(?: (?:rss|atom|rss2|feeds?|topics|headlines|newsfeed|(?:latest|all|top|full) (?:news|stories|articles|posts|content|text)))+$/i;
 
-/** The name that a presenter would say for a feed's title: "NYT > World News" is "NYT". */
-export function outletName(feedTitle: string): string {
+/**
+ * The name that a presenter would say for a feed's title: "NYT > World News" is "NYT".
+ * A title that names only a section, such as "Asia", gives way to the site of an item's `link`.
+ */
+export function outletName(feedTitle: string, link?: string | null): string {
   const title = feedTitle.replace(/\s+/g, ' ').trim().slice(0, 300);
   const parts = title
     .replace(/ ?[([][^)\]]*[)\]]/g, '')
@@ -22,6 +25,9 @@ export function outletName(feedTitle: string): string {
     .map(withoutFeedWords)
     .filter(Boolean);
   const names = parts.filter((part) => !isSection(part));
+  const site = /^(?:www\.)?(.+\.[a-z]{2,})$/.exec(URL.parse(link ?? '')?.hostname ?? '')?.[1];
+  if (names.length === 0 && site) return site;
+
   const name = names.find(isCapitalised) ?? names.find((part) => !isSlogan(part)) ?? names[0] ?? parts[0] ?? title;
   return name
     .replace(/^www\./i, '')
@@ -33,6 +39,7 @@ function withoutFeedWords(part: string): string {
   return part
     .replace(/^(?:the )?(?:latest|all|recent|top)(?: \w+)? (?:from|on|at) /i, '')
     .replace(FEED_WORDS, '')
+    .replace(/ is (?:an?|the) .*/, '')
     .replace(/ (?:in English|on Medium|[-–—|:])$|(?<=\S) by \p{Lu}\S+ \p{Lu}\S+$/u, '')
     .trim();
 }

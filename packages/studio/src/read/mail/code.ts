@@ -16,14 +16,17 @@ const CODE = `(?:(?:pass)?code|pin|otp|${KIND} (?:password|number))`;
 
 /** Words before a code that present it to the reader, as news about some code does not. */
 const PRESENTS = new RegExp(
-  `(?:\\b(?:your|this|following|here(?: i|['’])s the|enter|type|use|with|${KIND})\\b[^.!?\\n]{0,40}|^|\\n)\\b${CODE}\\b`,
+  `(?:\\b(?:your|this|following|here(?: i|['’])s the|enter|type|use|with|${KIND})\\b[^.!?\\n]{0,40}|(?:^|\\n|[.!?] )(?:the )?)\\b${CODE}\\b`,
   'i',
 );
 const DIRECTLY_BEFORE = new RegExp(
-  `\\b${CODE}(?: (?:for|to) [^.!?:\\n]{1,60}?)?(?: is|:| is:| -)?\\s[#"“]?(?:[A-Z]-)?$`,
+  `\\b${CODE}(?: (?:for|to) [^.!?:\\n]{1,60}?|, [^.!?:,\\n]{1,40},)?(?: is|:| is:| -)?\\s[#"“]?(?:[A-Z]-)?$`,
   'i',
 );
-const DIRECTLY_AFTER = new RegExp(`^ (?:is|as) (?:your|the) [^.!?\\n]{0,40}\\b${CODE}\\b`, 'i');
+const DIRECTLY_AFTER = new RegExp(
+  `^(?: (?:is|as) (?:your|the)|[ ,:–—-]+(?:please )?(?:enter|use|confirm) this) [^.!?\\n]{0,40}?\\b${CODE}\\b`,
+  'i',
+);
 const INSTRUCTION =
   /(?:^|[.!?\n] ?|please )(?:enter|type|use|paste|(?:to )?(?:verify|confirm)(?: it| your \w+(?: address)?)?(?: with| using| by entering|:|,? (?:enter|use))):? $/i;
 
@@ -31,10 +34,13 @@ const PURPOSE = anyOf([
   new RegExp(`${KIND} ${CODE}|\\byour (?:\\w+ ){0,2}${CODE}\\b`),
   /\b(?:verify|confirm|activate|verification|(?:sign|log)(?:ging|ing)?[ -]?in|finish (?:signing|subscribing))\b/,
 ]);
+const OFFER = /checkout|(?:%|percent|\$\d+) off/i;
 const OTHER_KIND_OF_CODE = anyOf([
   /\b(?:promo(?:tion(?:al)?)?|discount|coupon|offer|voucher|gift|referral|invite|zip|post(?:al)?|area|error|status|tax|source|dress|booking|tracking|door) ?code/,
-  /checkout|(?:%|percent|\$\d+) off|\b(?:like|such as|saying|says|said|reads|reading|for example|e\.g\.)[ ,:]/,
+  OFFER,
+  /\b(?:like(?! to)|such as|saying|says|said|reads|reading|for example|e\.g\.)[ ,:]/,
 ]);
+const NAMED_KIND = new RegExp(`${KIND} ${CODE}|(?:verify|confirm) your (?:e-?mail|address|account|subscription)`, 'i');
 const OTHER_NUMBER =
   /\b(?:order|invoice|issue|reference|ticket|account|member|customer)(?: (?:number|no\.?|id))?(?: is|:)?\s#?$/i;
 
@@ -46,7 +52,7 @@ export function findCode(subject: string, lines: string[]): string | null {
     /https?:\/\/\S+|["“][^"“”\n]{1,100} [^"“”\n]{1,100} [^"“”\n]{1,100}["”]/g,
     '…',
   );
-  if (!PURPOSE.test(text)) return null;
+  if (!PURPOSE.test(text) || (OFFER.test(text) && !NAMED_KIND.test(text))) return null;
 
   const candidates = [...text.matchAll(CANDIDATE)].map(({ 0: written, index }) => ({
     written,

@@ -6,21 +6,21 @@ import { anyOf } from '../text/tidy.ts';
 const REQUEST = anyOf([
   /\b(?:confirm|verify|activate|validate|complete|finish) (?:your|my) (?:[\w'’-]+ ){0,3}(?:subscription|e-?mail|sign[ -]?up|registration)\b(?! (?:preferences|settings))/,
   /(?:^\W{0,4}|\n|: |please |to )(?:confirm|verify) (?:the |this )?(?:subscription|e-?mail|address|sign[ -]?up)(?: address)?(?: to | for |\W{0,3}(?:\n|$))|(?:^|: )(?:e-?mail verification|subscription confirmation)$/,
-  /\b(?:confirm|verify|activate) (?:your|my) (?:account|address|membership)|confirm (?:the|this) request|confirm (?:that )?you (?:want|would like|wish)/,
-  /finish (?:subscribing|signing)|forwarding confirmation|subscription confirmation required|yes, (?:subscribe|sign) me|magic link|(?:sign|log)[ -]?in link/,
+  /\b(?:confirm|verify|activate) (?:your|my) (?:\w+ ){0,2}(?:account|address|membership)|confirm (?:the|this|your) request|confirm (?:that )?you (?:want|would like|wish)/,
+  /finish (?:subscribing|signing)|forwarding confirmation|subscription confirmation required|yes,? (?:(?:subscribe|sign) me|i want to (?:subscribe|receive))|magic link|(?:sign|log)[ -]?in link/,
   /(?:link|button|click|tap)[^.!?\n]{0,40} to (?:confirm|verify|(?:sign|log) in)|^\W*(?:(?:sign|log) in to |(?:please )?(?:confirm|verify)\W{0,3}(?:\n|$))/,
 ]);
 
 const ACTION =
-  /\b(?:confirm|verify|activate|validate|(?:sign|log)(?: me)?[ -]?in|subscribe me|sign me up|^yes\b|complete|finish)/i;
+  /\b(?:confirm|verify|activate|validate|(?:sign|log)(?: me)?[ -]?in|^subscribe to|subscribe me|sign me up|^yes\b|complete|finish)/i;
 const ACTION_ADDRESS = /confirm|verif|activat|opt-?in|magic|token=|\/vf-/i;
 const OTHER_ACTION =
-  /unsubscribe|opt[ -]?out|preferences|cancel|privacy|terms|support|help|report|not (?:you|me)|didn['’]t|in (?:your )?browser/i;
+  /unsubscribe|opt[ -]?out|preferences|cancel|not (?:you|me)|didn['’]t|in (?:your )?browser|^(?:(?:get|more|need|contact) )?(?:privacy|terms|support|help|report)\b/i;
 
 const MAX_LINKS_PER_BLOCK = 10;
 
 export function asksForConfirmation(text: string): boolean {
-  return REQUEST.test(text);
+  return REQUEST.test(text.replace(/\b(?:how|why|when) (?:to|you \w+) \w+/gi, ''));
 }
 
 /** The link that confirms or signs in. Senders wrap links in redirects, so their words count above their address. */

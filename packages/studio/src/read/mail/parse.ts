@@ -14,7 +14,7 @@ const MAX_NOTE_LENGTH = 1000;
 export async function parseEmail(bytes: Uint8Array): Promise<Email> {
   // An editor that saves a message may give the whole file a byte-order mark.
   const marked = sniffEncoding(bytes.subarray(0, 3), { defaultEncoding: '' });
-  const raw = marked ? new TextDecoder(marked).decode(bytes) : withoutLeadingSpace(bytes);
+  const raw = marked ? new TextDecoder(marked).decode(bytes) : withLineFeeds(withoutLeadingSpace(bytes));
   const { default: PostalMime } = await import('postal-mime');
   const email = await PostalMime.parse(raw, { forceRfc822Attachments: true }).catch(() => {
     throw new ReadError('invalid', 'The message is malformed: its headers are too long or its parts nest too deeply.');
@@ -23,6 +23,11 @@ export async function parseEmail(bytes: Uint8Array): Promise<Email> {
     throw new ReadError('invalid', 'It is not an e-mail message: it does not start with headers.');
   }
   return email;
+}
+
+/** Old Macintosh files end their lines with a carriage return alone. */
+function withLineFeeds(bytes: Uint8Array): Uint8Array {
+  return bytes.includes(0x0a) ? bytes : bytes.map((byte) => (byte === 0x0d ? 0x0a : byte));
 }
 
 /** The message, or the one attached to it if it was forwarded as an attachment. */

@@ -16,12 +16,23 @@ export interface Block {
   isBold: boolean;
   /** Wholly in the type that captions are set in. */
   isCaptionType: boolean;
+  /** Someone else's words, set off as a block. */
+  isQuoted: boolean;
   /** Part of a figure, data table, code listing, share bar or the like. */
   isFurniture: boolean;
 }
 
 export function newBlock(follows: Block['follows'], text = ''): Block {
-  return { text, kind: 'paragraph', follows, links: [], isBold: false, isCaptionType: false, isFurniture: false };
+  return {
+    text,
+    kind: 'paragraph',
+    follows,
+    links: [],
+    isBold: false,
+    isCaptionType: false,
+    isQuoted: false,
+    isFurniture: false,
+  };
 }
 
 export function linkedShare({ text, links }: Block): number {

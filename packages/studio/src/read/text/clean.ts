@@ -27,10 +27,17 @@ export function cleanText(blocks: Block[], title: string): string {
   const last = body.at(-1);
   if (last) last.text = withoutCutOff(last.text);
   const end = body.findLastIndex((block) => block.text !== '' && !isLeadIn(block));
+  const hasOwnWords = body.some((block) => !block.isQuoted);
   return body
     .slice(0, end + 1)
-    .map((block) => block.text)
+    .map((block) => (hasOwnWords ? withQuotationMarks(block) : block.text))
     .join('\n\n');
+}
+
+/** Plain text has no other way to show that a passage is not the author's own. */
+function withQuotationMarks({ text, isQuoted, kind }: Block): string {
+  if (!isQuoted || kind === 'heading' || /^["“‘]/.test(text)) return text;
+  return `“${text.replaceAll('“', '‘').replaceAll('”', '’')}”`;
 }
 
 function withoutInlineJunk(block: Block): Block {

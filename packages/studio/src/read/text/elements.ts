@@ -5,7 +5,7 @@ const names = (list: string) => new Set(list.split(/\s+/));
 const UNSEEN = names(
   'script style title template noscript svg iframe object video audio canvas select textarea rt rp del',
 );
-const HIDDEN_STYLE = /display: ?none|visibility: ?hidden|(?:^|[; ])(?:max-height|opacity): ?0(?:px)? ?(?:[;!]|$)/i;
+const HIDDEN_STYLE = /display: ?none|visibility: ?hidden|(?:^|[; ])max-height: ?0(?:px)? ?(?:[;!]|$)/i;
 const HIDDEN_CLASS =
   /sr-only|screen-?reader|visually-?hidden|off-screen|preheader|footnote-(?:anchor|ref)|mw-editsection|rollover-\w+-block|tooltip-(?:text|content)|hover-?card/i;
 
@@ -31,11 +31,12 @@ const DESCRIPTIVE_CLASS = /(?:^| )(?:tag|category|has|with|no|format)-\S+/g;
 /** Anything longer is the article itself, whatever its class says. */
 export const MAX_FURNITURE_LENGTH = 1500;
 
-export function isUnseen(name: string, { style, hidden, class: classes, role, href }: Attributes): boolean {
+export function isUnseen(name: string, { style, hidden, id, class: classes, role, href }: Attributes): boolean {
   if (name === 'html' || name === 'body') return false;
   return (
     UNSEEN.has(name) ||
-    hidden !== undefined ||
+    // React streams a page's content in hidden parts named "S:0" and so on, which its script then reveals.
+    (hidden !== undefined && !id?.startsWith('S:')) ||
     role === 'doc-noteref' ||
     (href !== undefined && /^#_?(?:fn|ftn|footnote|cite_note)/.test(href)) ||
     (style !== undefined && HIDDEN_STYLE.test(style)) ||

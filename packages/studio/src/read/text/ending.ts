@@ -11,7 +11,9 @@ const SENTENCE_END =
 
 /** A paragraph without the "Read more" that was run on to it. */
 export function withoutPointer(paragraph: string): string {
-  return paragraph.slice(0, -TAIL_LENGTH) + paragraph.slice(-TAIL_LENGTH).replace(POINTER, '');
+  const tail = paragraph.slice(-TAIL_LENGTH);
+  const pointer = /[Rr]ead|More|The post/.test(tail) ? POINTER.exec(tail) : null;
+  return pointer ? paragraph.slice(0, -pointer[0].length) : paragraph;
 }
 
 /** The last paragraph, back to its last whole sentence if it was cut off: half a sentence can say the opposite of the whole. */

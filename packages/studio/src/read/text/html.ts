@@ -4,7 +4,7 @@ import { type Visitor, walkVisible } from './markup.ts';
 import { tidy } from './tidy.ts';
 
 /** What an element passes on to the text inside it. */
-interface Style extends Pick<Block, 'kind' | 'isBold' | 'isCaptionType' | 'isFurniture'> {
+interface Style extends Pick<Block, 'kind' | 'isBold' | 'isCaptionType' | 'isQuoted' | 'isFurniture'> {
   link: Link | null;
 }
 
@@ -18,7 +18,14 @@ interface OpenElement {
   filledParts: number;
 }
 
-const PLAIN: Style = { kind: 'paragraph', isBold: false, isCaptionType: false, isFurniture: false, link: null };
+const PLAIN: Style = {
+  kind: 'paragraph',
+  isBold: false,
+  isCaptionType: false,
+  isQuoted: false,
+  isFurniture: false,
+  link: null,
+};
 const MAX_DATA_CELL_LENGTH = 60;
 
 export function htmlToBlocks(html: string): Block[] {
@@ -48,6 +55,8 @@ class BlockCollector implements Visitor {
         kind: /^h[1-6]$/.test(name) ? 'heading' : name === 'li' ? 'listItem' : outer.kind,
         isBold: outer.isBold || name === 'b' || name === 'strong',
         isCaptionType: outer.isCaptionType || isCaptionType(name, attributes),
+        // Mail programs put a whole forwarded message in a blockquote of the type "cite".
+        isQuoted: outer.isQuoted || (name === 'blockquote' && attributes.type !== 'cite'),
         isFurniture: outer.isFurniture || furniture === 'certain',
         link: name === 'a' && attributes.href ? { text: '', href: attributes.href } : outer.link,
       },
@@ -63,11 +72,11 @@ class BlockCollector implements Visitor {
 
   text(text: string): void {
     const block = this.#block;
-    const { link, kind, isBold, isCaptionType, isFurniture } = this.#elements.at(-1)?.style ?? PLAIN;
+    const { link, kind, isBold, isCaptionType, isQuoted, isFurniture } = this.#elements.at(-1)?.style ?? PLAIN;
     const isBlank = text.trim() === '';
     if (block.text === '') {
       if (isBlank) return;
-      Object.assign(block, { kind, isBold, isCaptionType, isFurniture });
+      Object.assign(block, { kind, isBold, isCaptionType, isQuoted, isFurniture });
     } else if (!isBlank) {
       block.isBold &&= isBold;
       block.isCaptionType &&= isCaptionType;

@@ -22,12 +22,19 @@ export function joinWrappedLines(lines: Block[]): Block[] {
 }
 
 function continues(previous: Block, line: Block): boolean {
-  if (line.follows !== 'line' || line.isFurniture || previous.isFurniture) return false;
-  if (line.kind !== 'paragraph' || previous.kind === 'heading') return false;
+  if (line.isFurniture || previous.isFurniture || line.kind !== 'paragraph' || previous.kind === 'heading')
+    return false;
+  if (line.follows !== 'line') return breaksMidSentence(previous.text, line.text);
   if (!endsSentence(previous.text) && /^(?!https?:)\p{Ll}/u.test(line.text)) return true;
 
   const { length } = previous.text;
   if (length > WRAPPED_LINE.longest) return /[\p{L},]$/u.test(previous.text.slice(-1)) && !isBoilerplate(line.text);
   const wasFull = length >= WRAPPED_LINE.shortest;
   return wasFull && line.text.length <= WRAPPED_LINE.longest && !previous.isBold && !isBoilerplate(line.text);
+}
+
+/** Publishing systems sometimes end a paragraph in the middle of a sentence, where an advertisement stood. */
+function breaksMidSentence(previous: string, next: string): boolean {
+  const isOpen = previous.length > WRAPPED_LINE.longest && /[\p{Ll},]/u.test(previous.slice(-1));
+  return isOpen && /^["“‘]?(?!https?:|www\.)\p{Ll}[\p{Ll}-]* /u.test(next);
 }

@@ -15,7 +15,8 @@ const MANGLED: Record<string, string> = {
 
 /** One line of visible text with single spaces. */
 export function tidy(text: string): string {
-  const isPlain = !/[^ -~‘’“”–—]/.test(text);
+  if (!/[^ -~‘’“”–—]| {2}/.test(text)) return text.trim();
+  const isPlain = !/[^\s -~‘’“”–—]|\ufeff/.test(text);
   const visible = isPlain ? text : text.replace(/â€./g, (found) => MANGLED[found] ?? found).replace(INVISIBLE, '');
   return visible.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
