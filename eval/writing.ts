@@ -90,7 +90,7 @@ function strangersIn(line: string, known: string): string[] {
 
 function truthRows(items: Item[]): Row[] {
   const scripts = items.map((item) => ({ item, script: writeStory({ items: [item] }) }));
-  const lines = scripts.flatMap(({ item, script }) => script.facts.map((fact) => ({ item, ...fact })));
+  const lines = scripts.flatMap(({ item, script }) => script.facts.map((fact) => ({ ...fact, item })));
   const unfounded = lines.filter(({ item, text, evidence }) => {
     const credits = `${item.sourceTitle} ${spokenOutlet(item.sourceTitle)} ${item.author ?? ''}`;
     const strangers = strangersIn(text, `${evidence} ${credits}`);

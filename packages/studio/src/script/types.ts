@@ -20,9 +20,9 @@ export type Cue =
   | 'harm'
   | 'words'
   | 'quote'
+  | 'voices'
   | 'critics'
-  | 'experts'
-  | 'outlets';
+  | 'experts';
 
 /** Something in a fact that a presenter might remark on: a long wait, or a large sum. */
 export type Surprise = 'wait' | 'sum';
@@ -50,6 +50,8 @@ export interface StoryScript {
   title: string;
   /** A line for the top of the show that none of the facts repeats. */
   headline?: Statement;
+  /** Who or what it is about, in a word or three. */
+  name?: string;
   mood?: Mood;
   /** Its country or field, as it follows "Now to". Absent when the story does not make it plain. */
   subject?: string;

@@ -41,15 +41,14 @@ test('in any duo both voices carry the show, turns are short and no link is repe
   );
 });
 
-test('forty stories from one outlet each name it in different words', () => {
+test('forty stories from one outlet are each introduced and credited in different words', () => {
   const tellings = Array.from({ length: 40 }, (_, index) =>
     tellingOf(ferry([], { title: `Port Ellis ferry to stop, part ${index}` })),
   );
-  const links = showOf(tellings, { cast: SOLO })
-    .segments.slice(1, -1)
-    .map(({ lines }) => lines[0]?.text ?? '');
-  assert.equal(new Set(links).size, 40);
-  for (const link of links) assert.match(link, /Coast Radio/);
+  const stories = showOf(tellings, { cast: SOLO }).segments.slice(1, -1);
+  const links = stories.map(({ lines }) => lines.filter(({ source }) => !source).map(({ text }) => text));
+  assert.equal(new Set(links.flat()).size, links.flat().length);
+  for (const link of links) assert.match(link.join(' '), /Coast Radio/);
 });
 
 test('the opening has the listener’s own hour and date, and headlines that have a source', () => {
@@ -62,8 +61,10 @@ test('the opening has the listener’s own hour and date, and headlines that hav
   assert.ok((opening?.lines.filter(({ source }) => source).length ?? 0) >= 2);
 });
 
-test('the title names the lead story', () => {
-  assert.ok(showOf(samples).title.startsWith(samples[0]?.script.title ?? '?'));
+test('the title names the lead stories in a few words', () => {
+  const { title } = showOf(samples);
+  assert.match(title, /Voltaic Works.*Lantern Maps/);
+  assert.ok(title.length <= 72);
 });
 
 test('the words change from day to day, and the news keeps its voices', () => {

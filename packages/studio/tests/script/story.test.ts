@@ -55,7 +55,7 @@ test('a second outlet is credited for what it adds, and what it repeats is left 
   const second = item(
     'Harbor Courier',
     'Ferry to halt for dredging',
-    'Dredging will halt the Port Ellis ferry for six weeks.\n\nThe island school will move ferry pupils to online lessons until the harbour reopens in May.',
+    'Dredging will halt the Port Ellis ferry for six weeks.\n\nMost island schools will move ferry pupils to online lessons until the harbour reopens in May.',
   );
   assert.deepEqual(
     factsOf(ferry([]), second).map(({ text, item }) => [item, text]),
@@ -63,7 +63,7 @@ test('a second outlet is credited for what it adds, and what it repeats is left 
       [0, LEAD],
       [
         1,
-        'The Harbor Courier reports that the island school will move ferry pupils to online lessons until the harbour reopens in May.',
+        'The Harbor Courier reports that most island schools will move ferry pupils to online lessons until the harbour reopens in May.',
       ],
     ],
   );

@@ -53,8 +53,8 @@ function questionFor({ cast, phrases, kind }: Stage, telling: Telling, fact: Fac
   const occasion = `${keyOf(telling)} ${fact.evidence}`;
   // What was still to come last week may have happened since.
   const isStale = kind === 'quiet' && answers === 'next';
-  const isRoutine = answers === 'outlets' && phrases.chance(2, occasion);
-  if (answers && !isStale && !isRoutine && (cast.partner || SOLO_CUES.includes(answers))) {
+
+  if (answers && !isStale && (cast.partner || SOLO_CUES.includes(answers))) {
     return phrases.pick(QUESTIONS[answers], occasion, { speaker });
   }
   const invites =

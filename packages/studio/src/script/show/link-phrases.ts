@@ -4,8 +4,9 @@ export const LINKS = {
     'We begin with a story from {outlet}.',
     'Our first story comes from {outlet}.',
     'Let’s start with this, from {outlet}.',
-    'We start today with {outlet}.',
   ],
+  firstAlone: ['Our top story.', 'We begin with our top story.', 'First, today’s top story.'],
+  nextAlone: ['In other news.', 'Also today.', 'Now to another story.', 'Elsewhere in the news.'],
   firstSubject: ['We begin with {subject}.', 'We start with {subject}.', 'First, to {subject}.'],
   next: [
     'Next, from {outlet}.',
@@ -16,12 +17,12 @@ export const LINKS = {
     '{outlet} has our next story.',
     'Moving on, to a piece from {outlet}.',
     'Now this, from {outlet}.',
-    'Let’s turn to {outlet}.',
+    'Let’s turn to a story from {outlet}.',
     'The next one comes from {outlet}.',
     'Over to {outlet} for this one.',
     'On to a different story, from {outlet}.',
     'Another story now, this time from {outlet}.',
-    'We go to {outlet} next.',
+    'Next up, a story from {outlet}.',
   ],
   sameOutlet: [
     'Also from {outlet}.',
@@ -98,6 +99,8 @@ export const LINKS = {
     'That’s according to {outlet}.',
     'The story comes from {outlet}.',
     'That report is from {outlet}.',
+    '{outlet} has the story.',
+    'That’s reported by {outlet}.',
   ],
   askedCredit: ['Who’s reporting that?', 'Where’s that from?', 'And who has that story?'],
   older: [
@@ -129,3 +132,6 @@ const SOURCES = [
 export const SPARE_LINKS = SOURCES.flatMap((source) =>
   TURNS.map((turn) => `${turn} ${source.replace('{outlet} has', '{Outlet} has')}`),
 );
+
+/** These leave the source to be named after the news. */
+export const SOURCELESS_LINKS = [LINKS.firstAlone, LINKS.nextAlone, LINKS.firstSubject, LINKS.subjectAlone];

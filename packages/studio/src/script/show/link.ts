@@ -1,7 +1,7 @@
 import type { Telling } from '../types.ts';
 import { capitalise } from '../wording.ts';
 import { localTime } from './calendar.ts';
-import { LINKS, SPARE_LINKS } from './link-phrases.ts';
+import { LINKS, SOURCELESS_LINKS, SPARE_LINKS } from './link-phrases.ts';
 import { isSombre, keyOf, openingItem, outletOf, type Stage } from './stage.ts';
 
 const DAY_MS = 86_400_000;
@@ -28,7 +28,7 @@ export function linkInto(stage: Stage, index: number, handTo: string | null): Li
   };
   for (const choices of [...fittingLinks(stage, index, handTo !== null), LINKS.next, SPARE_LINKS]) {
     const text = stage.phrases.pick(choices, keyOf(telling), blanks);
-    if (text) return { text, namesSource: choices !== LINKS.subjectAlone && choices !== LINKS.firstSubject };
+    if (text) return { text, namesSource: !SOURCELESS_LINKS.includes(choices) };
   }
   return { text: null, namesSource: false };
 }
@@ -52,13 +52,18 @@ function fittingLinks(stage: Stage, index: number, isHandover: boolean): string[
   if (kind === 'quiet')
     return [openingItem(telling).publishedAt && !isOld(stage, telling) ? LINKS.recap : LINKS.undatedRecap];
 
+  // The news comes first where its source can follow without splitting two facts that belong together.
   const canCreditLater =
     !facts[0]?.signpost &&
-    facts[1]?.item === facts[0]?.item &&
+    !facts[0]?.text.startsWith('According to') &&
     !facts[1]?.continues &&
-    phrases.chance(2, `credit ${keyOf(telling)}`);
-  if (!previous)
-    return [isPersonal ? LINKS.firstPersonal : subject && canCreditLater ? LINKS.firstSubject : LINKS.first];
+    !isOld(stage, telling) &&
+    phrases.canSay(LINKS.credit, { outlet: outletOf(telling) });
+  if (!previous) {
+    if (isPersonal) return [LINKS.firstPersonal];
+    return [canCreditLater ? (subject ? LINKS.firstSubject : LINKS.firstAlone) : LINKS.first];
+  }
+  const creditsLater = canCreditLater && phrases.chance(2, `credit ${keyOf(telling)}`);
   const isSameOutlet = outletOf(previous) === outletOf(telling);
   const isSameSubject = subject === previous.script.subject || (isLight(telling) && mood === previous.script.mood);
   const options: [unknown, string[]][] = [
@@ -67,8 +72,9 @@ function fittingLinks(stage: Stage, index: number, isHandover: boolean): string[
     [isLight(telling) && previous.script.mood === 'serious', LINKS.lighter],
     [isLight(previous) && mood === 'grave', LINKS.graver],
     [subject && isSameSubject, LINKS.sameSubject],
-    [subject && !isSameSubject, canCreditLater ? LINKS.subjectAlone : LINKS.subject],
+    [subject && !isSameSubject, creditsLater ? LINKS.subjectAlone : LINKS.subject],
     [isSameOutlet, LINKS.sameOutlet],
+    [creditsLater, LINKS.nextAlone],
     [
       isHandover &&
         mood !== 'grave' &&

@@ -14,7 +14,7 @@ export class Phrasebook {
    * and not on how many came before, so that changing one story leaves the others' words alone.
    */
   pick(phrases: readonly string[], occasion: string, blanks: Record<string, string> = {}): string | null {
-    const fill = (phrase: string) => capitalise(phrase.replace(/\{(\w+)\}/g, (_, name: string) => blanks[name] ?? ''));
+    const fill = (phrase: string) => filled(phrase, blanks);
     const first = numberFrom(`${this.#day} ${occasion} ${phrases[0]}`) % phrases.length;
     const unsaid = [...phrases.slice(first), ...phrases.slice(0, first)].filter(
       (phrase) => !this.#used.has(fill(phrase)),
@@ -25,8 +25,16 @@ export class Phrasebook {
     return fill(phrase);
   }
 
+  canSay(phrases: readonly string[], blanks: Record<string, string>): boolean {
+    return phrases.some((phrase) => !this.#used.has(filled(phrase, blanks)));
+  }
+
   /** True on about one occasion in `odds`, the same for every listener that day. */
   chance(odds: number, occasion: string): boolean {
     return numberFrom(`${this.#day} ${occasion}`) % odds === 0;
   }
+}
+
+function filled(phrase: string, blanks: Record<string, string>): string {
+  return capitalise(phrase.replace(/\{(\w+)\}/g, (_, name: string) => blanks[name] ?? ''));
 }

@@ -3,7 +3,7 @@ import type { Cue, Surprise, Theme } from '../types.ts';
 export const QUESTIONS: Record<Cue, string[]> = {
   why: ['Why is that?', 'What’s the reason?', 'And why?', 'What’s behind it?'],
   next: ['So what happens next?', 'What comes next?', 'And what’s still to come?', 'Where does it go from here?'],
-  money: ['How much money are we talking about?', 'Is there a figure on it?', 'What about the money?'],
+  money: ['How much money are we talking about?', 'What’s the sum involved?', 'What about the money?'],
   figures: ['What do the numbers say?', 'Are there any figures?', 'Can you put some numbers on that?'],
   response: ['Has there been any response?', 'What’s the response been?', 'Any reaction to that?'],
   background: [
@@ -14,15 +14,10 @@ export const QUESTIONS: Record<Cue, string[]> = {
   ],
   harm: ['Was anyone hurt?', 'Do we know if anyone was hurt?'],
   words: ['What did {speaker} say?', 'And what does {speaker} have to say?', 'Have we heard from {speaker}?'],
-  quote: ['What’s being said about it?', 'Has anyone spoken about it?', 'Do we have anyone’s own words on this?'],
+  quote: ['What’s being said about it?', 'Has anyone spoken about it?', 'Who have we heard from?'],
+  voices: ['Who else has weighed in?', 'Has anyone else spoken about it?', 'And who else have we heard from?'],
   critics: ['Does everyone agree?', 'Any objections?', 'Is there another side to this?'],
   experts: ['What do the experts say?', 'And what do those who study this make of it?'],
-  outlets: [
-    'What are other outlets saying?',
-    'Is anyone else covering this?',
-    'Who else has the story?',
-    'Is there more from other sources?',
-  ],
 };
 
 /** A narrator can ask only these of themselves without sounding odd. */

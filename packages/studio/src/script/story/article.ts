@@ -1,4 +1,5 @@
 import type { Statement } from '../types.ts';
+import { spokenOutlet } from '../wording.ts';
 import type { Copy } from './copy.ts';
 import { open } from './opening.ts';
 import type { Report } from './report.ts';
@@ -12,8 +13,8 @@ const OTHERS_RUN = 2;
 /** Tells one event: the news, then each outlet's account in its own order, taking turns. */
 export function tellArticle(copy: Copy, reports: [Report, ...Report[]], headlines: Statement[]): void {
   const opening = open(copy, reports, headlines);
-  const first: Queue = { report: opening.report, waiting: opening.report.passages.slice(opening.resumeAt) };
-  const queues = reports.map((report) => (report === first.report ? first : { report, waiting: [...report.passages] }));
+  const first = queueOf(opening.report, reports, opening.resumeAt);
+  const queues = reports.map((report) => (report === first.report ? first : queueOf(report, reports, 0)));
   const main = queues.reduce((a, b) => (b.waiting.length > a.waiting.length ? b : a), first);
   const others = queues.filter((queue) => queue !== main);
 
@@ -30,6 +31,16 @@ export function tellArticle(copy: Copy, reports: [Report, ...Report[]], headline
     tellOthers(copy, others);
   }
   copy.facts.splice(MAX_FACTS);
+}
+
+/** What a report passes on from another of the story's outlets is left for that outlet to say. */
+function queueOf(report: Report, reports: Report[], from: number): Queue {
+  const nameOf = ({ item }: Report) => spokenOutlet(item.sourceTitle).replace(/^the /i, '');
+  const others = reports.map(nameOf).filter((name) => name !== nameOf(report));
+  return {
+    report,
+    waiting: report.passages.slice(from).filter(({ text }) => !others.some((name) => text.includes(name))),
+  };
 }
 
 /** Whoever has been heard goes to the back of `others`. */

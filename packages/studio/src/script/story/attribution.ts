@@ -22,7 +22,7 @@ const VERB_LAST = new RegExp(
   `${CLAIM} (?<speaker>[^,“]+?)(?:(?<role>, [^“]+?),)? (?<verb>${SAYS}|(?:(?:has |have )?told|tells) [^,“]+?)${SETTING}\\.$`,
   'd',
 );
-const ACCORDING_TO = /^(?<claim>.+(?:,”?|”,?)) according to (?<speaker>[^,“]+)(?:, (?:which|who) [^,]+)?\.$/d;
+const ACCORDING_TO = /^(?<claim>.+(?:,”?|”,?)) according to (?<speaker>[^,“:;]+)(?:, (?:which|who) [^,]+)?\.$/d;
 
 const INTERRUPTED = new RegExp(`^(?<before>“_+”),? (?<tag>[^“]*\\b(?:${SAYS})\\b[^“]*), (?<after>“_+”)\\.?$`, 'd');
 const RUNS_ON = new RegExp(

@@ -12,7 +12,7 @@ import {
   isJudgement,
   speaksAsWriter,
 } from './credit.ts';
-import { cueOf, surpriseOf } from './cues.ts';
+import { cuesOf, surpriseOf } from './cues.ts';
 import { type Ear, type Edit, edit } from './edit.ts';
 import type { Passage } from './passages.ts';
 import type { Report } from './report.ts';
@@ -51,7 +51,11 @@ export class Copy {
       if (isSupported(statement, report)) {
         if (credit) this.#credits[credit]++;
         if (credit === 'writer') this.#credits.lastWriterAt = this.facts.length;
-        this.#add({ ...statement, ...this.#cues(text, report), ...(edited.continues && { continues: true }) });
+        this.#add({
+          ...statement,
+          ...(!this.#signpost && cuesOf(text, this.facts, report.people)),
+          ...(edited.continues && { continues: true }),
+        });
         this.#last = { passage, report, isCut: edited.isCut };
         return true;
       }
@@ -126,25 +130,9 @@ export class Copy {
     if (speaksAsWriter(text) || addressesReader(text))
       return { text: asWritersWords(text, item, turn), credit: 'writer' };
     const isReminderDue =
-      isPersonal && this.facts.length - lastWriterAt > 2 && !speakerOf(text) && !/^According to/.test(text);
+      isPersonal && this.facts.length - lastWriterAt > 1 && !speakerOf(text) && !/^According to/.test(text);
     if (isJudgement(text) || isReminderDue) return { text: asWritersView(text, item, turn), credit: 'writer' };
     return isNewOutlet ? { text: asOutletsReport(text, item, outlet), credit: 'outlet' } : { text };
-  }
-
-  #cues(text: string, report: Report): Pick<Fact, 'answers' | 'speaker'> {
-    if (this.facts.length === 0 || this.#signpost) return {};
-    const answers = cueOf(text, this.#text);
-    if (answers) return { answers };
-    const isSecondOutlet =
-      this.#credits.outlet === 1 && this.#last?.report.item.sourceTitle !== report.item.sourceTitle;
-    if (isSecondOutlet) return { answers: 'outlets' };
-    const speaker = report.people.find(({ surname }) => speakerOf(text) === surname)?.surname;
-    const hasSpoken = this.facts.some((fact) => speaker && speakerOf(fact.text)?.endsWith(speaker));
-    if (speaker && !hasSpoken) return { answers: 'words', speaker };
-    const isFirstWord =
-      /^(?!He |She |They )[^“]+ (said|says|told [^“]+): “/.test(text) &&
-      !this.facts.some((fact) => speakerOf(fact.text));
-    return isFirstWord ? { answers: 'quote' } : {};
   }
 }
 

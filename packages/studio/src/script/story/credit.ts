@@ -21,11 +21,18 @@ export function isPersonalPiece(item: Item, sentences: string[]): boolean {
     URL.parse(item.url ?? '')?.pathname.replace(/[^/]*\/?$/, ''),
     item.title.split(/[:|]/, 2).length > 1 ? item.title.split(/[:|]/)[0] : '',
   ];
+  // An essay may not say "I" until it is well under way.
+  const further = item.text
+    .slice(0, 40_000)
+    .split('\n')
+    .filter((paragraph) => /^[^“”"]*\bI (think|believe|wrote|suspect)\b[^“”"]*$/.test(paragraph));
   const own = sentences.filter(
     (text) => !hasHalfQuote(text) && /\b(I|[Mm]y)\b/.test(maskQuotes(text)) && speaksAsWriter(text),
   );
   return (
-    OPINION_SECTION.test(labels.join(' ')) || (own.length >= 1 && own.length >= Math.min(3, sentences.length * 0.05))
+    OPINION_SECTION.test(labels.join(' ')) ||
+    further.length >= 2 ||
+    (own.length >= 1 && own.length >= Math.min(3, sentences.length * 0.05))
   );
 }
 
@@ -61,8 +68,8 @@ function writerOf(item: Item, turn: number): string {
 /** `turn` counts the story's earlier credits, so that two in a row differ. */
 export function asWritersWords(text: string, item: Item, turn: number): string {
   const writer = writerOf(item, turn);
-  const lead = inTurn([`${writer} writes`, `As ${writer} puts it`, `${writer} adds`], turn);
-  return `${capitalise(lead)}: “${text.replaceAll('“', '‘').replaceAll('”', '’')}”`;
+  const lead = inTurn([`${writer} writes`, `${writer} says`, `${writer} adds`], turn);
+  return `${capitalise(lead)}: ${text}`;
 }
 
 export function asWritersView(text: string, item: Item, turn: number): string {

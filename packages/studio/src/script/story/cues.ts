@@ -1,4 +1,6 @@
-import type { Cue, Surprise } from '../types.ts';
+import type { Cue, Fact, Surprise } from '../types.ts';
+import { speakerOf } from './attribution.ts';
+import type { Person } from './people.ts';
 import { maskQuotes } from './quotes.ts';
 
 const MONEY = /[$£€]\d|\d (million |billion )?(dollars|pounds|euros)/;
@@ -69,9 +71,20 @@ const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
   ],
 ];
 
-export function cueOf(fact: string, heard: string): Cue | undefined {
-  const own = maskQuotes(fact);
-  return RULES.find(([, answers]) => answers(own, heard))?.[0];
+/** The question that a fact answers, coming after the `earlier` ones. */
+export function cuesOf(text: string, earlier: Fact[], people: Person[]): Pick<Fact, 'answers' | 'speaker'> {
+  if (earlier.length === 0) return {};
+  const own = maskQuotes(text);
+  const heard = earlier.map((fact) => fact.text).join(' ');
+  const answers = RULES.find(([, fits]) => fits(own, heard))?.[0];
+  if (answers) return { answers };
+
+  const speaker = speakerOf(text) ?? '';
+  const speakers = earlier.flatMap((fact) => speakerOf(fact.text) ?? []);
+  const surname = people.find((person) => speaker.endsWith(person.surname))?.surname;
+  if (!surname || speakers.some((name) => name.endsWith(surname) || /^(He|She)$/.test(name))) return {};
+  if (speaker === surname) return { answers: 'words', speaker };
+  return { answers: speakers.length > 0 ? 'voices' : 'quote' };
 }
 
 export function surpriseOf(fact: string): Surprise | undefined {

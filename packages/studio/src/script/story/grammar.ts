@@ -55,7 +55,7 @@ export function startsWithClause(text: string): boolean {
 }
 
 const COMMON_OPENER =
-  /^(world|police|civil|former|many|most|more|several|other|last|recent|local|new|top|senior|public|global|early|good|big|\w{3,}(ers|ists|ents|ants|ions|ings))$/;
+  /^(world|police|civil|former|many|most|more|several|other|last|recent|local|new|top|senior|public|global|early|good|big)$/;
 
 /** Readies a sentence to follow other words. A name keeps its capital; `context` helps to tell which is which. */
 export function decapitalise(text: string, context: string): string {
@@ -66,6 +66,15 @@ export function decapitalise(text: string, context: string): string {
   const isFunctionWord = /^(DET|ADP|PRON|SCONJ|CCONJ|NUM|ADV)$/.test(token?.pos ?? '');
   const startsName = /^\p{Lu}/u.test(next?.word ?? '') || new RegExp(`[a-z,] ${first}\\b`).test(context);
   const isCommon =
-    context.includes(` ${lower} `) || /^(NOUN|VERB)$/.test(token?.pos ?? '') || COMMON_OPENER.test(lower);
+    context.includes(` ${lower} `) ||
+    /^(NOUN|VERB)$/.test(token?.pos ?? '') ||
+    COMMON_OPENER.test(lower) ||
+    isCommonPlural(lower);
   return isFunctionWord || (isCommon && !startsName) ? lower + text.slice(first.length) : text;
+}
+
+/** The tagger takes most capitalised nouns for names, but it knows "tribute" and not "Reuter". */
+function isCommonPlural(word: string): boolean {
+  const singular = word.replace(/ies$/, 'y').replace(/s$/, '');
+  return singular !== word && !nlp.readDoc('').isOOV(singular) && tag(`the ${singular} is`)[1]?.pos === 'NOUN';
 }

@@ -8,7 +8,7 @@ import { headlineOf, plainTitle } from './headline.ts';
 import { moodOf } from './mood.ts';
 import { tellNewsletter, topicsOf } from './newsletter.ts';
 import { type Report, reportOf } from './report.ts';
-import { subjectOf } from './subject.ts';
+import { nameOf, subjectOf } from './subject.ts';
 import { isEnglish } from './unfit.ts';
 
 /** Picks the sentences that carry a story and edits them for the ear. */
@@ -27,10 +27,12 @@ export function writeStory({ items }: Story): StoryScript {
   const headline = unusedHeadline(headlines, facts);
   const subject = subjectOf(lead.item, facts);
   const title = (headline ?? headlines[0])?.text.replace(/(?<!\.\w)\.(”?)$/, '$1') ?? plainTitle(lead.item.title);
+  const name = title && nameOf(title, facts);
   return {
     title: title ?? capitalise(spokenOutlet(lead.item.sourceTitle)),
     ...(headline && { headline }),
     ...(subject && { subject }),
+    ...(name && { name }),
     mood: moodOf([lead.item.title, ...facts.map(({ text }) => text)].join(' '), whole),
     isPersonal: reports[facts[0]?.item ?? 0]?.isPersonal ?? false,
     facts,

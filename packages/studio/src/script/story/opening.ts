@@ -12,7 +12,10 @@ import { isCommand } from './unfit.ts';
 const OPENING_PASSAGES = 5;
 /** A sentence that covers this much of the title tells the news. */
 const COVERS_TITLE = { first: 0.28, further: 0.5, summary: 0.45, summaryWithoutVerb: 0.7 };
-const TITLE_LEADS = ['It’s headlined:', 'The title:', 'It’s called:'];
+/** Longer than this, it is an article's opening and not a summary. */
+const SUMMARY_WORDS = 24;
+const TITLE_LEADS = ['It’s headlined:', 'The piece is called:', 'The headline reads:'];
+const NAMES_SUBJECT = /^(The|An?|How|Why) /;
 
 /** Leads with a sentence that tells the news, else with a headline, else under the title. */
 export function open(
@@ -50,7 +53,7 @@ function isTheNews(text: string, at: number, { item, passages }: Report): boolea
   // A summary often leaves the news to its headline.
   if (passages.length <= 2) {
     const verb = verbOf(item.title);
-    if (!verb) return covered >= COVERS_TITLE.summary;
+    if (!verb || countWords(text) > SUMMARY_WORDS) return covered >= COVERS_TITLE.summary;
     const sharesVerb = termsOf(verb).intersection(termsOf(text)).size > 0;
     return covered >= (sharesVerb ? COVERS_TITLE.first : COVERS_TITLE.summaryWithoutVerb);
   }
@@ -63,7 +66,12 @@ export function titleSignpost({ item, index, text, isPersonal }: Report): Statem
   if (!title || text.startsWith(item.title.slice(0, 25))) return null;
   const isWritersOwn =
     isPersonal || speaksAsWriter(title) || addressesReader(title) || isJudgement(title) || /^[‘“]/.test(title);
-  const isBillboard = !isWritersOwn && !isCommand(title) && countWords(title) >= 4;
-  const lead = isBillboard ? '' : `${TITLE_LEADS[numberFrom(title) % TITLE_LEADS.length]} `;
-  return { text: lead + withFullStop(title), item: index, evidence: item.title };
+  const signpost = (words: string) => ({ text: withFullStop(words), item: index, evidence: item.title });
+  if (!isWritersOwn && !isCommand(title) && countWords(title) >= 4) {
+    if (/^[^:.]*\?$/.test(title) || (verbOf(title) && !NAMES_SUBJECT.test(title))) return signpost(title);
+    if (NAMES_SUBJECT.test(title) && !/[:.?]/.test(title) && (!verbOf(title) || /^(How|Why)/.test(title))) {
+      return signpost(`It’s about ${title.replace(/^./, (letter) => letter.toLowerCase())}`);
+    }
+  }
+  return signpost(`${TITLE_LEADS[numberFrom(title) % TITLE_LEADS.length]} ${title}`);
 }

@@ -4,6 +4,7 @@ import { curlQuotes } from './quotes.ts';
 
 const MAX_PARAGRAPH_CHARS = 6000;
 const MAX_HEADING_WORDS = 14;
+const BLOCK_PARAGRAPHS = 4;
 const TRANSCRIPT = /^(Q|A|[A-Z]{2}|\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}+( \([\d:]+\))?): /u;
 /** After "said Ana Ruiz in the Courier", the rest of a paragraph goes on with her argument. */
 const CITES_COMMENTATOR = /[,”] (said|says|writes) (\p{Lu}\S+ ){2,3}(in|on|at) (the )?\p{Lu}/u;
@@ -27,17 +28,28 @@ export interface Section {
 export function sectionsOf(text: string): Section[] {
   let section: Section = { heading: null, passages: [] };
   const sections = [section];
-  let afterColon = false;
+  let sinceColon = Number.POSITIVE_INFINITY;
   for (const { 0: paragraph, index } of text.matchAll(/[^\n]+/g)) {
     if (isHeading(paragraph)) {
       section = { heading: paragraph.trim(), passages: [] };
       sections.push(section);
     } else {
-      addSentences(section.passages, curlQuotes(paragraph.slice(0, MAX_PARAGRAPH_CHARS)), index, afterColon);
+      addSentences(
+        section.passages,
+        curlQuotes(paragraph.slice(0, MAX_PARAGRAPH_CHARS)),
+        index,
+        isBlockQuote(paragraph, sinceColon),
+      );
     }
-    afterColon = /:\s*$/.test(paragraph) && !isHeading(paragraph);
+    if (isHeading(paragraph)) sinceColon = Number.POSITIVE_INFINITY;
+    else sinceColon = /:\s*$/.test(paragraph) ? 1 : sinceColon + 1;
   }
   return withTeaser(sections, text);
+}
+
+/** Plain text does not show where a quoted block ends, so an "I" soon after a colon may still be someone else's. */
+function isBlockQuote(paragraph: string, sinceColon: number): boolean {
+  return sinceColon === 1 || (sinceColon <= BLOCK_PARAGRAPHS && /\b(I|[Ww]e|[Mm]y|[Oo]ur)\b/.test(paragraph));
 }
 
 function isHeading(paragraph: string): boolean {
@@ -57,7 +69,7 @@ function withTeaser(sections: Section[], text: string): Section[] {
   return [{ heading: null, passages }];
 }
 
-function addSentences(passages: Passage[], paragraph: string, offset: number, isBlockQuote: boolean): void {
+function addSentences(passages: Passage[], paragraph: string, offset: number, inBlock: boolean): void {
   let position = 0;
   for (const text of splitSentences(paragraph)) {
     const start = paragraph.indexOf(text, position);
@@ -70,7 +82,7 @@ function addSentences(passages: Passage[], paragraph: string, offset: number, is
       end: offset + position,
       previous: passages.at(-1) ?? null,
       isQuoted:
-        isBlockQuote ||
+        inBlock ||
         TRANSCRIPT.test(paragraph) ||
         (CITES_COMMENTATOR.test(before) && !/\bsaid\b/.test(text)) ||
         before.lastIndexOf('“') > before.lastIndexOf('”'),

@@ -26,7 +26,9 @@ const JOB =
   /(?:(?:(?:\p{Lu}[\p{L}’']+|(?:\p{Lu}\.)+) ){0,3}(?:\b(?:former|senior|chief|lead|head|executive|prime|foreign|defen[cs]e|vice) )*\b(?:spokes\w+|director|leader|minister|president|secretary|analyst|coach|editor|(?:co-)?founder|executive|professor|economist|researcher|author|lawyer|attorney|host|manager|activist|candidate|envoy|chief|chair\w*|senator|governor|scientist|actor|singer|writer|reporter|journalist) )$/u;
 /** Part of a title is a wrong title: "deputy director" is not "director". It is kept only when it surely starts here. */
 const TITLE_STARTS =
-  /(^|[\n“"]|[.,:;”"] |\b(the|said|says|told|by|with|to|from|for|and|but|that|when|after|as|on|\w+day) )$/i;
+  /(^|[\n“"]|[.,:;”"] |\b(the|said|says|told|did|was|is|met|asked|by|with|to|from|for|and|but|that|when|after|as|on|\w+day) )$/i;
+const NO_SURNAME =
+  /^(Jr|Sr|Department|Assembly|Bank|House|Site|Office|Court|Council|Commission(er)?|Secretariat|Party|Day)$/;
 const PLACE_WORD =
   /\b(North|South|East|West|Central|New|San|Los|Las|Saint|Fort|Mount|Lake|Port|United|Great|Air|Team|Bank|Street|City|Island)(ern)?\b/;
 const SPELLED_OUT =
@@ -41,7 +43,14 @@ export function peopleIn(text: string): Person[] {
     const opened = run.replace(NOT_A_NAME, '');
     const name = opened.replace(/ \w+day$/, '');
     const surname = name.split(' ').at(-1) ?? '';
-    if (countWords(name) < 2 || TITLE.test(surname) || surname === 'Jr' || HONORIFIC.test(name)) continue;
+    if (
+      countWords(name) < 2 ||
+      TITLE.test(surname) ||
+      NO_SURNAME.test(surname) ||
+      isCountry(surname) ||
+      HONORIFIC.test(name)
+    )
+      continue;
     const known = people.get(surname);
     if (known === undefined) people.set(surname, personAt(text, index + run.length - opened.length, name));
     // With two of one surname, a bare one could be either.
@@ -83,9 +92,7 @@ function isUsedLikeSurname(name: string, start: number, text: string): boolean {
   if (!new RegExp(`(?<!\\p{Lu}\\p{L}* )${surname}(['’]s|,| (is|was|ha[sd]|will|\\w+ed)\\b)`, 'u').test(later))
     return false;
   const isPlace =
-    PLACE_WORD.test(name) ||
-    isCountry(surname) ||
-    new RegExp(`\\b(in|at|the|an?|across|near) ${surname}\\b(?!['’])`, 'i').test(text);
+    PLACE_WORD.test(name) || new RegExp(`\\b(in|at|the|an?|across|near) ${surname}\\b(?!['’])`, 'i').test(text);
   const isAllNames = tag(`with ${name}`)
     .slice(1)
     .every(({ pos }) => pos === 'PROPN');

@@ -32,7 +32,7 @@ export function tellRun(copy: Copy, { report, waiting }: Queue, count: number): 
   return told + 1;
 }
 
-const isQuotation = (text: string) => /“[^”]{45}/.test(text);
+const isInOwnWords = (text: string) => /“[^”]{45}/.test(text) || speaksAsWriter(text) || addressesReader(text);
 
 function isWorthTelling(copy: Copy, passage: Passage, report: Report): boolean {
   const { text } = passage;
@@ -41,9 +41,7 @@ function isWorthTelling(copy: Copy, passage: Passage, report: Report): boolean {
   const isThin = termsOf(text).size < (isNext ? 4 : 5) || countWords(text) < 7;
   const staysOnSubject =
     isNext || isFirst || copy.familiarTerms(text) >= (copy.facts.length < 2 || report.item.kind === 'mail' ? 1 : 2);
-  const isQuoteAfterQuote =
-    (isQuotation(text) || speaksAsWriter(text) || addressesReader(text)) &&
-    copy.facts.slice(-2).some((fact) => isQuotation(fact.text));
+  const isQuoteAfterQuote = isInOwnWords(text) && copy.facts.slice(-2).some((fact) => isInOwnWords(fact.text));
   // A listener cannot hear where each of several snippets begins and ends.
   const isPatchwork = quotesIn(text).length > 2 && !isFirst;
   return !isThin && !isPatchwork && staysOnSubject && !isQuoteAfterQuote;

@@ -47,7 +47,8 @@ function withoutAside(sentence: string, pattern: RegExp): string {
     const [before, after] = [sentence.slice(0, index), sentence.slice(index + aside.length).trim()];
     const resumes =
       !aside.startsWith(',') || (!hasVerb(before) && /^(VERB|AUX)$/.test(tag(`It ${after}`)[1]?.pos ?? ''));
-    if (resumes && !QUALIFIES.test(aside)) return `${before} ${after}`;
+    if (resumes && !QUALIFIES.test(aside))
+      return `${before}${/, (which|who) [^,]*$/.test(before) && !after.startsWith(',') ? ',' : ''} ${after}`;
   }
   return sentence;
 }
