@@ -26,7 +26,7 @@ const measure: Measurement = async ({ corpus }) => {
         id: item.url ?? item.key,
         url: null,
         kind: 'feed',
-        sourceTitle: outletName(feed.title),
+        sourceTitle: outletName(feed.title, item.url),
         scope: PUBLIC_SCOPE,
       }),
     );

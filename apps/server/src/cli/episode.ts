@@ -103,7 +103,7 @@ async function readFeeds(inputs: string[], allow: string[], progress: ProgressDi
   const lists = inputs.map(async (input, index): Promise<Item[]> => {
     try {
       const feed = await loadFeed(input, fetcher);
-      const sourceTitle = outletName(feed.title);
+      const sourceTitle = outletName(feed.title, feed.items[0]?.url);
       return feed.items.map(({ key, ...item }) => ({
         ...item,
         id: `${index} ${key}`,

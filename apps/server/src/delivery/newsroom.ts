@@ -53,7 +53,11 @@ export class Newsroom {
     const stored = await this.#items.forceFetch(`${feed.id}:${feed.revision}`, { context: feed.id });
     const weekAgo = before(this.#context.clock.now(), WEEK);
     const listing = source.catalogId ? this.#context.catalog.find(source.catalogId) : undefined;
-    const origin = { sourceTitle: outletName(source.title), topic: listing?.topic, scope: feedScope(feed) };
+    const origin = {
+      sourceTitle: outletName(source.title, stored[0]?.url),
+      topic: listing?.topic,
+      scope: feedScope(feed),
+    };
     return stored
       .filter((item) => item.revision <= feed.revision && dateOf(item) > weekAgo)
       .map((item) => ({

@@ -66,7 +66,7 @@ export class Articles {
 }
 
 function publisherOf(page: Page, url: string): string {
-  return page.siteName ? outletName(page.siteName) : new URL(url).hostname.replace(/^www\./, '');
+  return outletName(page.siteName ?? '', url) || new URL(url).hostname;
 }
 
 /** Sources such as link aggregators, whose items lead to many different sites. */
