@@ -2,12 +2,16 @@ import { type ChildProcess, fork } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 
 /** Starts one of speech's own processes. `ended` says how it ended, and never rejects. */
-export function startChild(entry: URL, args: string[]): { child: ChildProcess; ended: Promise<string> } {
+export function startChild(
+  entry: URL,
+  args: string[],
+  signal?: AbortSignal,
+): { child: ChildProcess; ended: Promise<string> } {
   // Its output is dropped: the phonemizer prints its whole source with any error, and errors come as messages.
-  const child = fork(fileURLToPath(entry), args, { execArgv: [], serialization: 'advanced', stdio: 'ignore' });
+  const child = fork(fileURLToPath(entry), args, { execArgv: [], serialization: 'advanced', stdio: 'ignore', signal });
   const ended = new Promise<string>((resolve) => {
     child.on('error', (error) => resolve(error.message));
-    child.on('close', (code, signal) => resolve(signal ?? `exit code ${code}`));
+    child.on('close', (code, killedBy) => resolve(killedBy ?? `exit code ${code}`));
   });
   return { child, ended };
 }

@@ -1,4 +1,6 @@
-import { ensureModel, type ModelOptions } from '../models/index.ts';
+import { ensureModel, type ModelOptions, modelPath } from '../models/index.ts';
+import { makeFileOnce } from '../models/once.ts';
+import { startChild } from './child.ts';
 
 export const KOKORO = {
   repo: 'onnx-community/Kokoro-82M-v1.0-ONNX',
@@ -7,7 +9,26 @@ export const KOKORO = {
   bytes: 325_532_232,
 };
 
-/** The path of the model that speech processes load. */
-export function ensureVoiceModel(options: ModelOptions): Promise<string> {
-  return ensureModel(KOKORO, options);
+const TUNER = new URL('./tune/tune.child.ts', import.meta.url);
+/** Raise the number with any change under ./tune, so that the model is made again. */
+const TUNED = { repo: KOKORO.repo, path: 'daybrief/tuned-1' };
+
+/** The path of the faster model that speech processes load. It is made once, from the download. */
+export async function ensureVoiceModel(options: ModelOptions): Promise<string> {
+  const stem = modelPath(TUNED, options.modelsDir);
+  const write = async (draft: string) =>
+    tune(await ensureModel(KOKORO, options), draft, `${stem}.weights`, options.signal);
+  // The graph gets its name last, so its weights are whole whenever it is there.
+  await makeFileOnce(`${stem}.onnx`, write, options.signal);
+  return `${stem}.onnx`;
+}
+
+async function tune(original: string, graphPath: string, weightsPath: string, signal?: AbortSignal): Promise<void> {
+  const { child, ended } = startChild(TUNER, [original, graphPath, weightsPath], signal);
+  let failure: string | undefined;
+  child.on('message', (message: string) => {
+    failure = message;
+  });
+  const how = await ended;
+  if (child.exitCode !== 0) throw new Error(`Could not prepare the voices from ${original}: ${failure ?? how}`);
 }

@@ -6,17 +6,32 @@ import { tokensOf } from './tokens.ts';
 
 const STYLE_SIZE = 256;
 
+/** The rows of features to turn into sound, 80 to a second. A negative end counts from the back. */
+export interface Crop {
+  firstRow: number;
+  endRow: number;
+}
+
+/** Every voice leaves more silence than this before and after its words. */
+const WITHOUT_SILENCE: Crop = { firstRow: 10, endRow: -20 };
+
+type Speak = (phonemes: string, voice: VoiceId, crop?: Crop) => Promise<Float32Array>;
+
 /** Gives a function from phonemes to samples. It uses one core: a process a core is faster than threads. */
-export async function loadKokoro(model: string): Promise<(phonemes: string, voice: VoiceId) => Promise<Float32Array>> {
+export async function loadKokoro(model: string): Promise<Speak> {
   const { InferenceSession, Tensor } = await loadOnnxRuntime();
-  const session = await InferenceSession.create(model, { intraOpNumThreads: 1, interOpNumThreads: 1 });
-  return async (phonemes, voice) => {
+  // Memory patterns pay only when inputs repeat their size.
+  const session = await InferenceSession.create(model, { intraOpNumThreads: 1, enableMemPattern: false });
+  const integers = (values: number[], shape: number[]) =>
+    new Tensor('int64', BigInt64Array.from(values, BigInt), shape);
+  return async (phonemes, voice, crop = WITHOUT_SILENCE) => {
     const tokens = tokensOf(phonemes);
-    const ids = BigInt64Array.from([0, ...tokens, 0], BigInt);
     const { waveform } = await session.run({
-      input_ids: new Tensor('int64', ids, [1, ids.length]),
+      input_ids: integers([0, ...tokens, 0], [1, tokens.length + 2]),
       style: new Tensor('float32', await styleOf(voice, tokens.length), [1, STYLE_SIZE]),
       speed: new Tensor('float32', [VOICE_SPEEDS[voice]], [1]),
+      first_row: integers([crop.firstRow], [1]),
+      end_row: integers([crop.endRow], [1]),
     });
     return waveform?.data as Float32Array;
   };
