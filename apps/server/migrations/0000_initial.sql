@@ -226,6 +226,7 @@ CREATE INDEX "timetables_next_at_index" ON "timetables" USING btree ("next_at");
 CREATE INDEX "timetables_prepare_at_index" ON "timetables" USING btree ("prepare_at");--> statement-breakpoint
 CREATE INDEX "episodes_user_id_scheduled_for_id_index" ON "episodes" USING btree ("user_id","scheduled_for","id");--> statement-breakpoint
 CREATE INDEX "episodes_scheduled_for_index" ON "episodes" USING btree ("scheduled_for");--> statement-breakpoint
+CREATE INDEX "unfinished_episodes" ON "episodes" USING btree ("created_at") WHERE "episodes"."status" not in ('ready', 'failed');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_delivery_a_day" ON "episodes" USING btree ("user_id","local_date") WHERE "episodes"."trigger" = 'schedule';--> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "inbound_emails_consumed_by_episode_id_index" ON "inbound_emails" USING btree ("consumed_by_episode_id");--> statement-breakpoint
