@@ -74,7 +74,8 @@ CREATE TABLE "episodes" (
 	"deaths" integer DEFAULT 0 NOT NULL,
 	"fresh_after" timestamp with time zone,
 	"created_at" timestamp with time zone NOT NULL,
-	"ready_at" timestamp with time zone
+	"ready_at" timestamp with time zone,
+	CONSTRAINT "episodes_jobId_unique" UNIQUE("job_id")
 );
 --> statement-breakpoint
 CREATE TABLE "playback_states" (
