@@ -71,15 +71,10 @@ async function showsOf(items: Item[], airsAt: Date, lengths: number[]): Promise<
 
 /** Plain string matching that shares nothing with the checker. */
 function strangersIn(line: string, known: string): string[] {
-  const plain = (text: string) =>
-    text
-      .toLowerCase()
-      .replace(/[“”‘’"']/g, '')
-      .replace(/\s+/g, ' ');
-  const wordsOf = (text: string) => plain(text).match(/\d+(?:[.,]\d+)*|\p{L}+/gu) ?? [];
-  const source = new Set(wordsOf(known.replace(/['’]s\b/g, '')));
-  const numbersAndNames = line.match(/\d+(?:[.,]\d+)*|(?<=[\p{L},] )\p{Lu}[\p{L}’']*/gu) ?? [];
-  const words = numbersAndNames.map((word) => plain(word.replace(/['’]s$/, '')));
+  const wordsOf = (text: string) => text.toLowerCase().match(/\d+(?:[.,]\d+)*|\p{L}+/gu) ?? [];
+  const source = new Set(wordsOf(known));
+  const numbersAndNames = line.match(/\d+(?:[.,]\d+)*|(?<=[\p{L},:] )\p{Lu}\p{L}*/gu) ?? [];
+  const words = numbersAndNames.map((word) => word.toLowerCase());
   const isNamedDay = (word: string) =>
     /day$/.test(word) && /yesterday|today|tomorrow|tonight|last night|this (morning|afternoon|evening)/i.test(known);
   const quoted = (line.match(/“[^“”]+”/g) ?? []).filter(

@@ -27,10 +27,16 @@ export type Cue =
 /** Something in a fact that a presenter might remark on: a long wait, or a large sum. */
 export type Surprise = 'wait' | 'sum';
 
+/** A title or heading, in the source's words. */
+export interface Signpost extends Statement {
+  /** How a presenter leads into it, when it cannot simply be said. */
+  announcedAs?: 'title' | 'topic';
+}
+
 /** One piece of news, edited for the ear. */
 export interface Fact extends Statement {
   /** A heading to say first, where a feature or a newsletter's topic begins. */
-  signpost?: Statement;
+  signpost?: Signpost;
   /** The question that this fact answers, given the facts before it. */
   answers?: Cue;
   surprise?: Surprise;

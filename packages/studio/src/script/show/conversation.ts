@@ -1,8 +1,8 @@
 import type { VoiceId } from '@daybrief/contract';
 import { PUBLIC_SCOPE } from '../../types.ts';
-import type { Fact, Telling } from '../types.ts';
+import type { Fact, Signpost, Telling } from '../types.ts';
 import { countWords } from '../wording.ts';
-import { LINKS } from './link-phrases.ts';
+import { ANNOUNCEMENTS, LINKS } from './link-phrases.ts';
 import { isSombre, keyOf, nameOf, news, otherVoice, outletOf, remark, type Speech, type Stage } from './stage.ts';
 import { BANTER, INVITATIONS, QUESTIONS, REACTIONS, SOLO_CUES, SURPRISES } from './talk-phrases.ts';
 
@@ -10,6 +10,7 @@ import { BANTER, INVITATIONS, QUESTIONS, REACTIONS, SOLO_CUES, SURPRISES } from 
 const MAX_TURN_WORDS = 50;
 /** After this many words the other voice takes over, at the next fact that stands alone. */
 const FULL_TURN_WORDS = 24;
+const ANNOUNCEMENT_WORDS = 5;
 const FACTS_BETWEEN_QUESTIONS = 3;
 
 /** A story's facts, shared between the voices. Each line depends only on those before it. */
@@ -19,7 +20,7 @@ export function conversation(stage: Stage, telling: Telling, lead: VoiceId, name
   let turnWords = 0;
   let askedAt = Number.NEGATIVE_INFINITY;
   for (const [index, fact] of telling.script.facts.slice(0, telling.depth).entries()) {
-    const words = countWords(`${fact.signpost?.text ?? ''} ${fact.text}`);
+    const words = wordsToTell(fact);
     const mayAsk = index > 0 && index - askedAt >= FACTS_BETWEEN_QUESTIONS;
     const question = mayAsk ? questionFor(stage, telling, fact, index === 1 && voice === stage.cast.host) : null;
     const isTurnOver =
@@ -35,7 +36,7 @@ export function conversation(stage: Stage, telling: Telling, lead: VoiceId, name
       if (isMidStory) lines.push(...remark(voice, reactionTo(stage, telling, index - 1), telling.scope));
       turnWords = 0;
     }
-    if (fact.signpost) lines.push(news(voice, fact.signpost, telling));
+    if (fact.signpost) lines.push(...signposted(stage, telling, voice, fact.signpost));
     lines.push(news(voice, fact, telling));
     turnWords += words;
     if (index === 0 && !namesSource) {
@@ -46,6 +47,16 @@ export function conversation(stage: Stage, telling: Telling, lead: VoiceId, name
     }
   }
   return [...lines, ...afterword(stage, telling, voice)];
+}
+
+export function wordsToTell({ text, signpost }: Fact): number {
+  return countWords(text) + (signpost ? countWords(signpost.text) + ANNOUNCEMENT_WORDS : 0);
+}
+
+function signposted({ phrases }: Stage, telling: Telling, voice: VoiceId, signpost: Signpost): Speech[] {
+  const { announcedAs, text } = signpost;
+  const announcement = announcedAs ? phrases.pick(ANNOUNCEMENTS[announcedAs], text) : null;
+  return [...remark(voice, announcement), news(voice, signpost, telling)];
 }
 
 function questionFor({ cast, phrases, kind }: Stage, telling: Telling, fact: Fact, mayInvite: boolean): string | null {

@@ -4,7 +4,7 @@ import type { Show, ShowPlan, Telling } from '../types.ts';
 import { countWords, numberFrom } from '../wording.ts';
 import { localTime } from './calendar.ts';
 import { close } from './close.ts';
-import { conversation } from './conversation.ts';
+import { conversation, wordsToTell } from './conversation.ts';
 import { isOld, linkInto } from './link.ts';
 import { LINKS } from './link-phrases.ts';
 import { opening } from './opening.ts';
@@ -63,7 +63,7 @@ function segmentsOf(plan: ShowPlan, leads: VoiceId[]): Segment[] {
 function storyLines(stage: Stage, index: number, lead: VoiceId, lastVoice: VoiceId): Speech[] {
   const telling = stage.tellings[index] as Telling;
   const [first] = telling.script.facts;
-  const isLongStart = countWords(`${first?.signpost?.text ?? ''} ${first?.text}`) > TURN_WITH_ROOM_FOR_LINK;
+  const isLongStart = first !== undefined && wordsToTell(first) > TURN_WITH_ROOM_FOR_LINK;
   const usual = stage.cast.format === 'guest' ? stage.cast.host : otherVoice(stage, lastVoice);
   const voice = isLongStart ? otherVoice(stage, lead) : usual;
   const { text, namesSource } = linkInto(stage, index, voice === lead ? null : nameOf(lead));

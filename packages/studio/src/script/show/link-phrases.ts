@@ -135,3 +135,33 @@ export const SPARE_LINKS = SOURCES.flatMap((source) =>
 
 /** These leave the source to be named after the news. */
 export const SOURCELESS_LINKS = [LINKS.firstAlone, LINKS.nextAlone, LINKS.firstSubject, LINKS.subjectAlone];
+
+/** Said just before a title or a newsletter's heading. */
+export const ANNOUNCEMENTS = {
+  title: [
+    'It’s headlined:',
+    'The piece is called:',
+    'The headline reads:',
+    'Here’s the headline:',
+    'The title is:',
+    'It’s titled:',
+    'It runs under the headline:',
+    'This one is called:',
+    'Its headline:',
+    'It goes by the title:',
+  ],
+  topic: [
+    'Also in the newsletter:',
+    'Next up:',
+    'Then there’s this:',
+    'Further down:',
+    'On to its next topic:',
+    'Another of its headings:',
+    'After that:',
+    'It moves on to this:',
+    'A new topic now:',
+    'And further on:',
+    'The next section:',
+    'Then comes this:',
+  ],
+};

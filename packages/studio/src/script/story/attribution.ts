@@ -7,7 +7,7 @@ const SAYS =
 
 /** Any word that hands a claim to someone. */
 export const ATTRIBUTES = new RegExp(
-  `\\b(${SAYS}|say|saying|told|tells?|according to|adding|claim(s|ed|ing)?|alleg\\w+|argu(e|es|ing)|warn(s|ing)?|accus\\w+|call(s|ed|ing)|describ\\w+|insist\\w+|believes?|stat(ed|es|ing)|acknowledged|posted|den(y|ied|ies)|dubbed|known as|urg(ed|es|ing)|asked|vow(ed|s)|declared|suggest\\w+|estimat\\w+|admitted|promis\\w+)\\b`,
+  `\\b(${SAYS}|say|saying|told|tells?|according to|adding|claim(s|ed|ing)?|alleg\\w+|argu(e|es|ing)|warn(s|ing)?|accus\\w+|call(s|ed|ing)|describ\\w+|insist\\w+|believes?|stat(ed|es|ing)|acknowledged|clarified|stressed|maintained|recommend(s|ed)|advis(es|ed)|ruled|posted|den(y|ied|ies)|dubbed|known as|urg(ed|es|ing)|asked|vow(ed|s)|declared|suggest\\w+|estimat\\w+|admitted|promis\\w+)\\b`,
   'i',
 );
 

@@ -1,6 +1,6 @@
 import { shareKnown, termsOf } from '../../rundown/words.ts';
 import { checkLine } from '../check/index.ts';
-import type { Fact, Statement } from '../types.ts';
+import type { Fact, Signpost, Statement } from '../types.ts';
 import { countWords, spokenOutlet } from '../wording.ts';
 import { speakerOf } from './attribution.ts';
 import {
@@ -15,15 +15,12 @@ import {
 import { cuesOf, surpriseOf } from './cues.ts';
 import { type Ear, type Edit, edit } from './edit.ts';
 import type { Passage } from './passages.ts';
+import { isRepeat } from './repeats.ts';
 import type { Report } from './report.ts';
 import { MAX_WORDS } from './shorten.ts';
 
 const MAX_FACT_WORDS = 46;
 const LEANS_ON_TITLE = /^(The|He|She|His|Her|Both) /;
-/** A sentence is a repeat when the listener already has this much of it. Outlets repeat each other in other words. */
-const REPEAT = { sameItem: 0.7, otherItem: 0.45, summary: 0.5, amongOutlets: 0.65, alone: 0.8 };
-
-const PARAPHRASE = { terms: 5, share: 0.38 };
 
 /** A story as it is being written: the facts so far, and what they have told the listener. */
 export class Copy {
@@ -32,7 +29,7 @@ export class Copy {
   #text = '';
   #terms = new Set<string>();
   #last: { passage: Passage | null; report: Report; isCut: boolean } | null = null;
-  #signpost: Statement | null = null;
+  #signpost: Signpost | null = null;
   readonly #credits = { outlet: 0, writer: 0, lastWriterAt: Number.NEGATIVE_INFINITY };
 
   /** Tells a passage next, if it makes sense here, adds something and is `wanted`. */
@@ -40,9 +37,10 @@ export class Copy {
     const ear = this.#earFor(passage, report);
     for (const verbatim of [false, true]) {
       const edited = edit(passage, report, ear, { verbatim });
-      if (!edited || this.#isRepeat(edited, report) || !wanted(edited)) return false;
-      const { text, credit } = this.#credited(edited.sentences.join(' '), report);
+      if (!edited || !wanted(edited)) return false;
       const plain = edited.sentences.join(' ');
+      if (isRepeat(plain, report, this.facts, this.#terms)) return false;
+      const { text, credit } = this.#credited(plain, report);
       const lengths = edited.sentences.map(
         (sentence, at) => countWords(sentence) + (at === 0 ? countWords(text) - countWords(plain) : 0),
       );
@@ -70,7 +68,7 @@ export class Copy {
   }
 
   /** Starts a topic. Its heading is said only if a fact follows. */
-  beginTopic(signpost: Statement | null): void {
+  beginTopic(signpost: Signpost | null): void {
     this.#signpost = signpost;
     this.#terms = termsOf(signpost?.evidence ?? '');
   }
@@ -104,22 +102,6 @@ export class Copy {
       return { text: this.#text, terms: this.#terms, previous: 'whole' };
     const follows = last?.report === report && last.passage === (isUnderTitle ? null : (passage.previous ?? undefined));
     return { text: this.#text, terms: this.#terms, previous: follows ? (last.isCut ? 'cut' : 'whole') : 'none' };
-  }
-
-  #isRepeat({ sentences }: Edit, report: Report): boolean {
-    const terms = termsOf(sentences.join(' '));
-    const hasOthers = this.facts.some(({ item }) => item !== report.index);
-    const isSummary = report.passages.length <= 3;
-    const mostKnown = hasOthers ? (isSummary ? REPEAT.summary : REPEAT.amongOutlets) : REPEAT.alone;
-    const isRetold = this.facts.some(({ text, item }) => {
-      const told = termsOf(text);
-      const limit = item === report.index ? REPEAT.sameItem : REPEAT.otherItem;
-      return shareKnown(terms, told) >= limit || (item !== report.index && shareKnown(told, terms) >= 0.6);
-    });
-    const shared = terms.intersection(this.#terms).size;
-    const isParaphrase =
-      hasOthers && isSummary && shared >= PARAPHRASE.terms && shared >= terms.size * PARAPHRASE.share;
-    return isRetold || isParaphrase || (this.facts.length > 0 && shareKnown(terms, this.#terms) >= mostKnown);
   }
 
   #credited(text: string, report: Report): { text: string; credit?: 'outlet' | 'writer' } {

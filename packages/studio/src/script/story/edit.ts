@@ -2,7 +2,7 @@ import { capitalise } from '../wording.ts';
 import { ATTRIBUTES, quotesBeforeSpeaker, speakerFirst, speakerOf } from './attribution.ts';
 import { addressesReader, hasOrphanQuote, speaksAsWriter } from './credit.ts';
 import { withNamedDays } from './days.ts';
-import { introduce } from './introduce.ts';
+import { hasStranger, introduce } from './introduce.ts';
 import type { Passage } from './passages.ts';
 import { leanOf } from './references.ts';
 import type { Report } from './report.ts';
@@ -52,6 +52,7 @@ export function edit(passage: Passage, report: Report, ear: Ear, { verbatim = fa
   const isFirst = passage === report.passages[0];
   const introduced = introduce(text, isFirst ? [] : report.people, ear.text);
   if (!introduced || (keepsItsWords && introduced.added.length > 0)) return null;
+  if (!isFirst && hasStranger(introduced.text, report.lastNames, ear.text)) return null;
   if (introduced.added.some((person) => person.start > passage.start)) return null;
   start = Math.min(start, ...introduced.added.map((person) => sentenceStart(person.start, report)));
   if (passage.end - start > MAX_EVIDENCE_CHARS) return null;

@@ -39,3 +39,13 @@ function bareMention(text: string, person: Person): { start: number; end: number
   const standsAlone = !prefix || isInitials(person) || (NOT_A_NAME.test(prefix) && prefix !== 'The ');
   return standsAlone ? { start: index + prefix.length, end } : null;
 }
+
+const ACTOR =
+  /(?<!\p{Lu}\S* |\b[Tt]he )\b\p{Lu}\p{Ll}+(?= (?:was quoted|said|says|told|added|wrote|and (?:his|her))\b)/gu;
+
+/** Whether someone whom `introduce` could not place still speaks under a bare surname. */
+export function hasStranger(sentence: string, lastNames: Set<string>, heard: string): boolean {
+  return (sentence.match(ACTOR) ?? []).some(
+    (name) => lastNames.has(name) && !heard.includes(name) && sentence.split(name).length === 2,
+  );
+}

@@ -1,9 +1,9 @@
 import type { Mood, Theme } from '../types.ts';
 
 const GRAVE =
-  /\b(dead(ly)?|deaths?|die[ds]?|dying|kill\w*|murder\w*|slain|fatal\w*|massacre\w*|genocide|suicide|funerals?|mourn\w*|obituar\w+|passed away|victims?|casualt\w+|wounded|injur\w+|rap(e|ed|es|ist)|abus\w+|assault\w*|tortur\w+|kidnap\w*|hostages?|traffick\w+|shootings?|gunm[ae]n|stabb\w+|bomb(s|ed|ing|ings)?|air ?strikes?|missiles?|(?<!star |trade |price )wars?|miscarriages?|terror\w*|famine|starv\w+|earthquake|wildfires?|avalanche|drown\w+|cancer|overdose|violen\w+|hospitali[sz]ed|missing (after|since|person))\b/i;
+  /\b(dead(ly)?|deaths?|die[ds]?|dying|kill\w*|murder\w*|slain|fatal\w*|massacre\w*|genocide|suicide|funerals?|mourn\w*|obituar\w+|passed away|victims?|casualt\w+|wounded|injur\w+|rap(e|ed|es|ist)|abus\w+|assault\w*|tortur\w+|kidnap\w*|hostages?|traffick\w+|shootings?|gunm[ae]n|stabb\w+|bomb(s|ed|ing|ings)?|air ?strikes?|missiles?|(?<!star |trade |price )wars?|miscarriages?|sex(ual\w*| offenders?)|non-consensual|poison\w*|terror\w*|famine|starv\w+|earthquake|wildfires?|avalanche|drown\w+|cancer|overdose|violen\w+|hospitali[sz]ed|missing (after|since|person))\b/i;
 const SERIOUS =
-  /\b(fights?|tariffs?|police|court|judge|on trial|lawsuit|su(ed|es)|arrest\w*|prison|jail\w*|charged|fraud|crim\w+|scandal|alleg\w+|accus\w+|investigat\w+|layoffs?|laid off|job cuts|bankrupt\w*|crisis|protest\w*|sanctions?|military|troops|nuclear|weapons?|election|president|minister|senat\w+|immigra\w+|deport\w+|refugees?|disease|illness|outbreak|recall\w*|flood\w*|storm|fire|crash\w*|attack\w*|threat\w*|breach|hack\w+|racis\w+|poverty|homeless\w*|extinct\w*|endangered|harm\w*|danger\w*|ban(ned|s)?|controvers\w+|shortage|closure|warn\w+)\b/i;
+  /\b(sabotage|probe|fights?|tariffs?|police|court|judge|on trial|lawsuit|su(ed|es)|arrest\w*|prison|jail\w*|charged|fraud|crim\w+|scandal|alleg\w+|accus\w+|investigat\w+|layoffs?|laid off|job cuts|bankrupt\w*|crisis|protest\w*|sanctions?|military|troops|nuclear|weapons?|election|president|minister|senat\w+|immigra\w+|deport\w+|refugees?|disease|illness|outbreak|recall\w*|flood\w*|storm|fire|crash\w*|attack\w*|threat\w*|breach|hack\w+|racis\w+|poverty|homeless\w*|extinct\w*|endangered|harm\w*|danger\w*|ban(ned|s)?|controvers\w+|shortage|closure|warn\w+)\b/i;
 
 const THEMES: [Theme, RegExp][] = [
   [

@@ -3,7 +3,7 @@ import type { Statement } from '../types.ts';
 import { countWords } from '../wording.ts';
 import type { Copy } from './copy.ts';
 import { speaksAsWriter } from './credit.ts';
-import { decapitalise, hasVerb } from './grammar.ts';
+
 import { plainTitle } from './headline.ts';
 import { titleSignpost } from './opening.ts';
 import type { Section } from './passages.ts';
@@ -18,10 +18,6 @@ const MAX_FACTS_A_TOPIC = 6;
 const LEAST_TOPIC_WORDS = 45;
 const NOT_NEWS =
   /\b(sponsor\w*|together with|presented by|partner\w*|a message from|advertis\w+|referrals?|share the|games?$|puzzles?|quiz|trivia|answer|jobs|recs|giveaway|classifieds|footnotes?|links|what else)\b/i;
-const LEADS = {
-  label: ['Turning to', 'On to', 'Now to', 'Then to'],
-  heading: ['Also in the newsletter:', 'Next up:', 'Then there’s this:', 'Further down:', 'And this:'],
-};
 /** A section that shares this much with the one before it is more of the same topic. */
 const SAME_TOPIC = 0.15;
 
@@ -39,7 +35,7 @@ export function topicsOf({ sections }: Report): Section[] {
 export function tellNewsletter(copy: Copy, report: Report, topics: Section[]): void {
   const share = Math.min(MAX_FACTS_A_TOPIC, Math.max(LEAST_FACTS_A_TOPIC, Math.floor(MAX_FACTS / topics.length) - 1));
   let previous: Section | null = null;
-  let turn = 0;
+
   for (const topic of topics) {
     if (copy.facts.length >= MAX_FACTS) break;
     const queue = { report, waiting: [...topic.passages] };
@@ -47,14 +43,14 @@ export function tellNewsletter(copy: Copy, report: Report, topics: Section[]): v
       tellRun(copy, queue, 1);
       continue;
     }
-    const signpost = signpostOf(topic.heading, previous ? turn : null, report);
+    const signpost = signpostOf(topic.heading, report);
     if (!signpost && previous) continue;
-    copy.beginTopic(signpost ?? titleSignpost(report));
+    copy.beginTopic(signpost ? { ...signpost, ...(previous && { announcedAs: 'topic' }) } : titleSignpost(report));
     if (tellRun(copy, queue, share) === 0) {
       copy.beginTopic(null);
       continue;
     }
-    if (previous) turn++;
+
     previous = topic;
   }
   copy.facts.splice(MAX_FACTS);
@@ -71,19 +67,13 @@ function continuesTopic(section: Section, previous: Section): boolean {
   );
 }
 
-/** `turn` is null for the first topic, which needs no link. */
-function signpostOf(heading: string | null, turn: number | null, { index, text }: Report): Statement | null {
-  const title = heading && plainTitle(heading.replace(/^[\p{Lu} ]{5,}$/u, (capitals) => capitals.toLowerCase()));
-  if (
-    !title ||
-    isCommand(title) ||
-    speaksAsWriter(title) ||
-    /^(It|He|She|They|His|Her|This|That|If|And|But)\b/.test(title)
-  )
-    return null;
-  const isLabel = countWords(title) <= 2 && !hasVerb(title) && !/[?!]/.test(title);
-  const leads = isLabel ? LEADS.label : LEADS.heading;
-  const lead = turn === null ? (isLabel ? 'First,' : '') : leads[turn % leads.length];
-  const words = withFullStop(isLabel ? decapitalise(title, text) : title);
-  return { text: `${lead} ${words}`.trim(), item: index, evidence: heading };
+function signpostOf(heading: string | null, { index }: Report): Statement | null {
+  if (!heading) return null;
+  const title = plainTitle(/^[\p{Lu} ]{5,}$/u.test(heading) ? heading.toLowerCase() : heading);
+  const isHeading =
+    title &&
+    !isCommand(title) &&
+    !speaksAsWriter(title) &&
+    !/^(It|He|She|They|His|Her|This|That|If|And|But)\b/.test(title);
+  return isHeading ? { text: withFullStop(title), item: index, evidence: heading } : null;
 }

@@ -1,6 +1,6 @@
 import { shareKnown, termsOf } from '../../rundown/words.ts';
-import type { Statement } from '../types.ts';
-import { countWords, numberFrom } from '../wording.ts';
+import type { Signpost, Statement } from '../types.ts';
+import { countWords } from '../wording.ts';
 import type { Copy } from './copy.ts';
 import { addressesReader, isJudgement, speaksAsWriter } from './credit.ts';
 import { plainTitle, verbOf } from './headline.ts';
@@ -14,8 +14,6 @@ const OPENING_PASSAGES = 5;
 const COVERS_TITLE = { first: 0.28, further: 0.5, summary: 0.45, summaryWithoutVerb: 0.7 };
 /** Longer than this, it is an article's opening and not a summary. */
 const SUMMARY_WORDS = 24;
-const TITLE_LEADS = ['It’s headlined:', 'The piece is called:', 'The headline reads:'];
-const NAMES_SUBJECT = /^(The|An?|How|Why) /;
 
 /** Leads with a sentence that tells the news, else with a headline, else under the title. */
 export function open(
@@ -61,17 +59,19 @@ function isTheNews(text: string, at: number, { item, passages }: Report): boolea
 }
 
 /** A feature has no news to lead with, so its title says what it is about. */
-export function titleSignpost({ item, index, text, isPersonal }: Report): Statement | null {
+export function titleSignpost({ item, index, text, isPersonal }: Report): Signpost | null {
   const title = plainTitle(item.title);
-  if (!title || text.startsWith(item.title.slice(0, 25))) return null;
+  if (!title || /\b(today|tonight|tomorrow|yesterday)\b/i.test(title) || text.startsWith(item.title.slice(0, 25)))
+    return null;
   const isWritersOwn =
     isPersonal || speaksAsWriter(title) || addressesReader(title) || isJudgement(title) || /^[‘“]/.test(title);
-  const signpost = (words: string) => ({ text: withFullStop(words), item: index, evidence: item.title });
-  if (!isWritersOwn && !isCommand(title) && countWords(title) >= 4) {
-    if (/^[^:.]*\?$/.test(title) || (verbOf(title) && !NAMES_SUBJECT.test(title))) return signpost(title);
-    if (NAMES_SUBJECT.test(title) && !/[:.?]/.test(title) && (!verbOf(title) || /^(How|Why)/.test(title))) {
-      return signpost(`It’s about ${title.replace(/^./, (letter) => letter.toLowerCase())}`);
-    }
-  }
-  return signpost(`${TITLE_LEADS[numberFrom(title) % TITLE_LEADS.length]} ${title}`);
+  const isStatement = verbOf(title) !== undefined && !/^(How|Why|What)|:/.test(title);
+  const speaksForItself =
+    !isWritersOwn && !isCommand(title) && countWords(title) >= 4 && (isStatement || /^[^:.]*\?$/.test(title));
+  return {
+    text: withFullStop(title),
+    item: index,
+    evidence: item.title,
+    ...(!speaksForItself && { announcedAs: 'title' }),
+  };
 }

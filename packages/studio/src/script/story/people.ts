@@ -69,11 +69,11 @@ function personAt(text: string, start: number, name: string): Person | null {
   const after = text.slice(start + name.length, start + name.length + 120);
   const job = JOB.exec(before)?.[0].replace(NOT_A_NAME, '') ?? '';
   const hasTitle = job !== '' || TITLE.test(name);
-  const acts = new RegExp(
-    `(?<!\\p{Lu}\\S* |the )${surname},? (${ACTS})\\b|\\b(said|says|Mrs?\\.?|Ms\\.?|Dr\\.?) ${surname}\\b`,
-    'u',
-  );
-  const isPerson = hasTitle || /^, (\d\d,|who )/.test(after) || acts.test(text) || isUsedLikeSurname(name, start, text);
+  const isUsedAgain = text.includes(surname, start + name.length);
+  const isPerson =
+    hasTitle ||
+    /^(, (\d\d,|who )| (said|says|told) )/.test(after) ||
+    (isUsedAgain && (speaks(surname, text) || isUsedLikeSurname(name, start, text)));
   if (!isPerson || (!hasTitle && /\bthe $/i.test(before))) return null;
 
   const isWholeTitle = TITLE_STARTS.test(before.slice(0, before.length - job.length));
@@ -84,13 +84,18 @@ function personAt(text: string, start: number, name: string): Person | null {
   return { surname, fullName, role: isRole ? role : null, start: start - job.length };
 }
 
+function speaks(surname: string, text: string): boolean {
+  return new RegExp(
+    `(?<![A-Z]\\S* |the )${surname},? (${ACTS})\\b|\\b(said|says|Mrs?\\.?|Ms\\.?|Dr\\.?) ${surname}\\b`,
+  ).test(text);
+}
+
 /** Named in full before it is used alone, never as a place or an adjective, and then as someone who does or has things. */
 function isUsedLikeSurname(name: string, start: number, text: string): boolean {
   const surname = name.split(' ').at(-1) ?? '';
   const later = text.slice(start + name.length);
   if (countWords(name) > 3 || /['’]s /.test(name) || text.indexOf(surname) < start) return false;
-  if (!new RegExp(`(?<!\\p{Lu}\\p{L}* )${surname}(['’]s|,| (is|was|ha[sd]|will|\\w+ed)\\b)`, 'u').test(later))
-    return false;
+  if (!new RegExp(`(?<![A-Z]\\w* )${surname}(['’]s|,| (is|was|ha[sd]|will|\\w+ed)\\b)`).test(later)) return false;
   const isPlace =
     PLACE_WORD.test(name) || new RegExp(`\\b(in|at|the|an?|across|near) ${surname}\\b(?!['’])`, 'i').test(text);
   const isAllNames = tag(`with ${name}`)
@@ -106,4 +111,12 @@ function initialsIn(text: string): Person[] {
     const isSpelledOut = name[0] === initials[0] && !FAMILIAR_INITIALS.test(initials);
     return isSpelledOut ? { surname: initials, fullName: name, role: null, start: index } : [];
   });
+}
+
+/** The last word of every name in a text, whether or not it is surely a person's. */
+export function lastNamesIn(text: string): Set<string> {
+  const names = [...text.matchAll(NAME)].map(([run]) => run.replace(NOT_A_NAME, '').split(' '));
+  return new Set(
+    names.flatMap((words) => (words.length > 1 ? words.slice(-1) : [])).filter((word) => !isCountry(word)),
+  );
 }

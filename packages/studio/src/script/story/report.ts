@@ -1,7 +1,7 @@
 import type { Item } from '../../types.ts';
 import { isPersonalPiece } from './credit.ts';
 import { type Passage, type Section, sectionsOf } from './passages.ts';
-import { type Person, peopleIn } from './people.ts';
+import { lastNamesIn, type Person, peopleIn } from './people.ts';
 
 /** A news story is told from its top. A newsletter is read through. */
 const ARTICLE_CHARS = 9000;
@@ -16,6 +16,7 @@ export interface Report {
   sections: Section[];
   passages: Passage[];
   people: Person[];
+  lastNames: Set<string>;
   isPersonal: boolean;
 }
 
@@ -24,5 +25,14 @@ export function reportOf(item: Item, index: number): Report {
   const sections = sectionsOf(text);
   const passages = sections.flatMap((section) => section.passages);
   const ownWords = passages.filter(({ isQuoted }) => !isQuoted).map((passage) => passage.text);
-  return { item, index, text, sections, passages, people: peopleIn(text), isPersonal: isPersonalPiece(item, ownWords) };
+  return {
+    item,
+    index,
+    text,
+    sections,
+    passages,
+    people: peopleIn(text),
+    lastNames: lastNamesIn(text),
+    isPersonal: isPersonalPiece(item, ownWords),
+  };
 }

@@ -12,6 +12,7 @@ const INSTRUCTIONS = [
 const PAGE_FURNITURE = [
   /https?:|www\.|\S@\w|(^|\s)[@#]\w|[<>{}|©*=→]|\/\/|.•|“”|::|\bpic\.twitter|\.(com|org|net)\/\w/,
   /\b(click|tap) (here|on|the)\b|\b(sign(ed)? up (for|to|here|now)|unsubscribe|subscribe (to|for|now|here)|log in to|all rights reserved)\b/i,
+  /\b(feel free|contact us|let (us|me) know|get (your )?tickets|(register|buy|order|book|shop|donate) (now|today)|like to thank)\b/i,
   /\b(read|learn|find out) more\b|\bcontinue reading\b|\bappeared first on\b|\b(originally|first) (published|appeared)\b/i,
   /\b(this|our|today['’]s) (special )?(article|story|post|newsletter|episode|podcast|video|issue|edition|email|blog|column|guide|list|page|site|image|chart)\b/i,
   /\b(sponsored by|brought to you|affiliate|promo code|use code|may earn|enable javascript|use cookies|privacy policy)\b/i,
@@ -46,7 +47,7 @@ const COMMAND =
 
 export function isCommand(text: string): boolean {
   const clause = text.replace(/^(if|to|for|when|before|after|while|once|so|and|but|now|then)\b([^,]*,)? /i, '');
-  const [first, second] = tag(text.slice(0, 120));
+  const [first, second] = tag(text.split(' ', 4).join(' '));
   const isBareVerb = first?.pos === 'VERB' && !/(ing|ed|s|n)$/.test(first.word) && /DET|PRON/.test(second?.pos ?? '');
   return isBareVerb || COMMAND.test(text) || COMMAND.test(clause);
 }
