@@ -21,9 +21,9 @@ export interface Claim {
 export class ClaimLost extends Error {}
 
 /** Takes the episode for this worker, away from any other. Nothing if the job has nothing to do now. */
-export function claimEpisode(context: Context, jobId: string, episodeId: string): Promise<Claim | undefined> {
+export function claimEpisode(context: Context, jobId: string): Promise<Claim | undefined> {
   return context.db.transaction(async (tx) => {
-    const isWaiting = and(eq(episodes.id, episodeId), eq(episodes.jobId, jobId), inArray(episodes.status, UNFINISHED));
+    const isWaiting = and(eq(episodes.jobId, jobId), inArray(episodes.status, UNFINISHED));
     const [owner] = await tx.select({ userId: episodes.userId }).from(episodes).where(isWaiting);
     if (!owner) return undefined;
     const { userId } = owner;

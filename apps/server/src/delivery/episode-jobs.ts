@@ -43,7 +43,7 @@ export async function queueEpisodes(context: Context, tx: Transaction, orders: O
 export function jobFor(episode: EpisodeRow): NewJob<'run'> {
   return {
     id: episode.jobId ?? undefined,
-    data: { episodeId: episode.id },
+    data: {},
     priority: priorityByDeadline(episode.scheduledFor) + (isOnDemand(episode) ? 0 : MINUTES_IN_2000_YEARS),
   };
 }

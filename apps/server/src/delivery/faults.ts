@@ -18,11 +18,10 @@ export function faultOf(error: unknown): Fault {
   return new Fault(reason, { passing: true });
 }
 
-/** Nothing if at least one feed could be read. */
+/** The fault of a run whose feeds have all failed. */
 export function feedsFault(followed: FollowedFeed[]): Fault | undefined {
   const [first] = followed;
-  if (!first) return new Fault('You have no sources switched on. Add one in Sources.', { passing: false });
-  if (followed.some(({ feed }) => feed.errorState === 'none')) return undefined;
+  if (!first || followed.some(({ feed }) => feed.errorState === 'none')) return undefined;
   const passing = followed.some(({ feed }) => feed.errorIsPassing);
   return new Fault(`None of your sources could be read. ${first.source.title}: ${first.feed.errorMessage}`, {
     passing,

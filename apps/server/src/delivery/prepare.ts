@@ -4,6 +4,7 @@ import { before, MINUTE } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { inBatches } from '../database/batches.ts';
 import { briefFor, requestFor } from './brief.ts';
+import { isCrowded } from './crowding.ts';
 import { priorityByDeadline } from './episode-jobs.ts';
 import { forgetDeparted } from './erase.ts';
 import type { Newsroom } from './newsroom.ts';
@@ -68,7 +69,7 @@ export async function prepareEpisode(
   // Until the run starts, every real run is due sooner than this work, and so gets the voices first.
   const stop = AbortSignal.any([signal, AbortSignal.timeout(msUntilRun)]);
   try {
-    await studio.prepare(request, { signal: stop });
+    await studio.prepare({ ...request, hurry: await isCrowded(context, airsAt) }, { signal: stop });
   } catch (error) {
     if (!stop.aborted) throw error;
   } finally {

@@ -1,5 +1,5 @@
 import type { Episode, Item } from '@daybrief/studio';
-import { and, eq, inArray, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 import { before, WEEK } from '../clock.ts';
 import type { Database, Transaction } from '../database/database.ts';
 import { inboundEmails } from '../mail/tables.ts';
@@ -41,6 +41,15 @@ export async function waitingItems(db: Database, userId: string): Promise<Item[]
       };
     }),
   ];
+}
+
+export async function getsNewsletters(db: Database, userId: string, now: Date): Promise<boolean> {
+  const isRecentNewsletter = and(
+    eq(inboundEmails.userId, userId),
+    eq(inboundEmails.isVerification, false),
+    gt(inboundEmails.receivedAt, before(now, 4 * WEEK)),
+  );
+  return (await db.$count(inboundEmails, isRecentNewsletter)) > 0;
 }
 
 /** Consumes what the episode told, and drops what can never be read. The rest waits for the next episode. */

@@ -23,7 +23,7 @@ export const episodes = pgTable(
     failureReason: text(),
     retries: integer().notNull().default(0),
     /** The job that may work on it. */
-    jobId: uuid(),
+    jobId: uuid().unique(),
     /** Rises each time a worker takes the episode. Only the holder of the latest number may change it. */
     attempt: integer().notNull().default(0),
     /** Attempts that ended in a passing fault, and in a worker's death, since the listener's last retry. */
@@ -37,6 +37,7 @@ export const episodes = pgTable(
   (table) => [
     index().on(table.userId, table.scheduledFor, table.id),
     index().on(table.scheduledFor),
+    index('unfinished_episodes').on(table.createdAt).where(sql`${table.status} not in ('ready', 'failed')`),
     uniqueIndex('one_delivery_a_day').on(table.userId, table.localDate).where(sql`${table.trigger} = 'schedule'`),
   ],
 );

@@ -6,7 +6,8 @@ import type { Connection, Database } from '../database/database.ts';
 /** Each kind of job, and what it carries. */
 interface JobData {
   tick: object;
-  run: { episodeId: string };
+  /** The episode names its job, so that finished jobs hold nothing of a listener who leaves. */
+  run: object;
   prepare: { timetableId: string; deliveryAt: string };
   forget: { scopes: string[] };
   tidy: object;

@@ -1,6 +1,9 @@
 import { type BirpcReturn, createBirpc } from 'birpc';
 import { packErrors, unpackErrors } from './messages.ts';
 
+/** A parent that has died cannot kill a child that is slow to end. */
+const CLEAN_UP_MS = 5000;
+
 /** What the parent gave to `Child`. */
 export const settingsFromParent = <Settings>(): Settings => JSON.parse(process.argv[2] ?? '{}');
 
@@ -9,7 +12,10 @@ export function answerParent<Parent extends object, Local extends object>(
   functions: Local,
   cleanUp?: () => Promise<void>,
 ): BirpcReturn<Parent, Local> {
-  const exit = () => Promise.resolve(cleanUp?.()).finally(() => process.exit());
+  function exit(): void {
+    setTimeout(() => process.exit(1), CLEAN_UP_MS);
+    Promise.resolve(cleanUp?.()).finally(() => process.exit());
+  }
   if (process.connected) process.once('disconnect', exit);
   else exit();
   return createBirpc<Parent, Local>(functions, {

@@ -76,7 +76,7 @@ test('a passing fault is retried until the delivery time, and only then shown', 
   await goTo('2027-02-01T07:00Z');
   const [waiting] = await ben.episodes();
   assert.ok(waiting?.jobId);
-  const job = { id: waiting.jobId, data: { episodeId: waiting.id }, signal: new AbortController().signal };
+  const job = { id: waiting.jobId, signal: new AbortController().signal };
   await runEpisode(context, new Newsroom(context), job);
   assert.equal((await ben.finished()).status, 'failed');
 });
@@ -118,7 +118,6 @@ test('a worker that was given up for dead changes nothing when it comes back', a
   await ann.share(site.page().article(bees));
   await runEpisode(context, new Newsroom(context), {
     id: jobId ?? '',
-    data: { episodeId: id },
     signal: new AbortController().signal,
   });
   const [successors] = await ann.episodes();

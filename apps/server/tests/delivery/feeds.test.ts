@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { eraseListener, generateNow, releaseFeed } from '../../src/delivery/index.ts';
 import { Newsroom } from '../../src/delivery/newsroom.ts';
 import { listenerScope } from '../../src/delivery/scopes.ts';
 import { feedItems, feeds, sources } from '../../src/sources/tables.ts';
+import { tablesHolding } from '../support/traces.ts';
 import type { Listener } from './support/listeners.ts';
 import { STORIES } from './support/site.ts';
 import { openStation } from './support/station.ts';
@@ -27,13 +28,17 @@ async function refresh({ id }: Listener) {
 
 const privateFiles = () => filesIn(config.cacheDir).filter((file) => !file.startsWith('public'));
 
-test('a crowd that is due together costs the site one request', async () => {
+test('a crowd that is due together costs the site one request, and does not wait for the language model', async () => {
   const feed = site.page().publish(ferry);
   const crowd = [];
   for (let count = 0; count < 20; count++) crowd.push(await listener({ feeds: [feed] }));
   await goTo('2027-02-01T06:30Z');
   for (const one of crowd) assert.deepEqual((await one.finished()).told, [ferry.title]);
   assert.equal(feed.requests.length, 1);
+  assert.deepEqual(
+    hooks.recorded.map(({ hurry }) => hurry),
+    [...Array(19).fill(true), false],
+  );
 });
 
 test('workers that want a feed at the same moment share one request', async () => {
@@ -133,14 +138,7 @@ test('an account deleted in the middle of a run leaves no row, job or file, thou
   await (await listener()).generate();
 
   assert.deepEqual([...filesIn(config.mediaDir), ...privateFiles()], []);
-  const { rows: tables } = await db.execute<{ name: string }>(
-    sql`select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname in ('public', 'pgboss')`,
-  );
-  for (const { name } of tables) {
-    const stored = JSON.stringify((await db.execute(sql.raw(`select * from ${name}`))).rows);
-    for (const trace of [ann.id, pasted.url, 'ferry', 'beehives'])
-      assert.ok(!stored.includes(trace), `${trace} in ${name}`);
-  }
+  assert.deepEqual(await tablesHolding(db, [ann.id, pasted.url, 'ferry', 'beehives']), []);
 });
 
 test('files that could not be deleted with the account are deleted by a job', async (t) => {

@@ -14,7 +14,7 @@ test('a server killed in every stage of a run still delivers one whole episode, 
   let server = await start('serve');
   let { api, token } = await signIn(server.url, apple, { paid: true });
   async function killAndRestart() {
-    await server.kill('SIGKILL');
+    await server.stop('SIGKILL');
     server = await start('serve');
     api = createClient(server.url, token);
   }

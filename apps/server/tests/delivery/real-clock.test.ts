@@ -5,14 +5,13 @@ import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { readConfig } from '../../src/config.ts';
 import { listenerScope } from '../../src/delivery/scopes.ts';
+import { runCommand } from '../support/command.ts';
 import { createClient, signIn } from '../support/index.ts';
 import { SOLO_SHOW } from './support/listeners.ts';
-import { DAYBRIEF, inMinutes, openMachine, reachesStage } from './support/processes.ts';
+import { inMinutes, openMachine, reachesStage } from './support/processes.ts';
 import { STORIES } from './support/site.ts';
 import { filesIn } from './support/surroundings.ts';
 import { until } from './support/until.ts';
-
-const runCommand = promisify(execFile);
 
 test('a server on the real clock, with real voices', async (t) => {
   const { site, apple, env, mediaDir, start, assertWhole } = await openMachine(t);
@@ -44,14 +43,15 @@ test('a server on the real clock, with real voices', async (t) => {
       assert.equal(library.length, 1);
       assert.equal((await assertWhole(api, library[0]?.id ?? '')).showNotes[0]?.title, STORIES.ferry.title);
     }
-    const { stdout } = await runCommand(process.execPath, [DAYBRIEF, 'deliveries'], { env });
+    const { stdout } = await runCommand(['deliveries'], env);
     const { onTime, late, failed } = JSON.parse(stdout);
     assert.deepEqual([onTime + late, failed], [2, 0]);
+    for (const { api } of [soon, later]) await api.deleteAccount();
   });
 
   await t.test('stops cleanly in the middle of a run, and finishes it after a restart', async () => {
     const { token, episodeId } = await startRendering();
-    assert.deepEqual(await server.kill('SIGTERM'), [0, null]);
+    assert.equal((await server.stop()).exitCode, 0);
     server = await start('serve');
     const api = createClient(server.url, token);
     await reachesStage(api, episodeId, 'ready');
@@ -61,7 +61,7 @@ test('a server on the real clock, with real voices', async (t) => {
 
   await t.test('starts another studio when its own crashes', async () => {
     const { api, episodeId } = await startRendering();
-    const { stdout } = await runCommand('pgrep', ['-P', String(server.pid), '-f', 'studio.child']);
+    const { stdout } = await promisify(execFile)('pgrep', ['-P', String(server.pid), '-f', 'studio.child']);
     process.kill(Number(stdout), 'SIGKILL');
     await reachesStage(api, episodeId, 'ready');
     await assertWhole(api, episodeId);

@@ -44,7 +44,7 @@ test('of three workers, one is killed between writing its audio and committing; 
   await until('the audio', () => filesIn(mediaDir).some((file) => file.includes(id)));
   const victim = workers.find((worker) => worker.logged('run started').some((line) => line.episodeId === id));
   assert.ok(victim);
-  await victim.kill('SIGKILL');
+  await victim.stop('SIGKILL');
   await holder.query('rollback');
 
   for (const { api } of crowd) {

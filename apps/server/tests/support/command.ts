@@ -18,6 +18,9 @@ export function startCommand(words: string[], environment: Environment) {
   const ended = once(child, 'close').then(([exitCode]) => ({ ...output, exitCode: exitCode as number | null }));
 
   return {
+    pid: child.pid,
+    output,
+    /** Its children share its standard error, so this also waits for them. */
     ended,
     /** Resolves with the pattern's first group once it has been printed. */
     async printed(stream: 'stdout' | 'stderr', pattern: RegExp): Promise<string> {
@@ -28,8 +31,8 @@ export function startCommand(words: string[], environment: Environment) {
         if (hasEnded) throw new Error(`daybrief ${words[0]} ended early: ${output.stderr}`);
       }
     },
-    stop() {
-      child.kill('SIGTERM');
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
       return ended;
     },
   };

@@ -1,18 +1,13 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import type { TestContext } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { readConfig } from '../../../src/config.ts';
+import { startCommand } from '../../support/command.ts';
 import { type Client, startWorld } from '../../support/index.ts';
 import { startSite } from './site.ts';
 import { filesIn } from './surroundings.ts';
 import { until } from './until.ts';
-
-export const DAYBRIEF = fileURLToPath(new URL('../../../src/cli/main.ts', import.meta.url));
 
 const MP3_BYTES_A_SECOND = 8000;
 
@@ -24,7 +19,7 @@ export async function openMachine(t: TestContext, settings: Record<string, strin
   const world = await startWorld({
     env: { FETCH_ALLOW: site.origin, SPEECH_PROCESSES: '1', PREPARE_HOURS: '0', LOG_LEVEL: 'info', ...settings },
   });
-  const env = { ...process.env, ...world.environment };
+  const env = world.environment;
   const { mediaDir } = readConfig(env);
   const stops: (() => Promise<unknown>)[] = [];
   t.after(async () => {
@@ -32,25 +27,16 @@ export async function openMachine(t: TestContext, settings: Record<string, strin
     await Promise.all([site.close(), world.close()]);
   });
 
-  async function start(command: 'serve' | 'worker') {
-    const child = spawn(process.execPath, [DAYBRIEF, command], { env, stdio: ['ignore', 'ignore', 'pipe'] });
-    const output: string[] = [];
-    createInterface(child.stderr).on('line', (line) => output.push(line));
-    // Its children share its standard error, so this also waits for them to die.
-    const closed = once(child, 'close');
-    function kill(signal: NodeJS.Signals) {
-      child.kill(signal);
-      return closed;
-    }
-    stops.push(() => kill('SIGKILL'));
+  async function start(name: 'serve' | 'worker') {
+    const command = startCommand([name], env);
+    stops.push(() => command.stop('SIGKILL'));
+    await command.printed('stderr', /"msg":"(serving|working)"/);
     const logged = (message: string): LogLine[] =>
-      output.filter((line) => line.includes(`"msg":"${message}"`)).map((line) => JSON.parse(line));
-
-    const { url = '' } = await until(`${command} to start`, () => {
-      assert.equal(child.exitCode, null, output.join('\n'));
-      return logged(command === 'serve' ? 'serving' : 'working')[0];
-    });
-    return { url, pid: child.pid, kill, logged };
+      command.output.stderr
+        .split('\n')
+        .filter((line) => line.endsWith(`"msg":"${message}"}`))
+        .map((line) => JSON.parse(line));
+    return { ...command, url: logged('serving')[0]?.url ?? '', logged };
   }
 
   /** The episode is ready, and its audio is served whole and lasts as long as it says. */

@@ -1,0 +1,61 @@
+import type { EpisodeRequest, Recording } from '@daybrief/studio';
+import { after } from '../clock.ts';
+import type { Context } from '../context.ts';
+import { audioFileOf, storeAudio } from './audio.ts';
+import { requestFor } from './brief.ts';
+import type { Claim } from './claim.ts';
+import { isCrowded } from './crowding.ts';
+import { type EpisodeRow, isOnDemand } from './episode-jobs.ts';
+import { Fault, feedsFault } from './faults.ts';
+import type { FollowedFeed, Newsroom } from './newsroom.ts';
+import { publish } from './outcome.ts';
+import { trackStages } from './stages.ts';
+import { LEAD_MS } from './timetable.ts';
+import { getsNewsletters } from './waiting-items.ts';
+
+interface Work {
+  claim: Claim;
+  followed: FollowedFeed[];
+  signal: AbortSignal;
+}
+
+/** From refreshed feeds to a ready episode. */
+export async function makeEpisode(
+  context: Context,
+  newsroom: Newsroom,
+  { claim, followed, signal }: Work,
+): Promise<void> {
+  const { config, db, clock, log } = context;
+  const { episode, brief } = claim;
+  const airsAt = isOnDemand(episode) ? clock.now() : episode.scheduledFor;
+  const request = await requestFor(context, newsroom, brief, followed, airsAt);
+
+  // For a listener with newsletters and no feeds, a day without mail is a quiet day.
+  if (followed.length + request.items.length === 0 && !(await getsNewsletters(db, episode.userId, clock.now()))) {
+    throw new Fault('You have no sources switched on. Add one in Sources.', { passing: false });
+  }
+  // When every feed fails, only the listener's own articles and mail can carry the episode.
+  const fault = feedsFault(followed);
+  if (fault && request.items.every((item) => item.kind === 'feed')) throw fault;
+  const { episode: made, audio } = await record(context, episode, request, signal);
+  if (fault && made.quietDay) throw fault;
+
+  await storeAudio(config, audioFileOf(episode), audio);
+  await publish(context, claim, { made, audioBytes: audio.length, followed, offered: request.items });
+  const lateSec = Math.round((clock.now().getTime() - episode.scheduledFor.getTime()) / 1000);
+  log.info({ episodeId: episode.id, trigger: episode.trigger, lateSec, attempt: episode.attempt }, 'episode ready');
+}
+
+async function record(
+  context: Context,
+  episode: EpisodeRow,
+  request: EpisodeRequest,
+  signal: AbortSignal,
+): Promise<Recording> {
+  // Every scheduled run that has begun is due within the lead, so those keep the voices first.
+  const dueAt = isOnDemand(episode) ? after(request.airsAt, LEAD_MS) : request.airsAt;
+  const hurry = isOnDemand(episode) || (await isCrowded(context, dueAt));
+  const stages = trackStages(context.db, episode);
+  const options = { onProgress: stages.onProgress, signal: AbortSignal.any([signal, stages.signal]) };
+  return context.studio.record({ ...request, dueAt, hurry }, options).finally(stages.written);
+}
