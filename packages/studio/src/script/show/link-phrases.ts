@@ -99,7 +99,7 @@ export const LINKS = {
     'That’s according to {outlet}.',
     'The story comes from {outlet}.',
     'That report is from {outlet}.',
-    '{outlet} has the story.',
+    'That comes from {outlet}.',
     'That’s reported by {outlet}.',
   ],
   askedCredit: ['Who’s reporting that?', 'Where’s that from?', 'And who has that story?'],

@@ -44,6 +44,7 @@ const COMING_UP = [
   'Here are the headlines.',
   'Coming up today.',
 ];
+const LATER = ['Coming up later in the show.', 'Later in today’s show.'];
 const FROM_OUTLETS = ['Today’s stories come from {outlets}.', 'We have stories today from {outlets}.'];
 
 export function opening(stage: Stage): Speech[] {
@@ -86,7 +87,9 @@ function headlines(stage: Stage): Speech[] | null {
     .filter(({ headline }, index, all) => !all.slice(0, index).some((earlier) => areAlike(earlier.headline, headline)))
     .slice(0, MAX_HEADLINES)
     .map(({ telling, headline }, index) => news(voiceAt(index), headline, telling));
-  return lines.length < 2 ? null : [...remark(cast.host, phrases.pick(COMING_UP, 'opening')), ...lines];
+  return lines.length < 2
+    ? null
+    : [...remark(cast.host, phrases.pick(tellings[0]?.script.headline ? COMING_UP : LATER, 'opening')), ...lines];
 }
 
 const areAlike = (a: Statement, b: Statement) => termsOf(a.text).intersection(termsOf(b.text)).size >= 2;
