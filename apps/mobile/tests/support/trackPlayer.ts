@@ -13,7 +13,7 @@ export const held: Held = { track: null, playWhenReady: false, position: 0, rate
 const sets = <Value>(change: (value: Value) => Partial<Held>) =>
   jest.fn(async (value: Value) => {
     Object.assign(held, change(value));
-    setTimeout(() => DeviceEventEmitter.emit('playback-state', {}));
+    DeviceEventEmitter.emit('playback-state', {});
   });
 
 const state = () => (held.playWhenReady ? 'playing' : 'paused');
