@@ -123,7 +123,7 @@ describe('plans and the account', NEEDS_BROWSER, () => {
     assert.equal((await fetch(listener.account.feedUrl)).status, 200);
 
     await press(page, 'Delete account');
-    await answerDialog(page, 'Delete everything');
+    await answerDialog(page, 'Delete');
     await control(page, 'button', 'Sign in with Apple').waitFor();
     await seeToast(page, 'Your account is deleted');
     assert.equal((await fetch(listener.account.feedUrl)).status, 404);

@@ -76,7 +76,7 @@ describe('sources', NEEDS_BROWSER, () => {
         await device.exposeFunction('notified', (text: string) => shown.push(text));
         await device.addInitScript(`
           Object.defineProperty(Notification, 'permission', { value: 'granted' });
-          ServiceWorkerRegistration.prototype.showNotification = (title, { body }) => notified(title + ' ' + body);
+          if (isSecureContext) ServiceWorkerRegistration.prototype.showNotification = (title, { body }) => notified(title + ' ' + body);
         `);
       },
     });

@@ -6,8 +6,12 @@ const project = (platform) => {
     testMatch: ['<rootDir>/tests/**/*.test.tsx'],
     globalSetup: '<rootDir>/tests/support/startBackend.cjs',
     setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.ts', '<rootDir>/tests/support/playbackModules.ts'],
-    // Its default build here is the browser's, which has nothing to send with.
-    moduleNameMapper: { '^axios$': require.resolve('axios') },
+    moduleNameMapper: {
+      // Its default build here is the browser's, which has nothing to send with.
+      '^axios$': require.resolve('axios'),
+      // The entry that Metro takes.
+      '^react-native-track-player$': 'react-native-track-player/src',
+    },
     // Libraries that are published as ES modules only.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(temporal-|@gorhom|@shopify|'),

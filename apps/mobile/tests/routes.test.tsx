@@ -41,7 +41,7 @@ describe('signing in', () => {
     await waitFor(() => expect(useSignIn.getState().busy).toBe(false));
     expect(Platform.OS === 'ios' ? signInAsync : openAuthSessionAsync).toHaveBeenCalled();
     expect(app.getPathname()).toBe('/sign-in');
-    expect(screen.queryByText('Sign-in failed, try again.')).toBeNull();
+    expect(screen.queryByText('Sign-in failed, try again.')).not.toBeOnTheScreen();
 
     appleWill('agree');
     await press('Sign in with Apple');
@@ -112,7 +112,7 @@ describe('a signed-in listener', () => {
     await see('Daybrief Plus Yearly');
     await press('Buy');
     await waitFor(() => expect(app.getPathname()).toBe('/sources'));
-    expect(screen.queryByRole('tab', { name: 'Upgrade' })).toBeNull();
+    expect(screen.queryByRole('tab', { name: 'Upgrade' })).not.toBeOnTheScreen();
   });
 
   it('adds an article from the share sheet while offline, and it is sent on reconnecting', async () => {
@@ -125,7 +125,7 @@ describe('a signed-in listener', () => {
     await see('Waiting to be sent');
 
     act(() => useConnectivity.setState({ connected: true, online: true }));
-    await waitFor(() => expect(screen.queryByText('Waiting to be sent')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Waiting to be sent')).not.toBeOnTheScreen());
     expect(await call('listSharedItems', {})).toMatchObject([{ url, title: 'Gull Rock' }]);
   });
 
@@ -133,7 +133,7 @@ describe('a signed-in listener', () => {
     openApp(await listener());
     await press('Dictate');
     await see(/You can still type/);
-    expect(screen.queryByRole('button', { name: 'Dictate' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Dictate' })).not.toBeOnTheScreen();
   });
 });
 

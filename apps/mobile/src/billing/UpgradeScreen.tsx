@@ -6,6 +6,7 @@ import { useFresh } from '../api/resource';
 import { serverInfo } from '../api/serverInfo';
 import { Banner, Button, EmptyState, Icon, IconTile, Row, Screen, Scroll, Text } from '../components';
 import { goBack } from '../navigation/moves';
+import { useFreshAccount } from '../session/account';
 import { usePlan } from '../session/store';
 import { SPACE } from '../theme';
 import { billing } from './billing';
@@ -33,6 +34,8 @@ export const UpgradeModal = () => <UpgradeScreen leading="close" />;
 
 export function UpgradeScreen({ leading }: { leading?: 'close' }) {
   const limit = planLimitCodeSchema.safeParse(useLocalSearchParams().limit).data;
+  // A limit can be the first that this device hears of a lapse.
+  useFreshAccount();
   const server = useFresh(serverInfo).data;
   const [plans, setPlans] = useState<Product[]>([]);
   const [picked, setPicked] = useState<Product>();

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface Props {
-  icon: IconName;
+  icon?: IconName;
   message: string;
   action?: { label: string; onPress: () => unknown };
   onClose?: () => void;
@@ -20,8 +20,8 @@ export function Banner({ icon, message, action, onClose, inset }: Props) {
   return (
     <View role="status" style={[styles.notice, inset && styles.inset]}>
       <View style={styles.row}>
-        <Icon name={icon} size={20} color="noticeInk" />
-        <Text color="noticeInk" grow style={styles.message}>
+        {icon && <Icon name={icon} size={20} color="noticeInk" />}
+        <Text color="noticeInk" grow style={[styles.message, !icon && styles.first]}>
           {message}
         </Text>
         {action && <Button kind="plain" {...action} />}
@@ -54,4 +54,5 @@ const useStyles = themedStyles((colors) => ({
   offline: { backgroundColor: colors.offline },
   row: { ...COLUMN, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
   message: { paddingVertical: 10, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+  first: { paddingLeft: 0 },
 }));

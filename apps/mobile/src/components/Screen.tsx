@@ -77,6 +77,7 @@ export function Scroll({ flush, onRefresh, children }: ScrollProps) {
   return (
     <ScrollView
       automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={flush ? styles.flush : styles.padded}
       refreshControl={

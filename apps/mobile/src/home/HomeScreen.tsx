@@ -1,10 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 import { Screen, Scroll } from '../components';
 import { refreshEpisodes } from '../episodes/actions';
 import { LatestEpisodeCard } from '../episodes/LatestEpisodeCard';
 import { FeedbackCard } from '../feedback/FeedbackCard';
-import { refreshAccount } from '../session/account';
+import { refreshAccount, useFreshAccount } from '../session/account';
 import { sharedItems } from '../share/queue';
 import { showSettings } from '../show/data';
 import { HomeBanners } from './HomeBanners';
@@ -15,7 +13,7 @@ const refreshAll = () =>
   Promise.all([refreshAccount(), refreshEpisodes(), showSettings.refresh(), sharedItems.refresh()]);
 
 export function HomeScreen() {
-  useFocusEffect(useCallback(() => void refreshAccount(), []));
+  useFreshAccount();
   return (
     <Screen title="Daybrief" banners={<HomeBanners />}>
       <Scroll onRefresh={refreshAll}>

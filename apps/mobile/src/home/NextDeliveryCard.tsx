@@ -39,7 +39,7 @@ export function NextDeliveryCard() {
         </Row>
       </Touchable>
       {!account?.firstEpisodeAt && noneUnderWay && (
-        <Button icon="auto-awesome" label="Generate first episode now" onPress={generateEpisode} />
+        <Button label="Generate first episode now" onPress={generateEpisode} />
       )}
     </Card>
   );

@@ -1,8 +1,23 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { type CallOptions, call } from '../api/call';
 import { ignoreApiError } from '../api/error';
 import { useSession } from './store';
 
+/** So that a slow answer cannot undo a newer one. */
+let newestRequest = 0;
+let newestApplied = 0;
+
 /** Never rejects: the stored account stands when the server cannot be reached. */
 export async function refreshAccount(options: CallOptions = { quiet: true }): Promise<void> {
-  await call('getAccount', {}, options).then((account) => useSession.setState({ account }), ignoreApiError);
+  const request = ++newestRequest;
+  const account = await call('getAccount', {}, options).catch(ignoreApiError);
+  if (!account || request < newestApplied) return;
+  newestApplied = request;
+  useSession.setState({ account });
+}
+
+/** Fetches the account whenever the screen comes into view. */
+export function useFreshAccount(): void {
+  useFocusEffect(useCallback(() => void refreshAccount(), []));
 }

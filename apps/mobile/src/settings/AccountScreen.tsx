@@ -1,20 +1,18 @@
 import { PLAN_LIMITS, PRODUCTS } from '@daybrief/contract';
 import { format } from 'date-fns/format';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFresh } from '../api/resource';
 import { entitlements } from '../billing/purchase';
 import { Button, Card, CopyRow, IconTile, MediaRow, Screen, Scroll, Section, Text } from '../components';
 import { openUpgrade } from '../navigation/moves';
-import { refreshAccount } from '../session/account';
+import { useFreshAccount } from '../session/account';
 import { useAccount, usePlan } from '../session/store';
 import { SPACE } from '../theme';
 import { deleteAccount, regenerateFeed, signOut } from './accountActions';
 
 export function AccountScreen() {
   const account = useAccount();
-  useFocusEffect(useCallback(() => void refreshAccount(), []));
+  useFreshAccount();
   if (!account) return null;
   return (
     <Screen title="Account" leading="back">

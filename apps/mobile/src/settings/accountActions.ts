@@ -34,7 +34,7 @@ export async function signOut(): Promise<void> {
 export async function deleteAccount(): Promise<void> {
   const body =
     'This erases your episodes and their audio, your sources, settings, newsletters, email alias and private feed. It cannot be undone.';
-  if (!(await confirm({ title: 'Delete your account?', body, confirmLabel: 'Delete everything' }))) return;
+  if (!(await confirm({ title: 'Delete your account?', body, confirmLabel: 'Delete' }))) return;
   await call('deleteAccount', {});
   leave();
   toast('Your account is deleted');

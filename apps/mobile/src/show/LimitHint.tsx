@@ -12,7 +12,5 @@ const HINTS = {
 
 export function LimitHint({ limit }: { limit: keyof typeof HINTS }) {
   if (usePlan() === 'paid') return null;
-  return (
-    <Banner inset icon="lock" message={HINTS[limit]} action={{ label: 'Upgrade', onPress: () => openUpgrade(limit) }} />
-  );
+  return <Banner inset message={HINTS[limit]} action={{ label: 'Upgrade', onPress: () => openUpgrade(limit) }} />;
 }

@@ -1,4 +1,5 @@
 import { PLAN_LIMITS, type Source } from '@daybrief/contract';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
 import {
@@ -73,7 +74,15 @@ function describe({ kind, feedUrl, errorState, errorMessage }: Source): string {
 
 function SourceRow({ source }: { source: Source }) {
   const [switching, run] = useBusy();
+  const [wanted, setWanted] = useState(source.enabled);
   const { title, enabled, errorState } = source;
+
+  function flip(on: boolean) {
+    run(() => {
+      setWanted(on);
+      return switchSource(source, on);
+    });
+  }
 
   async function remove() {
     const question = {
@@ -91,11 +100,7 @@ function SourceRow({ source }: { source: Source }) {
       detail={describe(source)}
       detailColor={errorState === 'none' ? 'inkSoft' : 'danger'}
     >
-      <Toggle
-        label={title}
-        value={switching ? !enabled : enabled}
-        onChange={(on) => run(() => switchSource(source, on))}
-      />
+      <Toggle label={title} value={switching ? wanted : enabled} onChange={flip} />
       <IconButton icon="delete-outline" label={`Delete ${title}`} onPress={remove} />
     </MediaRow>
   );

@@ -8,6 +8,11 @@ import type { Actions } from './backend.child.ts';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// A real server answers when it likes, so its replies cannot be wrapped in `act`.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+// Lets the player's last events land before Jest takes the modules away.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 100)));
+
 export const SERVER_URL = process.env.TEST_SERVER_URL ?? '';
 
 /** Does on the test server what the app cannot. */

@@ -1,6 +1,5 @@
 // Stand-ins for the native modules, which exist only on a phone.
 import 'react-native-gesture-handler/jestSetup';
-import './playbackModules';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
