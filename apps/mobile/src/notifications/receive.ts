@@ -47,6 +47,7 @@ export async function receiveNotices(waitSec = 0, signal?: AbortSignal): Promise
 /** Keeps a request open at the server, so that a notice arrives as it is made. */
 export async function listenForNotices(signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
-    if (!(await receiveNotices(WAIT_SEC, signal))) await clock.sleep(RETRY_AFTER_MS);
+    const wasAnswered = await receiveNotices(WAIT_SEC, signal);
+    if (!wasAnswered && !signal.aborted) await clock.sleep(RETRY_AFTER_MS);
   }
 }

@@ -1,0 +1,111 @@
+import { act, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { DeviceEventEmitter } from 'react-native';
+import { redirectSystemPath } from '../../app/+native-intent';
+import { call } from '../../src/api/call';
+import { useChosenServer } from '../../src/api/server';
+import { playback, useNowPlaying } from '../../src/audio/playback';
+import { positions } from '../../src/audio/positions';
+import { playbackService } from '../../src/audio/service';
+import { useDownloadSettings } from '../../src/downloads/store';
+import { catchUp } from '../../src/services/catchUp';
+import { endSession, startSession } from '../../src/session/store';
+import { deviceZone } from '../../src/session/zone';
+import { openApp, SERVER_URL, see, stage } from '../support/app';
+import { held, nativePlayer } from '../support/trackPlayer';
+
+const remote = (event: string, body = {}) => DeviceEventEmitter.emit(`remote-${event}`, body);
+const expectPlayer = (state: object) => waitFor(() => expect(held).toMatchObject(state));
+
+/** What a background wake does, with no screen mounted. */
+async function wakeWithEpisode(timezone?: string) {
+  const session = await stage('signIn', { show: {}, timezone });
+  const id = await stage('seedEpisode', { userId: session.account.id, title: 'Night bus approved' });
+  endSession();
+  useChosenServer.setState({ url: SERVER_URL });
+  useDownloadSettings.setState({ wifiOnly: false });
+  startSession(session);
+  await catchUp();
+  return { id, session };
+}
+
+async function pausedAtTwoTen() {
+  const { id } = await wakeWithEpisode();
+  playback()?.play(id);
+  await expectPlayer({ playWhenReady: true });
+  remote('pause');
+  remote('seek', { position: 130 });
+  await expectPlayer({ playWhenReady: false, position: 130 });
+  return id;
+}
+
+beforeAll(() => void playbackService());
+afterAll(endSession);
+
+describe('with no screen mounted', () => {
+  it('takes "already set up" by its code, and offers back 15, forward 30 and a scrubber', async () => {
+    nativePlayer.setupPlayer.mockRejectedValueOnce({ code: 'player_already_initialized', message: 'Any words' });
+    await pausedAtTwoTen();
+    const options = nativePlayer.updateOptions.mock.lastCall?.[0] as { capabilities: string[] };
+    expect(options).toMatchObject({ backwardJumpInterval: 15, forwardJumpInterval: 30 });
+    expect([...options.capabilities].sort()).toEqual(['jumpBackward', 'jumpForward', 'pause', 'play', 'seek']);
+  });
+
+  it('reloads a lost track on remote play, from the file that the wake downloaded', async () => {
+    const id = await pausedAtTwoTen();
+    Object.assign(held, { track: null, position: 0 });
+    remote('play');
+    const track = { url: `file:///episodes/${id}.mp3`, title: 'Night bus approved', artwork: expect.any(String) };
+    await expectPlayer({ playWhenReady: true, position: 130, track });
+    remote('jump-forward');
+    remote('jump-backward');
+    await expectPlayer({ playWhenReady: true, position: 145 });
+  });
+
+  it('resumes after a call only what the call stopped', async () => {
+    const id = await pausedAtTwoTen();
+    remote('duck', { paused: true });
+    remote('duck', { paused: false });
+    expect(useNowPlaying.getState().status).toBe('paused');
+
+    remote('play');
+    await expectPlayer({ playWhenReady: true });
+    held.position = 140;
+    remote('duck', { paused: true });
+    await waitFor(() => expect(positions.get(id).positionSec).toBe(140));
+    remote('duck', { paused: false });
+    await expectPlayer({ playWhenReady: true, position: 140 });
+  });
+
+  it("moves the account to the device's zone, and sets a reminder for each coming delivery there", async () => {
+    const schedule = jest.mocked(Notifications.scheduleNotificationAsync);
+    schedule.mockClear();
+    await wakeWithEpisode('Pacific/Chatham');
+    const account = await call('getAccount', {});
+    expect(account.timezone).toBe(deviceZone());
+    const dates = schedule.mock.calls.map(([{ trigger }]) => new Date((trigger as { date: number }).date));
+    expect(dates.map(Number)).toContain(Date.parse(account.nextDeliveryAt ?? ''));
+    expect(new Set(dates.map(Number)).size).toBe(14);
+    expect(new Set(dates.map((date) => `${date.getDay()} ${date.getHours()}`))).toEqual(new Set(['1 7', '3 7', '5 7']));
+  });
+});
+
+describe('a tap from outside the app', () => {
+  it('on the reminder that launched it opens the episode of that delivery', async () => {
+    const { id, session } = await wakeWithEpisode();
+    const { scheduledFor } = await call('getEpisode', { params: { id } });
+    const data = { to: 'delivery', atMs: Date.parse(scheduledFor) };
+    const response = { notification: { request: { content: { data } } } };
+    (Notifications.getLastNotificationResponse as jest.Mock).mockReturnValueOnce(response);
+    const app = openApp(session);
+    await see('Ferry fares fall');
+    expect([app.getPathname(), app.getSearchParams()]).toEqual(['/modal/player', { id }]);
+    await act(async () => endSession());
+  });
+
+  it("on Android's media notification opens the Player, and leaves a sign-in link alone", () => {
+    expect(redirectSystemPath({ path: 'trackplayer://notification.click' })).toBe('/modal/player');
+    expect(redirectSystemPath({ path: 'daybrief://dataUrl=daybriefShareKey#weburl' })).toBe('/');
+    expect(redirectSystemPath({ path: 'daybrief://sign-in?code=1' })).toBe('daybrief://sign-in?code=1');
+  });
+});
