@@ -14,9 +14,10 @@ export class Fault extends Error {
 export function faultOf(error: unknown): Fault {
   if (error instanceof Fault) return error;
   const isDiskFull = error instanceof Error && 'code' in error && (error.code === 'ENOSPC' || error.code === 'EDQUOT');
-  const reason = isDiskFull ? 'The server ran out of disk space.' : 'The server had a fault while making it.';
-  return new Fault(reason, { passing: true });
+  return isDiskFull ? diskFull() : new Fault('The server had a fault while making it.', { passing: true });
 }
+
+export const diskFull = () => new Fault('The server ran out of disk space.', { passing: true });
 
 /** The fault of a run whose feeds have all failed. */
 export function feedsFault(followed: FollowedFeed[]): Fault | undefined {

@@ -5,6 +5,7 @@ import type { Context } from '../context.ts';
 import { inBatches } from '../database/batches.ts';
 import { briefFor, requestFor } from './brief.ts';
 import { isCrowded } from './crowding.ts';
+import { isShortOfRoom } from './disk-room.ts';
 import { priorityByDeadline } from './episode-jobs.ts';
 import { forgetDeparted } from './erase.ts';
 import type { Newsroom } from './newsroom.ts';
@@ -57,6 +58,7 @@ export async function prepareEpisode(
   const msUntilRun = before(airsAt, LEAD_MS).getTime() - now.getTime();
   const [timetable] = await db.select().from(timetables).where(eq(timetables.id, data.timetableId));
   if (timetable?.nextAt.getTime() !== airsAt.getTime() || msUntilRun <= 0) return;
+  if (await isShortOfRoom(context)) return;
 
   const { userId, schedule } = timetable;
   const { date } = firstOpen(schedule, before(airsAt, 1), new Set());

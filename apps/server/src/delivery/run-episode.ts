@@ -5,9 +5,10 @@ import { episodes } from '../episodes/tables.ts';
 import { TryLater } from '../jobs/queue.ts';
 import { discardAttempts } from './audio.ts';
 import { ClaimLost, claimEpisode } from './claim.ts';
+import { isShortOfRoom } from './disk-room.ts';
 import { type EpisodeRow, isOnDemand } from './episode-jobs.ts';
 import { forgetDeparted } from './erase.ts';
-import { Fault, faultOf } from './faults.ts';
+import { diskFull, Fault, faultOf } from './faults.ts';
 import { makeEpisode } from './make-episode.ts';
 import type { FollowedFeed, Newsroom } from './newsroom.ts';
 import { fail, putBack } from './outcome.ts';
@@ -33,6 +34,7 @@ export async function runEpisode(context: Context, newsroom: Newsroom, job: RunJ
   try {
     await discardAttempts(context.config, { ...episode, attempt: episode.attempt - 1 }, null);
     refuseIfHopeless(episode, context.clock.now());
+    if (await isShortOfRoom(context)) throw diskFull();
     const freshAfter = laterOf(episode.freshAfter ?? episode.createdAt, before(context.clock.now(), 2 * LEAD_MS));
     followed = await newsroom.refresh(episode.userId, freshAfter);
     await makeEpisode(context, newsroom, { claim, followed, signal: job.signal });

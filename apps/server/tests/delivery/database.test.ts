@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
 import { readConfig } from '../../src/config.ts';
 import { openContext } from '../../src/context.ts';
 import { feeds } from '../../src/sources/tables.ts';
@@ -28,6 +31,31 @@ test('the embedded database flushes each commit, refuses a second process and su
   const second = await openContext(config);
   t.after(() => second.close().finally(tearDown));
   assert.equal(await second.db.$count(feeds), 5);
+});
+
+/** Runs a shell script for which `DATA_DIR` is a disk of 160 MB that no other process sees. */
+function onSmallDisk(script: string, env: Record<string, string> = {}) {
+  const mounted = `mount -t tmpfs -o size=160m none "$DATA_DIR" || exit; ${script}`;
+  return spawnSync('unshare', ['--map-root-user', '--mount', 'sh', '-c', mounted], {
+    env: { PATH: process.env.PATH, ...env, DATA_DIR: scratchDir() },
+    encoding: 'utf8',
+  });
+}
+
+test('on a full disk the embedded database says so and exits, and reopens with every commit', {
+  skip: (onPostgres || onSmallDisk('true').status !== 0) && 'needs the embedded database and a mount namespace',
+}, async (t) => {
+  const { env, tearDown } = await setUp();
+  t.after(tearDown);
+  const program = `"${process.execPath}" "${fileURLToPath(new URL('./support/fill-disk.ts', import.meta.url))}"`;
+  const { stdout, stderr } = onSmallDisk(`${program} fill; echo "exit: $?"; ${program} look`, env);
+  assert.match(stderr, /the embedded database has stopped: .*No space left on device/);
+  assert.deepEqual(stdout.trim().split('\n'), [
+    'rows: 0, short of room: false',
+    'short of room: true',
+    'exit: 1',
+    'rows: 1, short of room: false',
+  ]);
 });
 
 test('several processes can start together on an empty PostgreSQL database', {

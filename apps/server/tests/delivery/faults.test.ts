@@ -112,7 +112,7 @@ test('a worker that was given up for dead changes nothing when it comes back', a
   const feed = site.page().publish(ferry);
   const ann = await listener({ feeds: [feed] });
   const wake = holdNextRecording();
-  const { id, jobId } = await generateNow(context, ann.id);
+  const { jobId } = await generateNow(context, ann.id);
   await until('the first worker to record', () => hooks.recorded.length === 1);
 
   await ann.share(site.page().article(bees));
