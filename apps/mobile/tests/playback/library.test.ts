@@ -60,17 +60,19 @@ describe('downloads', () => {
 });
 
 describe('the outline of an episode', () => {
-  test("a note starts with its story's chapter, also when no line quotes it", () => {
+  test("a note starts with its story's chapter, also when only the opening quotes it, or nothing does", () => {
     const lines = [
-      { startSec: 0, note: null },
+      { startSec: 0, note: 0 },
+      { startSec: 4, note: 1 },
       { startSec: 12, note: 0 },
       { startSec: 44, note: 2 },
     ];
     const chapters = [
+      { startSec: 0, endSec: 10 },
       { startSec: 10, endSec: 40 },
       { startSec: 40, endSec: 90 },
     ];
-    assert.deepEqual(noteStarts({ showNotes: [{}, {}, {}], chapters, lines }), [10, 10, 40]);
+    assert.deepEqual(noteStarts({ showNotes: [{}, {}, {}, {}], chapters, lines }), [10, 10, 40, 40]);
   });
 
   test('a seek that lands a hair early marks the line that was asked for', () => {

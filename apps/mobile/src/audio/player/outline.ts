@@ -20,10 +20,11 @@ interface Outline {
 export function noteStarts({ showNotes, chapters, lines }: Outline): number[] {
   let latestSec = 0;
   return showNotes.map((_, index) => {
-    const quotedAtSec = lines.find(({ note }) => note === index)?.startSec;
+    // The last mention, since the opening's headlines quote the top stories too.
+    const quotedAtSec = lines.findLast(({ note }) => note === index)?.startSec;
     if (quotedAtSec === undefined) return latestSec;
     const chapter = chapters.findLast(({ startSec, endSec }) => startSec <= quotedAtSec && quotedAtSec < endSec);
-    latestSec = chapter?.startSec ?? quotedAtSec;
+    latestSec = Math.max(latestSec, chapter?.startSec ?? quotedAtSec);
     return latestSec;
   });
 }
