@@ -23,7 +23,7 @@ const measure: Measurement = async ({ corpus, quick }) => {
 };
 export default measure;
 
-async function itemsIn(folder: string): Promise<Item[]> {
+export async function itemsIn(folder: string): Promise<Item[]> {
   const items: Item[] = [];
   for (const name of await readdir(folder)) {
     const feed = await readFile(join(folder, name))
@@ -70,7 +70,7 @@ async function showsOf(items: Item[], airsAt: Date, lengths: number[]): Promise<
 }
 
 /** Plain string matching that shares nothing with the checker. */
-function strangersIn(line: string, known: string): string[] {
+export function strangersIn(line: string, known: string): string[] {
   const wordsOf = (text: string) => text.toLowerCase().match(/\d+(?:[.,]\d+)*|\p{L}+/gu) ?? [];
   const source = new Set(wordsOf(known));
   const numbersAndNames = line.match(/\d+(?:[.,]\d+)*|(?<=[\p{L},:] )\p{Lu}\p{L}*/gu) ?? [];

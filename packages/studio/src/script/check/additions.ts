@@ -3,7 +3,7 @@ import { phraseEnd, span } from './grammar.ts';
 import { FIRST_PERSON, NEGATIONS, PERSONAL, PRONOUNS, TIMES } from './lexicon.ts';
 import type { Sentence } from './passage.ts';
 import { antecedents, descriptionsOf, type Mention, standsIn } from './referents.ts';
-import { isAttached, isNominal, isReport, type Word } from './words.ts';
+import { isAttached, isNominal, type Word } from './words.ts';
 
 /** Where an alignment stands in its passage. */
 export interface Setting {
@@ -72,7 +72,8 @@ function namesPronoun(alignment: Alignment, run: number[], setting: Setting): bo
 /** A first name, title or description that the passage gives to the person or thing beside the run. */
 function completesName({ line, places }: Alignment, run: number[], setting: Setting): boolean {
   const words = run.map((at) => line.words[at] as Word);
-  if (words.some((word) => !isNominal(word) || (word.link === 'and' && word !== words[0]))) return false;
+  if (words.some((word) => !isNominal(word) || word.kind === 'number' || (word.link === 'and' && word !== words[0])))
+    return false;
   const [first = 0, next] = [run[0], (run.at(-1) ?? 0) + 1];
   const joins = (word?: Word) =>
     word && isNominal(word) && !word.link && (!word.preposition || word.preposition === 'of');
@@ -84,8 +85,9 @@ function completesName({ line, places }: Alignment, run: number[], setting: Sett
     // A common noun in another sentence may be another thing of the same kind.
     const isSameThing = (mention: Mention) =>
       mention.from === setting.index
-        ? mentions.filter(({ from }) => from === setting.index).length === 1
-        : !words.some((word) => word.kind === 'number') && (neighbour.isName || !isDescribed(neighbour, setting));
+        ? mentions.filter(({ from }) => from === setting.index).length === 1 &&
+          mention.words.slice(1).some((word) => !isAttached(word))
+        : neighbour.isName || !isDescribed(neighbour, setting);
     return isMentioned(words, mentions.filter(isSameThing), setting);
   });
 }
@@ -127,32 +129,38 @@ function movesWhole(alignment: Alignment, run: number[]): boolean {
 
 /** A pronoun may replace a name, or "I" in reported speech, but never another pronoun. */
 function fitsPronoun(alignment: Alignment, run: number[]): boolean {
-  const word = alignment.line.words[run[0] as number] as Word;
-  const replaced = alignment.source.words[gapAt(alignment, run).at(-1) ?? -1];
-  if (FIRST_PERSON.has(word.stem)) return false;
-  if (!replaced || !PRONOUNS.has(replaced.stem) || personOf(replaced) === personOf(word)) return true;
+  const { line, source, places } = alignment;
+  const word = line.words[run[0] as number] as Word;
+  const isOtherPerson = (other: Word, place: number) =>
+    PERSONAL.has(other.stem) && personOf(other) !== personOf(word) && !places.includes(place);
+  if (FIRST_PERSON.has(word.stem) || (PERSONAL.has(word.stem) && source.words.some(isOtherPerson))) return false;
+  const replaced = source.words[gapAt(alignment, run).at(-1) ?? -1];
   return (
-    FIRST_PERSON.has(replaced.stem) &&
-    (alignment.source.words.some(isReport) || !PERSONAL.has(word.stem) || !replaced.isQuoted)
+    !replaced ||
+    !PRONOUNS.has(replaced.stem) ||
+    FIRST_PERSON.has(replaced.stem) ||
+    personOf(replaced) === personOf(word)
   );
 }
 
 /** Accounts for each word that the source does not have in that place, and gives it a place where it has one. */
 export function objectToAdditions(alignment: Alignment, setting: Setting): Objection {
+  const { line, source, places } = alignment;
+  // Two moves can swap two names or numbers, so a sentence gets one.
   let hasMoved = false;
   for (const run of looseRuns(alignment)) {
-    const words = run.map((at) => alignment.line.words[at] as Word);
+    const words = run.map((at) => line.words[at] as Word);
     const first = words[0] as Word;
-    if (first.key === 'be') continue;
-    if (PRONOUNS.has(first.stem)) {
-      if (fitsPronoun(alignment, run)) continue;
-    } else if (completesName(alignment, run, setting) || namesPronoun(alignment, run, setting)) {
-      continue;
-    } else if (!hasMoved && movesWhole(alignment, run)) {
-      hasMoved = true;
-      continue;
-    }
-    return `the source does not have "${words.map((word) => word.text).join(' ')}" there`;
+    const objection = `the source does not have "${words.map((word) => word.text).join(' ')}" there`;
+    if (PRONOUNS.has(first.stem) && !fitsPronoun(alignment, run)) return objection;
+    if (first.key === 'be' || PRONOUNS.has(first.stem)) continue;
+
+    const isMove = source.words.some((word, place) => word.key === first.key && !places.includes(place));
+    const mayMove = !(isMove && hasMoved);
+    if (mayMove && completesName(alignment, run, setting)) hasMoved ||= isMove;
+    else if (namesPronoun(alignment, run, setting)) continue;
+    else if (mayMove && movesWhole(alignment, run)) hasMoved = true;
+    else return objection;
   }
   return undefined;
 }

@@ -20,7 +20,10 @@ const SKIP = 0.05;
 export function means(word: Word, source: Word, words: Word[]): boolean {
   if (word.key === source.key)
     return !(word.isName && source.isName) || word.text.replace(/s$/, '') === source.text.replace(/s$/, '');
-  if (SAYING.has(word.stem) && word.kind === 'verb') return isReport(source);
+  if (SAYING.has(word.stem) && isReport(word) && isReport(source)) {
+    // Adding jobs and writing a book are not saying, so one of the two must be a verb that always is.
+    return [word, source].some(({ stem }) => /^(?:say|tel|according)$/.test(stem));
+  }
   // "Said it would" reports a plain "will".
   return word.text === 'will' && source.text === 'would' && words.some(isReport);
 }

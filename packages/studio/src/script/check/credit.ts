@@ -1,6 +1,6 @@
-import { frameLength, opening } from './forms.ts';
 import { SAYING } from './lexicon.ts';
-import type { Word } from './words.ts';
+import { frameLength } from './speaker.ts';
+import { opening, type Word } from './words.ts';
 
 const OUTLET =
   /\b(?:bbc|npr|cnn|cnbc|abc|cbs|nbc|pbs|afp|ap|reuters|bloomberg|guardian|jazeera|politico|axios|economist|verge|wired|technica|techcrunch|news|times|post|journal|tribune|herald|gazette|courier|chronicle|telegraph|press|weekly|media)$/;

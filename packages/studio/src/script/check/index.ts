@@ -1,6 +1,7 @@
 import { withWeekdays } from './days.ts';
 import { readPassage } from './passage.ts';
 import { support } from './support.ts';
+import { keyOf } from './words.ts';
 
 export { splitSentences } from './sentences.ts';
 
@@ -17,7 +18,7 @@ export interface Verdict {
 }
 
 const keysOf = (names: string[]) =>
-  new Set(readPassage(names.join('\n')).flatMap(({ words }) => words.map((word) => word.key)));
+  new Set(readPassage(names.join('\n')).flatMap(({ tokens }) => tokens.map((token) => keyOf(token.text))));
 
 /** Whether a line says only what its evidence says. When in doubt, it does not. */
 export function checkLine(line: string, evidence: string, { names = [], publishedAt }: Context = {}): Verdict {

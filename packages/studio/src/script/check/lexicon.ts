@@ -17,6 +17,7 @@ export const AUXILIARIES = new Set([...BE, ...words('have has had having do does
 
 export const MODALS = stems('may might could would will can should must shall');
 export const SUBORDINATORS = stems('after before because if unless until since when once whether despite');
+export const PARTICLES = stems('up out off back');
 export const FIRST_PERSON = stems('i we my our');
 export const PERSONAL = stems('he she his her him');
 export const PRONOUNS = new Set([...FIRST_PERSON, ...PERSONAL, ...stems('it its they their them')]);
@@ -43,7 +44,7 @@ export const BOUNDS = stems('about nearly over under upto atleast estimated');
 export const CONDITIONS = stems('if unless provided assuming whether pending depending except');
 
 /** Plain verbs of saying: any of them may stand for any verb of report. */
-export const SAYING = stems('say tell add state report write note announce explain according continue');
+export const SAYING = stems('say tell add state report write note announce explain according');
 export const REPORTING = new Set([
   ...SAYING,
   ...stems('claim allege warn argue insist caution admit acknowledge assert contend maintain testify stress complain'),
@@ -63,8 +64,8 @@ export const PHRASES: ReadonlyMap<string, string> = new Map(
   `more than=over, less than=under, fewer than=under, up to=upto, as many as=upto, as much as=upto, at least=atleast,
   per cent=percent, went up=rose, gone up=risen, go up=rise, goes up=rises, going up=rising, went down=fell, gone down=fallen,
   go down=fall, goes down=falls, prior to=before, due to=because, because of=because, in order to=to, as well as=and,
-  as long as=if, subject to=if, according to=according, united states=usa, united kingdom=uk, european union=eu,
-  united nations=un, artificial intelligence=ai, chief executive=ceo, not only=also, shut down=shut, ruled out=excluded, rule out=exclude, rules out=excludes, ruling out=excluding, no one=nobody`
+  as long as=if, subject to=if, according to=according, according to their=by, united states=usa, united kingdom=uk, european union=eu,
+  united nations=un, artificial intelligence=ai, chief executive=ceo,  shut down=shut, ruled out=excluded, rule out=exclude, rules out=excludes, ruling out=excluding, no one=nobody`
     .split(/,\s+/)
     .map((pair) => pair.split('=') as [string, string]),
 );

@@ -1,7 +1,7 @@
 import { type Alignment, type Objection, pairsOf } from './align.ts';
 import { type Parse, phraseEnd, span, verbStart } from './grammar.ts';
-import { BOUNDS, CONDITIONS, HEDGES, LIMITERS, NEGATIONS, RELATIVES, SUBORDINATORS } from './lexicon.ts';
-import { isAttached, isReport, type Word } from './words.ts';
+import { BOUNDS, CONDITIONS, HEDGES, LIMITERS, NEGATIONS, PARTICLES, RELATIVES, SUBORDINATORS } from './lexicon.ts';
+import { isAttached, isReport, isVerb, type Word } from './words.ts';
 
 const isOperator = (word: Word) =>
   !word.isName && (NEGATIONS.has(word.stem) || HEDGES.has(word.stem)) && !(word.text === 'may' && word.kind === 'noun');
@@ -22,9 +22,9 @@ function reachOf({ words }: Parse, operator: number): number[] {
 /** The words that a verb of report puts in someone's mouth. */
 function claimOf({ words }: Parse, verb: number): number[] {
   const isAside = RELATIVES.has(words[verbStart(words, verb)]?.link ?? '');
-  const end = span(verb + 1, words.length).find(
-    (at) => isReport(words[at] as Word) || (isAside && words[at]?.afterPause),
-  );
+  const firstVerb = span(verb + 1, words.length).find((at) => words[at]?.kind === 'verb');
+  const isNewReport = (at: number) => at !== firstVerb && isReport(words[at] as Word);
+  const end = span(verb + 1, words.length).find((at) => isNewReport(at) || (isAside && words[at]?.afterPause));
   return span(verb + 1, end ?? words.length);
 }
 
@@ -36,57 +36,88 @@ function isCondition(words: Word[], at: number): boolean {
   return CONDITIONS.has(stem);
 }
 
-function objectToDropping({ source }: Alignment, kept: Set<number | undefined>, at: number): Objection {
-  const { words, owners, subjects } = source;
-  const word = words[at] as Word;
-  const next = words[at + 1];
-  const keepsAny = (places: number[]) => places.some((place) => kept.has(place));
-  const keepsVerb = (places: number[]) => keepsAny(places.filter((place) => words[place]?.kind === 'verb'));
-  const keepsOwner = owners[at] !== undefined && kept.has(owners[at]);
+/** A source word that the line leaves out, and the positions of those that it keeps. */
+interface Cut {
+  source: Parse;
+  at: number;
+  word: Word;
+  next: Word | undefined;
+  keepsAny(places: (number | undefined)[]): boolean;
+  keepsVerb(places: (number | undefined)[]): boolean;
+}
 
-  if (isReport(word) && keepsVerb(claimOf(source, at))) {
-    const speaker = subjects.get(at) ?? [];
-    const isSaidAlready = span(0, at).some(
-      (verb) =>
-        kept.has(verb) && isReport(words[verb] as Word) && subjects.get(verb)?.some((place) => speaker.includes(place)),
-    );
-    if (!isSaidAlready) return 'it leaves out who said so';
-  }
-  if (isOperator(word)) {
-    const reach = reachOf(source, at);
-    const governs =
-      word.kind === 'noun' && !NEGATIONS.has(word.stem) ? next?.link === 'that' || next?.preposition === 'to' : true;
-    if (governs && (keepsVerb(reach) || (keepsOwner && keepsAny(reach)))) return `it leaves out "${word.text}"`;
-  }
-  if (isCondition(words, at)) {
-    const verbBefore = words.slice(0, at).findLastIndex((other) => other.kind === 'verb');
-    const opensClause = verbBefore < 0 || word.link !== '';
-    const bearsOn = opensClause ? span(at, words.length) : [verbBefore, owners[at - 1] ?? -1, ...reachOf(source, at)];
-    if (keepsVerb(bearsOn)) return `it leaves out the condition "${word.text}"`;
-  }
+/** A small word on which the words beside it turn: "no", "or", "against", "more than". */
+function dropsPivot({ at, word, next, keepsAny }: Cut): boolean {
+  const keepsNext = keepsAny([at + 1]) && !next?.afterPause;
+  if (word.text === 'or') return keepsNext || (keepsAny([at - 1]) && !word.afterPause);
+  if (/^(?:no|not|never|nobody|upto|atleast)$/.test(word.text)) return keepsNext;
+  const isPivot =
+    NEGATIONS.has(word.stem) || CONDITIONS.has(word.stem) || BOUNDS.has(word.key) || word.kind === 'joint';
+  return isPivot && !PARTICLES.has(word.stem) && keepsNext && keepsAny([at - 1]);
+}
+
+function dropsSpeaker({ source, at, word, next, keepsAny, keepsVerb }: Cut): boolean {
+  if (!isReport(word)) return false;
+  const { words, subjects } = source;
+  const claim = next || !/^sa(?:id|ys?)$/.test(word.text) ? claimOf(source, at) : span(0, at);
+  const speaker = subjects.get(at) ?? [];
+  const hasSameSpeaker = (verb: number) =>
+    isReport(words[verb] as Word) && subjects.get(verb)?.some((place) => speaker.includes(place));
+  const keepsClaim = keepsVerb(span(0, words.length)) ? keepsVerb(claim) : keepsAny(claim);
+  return keepsClaim && !keepsAny(span(0, at).filter(hasSameSpeaker));
+}
+
+function dropsOperator({ source, at, word, next, keepsAny, keepsVerb }: Cut): boolean {
+  const isMereNoun =
+    word.kind === 'noun' && !NEGATIONS.has(word.stem) && next?.link !== 'that' && next?.preposition !== 'to';
+  if (!isOperator(word) || isMereNoun) return false;
+  const reach = reachOf(source, at);
+  return keepsVerb(reach) || (keepsAny([source.owners[at]]) && keepsAny(reach));
+}
+
+function dropsCondition({ source, at, word, keepsVerb }: Cut): boolean {
+  const { words, owners } = source;
+  if (!isCondition(words, at)) return false;
+  const verbBefore = words.slice(0, at).findLastIndex(isVerb);
+  const opensClause = verbBefore < 0 || word.link !== '';
+  return keepsVerb(opensClause ? span(at, words.length) : [verbBefore, owners[at - 1], ...reachOf(source, at)]);
+}
+
+/** "Former" before a title, "about" before a number, "two of" before a group. */
+function dropsLimit({ source, at, word, next, keepsAny }: Cut): boolean {
+  if (!next) return false;
+  const isPartOf = next.preposition === 'of' && (word.kind === 'number' || LIMITERS.has(word.stem));
   const limits =
-    LIMITERS.has(word.stem) ||
-    (word.kind === 'number' && next?.preposition === 'of') ||
-    (BOUNDS.has(word.key) && next?.kind === 'number');
-  const isLimited = next && (isAttached(next) || next.preposition === 'of' || next.kind === 'number');
-  return limits && isLimited && keepsAny(span(at + 1, phraseEnd(words, at + 1)))
-    ? `it leaves out "${word.text}"`
-    : undefined;
+    isPartOf || (LIMITERS.has(word.stem) && isAttached(next)) || (BOUNDS.has(word.key) && next.kind === 'number');
+  return limits && keepsAny(span(at + 1, phraseEnd(source.words, at + 1)));
+}
+
+const LOSSES = [dropsSpeaker, dropsPivot, dropsOperator, dropsCondition, dropsLimit];
+
+/** A negation or hedge that is kept must still bear on the same words. */
+function objectToShift(alignment: Alignment): Objection {
+  const { source, places } = alignment;
+  for (const { at, place, original } of pairsOf(alignment)) {
+    const next = places[at + 1];
+    if (!isOperator(original) || original.kind === 'noun' || next === undefined || next <= place + 1) continue;
+    const skipsVerb = source.words.slice(place + 1, next).some(isVerb);
+    if (skipsVerb || !reachOf(source, place).includes(next)) return `"${original.text}" belongs to other words`;
+  }
+  return undefined;
 }
 
 /** Nothing may be left out that denies, doubts, limits or attributes what is kept. */
 export function objectToOmissions(alignment: Alignment): Objection {
   const { source, places } = alignment;
   const kept = new Set(places.filter((place) => place !== undefined));
-  for (const at of span(0, source.words.length)) {
-    const objection = kept.has(at) ? undefined : objectToDropping(alignment, kept, at);
-    if (objection) return objection;
+  const keepsAny: Cut['keepsAny'] = (some) => some.some((place) => kept.has(place ?? -1));
+  const keepsVerb: Cut['keepsVerb'] = (some) =>
+    keepsAny(some.filter((place) => source.words[place ?? -1]?.kind === 'verb'));
+  for (const [at, word] of source.words.entries()) {
+    if (kept.has(at)) continue;
+    const cut = { source, at, word, next: source.words[at + 1], keepsAny, keepsVerb };
+    const loss = LOSSES.find((drops) => drops(cut));
+    if (loss) return loss === dropsSpeaker ? 'it leaves out who said so' : `it leaves out "${word.text}"`;
   }
-  for (const { at, place, original } of pairsOf(alignment)) {
-    const next = places[at + 1];
-    if (!isOperator(original) || original.kind === 'noun' || next === undefined || next <= place + 1) continue;
-    const skipsVerb = span(place + 1, next).some((skipped) => source.words[skipped]?.kind === 'verb');
-    if (skipsVerb || !reachOf(source, place).includes(next)) return `"${original.text}" belongs to other words`;
-  }
-  return undefined;
+  return objectToShift(alignment);
 }

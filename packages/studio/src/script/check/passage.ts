@@ -1,9 +1,14 @@
-import { formsOf, frameLength, opening, speakerFirst } from './forms.ts';
-import { type Parse, parse } from './grammar.ts';
+import { formsOf } from './forms.ts';
+import type { Parse } from './grammar.ts';
+import { CONDITIONS, HEDGES, NEGATIONS, REPORTING } from './lexicon.ts';
+import { parse } from './parse.ts';
 import { splitSentences } from './sentences.ts';
+import { frameLength, speakerFirst } from './speaker.ts';
 import { stem } from './stem.ts';
 import { QuoteTracker, type Token, tokenize } from './tokens.ts';
-import { type Word, wordsOf } from './words.ts';
+import { opening, type Word, wordsOf } from './words.ts';
+
+const QUALIFIERS = [NEGATIONS, HEDGES, CONDITIONS, REPORTING];
 
 /** A sentence of a text. Its grammar is worked out only when it is asked for. */
 export class Sentence {
@@ -30,6 +35,20 @@ export class Sentence {
   get forms(): Parse[] {
     this.#forms ??= formsOf(this.words).map(parse);
     return this.#forms;
+  }
+
+  /** Its forms, then those without its asides. An aside that qualifies the sentence, as "(allegedly)" does, stays. */
+  *readings(): Generator<Parse> {
+    yield* this.forms;
+    const qualifies = (token: Token, at: number) => {
+      const isAtEdge = !this.tokens[at - 1]?.isAside || !this.tokens[at + 1]?.isAside || token.text === 'not';
+      return token.isAside && isAtEdge && QUALIFIERS.some((stems) => stems.has(stem(token.text)));
+    };
+    if (!this.tokens.some((token) => token.isAside) || this.tokens.some(qualifies)) return;
+    const rest = this.tokens.map((token, at) =>
+      this.tokens[at - 1]?.isAside ? { ...token, afterPause: false } : token,
+    );
+    yield* formsOf(speakerFirst(wordsOf(rest.filter((token) => !token.isAside)))).map(parse);
   }
 }
 

@@ -1,6 +1,6 @@
 import { type Alignment, type Objection, pairsOf } from './align.ts';
 import { phraseEnd, phraseStart, span } from './grammar.ts';
-import { CONTAINERS, PRONOUNS, SUBORDINATORS, TIMES } from './lexicon.ts';
+import { CONTAINERS, RELATIVES, SUBORDINATORS, TIMES } from './lexicon.ts';
 import { descriptionAt, standsIn } from './referents.ts';
 import { isPastForm } from './stem.ts';
 import { isAttached, isNominal, isReport, type Word } from './words.ts';
@@ -16,16 +16,24 @@ function isUncut({ at, place }: Pair, { places, source }: Alignment): boolean {
   return start < place && span(start, place).every((earlier) => places[at - (place - earlier)] === earlier);
 }
 
+/** "Ruiz, a baker accused of fraud, left" as "Ruiz left". */
+function skipsOnlyAside({ at, place, original }: Pair, { line, source, places }: Alignment): boolean {
+  const isOpeningKept = span(0, at).every(
+    (earlier) => places[earlier] === earlier && line.words[earlier]?.kind !== 'verb',
+  );
+  const [first, ...rest] = source.words.slice(at, place);
+  const opensClause = (word: Word) =>
+    word.afterPause && (word.kind === 'verb' || (!!word.link && !RELATIVES.has(word.link)));
+  const isSubject = !source.words[0]?.preposition && !TIMES.has(source.words[0]?.stem ?? '');
+  return isOpeningKept && isSubject && original.afterPause && !!first?.afterPause && !rest.some(opensClause);
+}
+
 const keepsSubject: Rule = (pair, alignment) => {
   const { line, source, places } = alignment;
   const [own, original] = [line.subjects.get(pair.at), source.subjects.get(pair.place)];
-  if (!own?.length || !original || isUncut(pair, alignment)) return true;
+  if (!own?.length || !original || isUncut(pair, alignment) || skipsOnlyAside(pair, alignment)) return true;
   if (own.some((at) => original.includes(places[at] ?? -1))) return true;
-  if (own.every((at) => places[at] === undefined))
-    return (
-      own.some((at) => PRONOUNS.has(line.words[at]?.stem ?? '')) ||
-      (places[Math.max(...own) + 1] !== undefined && original.includes(places[Math.max(...own) + 1] ?? -1))
-    );
+  if (own.every((at) => places[at] === undefined)) return own.some((at) => line.words[at]?.kind === 'pronoun');
   // "Ruiz spoke and she left" may be told as "Ruiz left".
   const topic = [...source.subjects.values()][0] ?? [];
   const isPronoun = original.some((place) => source.words[place]?.kind === 'pronoun');
@@ -134,7 +142,7 @@ function objectToEquation({ line, source, places }: Alignment): Objection {
     if (word.key !== 'be' || places[at] !== undefined) continue;
     const after = places.slice(at).find((place) => place !== undefined);
     const before = places.slice(0, at).findLast((place) => place !== undefined);
-    if (after === undefined || !isNominal(source.words[after] as Word)) continue;
+    if (after === undefined || at === 0 || !isNominal(source.words[after] as Word)) continue;
     const isBeside =
       before !== undefined &&
       (before === after - 1 || descriptionAt(source.words, after).includes(source.words[before] as Word));

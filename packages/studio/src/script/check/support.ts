@@ -1,13 +1,15 @@
 import { objectToAdditions, type Setting } from './additions.ts';
 import { type Alignment, align, type Objection } from './align.ts';
 import { withoutCredit } from './credit.ts';
-import { formsOf, frameLength, opening, speakerFirst } from './forms.ts';
-import { type Parse, parse, span, verbStart } from './grammar.ts';
+import { formsOf } from './forms.ts';
+import { type Parse, span, verbStart } from './grammar.ts';
 import { objectToOmissions } from './omissions.ts';
+import { parse } from './parse.ts';
 import { quotationsIn, readPassage, type Sentence, withSpeaker } from './passage.ts';
 import { topicOf } from './referents.ts';
 import { objectToRoles } from './roles.ts';
-import { isNominal, type Word } from './words.ts';
+import { frameLength, speakerFirst } from './speaker.ts';
+import { isNominal, opening, type Word } from './words.ts';
 
 /** The sentences of the passage that a line rests on, or why it rests on none. */
 export type Finding = { rests: number[]; reason?: undefined } | { rests?: undefined; reason: string };
@@ -19,7 +21,7 @@ const LONGEST_SENTENCE = 200;
 function objectTo(line: Parse, source: Parse, setting: Setting): Objection {
   const alignment: Alignment = { line, source, places: align(line.words, source.words) };
   const objection = objectToAdditions(alignment, setting) ?? objectToOmissions(alignment) ?? objectToRoles(alignment);
-  const hasFooting = alignment.places.some((place) => place !== undefined);
+  const hasFooting = alignment.places.filter((place) => place !== undefined).length > 1;
   return objection ?? (hasFooting ? undefined : 'it states nothing from the source');
 }
 
@@ -37,12 +39,13 @@ function supportWhole(words: Word[], passage: Sentence[], credits: Set<string>):
   let reason: Objection;
   for (const index of nearest(words, passage)) {
     const quoted = withSpeaker(passage, index);
-    const sources = quoted ? [quoted.form] : (passage[index]?.forms ?? []);
-    for (const [line, source] of forms.flatMap((line) => sources.map((source) => [line, source] as const))) {
-      const drawsOn = new Set([index, quoted?.from ?? index]);
-      const objection = objectTo(line, source, { passage, index: Math.max(...drawsOn), credits, drawsOn });
-      if (!objection) return { rests: [...drawsOn] };
-      reason ??= objection;
+    for (const source of quoted ? [quoted.form] : (passage[index]?.readings() ?? [])) {
+      for (const line of forms) {
+        const drawsOn = new Set([index, quoted?.from ?? index]);
+        const objection = objectTo(line, source, { passage, index: Math.max(...drawsOn), credits, drawsOn });
+        if (!objection) return { rests: [...drawsOn] };
+        reason ??= objection;
+      }
     }
   }
   return { reason: reason ?? 'the source says nothing like it' };

@@ -53,7 +53,9 @@ function isMissedVerb(tokens: Token[], tags: string[], at: number): boolean {
 export function tagsOf(tokens: Token[]): string[] {
   const isTitleCase = tokens.filter((token) => token.isCapitalized).length > tokens.length * 0.7;
   const tags = guessTags(tokens).map((tag, at, guessed) => {
-    const isName = at > 0 && tokens[at]?.isCapitalized && !tokens[at]?.afterPause && !isTitleCase;
+    const isInside = at > 0 && !tokens[at]?.afterPause && !isTitleCase;
+    const isName =
+      tokens[at]?.isCapitalized && (isInside || /^(?:said|says|reports)$/.test(tokens[at + 1]?.text ?? ''));
     if (isName && tag === 'VERB') return 'PROPN';
     return isMissedVerb(tokens, guessed, at) ? 'VERB' : tag;
   });

@@ -9,6 +9,8 @@ export interface Token {
   /** A comma, dash, bracket or the like comes before it. */
   afterPause: boolean;
   isQuoted: boolean;
+  /** It stands in brackets or between dashes. */
+  isAside: boolean;
 }
 
 const PIECE =
@@ -20,7 +22,11 @@ const SPLIT_FIGURE = new RegExp(
   'gi',
 );
 
+const ASIDE = /\([^()]{1,300}\)|(?:—| [–-]{1,2} )[^—–]{1,300}?(?:—| [–-]{1,2} )/g;
+const MOST_ASIDES = 8;
+
 const pairs = (list: string) => new Map(list.split(/,\s+/).map((pair) => pair.split('=') as [string, string]));
+const PHRASE_OPENERS = new Set([...PHRASES.keys()].map((phrase) => phrase.split(' ')[0]));
 const SIGNS = pairs('$=dollars, £=pounds, €=euros, ¥=yen, ₹=rupees, %=percent, &=and');
 const CONTRACTED = pairs("won't=will not, can't=can not, cannot=can not, shan't=shall not, let's=let us");
 const ENDINGS = pairs("n't=not, 're=are, 've=have, 'll=will, 'd=would, 'm=am, 's=is");
@@ -70,7 +76,8 @@ function joinPhrases(tokens: Token[]): Token[] {
         .slice(at, at + length)
         .map(({ text }) => text)
         .join(' ');
-    const length = [3, 2].find((length) => at + length <= tokens.length && PHRASES.has(phraseOf(length)));
+    const lengths = PHRASE_OPENERS.has(token.text) ? [3, 2] : [];
+    const length = lengths.find((length) => at + length <= tokens.length && PHRASES.has(phraseOf(length)));
     joined.push(length ? { ...token, text: PHRASES.get(phraseOf(length)) ?? '' } : token);
     at += (length ?? 1) - 1;
   }
@@ -93,6 +100,9 @@ function orderDates(tokens: Token[]): Token[] {
 
 export function tokenize(written: string, quotes: QuoteTracker): Token[] {
   const sentence = written.replace(SPLIT_FIGURE, '$1');
+  const asides = [...sentence.matchAll(ASIDE)]
+    .slice(0, MOST_ASIDES)
+    .map(({ 0: aside, index }) => [index, index + aside.length] as const);
   const tokens: Token[] = [];
   let afterPause = false;
   for (const match of sentence.matchAll(PIECE)) {
@@ -116,7 +126,8 @@ export function tokenize(written: string, quotes: QuoteTracker): Token[] {
       const { texts, isPossessive } = word ? expand(word) : { texts: [plain ?? ''], isPossessive: false };
       for (const [index, text] of texts.entries()) {
         const isCapitalized = index === 0 && /\p{Lu}/u.test(word ?? '');
-        tokens.push({ text, isCapitalized, isPossessive, afterPause, isQuoted: quotes.isOpen });
+        const isAside = asides.some(([start, end]) => start < match.index && match.index < end);
+        tokens.push({ text, isCapitalized, isPossessive, afterPause, isQuoted: quotes.isOpen, isAside });
         afterPause = false;
       }
     } else {

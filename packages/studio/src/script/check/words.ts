@@ -28,6 +28,13 @@ const KINDS: Record<string, Word['kind']> = {
   CCONJ: 'joint',
 };
 
+export const PLAIN = { afterPause: false, link: '', preposition: '' };
+
+/** The same words, with the first one joined differently to what precedes it. */
+export const opening = (words: Word[], change: Partial<Word>) =>
+  words.map((word, at) => (at === 0 ? { ...word, ...change } : word));
+
+export const isVerb = (word: Word) => word.kind === 'verb';
 export const isNominal = ({ kind }: Word) => kind !== 'verb' && kind !== 'adverb' && kind !== 'joint';
 
 /** It goes on with the noun phrase of the word before. */
@@ -69,7 +76,7 @@ function kindOf(token: Token, tag: string, before: typeof NOTHING_BEFORE, previo
   return KINDS[tag] ?? (tag === 'NOUN' || tag === 'PROPN' ? 'noun' : 'modifier');
 }
 
-function keyOf(text: string): string {
+export function keyOf(text: string): string {
   if (lexicon.AUXILIARIES.has(text)) return lexicon.BE.has(text) ? 'be' : text.startsWith('h') ? 'have' : 'do';
   if (text === 'following') return 'after';
   const root = /\d/.test(text) ? text : stem(text);
@@ -83,7 +90,8 @@ export function wordsOf(tokens: Token[]): Word[] {
   let before = { ...NOTHING_BEFORE };
   for (const [at, token] of tokens.entries()) {
     const { text } = token;
-    if (token.afterPause) before = { ...before, preposition: '', afterPause: true };
+    if (token.afterPause)
+      before = { ...before, preposition: '', link: before.link === 'so' ? '' : before.link, afterPause: true };
     const helped = lexicon.AUXILIARIES.has(text) ? helpedVerb(tokens, tags, at) : undefined;
     const isLetter = text === 'a' && token.isCapitalized && at > 0 && !token.afterPause && !token.isQuoted;
     if (helped !== undefined) helpers.set(helped, text);
@@ -92,7 +100,9 @@ export function wordsOf(tokens: Token[]): Word[] {
     else if (lexicon.LINKS.has(text) || lexicon.RELATIVES.has(text)) before.link = text;
     else if (!lexicon.PADDING.has(text)) {
       const helper = helpers.get(at);
-      const kind = helper ? 'verb' : kindOf(token, tags[at] ?? '', before, words.at(-1));
+      const isBound = lexicon.BOUNDS.has(keyOf(text)) && /^\d/.test(tokens[at + 1]?.text ?? '');
+      const tag = isBound ? 'ADJ' : (tags[at] ?? '');
+      const kind = helper ? 'verb' : kindOf(token, tag, before, words.at(-1));
       const isName = token.isCapitalized && kind !== 'pronoun' && (at > 0 || tags[at] === 'PROPN');
       const isPassive = lexicon.BE.has(helper ?? '') && isPastForm(text);
       words.push({

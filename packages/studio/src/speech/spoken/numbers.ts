@@ -14,6 +14,8 @@ const POWER = pattern(String.raw`(?<=\d)(?:\^(?<plain>-?\d+)|(?<raised>⁻?[⁰�
 const DOTTED_THOUSANDS = pattern(String.raw`${START}\d{1,3}(?:\.\d{3}){2,5}(?!\d)`);
 const ANY_NUMBER = pattern(NUMBER);
 
+const SCORE_AFTER = /^\d+ (?:win|victory|defeat|loss|lead|draw|tie|record|vote|ruling|decision|series)\b/;
+const SCORE_BEFORE = /\b(?:won|lost|drew|led|trailed|beat(?: \p{Lu}\p{L}+){1,3}) \d$/u;
 const YEAR_CUE =
   /\b(?:in|since|until|by|from|of|the|early|late|mid|year|before|after|during|its|his|her|their|an?)[ -]$/i;
 const COUNTED =
@@ -41,7 +43,8 @@ export function sayArithmetic(text: string): string {
   said = rewrite(said, FRACTION, ({ whole, top, bottom }) => sayFraction(whole, Number(top), Number(bottom)));
   said = rewrite(said, ORDINAL, ({ figure = '' }) => ordinal(figure));
   said = rewrite(said, POWER, ({ plain, raised = '' }) => ` to the power of ${plain ?? raised.normalize('NFKC')}`);
-  said = rewrite(said, RANGE, (_, { before }) => {
+  said = rewrite(said, RANGE, (_, { before, after }) => {
+    if (SCORE_AFTER.test(after) || SCORE_BEFORE.test(before)) return '\u2013';
     if (/\p{L}-?[\d.]+$/u.test(before)) return ' ';
     return /between [\d.,]+$/i.test(before) ? ' and ' : ' to ';
   });

@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import * as fc from 'fast-check';
+import { phonemize } from 'phonemizer';
+import { loadPronunciations, spokenForm } from '../../src/speech/spoken/index.ts';
+import { scratchDir } from '../support/folders.ts';
+
+const SAYINGS: Record<string, Record<string, string>> = {
+  money: {
+    'a $2.3 billion grant': 'a two point three billion dollar grant',
+    'an estimated $5 million in damage': 'an estimated five million dollars in damage',
+    '$40M, £20m, €3.2 million': 'forty million dollars, twenty million pounds, three point two million euros',
+    '$0.075': 'zero point zero seven five dollars',
+    '$0.75 or $1 or £4.99': 'seventy-five cents or one dollar or four pounds and ninety-nine pence',
+    '$5-10 million': 'five to ten million dollars',
+    'between $5 and $10 million': 'between five and ten million dollars',
+    'from $500 to $2 million': 'from five hundred dollars to two million dollars',
+    'Rs 500 crore, C$4bn': 'five hundred crore rupees, four billion Canadian dollars',
+    '3,50 € and €1.250.000': 'three euros and fifty cents and one million two hundred fifty thousand euros',
+    '$10/month': 'ten dollars per month',
+  },
+  numbers: {
+    '1234 people in 1905': 'one thousand two hundred thirty-four people in nineteen oh five',
+    'the 21st, 2 3/4, 1½': 'the twenty-first, two and three quarters, one and a half',
+    '5-10% and -3': 'five to ten percent and minus three',
+    'a 2-1 win': 'a two-one win',
+    'Call 555-0199': 'Call five five five, zero one nine nine',
+  },
+  'dates and times': {
+    'Jan. 5': 'January fifth',
+    '2026-03-04': 'March fourth, twenty twenty-six',
+    'on 7 October': 'on the seventh of October',
+    "the 1990s, the '80s, 1914–1918": 'the nineteen nineties, the eighties, nineteen fourteen to nineteen eighteen',
+    '9:30 p.m. ET, 24/7': 'nine thirty P.M Eastern, twenty-four seven',
+    'at 5 p.m. The end': 'at five P.M. The end',
+  },
+  units: {
+    'a 10 km walk at -5°C': 'a ten kilometer walk at minus five degrees Celsius',
+    '5m people, 5m long': 'five million people, five meters long',
+    '1 kg at 60mph': 'one kilogram at sixty miles per hour',
+  },
+  names: {
+    'Sen. Lee of St. Louis, on Main St. today': 'Senator Lee of Saint Louis, on Main Street today',
+    'Gov. Ruiz (D-Minn.), No. 2': 'Governor Ruiz (Democrat of Minnesota), number two',
+    'World War II, Charles III, Malcolm X': 'World War two, Charles the third, Malcolm X',
+    'WHO, NATO and the US': 'W.H.O, Nato and the U.S',
+    'GPT-4o, H5N1, iOS 17.4.1': 'G.P.T four O, H five N one, eye O.S seventeen point four point one',
+    'THIS IS NOT A DRILL SAYS FBI': 'this is not a drill says F.B.I',
+    'Xi Jinping': 'Shee Jin-ping',
+  },
+  markup: {
+    '<speak>Good morning.</speak>': 'Good morning.',
+    '**Host:** Rates *fell*. 🎉': 'Rates fell.',
+    'See https://www.example.com/a?b=1.': 'See example dot com.',
+    'Write to jo@example.org': 'Write to jo at example dot org',
+    '## Markets\nStocks rose.': 'Markets. Stocks rose.',
+  },
+};
+
+for (const [kind, sayings] of Object.entries(SAYINGS)) {
+  test(`${kind}: said as a newsreader would`, () => {
+    assert.deepEqual(Object.fromEntries(Object.keys(sayings).map((text) => [text, spokenForm(text)])), sayings);
+  });
+}
+
+test('eSpeak names each letter of an initialism, A included, without a pause', async () => {
+  const phrases = await phonemize(spokenForm('the EPA chief'), 'en-us');
+  assert.deepEqual(
+    phrases.map((phrase) => phrase.replace(/[ˈˌ]/g, '')),
+    ['ðɪ iːpiːeɪ tʃiːf'],
+  );
+});
+
+test('no digit or symbol survives any text', async () => {
+  const pieces = [
+    ..."0159$£€%.,:-/'<>&#*@^½²° \n",
+    '00',
+    '2027',
+    'm',
+    'bn',
+    'th',
+    'km',
+    'May ',
+    'pm',
+    'A',
+    'II',
+    '🎉',
+    ' to ',
+  ];
+  const text = fc.oneof(fc.string({ unit: fc.constantFrom(...pieces), maxLength: 24 }), fc.string({ unit: 'binary' }));
+  await fc.assert(
+    fc.property(
+      text,
+      (written) =>
+        /^[\p{L}\p{M} .,;:!?'"()…—-]*$/u.test(spokenForm(written)) && !/undefined|NaN/.test(spokenForm(written)),
+    ),
+    { seed: 3, numRuns: 3000 },
+  );
+});
+
+function listWith(content: string | Uint8Array) {
+  const file = join(scratchDir(), 'names.txt');
+  writeFileSync(file, content);
+  return loadPronunciations(file);
+}
+
+test("the operator's list adds to the built-in one and overrules it, however the file was saved", () => {
+  const list = listWith('\ufeff# Names\r\nSiobhan = shiv-awn\r\n\r\nKyiv = Kee-yiv\r\n');
+  assert.equal(spokenForm("Siobhan's trip to Kyiv and Lviv", list), "shiv-awn's trip to Kee-yiv and Luh-veev");
+});
+
+test('a list that cannot be used is named, with the cause', () => {
+  assert.throws(() => listWith('Siobhan = shiv-awn\nKyiv Keev'), /names\.txt, line 2/);
+  assert.throws(() => listWith(Buffer.from('\ufeffA = b', 'utf16le')), /not UTF-8/);
+  assert.throws(() => loadPronunciations(join(scratchDir(), 'absent.txt')), /Cannot read the pronunciation list/);
+});
