@@ -10,8 +10,12 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // A real server answers when it likes, so its replies cannot be wrapped in `act`.
 beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
-// Lets the player's last events land before Jest takes the modules away.
-afterAll(() => new Promise((resolve) => setTimeout(resolve, 100)));
+
+// Toasts and retries outlast the tests, and must not fire after Jest has taken the modules away.
+const timeouts = jest.spyOn(globalThis, 'setTimeout');
+afterAll(() => {
+  for (const { value } of timeouts.mock.results) clearTimeout(value);
+});
 
 export const SERVER_URL = process.env.TEST_SERVER_URL ?? '';
 
@@ -26,7 +30,7 @@ export function openApp(session: Session | null, initialUrl = '/', server: strin
   endSession();
   useChosenServer.setState({ url: server });
   if (session) startSession(session);
-  const app = renderRouter('./app', { initialUrl });
+  const app = renderRouter(`${__dirname}/../../app`, { initialUrl });
   // The router's helper stops the clock, which a real server would wait on for ever.
   jest.runOnlyPendingTimers();
   jest.useRealTimers();
