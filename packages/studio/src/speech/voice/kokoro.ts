@@ -12,10 +12,9 @@ export interface Crop {
   endRow: number;
 }
 
-/** Every voice leaves more silence than this before and after its words. */
-const WITHOUT_SILENCE: Crop = { firstRow: 10, endRow: -20 };
+export const UNCROPPED: Crop = { firstRow: 0, endRow: Number.MAX_SAFE_INTEGER };
 
-type Speak = (phonemes: string, voice: VoiceId, crop?: Crop) => Promise<Float32Array>;
+export type Speak = (phonemes: string, voice: VoiceId, crop: Crop) => Promise<Float32Array>;
 
 /** Gives a function from phonemes to samples. It uses one core: a process a core is faster than threads. */
 export async function loadKokoro(model: string): Promise<Speak> {
@@ -24,7 +23,7 @@ export async function loadKokoro(model: string): Promise<Speak> {
   const session = await InferenceSession.create(model, { intraOpNumThreads: 1, enableMemPattern: false });
   const integers = (values: number[], shape: number[]) =>
     new Tensor('int64', BigInt64Array.from(values, BigInt), shape);
-  return async (phonemes, voice, crop = WITHOUT_SILENCE) => {
+  return async (phonemes, voice, crop) => {
     const tokens = tokensOf(phonemes);
     const { waveform } = await session.run({
       input_ids: integers([0, ...tokens, 0], [1, tokens.length + 2]),
@@ -38,7 +37,7 @@ export async function loadKokoro(model: string): Promise<Speak> {
 }
 
 /** A voice has a style for each length of utterance. */
-async function styleOf(voice: VoiceId, tokenCount: number): Promise<Float32Array> {
+export async function styleOf(voice: VoiceId, tokenCount: number): Promise<Float32Array> {
   const styles = new Float32Array(new Uint8Array(await readFile(voiceFile(voice))).buffer);
   return styles.slice(tokenCount * STYLE_SIZE, (tokenCount + 1) * STYLE_SIZE);
 }

@@ -3,7 +3,7 @@ import { phonemize } from 'phonemizer';
 type Respelling = [RegExp, string];
 
 /** Marks that shape the tune of a sentence. eSpeak drops them, so it gets only the words between them. */
-const PUNCTUATION = /([,;:.!?…]+(?=\s|$)|—)/;
+const PUNCTUATION = /([,;:.!?]+(?=\s|$)|[—…])/;
 
 /** eSpeak writes IPA, and Kokoro learnt English in an alphabet with one symbol for each diphthong and affricate. */
 const SHARED: Respelling[] = [

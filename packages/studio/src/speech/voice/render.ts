@@ -1,13 +1,15 @@
 import { encodeMp3, SAMPLE_RATE } from '../../mix/mp3.ts';
 import type { Utterance } from '../types.ts';
 import { isBritish } from '../voices.ts';
-import { loadKokoro } from './kokoro.ts';
+import { type Crop, loadKokoro, type Speak, UNCROPPED } from './kokoro.ts';
 import { level } from './level.ts';
 import { phonemesOf } from './phonemes.ts';
 import { splitPhonemes } from './split.ts';
-import { trim } from './trim.ts';
+import { isCutOff, trim } from './trim.ts';
 
 const BREATH_SEC = 0.15;
+/** Every voice nearly always leaves more silence than this before and after its words. */
+const WITHOUT_SILENCE: Crop = { firstRow: 13, endRow: -22 };
 
 /** Gives a function from spoken words to MP3 frames. */
 export async function loadRenderer(model: string): Promise<(utterance: Utterance) => Promise<Uint8Array>> {
@@ -16,10 +18,15 @@ export async function loadRenderer(model: string): Promise<(utterance: Utterance
     const parts: Float32Array[] = [];
     for (const piece of splitPhonemes(await phonemesOf(spoken, isBritish(voice)))) {
       if (parts.length > 0) parts.push(new Float32Array(BREATH_SEC * SAMPLE_RATE));
-      parts.push(trim(await speak(piece, voice)));
+      parts.push(await sayPiece(speak, piece, voice));
     }
     return parts.length > 0 ? encodeMp3(level(join(parts))) : new Uint8Array();
   };
+}
+
+async function sayPiece(speak: Speak, phonemes: string, voice: Utterance['voice']): Promise<Float32Array> {
+  const samples = await speak(phonemes, voice, WITHOUT_SILENCE);
+  return trim(isCutOff(samples) ? await speak(phonemes, voice, UNCROPPED) : samples);
 }
 
 function join(parts: Float32Array[]): Float32Array {

@@ -3,15 +3,26 @@ import { SAMPLE_RATE } from '../../mix/mp3.ts';
 const WINDOW = SAMPLE_RATE / 100;
 /** 45 dB under the loudest moment, which keeps a faint "f" or "th". */
 const QUIET_POWER_RATIO = 10 ** -4.5;
+const AUDIBLE_POWER_RATIO = 10 ** -3.5;
 const LEAD_IN = WINDOW * 2;
 const TAIL = WINDOW * 3;
 const FADE = WINDOW;
 
-/** The samples without the silence at either end, faded so that the cuts do not click. */
-export function trim(samples: Float32Array): Float32Array {
-  const powers = Array.from({ length: Math.ceil(samples.length / WINDOW) }, (_, index) =>
+function powersOf(samples: Float32Array): number[] {
+  return Array.from({ length: Math.ceil(samples.length / WINDOW) }, (_, index) =>
     samples.subarray(index * WINDOW, (index + 1) * WINDOW).reduce((sum, sample) => sum + sample * sample, 0),
   );
+}
+
+/** Whether the voice is still sounding at either end. */
+export function isCutOff(samples: Float32Array): boolean {
+  const powers = powersOf(samples);
+  return Math.max(powers[0] ?? 0, powers.at(-1) ?? 0) > Math.max(...powers) * AUDIBLE_POWER_RATIO;
+}
+
+/** The samples without the silence at either end, faded so that the cuts do not click. */
+export function trim(samples: Float32Array): Float32Array {
+  const powers = powersOf(samples);
   const floor = Math.max(...powers) * QUIET_POWER_RATIO;
   const isSound = (power: number) => power >= floor;
   const start = Math.max(0, powers.findIndex(isSound) * WINDOW - LEAD_IN);
