@@ -47,7 +47,8 @@ export async function phonemesOf(spoken: string, british: boolean): Promise<stri
   const plain = spoken
     .replace(/[‘’]/g, "'")
     .replace(/["“”]/g, '')
-    .replace(/\s*[()]|\s+[-–](?=\s)/g, ',');
+    .replace(/\s*\(|\s+[-–](?=\s)/g, ', ')
+    .replaceAll(')', ',');
   let phonemes = '';
   for (const [index, part] of plain.split(PUNCTUATION).entries()) {
     const isMark = index % 2 === 1;

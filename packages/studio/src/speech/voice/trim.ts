@@ -4,6 +4,8 @@ const WINDOW = SAMPLE_RATE / 100;
 /** 45 dB under the loudest moment, which keeps a faint "f" or "th". */
 const QUIET_POWER_RATIO = 10 ** -4.5;
 const AUDIBLE_POWER_RATIO = 10 ** -3.5;
+/** The model damps its very first and last samples, so one window would miss a cut. */
+const EDGE_WINDOWS = 3;
 const LEAD_IN = WINDOW * 2;
 const TAIL = WINDOW * 3;
 const FADE = WINDOW;
@@ -17,7 +19,10 @@ function powersOf(samples: Float32Array): number[] {
 /** Whether the voice is still sounding at either end. */
 export function isCutOff(samples: Float32Array): boolean {
   const powers = powersOf(samples);
-  return Math.max(powers[0] ?? 0, powers.at(-1) ?? 0) > Math.max(...powers) * AUDIBLE_POWER_RATIO;
+  return (
+    Math.max(...powers.slice(0, EDGE_WINDOWS), ...powers.slice(-EDGE_WINDOWS)) >
+    Math.max(...powers) * AUDIBLE_POWER_RATIO
+  );
 }
 
 /** The samples without the silence at either end, faded so that the cuts do not click. */

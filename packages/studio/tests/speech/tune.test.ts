@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { test } from 'node:test';
+import { ensureModel, loadOnnxRuntime, modelPath } from '../../src/models/index.ts';
+import { ensureVoiceModel, KOKORO } from '../../src/speech/model.ts';
+import { loadKokoro, styleOf, UNCROPPED } from '../../src/speech/voice/kokoro.ts';
+import { tokensOf } from '../../src/speech/voice/tokens.ts';
+import { isCutOff } from '../../src/speech/voice/trim.ts';
+import { VOICE_SPEEDS } from '../../src/speech/voices.ts';
+import { modelsDir, scratchDir } from '../support/folders.ts';
+
+const PHONEMES = 'ðə bɹˈɪʤ ˈOpənz tədˈA.';
+const speak = await loadKokoro(await ensureVoiceModel({ modelsDir }));
+
+test('the tuned model makes the original model’s audio, to 80 dB', async () => {
+  const { InferenceSession, Tensor } = await loadOnnxRuntime();
+  const original = await InferenceSession.create(await ensureModel(KOKORO, { modelsDir }), { intraOpNumThreads: 1 });
+  const tokens = tokensOf(PHONEMES);
+  for (const voice of ['af_bella', 'bm_george'] as const) {
+    const { waveform } = await original.run({
+      input_ids: new Tensor('int64', BigInt64Array.from([0, ...tokens, 0], BigInt), [1, tokens.length + 2]),
+      style: new Tensor('float32', await styleOf(voice, tokens.length), [1, 256]),
+      speed: new Tensor('float32', [VOICE_SPEEDS[voice]], [1]),
+    });
+    const expected = waveform?.data as Float32Array;
+    const actual = await speak(PHONEMES, voice, UNCROPPED);
+    assert.equal(actual.length, expected.length);
+    const signal = expected.reduce((sum, sample) => sum + sample ** 2, 0);
+    const noise = expected.reduce((sum, sample, index) => sum + (sample - (actual[index] ?? 0)) ** 2, 0);
+    const decibels = 10 * Math.log10(signal / noise);
+    assert.ok(decibels >= 80, `${voice}: ${decibels} dB`);
+  }
+});
+
+test('a crop that reaches into the words is noticed, and one that takes only silence is not', async () => {
+  assert.equal(isCutOff(await speak(PHONEMES, 'af_bella', { firstRow: 13, endRow: -22 })), false);
+  assert.equal(isCutOff(await speak(PHONEMES, 'af_bella', { firstRow: 13, endRow: -65 })), true);
+});
+
+test('a file that is not the voice model is named', async () => {
+  const folder = scratchDir();
+  const path = modelPath(KOKORO, folder);
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, 'not a model');
+  await assert.rejects(ensureVoiceModel({ modelsDir: folder }), ({ message }: Error) => message.includes(path));
+});
