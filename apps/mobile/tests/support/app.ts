@@ -12,10 +12,16 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
 // Toasts and retries outlast the tests, and must not fire after Jest has taken the modules away.
-const timeouts = jest.spyOn(globalThis, 'setTimeout');
-afterAll(() => {
-  for (const { value } of timeouts.mock.results) clearTimeout(value);
+// A Jest spy would not do: the testing library takes one for a fake clock.
+const timeouts: number[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(real, self, args) {
+    const timeout = Reflect.apply(real, self, args);
+    timeouts.push(timeout);
+    return timeout;
+  },
 });
+afterAll(() => timeouts.forEach(clearTimeout));
 
 export const SERVER_URL = process.env.TEST_SERVER_URL ?? '';
 
