@@ -9,9 +9,9 @@ const COSTS = [
   { of: /[,;:—…(]|[.!?] /g, seconds: 0.0254 },
   { of: /\S+/g, seconds: -0.0281 },
 ];
-const LINE_SEC = -0.08;
+const LINE_SEC = 0.05;
 
-/** How long a line's clip is likely to be. */
+/** How long a line's clip is likely to be. The voices keep one pace, so it is the same for all of them. */
 export function estimateSec(text: string, _voice: VoiceId): number {
   const spoken = spokenForm(text);
   if (!/\p{L}/u.test(spoken)) return 0;

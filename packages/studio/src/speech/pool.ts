@@ -2,8 +2,9 @@ import { availableParallelism, totalmem } from 'node:os';
 import { Speaker } from './speaker.ts';
 import type { Utterance } from './types.ts';
 
-const PROCESS_BYTES = 1.2e9;
-const RESERVED_BYTES = 1e9;
+/** A process's own memory at its longest utterance. The weights, which all share, are part of the reserve. */
+const PROCESS_BYTES = 0.8e9;
+const RESERVED_BYTES = 1.6e9;
 const IDLE_MS = 60_000;
 
 /** One process a core, as far as the machine's or the container's memory allows. */
