@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import type { ShowFormat, VoiceId } from '@daybrief/contract';
 import { type Cast, type EpisodeRequest, type Item, openStudio, type Progress, PUBLIC_SCOPE } from '@daybrief/studio';
 import { createFetcher, normalizeAddress, outletName } from '@daybrief/studio/read';
+import { isEnglish } from '@daybrief/studio/rundown';
 import { readConfig, studioSettings } from '../config.ts';
 import { loadFeed, messageOf, originsOf } from './inputs.ts';
 import { createProgress, type ProgressDisplay } from './progress.ts';
@@ -103,6 +104,8 @@ async function readFeeds(inputs: string[], allow: string[], progress: ProgressDi
   const lists = inputs.map(async (input, index): Promise<Item[]> => {
     try {
       const feed = await loadFeed(input, fetcher);
+      if (feed.items.length > 0 && !feed.items.some(isEnglish))
+        throw new Error('It is not in English, the one language that the voices speak.');
       const sourceTitle = outletName(feed.title, feed.items[0]?.url);
       return feed.items.map(({ key, ...item }) => ({
         ...item,

@@ -1,5 +1,10 @@
+import { enableCompileCache } from 'node:module';
 import { MIN_LENGTH_MIN, PLAN_LIMITS, showFormatSchema, VOICE_IDS } from '@daybrief/contract';
 import { Command, InvalidArgumentError, Option } from 'commander';
+
+// Loading code is most of what a cached episode costs. Child processes find the same cache through the variable.
+const { directory } = enableCompileCache();
+if (directory) process.env.NODE_COMPILE_CACHE = directory;
 
 // Each command imports its own code when it runs, so that none pays for loading the others.
 const program = new Command('daybrief').description('A personal radio show from the feeds and newsletters you read.');

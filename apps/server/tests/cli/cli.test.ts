@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -7,18 +6,15 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
 import { articlePage, servePages } from '../../../../packages/studio/tests/support/site.ts';
+import { runCommand } from '../support/command.ts';
 
-const main = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 const sample = fileURLToPath(new URL('../../../../samples/harbor-courier.xml', import.meta.url));
 const folder = scratchDir();
 const env = { ...process.env, DATA_DIR: join(folder, 'data'), WRITER_MODEL: 'none' };
 
-function daybrief(...args: string[]): Promise<{ failed: boolean; stdout: string; stderr: string }> {
-  return new Promise((resolve) => {
-    execFile(process.execPath, [main, ...args], { env }, (error, stdout, stderr) =>
-      resolve({ failed: error !== null, stdout, stderr }),
-    );
-  });
+async function daybrief(...args: string[]) {
+  const { exitCode, ...output } = await runCommand(args, env);
+  return { ...output, failed: exitCode !== 0 };
 }
 
 async function file(name: string, content: string): Promise<string> {
@@ -63,6 +59,20 @@ test('episode fails and writes nothing when no feed can be read', async () => {
   assert.equal(stdout, '');
   assert.match(stderr, /missing\.xml: There is no such file/);
   assert.ok(!existsSync(out));
+});
+
+test('episode says when a feed is not in English', async () => {
+  const xml =
+    '<rss version="2.0"><channel><title>Вести</title><item><title>Сильный снегопад в городе</title></item></channel></rss>';
+  const { stderr } = await daybrief(
+    'episode',
+    await file('vesti.xml', xml),
+    sample,
+    '--script-only',
+    '--out',
+    join(folder, 'mixed'),
+  );
+  assert.match(stderr, /Skipped .*vesti\.xml: It is not in English/);
 });
 
 test('episode refuses a length outside 3 to 20 minutes', async () => {

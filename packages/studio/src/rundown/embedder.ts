@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { StudioSettings } from '../episode/types.ts';
@@ -19,6 +20,7 @@ const VOCABULARY = {
 };
 const DIMENSIONS = 384;
 const MAX_TOKENS = 96;
+const MAX_THREADS = 4;
 
 export type Vector = Float32Array;
 
@@ -68,7 +70,10 @@ async function loadModel(settings: ModelSettings): Promise<(text: string) => Pro
   const weights = await ensureModel(WEIGHTS, settings);
   const [runtime, { Tokenizer }] = await Promise.all([loadOnnxRuntime(), import('@huggingface/tokenizers')]);
   const tokenizer = new Tokenizer(JSON.parse(await readFile(vocabulary, 'utf8')), {});
-  const session = await runtime.InferenceSession.create(weights, { intraOpNumThreads: 1 });
+  const session = await runtime.InferenceSession.create(weights, {
+    intraOpNumThreads: Math.min(MAX_THREADS, availableParallelism()),
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+  });
   const row = (values: number[]) => new runtime.Tensor('int64', BigInt64Array.from(values, BigInt), [1, values.length]);
 
   // One text a call: this model quantises over a whole batch, so a text's vector would depend on its neighbours.

@@ -6,6 +6,8 @@ import { rank } from './rank.ts';
 import { type Candidate, gistOf, subjectOf } from './subject.ts';
 import { rememberTold } from './told.ts';
 
+export { isEnglish };
+
 /** Twenty times what the longest show can tell. It bounds the work, however much the feeds hold. */
 const MAX_CANDIDATES = 600;
 
