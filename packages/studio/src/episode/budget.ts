@@ -1,3 +1,4 @@
+import { outletsOf } from '../rundown/rank.ts';
 import type { Entry } from './desk.ts';
 
 /** What reading one more line costs, for sharing time out. The show's real length is always measured whole. */
@@ -80,7 +81,9 @@ export class Budget {
   #deserved(entry: Entry): number {
     const [{ kind }] = entry.story.items;
     const isLead = (this.entries[0] ?? entry) === entry;
-    return this.#usualDepth * (kind === 'mail' ? 2.5 : kind === 'shared' || isLead ? 1.5 : 1);
+    if (kind === 'mail') return this.#usualDepth * 2.5;
+    if (kind === 'shared' || isLead) return this.#usualDepth * 1.5;
+    return this.#usualDepth * (outletsOf(entry.story.items).size > 1 ? 1.15 : 0.9);
   }
 
   #gap(): number {

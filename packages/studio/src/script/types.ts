@@ -12,17 +12,20 @@ export interface Statement {
 /** A question that a listener might have at some point in a story. */
 export type Cue =
   | 'why'
+  | 'how'
   | 'next'
+  | 'spent'
+  | 'cost'
   | 'money'
+  | 'vote'
   | 'figures'
   | 'response'
+  | 'cause'
   | 'background'
   | 'harm'
   | 'words'
-  | 'quote'
-  | 'voices'
-  | 'critics'
-  | 'experts';
+  | 'theirWords'
+  | 'critics';
 
 /** Something in a fact that a presenter might remark on: a long wait, or a large sum. */
 export type Surprise = 'wait' | 'sum';
@@ -40,8 +43,10 @@ export interface Fact extends Statement {
   /** The question that this fact answers, given the facts before it. */
   answers?: Cue;
   surprise?: Surprise;
-  /** Whose words it reports, when they have been introduced. */
+  /** Whose words it reports, as a question would name them: "Ruiz", "the mayor". */
   speaker?: string;
+  /** It opens a story and credits the outlet, so the link need not. */
+  namesOutlet?: boolean;
   /** It leans on the fact before it, so nothing should come between them. */
   continues?: boolean;
 }
@@ -56,13 +61,13 @@ export interface StoryScript {
   title: string;
   /** A line for the top of the show that none of the facts repeats. */
   headline?: Statement;
-  /** Who or what it is about, in a word or three. */
-  name?: string;
   mood?: Mood;
   /** Its country or field, as it follows "Now to". Absent when the story does not make it plain. */
   subject?: string;
   /** It is one writer's view or experience rather than a report. */
   isPersonal?: boolean;
+  /** It has no news to lead with: an essay, a profile or a guide. */
+  isFeature?: boolean;
   /** In telling order. The first few, however many, make a whole story. Empty when nothing can be told. */
   facts: Fact[];
   /** `rules`, or the name of the language model that reworded it. */

@@ -47,6 +47,16 @@ test('a line may credit its own outlet and no other', () => {
   assert.ok(!checkLine('The BBC reports that the ferry will stop running in May.', evidence, context).supported);
 });
 
+test('a line may say that its own outlet cites another, but not swap or invent the one cited', () => {
+  const evidence = 'The ferry will stop running in May, according to Marine News.';
+  const passes = (credit: string) =>
+    checkLine(`${credit} the ferry will stop running in May.`, evidence, { names: ['Coast Radio'] }).supported;
+  assert.ok(passes('Coast Radio, citing Marine News, reports that'));
+  assert.ok(!passes('Coast Radio, citing Reuters, reports that'));
+  assert.ok(!passes('Coast Radio cites Reuters as saying'));
+  assert.ok(!passes('Marine News, citing Coast Radio, reports that'));
+});
+
 test("crediting the outlet does not excuse dropping the outlet's own source", () => {
   const verdict = checkLine('The BBC reports that the ferry is unsafe.', 'The ferry is unsafe, a rival operator said.');
   assert.equal(verdict.reason, 'it leaves out who said so');

@@ -29,6 +29,16 @@ const EDITS: [behaviour: string, source: string, spoken: string][] = [
     'According to a council survey, the channel has lost half of its depth since 2019.',
   ],
   [
+    'an outlet that the item cites is not passed off as our source',
+    'The channel has lost half of its depth since 2019, according to Marine News.',
+    'Coast Radio, citing Marine News, reports that the channel has lost half of its depth since 2019.',
+  ],
+  [
+    'the day does not come between a verb and its object',
+    'The traders of the island held on Monday a meeting about lost summer business.',
+    'On Monday, the traders of the island held a meeting about lost summer business.',
+  ],
+  [
     'brackets are dropped',
     'Crews will lift 40,000 tonnes of silt (about 2,000 truckloads) from the channel.',
     'Crews will lift 40,000 tonnes of silt from the channel.',
@@ -69,6 +79,8 @@ const NEVER_SAID: [what: string, paragraphs: string[]][] = [
     ['“The ferry is our only link to the harbour shops. We cannot lose the ferry for six weeks,” one trader said.'],
   ],
   ['a quote without a speaker', ['“The ferry is the only link between the island and the harbour.”']],
+  ['a speaker whom nothing introduces', ['Tom Okafor said island shops could lose a third of their summer trade.']],
+  ['what came before something untold', [SKIPPED, 'Marlin had offered a cheaper ferry berth in the outer harbour.']],
   ['a caption', ['Mayor Ana Ruiz, left, boards the ferry in Port Ellis harbour on a windy morning.']],
   [
     'a call to action',

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { BANTER, QUESTIONS } from '../../src/script/show/talk-phrases.ts';
 import type { Telling } from '../../src/script/types.ts';
 import { countWords } from '../../src/script/wording.ts';
-import { type Line, PUBLIC_SCOPE } from '../../src/types.ts';
+import { type Item, type Line, PUBLIC_SCOPE } from '../../src/types.ts';
 import { hoursAgo, item, sampleItems } from '../support/items.ts';
 import { DUO, ferry, GUEST, linesOf, SOLO, showOf, tellingOf, wordsOf } from './support.ts';
 
@@ -41,14 +41,17 @@ test('in any duo both voices carry the show, turns are short and no link is repe
   );
 });
 
-test('forty stories from one outlet are each introduced and credited in different words', () => {
-  const tellings = Array.from({ length: 40 }, (_, index) =>
-    tellingOf(ferry([], { title: `Port Ellis ferry to stop, part ${index}` })),
-  );
-  const stories = showOf(tellings, { cast: SOLO }).segments.slice(1, -1);
-  const links = stories.map(({ lines }) => lines.filter(({ source }) => !source).map(({ text }) => text));
-  assert.equal(new Set(links.flat()).size, links.flat().length);
-  for (const link of links) assert.match(link.join(' '), /Coast Radio/);
+test('forty stories from one outlet are each credited, and no link is repeated', () => {
+  const credited = (more: Partial<Item>) =>
+    Array.from({ length: 40 }, (_, index) =>
+      tellingOf(ferry([], { title: `Port Ellis ferry to stop, part ${index}`, ...more })),
+    );
+  for (const tellings of [credited({}), credited({ text: `Mayor Ana Ruiz said the Port Ellis ferry will stop.` })]) {
+    const stories = showOf(tellings, { cast: SOLO }).segments.slice(1, -1);
+    const links = stories.flatMap(({ lines }) => lines.filter(({ source }) => !source).map(({ text }) => text));
+    assert.equal(new Set(links).size, links.length);
+    for (const { lines } of stories) assert.equal(lines.filter(({ text }) => text.includes('Coast Radio')).length, 1);
+  }
 });
 
 test('the opening has the listener’s own hour and date, and headlines that have a source', () => {
@@ -61,16 +64,18 @@ test('the opening has the listener’s own hour and date, and headlines that hav
   assert.ok((opening?.lines.filter(({ source }) => source).length ?? 0) >= 2);
 });
 
-test('the title names the lead stories in a few words', () => {
-  const { title } = showOf(samples);
-  assert.match(title, /Voltaic Works.*Lantern Maps/);
-  assert.ok(title.length <= 72);
+test('the title is made of whole headlines, cut only at a clause that adds to them', () => {
+  const titled = (...titles: string[]) => showOf(titles.map((title) => tellingOf(ferry([], { title })))).title;
+  const [short, long] = ['Port Ellis ferry stops', 'Port Ellis ferry will stop running for six weeks in the spring'];
+  assert.equal(titled(short, 'Port Ellis harbour is dredged'), `${short} · Port Ellis harbour is dredged`);
+  assert.equal(titled(`${long} as the harbour is dredged`, long), `${long}, and more`);
+  assert.equal(titled(`${long} after dredging, mayor says`), `${long} after dredging, mayor says`);
 });
 
 test('the words change from day to day, and the news keeps its voices', () => {
   const [today, tomorrow] = [0, -24].map((hours) => showOf(samples, { airsAt: hoursAgo(hours) }));
-  const links = (show = today) => show?.segments.map(({ lines }) => lines[0]?.text) ?? [];
-  assert.ok(links(today).filter((link, index) => link === links(tomorrow)[index]).length < samples.length / 2);
+  const links = (show = today) => show?.segments.map(({ lines }) => (lines[0]?.source ? null : lines[0]?.text)) ?? [];
+  assert.ok(links(today).filter((link, index) => link && link === links(tomorrow)[index]).length < samples.length / 2);
   assert.deepEqual(showOf(samples), today);
 });
 
@@ -90,16 +95,37 @@ test('one more story or one more fact leaves the other stories’ news in the sa
 test('a question is asked only before the line that answers it', () => {
   const telling = tellingOf(ferry(['Dredging the harbour will cost $2 million, paid from port fees.']));
   const lines = linesOf(showOf([telling]));
-  const asked = lines.findIndex(({ text }) => QUESTIONS.money.includes(text));
+  const asked = lines.findIndex(({ text }) => QUESTIONS.cost.includes(text));
   assert.match(lines[asked + 1]?.text ?? '', /\$2 million/);
   assert.notEqual(lines[asked]?.voice, lines[asked + 1]?.voice);
-  assert.ok(!linesOf(showOf([{ ...telling, depth: 1 }])).some(({ text }) => QUESTIONS.money.includes(text)));
+  assert.ok(!linesOf(showOf([{ ...telling, depth: 1 }])).some(({ text }) => QUESTIONS.cost.includes(text)));
+});
+
+test('a speaker is asked after by their role, and a reason only for what was just heard', () => {
+  const askedBefore = (paragraph: string) =>
+    linesOf(showOf([tellingOf(ferry([paragraph]))])).find(({ text }) => text.endsWith('?'))?.text ?? '';
+  assert.match(
+    askedBefore('Mayor Ana Ruiz said island shops could lose a third of their summer trade.'),
+    /the mayor say/,
+  );
+  assert.doesNotMatch(
+    askedBefore('Former Mayor Ana Ruiz said island shops could lose a third of their summer trade.'),
+    /mayor/,
+  );
+  assert.match(
+    askedBefore('The ferry will stop because winter storms filled the main channel with tonnes of silt.'),
+    /why/i,
+  );
+  assert.doesNotMatch(
+    askedBefore('Island shops ordered extra flour because winter storms may delay the supply boat.'),
+    /why/i,
+  );
 });
 
 test('a light story gets banter, and the same story with a death in it gets none', () => {
   const hasBanter = (text: string) => {
     const words = wordsOf(showOf([tellingOf(item('Coast Radio', 'Westmere bakery wins cake prize', text))]));
-    return BANTER.food.some(([remark]) => words.includes(remark));
+    return Object.keys(BANTER.food ?? {}).some((remark) => words.includes(remark));
   };
   assert.ok(hasBanter(cakes));
   assert.ok(!hasBanter(`${cakes}\n\nHer husband died in May.`));
@@ -114,6 +140,10 @@ test('a guest is introduced, questioned and thanked', () => {
       .join(' ');
   assert.match(hostSays(segments[0]?.lines), /guest.*George/);
   assert.match(hostSays(segments.slice(1, -1).flatMap(({ lines }) => lines)), /\?/);
+  const told = segments.slice(1, -1).flatMap(({ lines }) => lines);
+  assert.ok(told.every(({ voice, text }) => voice === GUEST.host || !text.endsWith('?')));
+  assert.ok(count(told.filter(({ voice }) => voice === GUEST.partner)) > count(told) / 2);
+  assert.ok(Math.max(...turnsOf(told).map(count)) <= 70);
   assert.match(hostSays(segments.at(-1)?.lines), /George/);
 });
 

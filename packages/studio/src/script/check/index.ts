@@ -1,3 +1,4 @@
+import { withoutRelay } from './credit.ts';
 import { withWeekdays } from './days.ts';
 import { readPassage } from './passage.ts';
 import { support } from './support.ts';
@@ -24,7 +25,7 @@ const keysOf = (names: string[]) =>
 export function checkLine(line: string, evidence: string, { names = [], publishedAt }: Context = {}): Verdict {
   if (line.trim() !== '' && line.trim() === evidence.trim()) return { supported: true };
   const dated = (text: string) => (publishedAt ? withWeekdays(text, publishedAt) : text);
-  const { reason } = support(dated(line), readPassage(dated(evidence)), keysOf(names));
+  const { reason } = support(dated(withoutRelay(line, names)), readPassage(dated(evidence)), keysOf(names));
   return reason ? { supported: false, reason } : { supported: true };
 }
 

@@ -2,51 +2,75 @@ import type { VoiceId } from '@daybrief/contract';
 import { PUBLIC_SCOPE } from '../../types.ts';
 import type { Fact, Signpost, Telling } from '../types.ts';
 import { countWords } from '../wording.ts';
-import { ANNOUNCEMENTS, LINKS } from './link-phrases.ts';
-import { isSombre, keyOf, nameOf, news, otherVoice, outletOf, remark, type Speech, type Stage } from './stage.ts';
-import { BANTER, INVITATIONS, QUESTIONS, REACTIONS, SOLO_CUES, SURPRISES } from './talk-phrases.ts';
+import { ANNOUNCEMENTS } from './link-phrases.ts';
+import { isSombre, keyOf, nameOf, news, otherVoice, remark, type Speech, type Stage } from './stage.ts';
+import { BANTER, FOLLOW_UPS, INVITATIONS, QUESTIONS, REACTIONS, SOLO_CUES, SURPRISES } from './talk-phrases.ts';
 
 /** The news in one turn. A link or a question may join it, and the whole stays within 70 words. */
-const MAX_TURN_WORDS = 50;
+const MAX_TURN_WORDS = 54;
 /** After this many words the other voice takes over, at the next fact that stands alone. */
-const FULL_TURN_WORDS = 24;
+const FULL_TURN_WORDS = 36;
 const ANNOUNCEMENT_WORDS = 5;
-const FACTS_BETWEEN_QUESTIONS = 3;
+const FACTS_BETWEEN_QUESTIONS = 2;
+const MOST_BANTER = 2;
+
+/** Who says a fact, and what the other voice asks first. */
+interface Turn {
+  voice: VoiceId;
+  question?: string | null;
+}
 
 /** A story's facts, shared between the voices. Each line depends only on those before it. */
-export function conversation(stage: Stage, telling: Telling, lead: VoiceId, namesSource: boolean): Speech[] {
+export function conversation(stage: Stage, telling: Telling, lead: VoiceId): Speech[] {
   const lines: Speech[] = [];
+  const nextTurn = stage.cast.format === 'guest' ? guestsTurn : hostsTurn;
   let voice = lead;
   let turnWords = 0;
   let askedAt = Number.NEGATIVE_INFINITY;
   for (const [index, fact] of telling.script.facts.slice(0, telling.depth).entries()) {
-    const words = wordsToTell(fact);
     const mayAsk = index > 0 && index - askedAt >= FACTS_BETWEEN_QUESTIONS;
-    const question = mayAsk ? questionFor(stage, telling, fact, index === 1 && voice === stage.cast.host) : null;
-    const isTurnOver =
-      turnWords + words > MAX_TURN_WORDS || fact.signpost || (turnWords >= FULL_TURN_WORDS && !fact.continues);
-    if (question) {
-      if (stage.cast.format === 'guest') voice = otherVoice(stage, stage.cast.host);
-      lines.push(...remark(otherVoice(stage, voice), question, fact.speaker ? telling.scope : PUBLIC_SCOPE));
+    const question = mayAsk ? questionFor(stage, telling, fact) : null;
+    const turn = index === 0 ? { voice } : nextTurn(stage, telling, index, { voice, question }, turnWords);
+    if (turn.question) {
+      lines.push(...remark(otherVoice(stage, turn.voice), turn.question, fact.speaker ? telling.scope : PUBLIC_SCOPE));
       askedAt = index;
-      turnWords = 0;
-    } else if (index > 0 && isTurnOver) {
-      voice = otherVoice(stage, voice);
-      const isMidStory = !fact.signpost && lines.at(-1)?.source;
-      if (isMidStory) lines.push(...remark(voice, reactionTo(stage, telling, index - 1), telling.scope));
-      turnWords = 0;
+    } else if (turn.voice !== voice && !fact.signpost) {
+      lines.push(...remark(turn.voice, reactionTo(stage, telling, index - 1), telling.scope));
     }
+    turnWords = wordsToTell(fact) + (turn.question || turn.voice !== voice ? 0 : turnWords);
+    voice = turn.voice;
     if (fact.signpost) lines.push(...signposted(stage, telling, voice, fact.signpost));
     lines.push(news(voice, fact, telling));
-    turnWords += words;
-    if (index === 0 && !namesSource) {
-      const credit = lateCredit(stage, telling, voice);
-      lines.push(...credit);
-      turnWords = credit.length > 1 ? 5 : turnWords + 5;
-      askedAt = credit.length > 1 ? 0 : askedAt;
-    }
   }
   return [...lines, ...afterword(stage, telling, voice)];
+}
+
+/** One host keeps a thread. The other asks, or comes in with a new outlet, a new topic or a fresh point. */
+function hostsTurn(stage: Stage, { script }: Telling, index: number, turn: Turn, turnWords: number): Turn {
+  if (turn.question) return turn;
+  const fact = script.facts[index] as Fact;
+  const isNewThread = fact.signpost || fact.item !== script.facts[index - 1]?.item;
+  const isOver = turnWords + wordsToTell(fact) > MAX_TURN_WORDS || (turnWords >= FULL_TURN_WORDS && !fact.continues);
+  return isNewThread || isOver ? { voice: otherVoice(stage, turn.voice) } : turn;
+}
+
+/** The host sets a story up and asks, and the guest tells it. */
+function guestsTurn(stage: Stage, telling: Telling, index: number, turn: Turn, turnWords: number): Turn {
+  const { cast, phrases } = stage;
+  const guest = otherVoice(stage, cast.host);
+  const { facts } = telling.script;
+  const fact = facts[index] as Fact;
+  const ask = (choices: string[]) => phrases.pick(choices, `${keyOf(telling)} ${index}`, { name: nameOf(guest) });
+  if (turn.question) return { voice: guest, question: turn.question };
+  if (fact.signpost && (turn.voice === guest || turnWords + wordsToTell(fact) <= MAX_TURN_WORDS))
+    return { voice: cast.host };
+  if (turn.voice === cast.host) {
+    const setsUp = !fact.signpost && (index === 1 || facts[index - 1]?.signpost) && facts.length > index + 1;
+    return { voice: guest, question: setsUp ? ask(INVITATIONS) : null };
+  }
+  if (turnWords + wordsToTell(fact) <= MAX_TURN_WORDS) return turn;
+  const question = fact.continues ? null : ask(FOLLOW_UPS);
+  return question ? { voice: guest, question } : { voice: cast.host };
 }
 
 export function wordsToTell({ text, signpost }: Fact): number {
@@ -59,55 +83,37 @@ function signposted({ phrases }: Stage, telling: Telling, voice: VoiceId, signpo
   return [...remark(voice, announcement), news(voice, signpost, telling)];
 }
 
-function questionFor({ cast, phrases, kind }: Stage, telling: Telling, fact: Fact, mayInvite: boolean): string | null {
+function questionFor({ cast, phrases, kind }: Stage, telling: Telling, fact: Fact): string | null {
   const { answers, speaker = '' } = fact;
-  const occasion = `${keyOf(telling)} ${fact.evidence}`;
   // What was still to come last week may have happened since.
   const isStale = kind === 'quiet' && answers === 'next';
-
-  if (answers && !isStale && (cast.partner || SOLO_CUES.includes(answers))) {
-    return phrases.pick(QUESTIONS[answers], occasion, { speaker });
-  }
-  const invites =
-    cast.format === 'guest' && mayInvite && !fact.continues && !fact.signpost && telling.script.facts.length > 2;
-  return invites && cast.partner ? phrases.pick(INVITATIONS, occasion, { name: nameOf(cast.partner) }) : null;
+  if (!answers || isStale || !(cast.partner || SOLO_CUES.includes(answers))) return null;
+  return phrases.pick(QUESTIONS[answers], `${keyOf(telling)} ${fact.evidence}`, { speaker });
 }
 
 function reactionTo({ cast, phrases }: Stage, telling: Telling, index: number): string | null {
   const { facts } = telling.script;
   const isFirstSurprise = facts.findIndex(({ surprise }) => surprise) === index;
   const surprise = facts[index]?.surprise;
-  return surprise && isFirstSurprise && cast.partner && !isSombre(telling)
+  return surprise && isFirstSurprise && cast.format === 'duo' && !isSombre(telling)
     ? phrases.pick(SURPRISES[surprise], keyOf(telling))
     : null;
-}
-
-function lateCredit(stage: Stage, telling: Telling, voice: VoiceId): Speech[] {
-  const { cast, phrases } = stage;
-  const key = keyOf(telling);
-  const isAsked = cast.format === 'duo' && phrases.chance(2, `ask ${key}`);
-  return [
-    ...remark(otherVoice(stage, voice), isAsked ? phrases.pick(LINKS.askedCredit, key) : null),
-    ...remark(voice, phrases.pick(LINKS.credit, key, { outlet: outletOf(telling) }), telling.scope),
-  ];
 }
 
 /** Banter after a light story, a word after some plain ones, and no joke next to a grave one. */
 function afterword(stage: Stage, telling: Telling, lastVoice: VoiceId): Speech[] {
   const { cast, phrases, tellings, kind } = stage;
   const { mood = 'plain', facts } = telling.script;
-  if (!cast.partner || mood === 'grave' || mood === 'serious') return [];
+  if (!cast.partner || isSombre(telling)) return [];
   const other = otherVoice(stage, lastVoice);
   const position = tellings.indexOf(telling);
-  const next = tellings[position + 1];
-  const isFirstOfItsKind = tellings.findIndex(({ script }) => script.mood === mood) === position;
-  if (mood !== 'plain' && isFirstOfItsKind && next?.script.mood !== 'grave') {
-    const joke = phrases.pick(
-      BANTER[mood].map(([opener]) => opener),
-      keyOf(telling),
-    );
-    const reply = BANTER[mood].find(([opener]) => opener === joke)?.[1] ?? null;
-    return [...remark(other, joke, telling.scope), ...remark(lastVoice, reply, telling.scope)];
+  const themes = new Set(
+    tellings.slice(0, position).flatMap(({ script }) => (BANTER[script.mood ?? 'plain'] ? [script.mood] : [])),
+  );
+  const banter = BANTER[mood];
+  if (banter && !themes.has(mood) && themes.size < MOST_BANTER && tellings[position + 1]?.script.mood !== 'grave') {
+    const opener = phrases.pick(Object.keys(banter), keyOf(telling));
+    return [...remark(other, opener), ...remark(lastVoice, banter[opener ?? ''] ?? null)];
   }
   const answers = facts[telling.depth - 1]?.answers;
   const reactions = answers && kind !== 'quiet' && REACTIONS[answers];

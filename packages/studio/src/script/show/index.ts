@@ -6,10 +6,10 @@ import { localTime } from './calendar.ts';
 import { close } from './close.ts';
 import { conversation, wordsToTell } from './conversation.ts';
 import { isOld, linkInto } from './link.ts';
-import { LINKS } from './link-phrases.ts';
+import { OLDER } from './link-phrases.ts';
 import { opening } from './opening.ts';
 import { Phrasebook } from './phrasebook.ts';
-import { keyOf, nameOf, openingItem, otherVoice, remark, type Speech, type Stage, withGaps } from './stage.ts';
+import { keyOf, openingItem, otherVoice, remark, type Speech, type Stage, withGaps } from './stage.ts';
 import { titleOf } from './title.ts';
 
 /** Each of two voices gets at least this share of the words. */
@@ -37,7 +37,7 @@ export function composeShow(plan: ShowPlan): Show {
 
 /** Who starts a story depends on the story alone, so that listeners with the same voices share its clips. */
 function usualLead({ cast }: ShowPlan, telling: Telling): VoiceId {
-  return numberFrom(keyOf(telling)) % 2 === 0 ? cast.host : (cast.partner ?? cast.host);
+  return cast.format === 'guest' || numberFrom(keyOf(telling)) % 2 === 0 ? cast.host : (cast.partner ?? cast.host);
 }
 
 function unfairness(segments: Segment[], host: VoiceId): number {
@@ -66,12 +66,6 @@ function storyLines(stage: Stage, index: number, lead: VoiceId, lastVoice: Voice
   const isLongStart = first !== undefined && wordsToTell(first) > TURN_WITH_ROOM_FOR_LINK;
   const usual = stage.cast.format === 'guest' ? stage.cast.host : otherVoice(stage, lastVoice);
   const voice = isLongStart ? otherVoice(stage, lead) : usual;
-  const { text, namesSource } = linkInto(stage, index, voice === lead ? null : nameOf(lead));
-  const warning =
-    stage.kind !== 'quiet' && isOld(stage, telling) ? stage.phrases.pick(LINKS.older, keyOf(telling)) : null;
-  return [
-    ...remark(voice, text, telling.scope),
-    ...remark(voice, warning),
-    ...conversation(stage, telling, lead, namesSource),
-  ];
+  const warning = stage.kind !== 'quiet' && isOld(stage, telling) ? stage.phrases.pick(OLDER, keyOf(telling)) : null;
+  return [...linkInto(stage, index, voice, lead), ...remark(voice, warning), ...conversation(stage, telling, lead)];
 }

@@ -5,15 +5,12 @@ export const LINKS = {
     'Our first story comes from {outlet}.',
     'Let’s start with this, from {outlet}.',
   ],
-  firstAlone: ['Our top story.', 'We begin with our top story.', 'First, today’s top story.'],
-  nextAlone: ['In other news.', 'Also today.', 'Now to another story.', 'Elsewhere in the news.'],
-  firstSubject: ['We begin with {subject}.', 'We start with {subject}.', 'First, to {subject}.'],
+  firstSubject: ['We begin with {subject}, and this from {outlet}.', 'First to {subject}, with a story from {outlet}.'],
   next: [
     'Next, from {outlet}.',
     'This next story is from {outlet}.',
     'Now to a story from {outlet}.',
     'Here’s one from {outlet}.',
-    'In other news, this is from {outlet}.',
     '{outlet} has our next story.',
     'Moving on, to a piece from {outlet}.',
     'Now this, from {outlet}.',
@@ -36,19 +33,13 @@ export const LINKS = {
     '{outlet} also has this.',
     'And there’s this, also from {outlet}.',
   ],
-  handover: [
-    '{name} has the next one, from {outlet}.',
-    '{name}, what do you have from {outlet}?',
-    'Over to you, {name}, for a story from {outlet}.',
-    '{name}, you’ve got one from {outlet}.',
-  ],
+  feature: ['Now a feature from {outlet}.', 'Time for a feature, from {outlet}.', 'Next, a piece from {outlet}.'],
   subject: [
     'Now to {subject}, and a story from {outlet}.',
     'Turning to {subject}, this is from {outlet}.',
     'On to {subject}, with this from {outlet}.',
     '{subject} next, and this comes from {outlet}.',
   ],
-  subjectAlone: ['To {subject} now.', 'Next, to {subject}.', 'Let’s turn to {subject}.', 'We move on to {subject}.'],
   sameSubject: ['Staying with {subject}, this is from {outlet}.', 'More on {subject} now, from {outlet}.'],
   lighter: [
     'Something lighter now, from {outlet}.',
@@ -93,24 +84,40 @@ export const LINKS = {
     'Looking back, {outlet} had this.',
     'An earlier one now, from {outlet}.',
   ],
-  /** After the first fact, when the link did not name the source. */
-  credit: [
-    'That’s from {outlet}.',
-    'That’s according to {outlet}.',
-    'The story comes from {outlet}.',
-    'That report is from {outlet}.',
-    'That comes from {outlet}.',
-    'That’s reported by {outlet}.',
-  ],
-  askedCredit: ['Who’s reporting that?', 'Where’s that from?', 'And who has that story?'],
-  older: [
-    'It was published a while ago, so its days aren’t this week’s.',
-    'This is an older piece.',
-    'Bear in mind that it isn’t new.',
-  ],
 };
 
-const TURNS = [
+export type Occasion = keyof typeof LINKS;
+
+/** For a story whose first line names its outlet. */
+export const BARE_LINKS: Partial<Record<Occasion, string[]>> = {
+  first: ['Our top story.', 'We begin with our top story.', 'Let’s start with our top story.'],
+  firstSubject: ['We begin with {subject}.', 'We start with {subject}.', 'First, to {subject}.'],
+  subject: ['To {subject} now.', 'Next, to {subject}.', 'Let’s turn to {subject}.', 'Now to {subject}.'],
+  sameSubject: ['Staying with {subject}.', 'More on {subject} now.'],
+  lighter: ['Something lighter now.', 'Now for a change of pace.'],
+  graver: ['Now to a more serious story.', 'A change of tone now.'],
+  last: ['And finally.', 'One last story.'],
+  recap: ['Looking back to {weekday}.', 'This is from {weekday}.', 'Here’s one from {weekday}.', 'Back to {weekday}.'],
+  undatedRecap: ['Here’s an earlier story.', 'An earlier one now.'],
+};
+
+/** To the presenter who has the next story. They fit a grave one too. */
+export const HANDOVERS = [
+  '{name}, what’s next?',
+  'What else is in the news, {name}?',
+  '{name}, you have the next one.',
+  'What’s our next story, {name}?',
+  'Over to you, {name}.',
+  'Where to next, {name}?',
+];
+
+export const OLDER = [
+  'It was published a while ago, so its days aren’t this week’s.',
+  'This is an older piece.',
+  'Bear in mind that it isn’t new.',
+];
+
+export const TURNS = [
   'Next.',
   'Moving on.',
   'Another story.',
@@ -133,22 +140,15 @@ export const SPARE_LINKS = SOURCES.flatMap((source) =>
   TURNS.map((turn) => `${turn} ${source.replace('{outlet} has', '{Outlet} has')}`),
 );
 
-/** These leave the source to be named after the news. */
-export const SOURCELESS_LINKS = [LINKS.firstAlone, LINKS.nextAlone, LINKS.firstSubject, LINKS.subjectAlone];
-
 /** Said just before a title or a newsletter's heading. */
 export const ANNOUNCEMENTS = {
   title: [
-    'It’s headlined:',
+    'It’s called:',
     'The piece is called:',
-    'The headline reads:',
-    'Here’s the headline:',
-    'The title is:',
-    'It’s titled:',
-    'It runs under the headline:',
+    'It’s headlined:',
     'This one is called:',
-    'Its headline:',
-    'It goes by the title:',
+    'It’s titled:',
+    'Its title is:',
   ],
   topic: [
     'Also in the newsletter:',

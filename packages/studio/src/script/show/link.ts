@@ -1,21 +1,20 @@
+import type { VoiceId } from '@daybrief/contract';
+import { PUBLIC_SCOPE } from '../../types.ts';
 import type { Telling } from '../types.ts';
 import { capitalise } from '../wording.ts';
 import { localTime } from './calendar.ts';
-import { LINKS, SOURCELESS_LINKS, SPARE_LINKS } from './link-phrases.ts';
-import { isSombre, keyOf, openingItem, outletOf, type Stage } from './stage.ts';
+import { BARE_LINKS, HANDOVERS, LINKS, type Occasion, SPARE_LINKS, TURNS } from './link-phrases.ts';
+import { isSombre, keyOf, nameOf, openingItem, outletOf, remark, type Speech, type Stage } from './stage.ts';
 
 const DAY_MS = 86_400_000;
 /** Older than this, a weekday would be taken for the latest one of that name. */
 const WEEKDAY_MS = 6 * DAY_MS;
 
-export interface Link {
-  text: string | null;
-  /** False when the source is still to be named, after the first fact. */
-  namesSource: boolean;
-}
-
-/** The line that leads into a story. `handTo` names the presenter who will tell it, when that is someone else. */
-export function linkInto(stage: Stage, index: number, handTo: string | null): Link {
+/**
+ * What `voice` says to lead into a story that `lead` starts. It names the outlet unless the story's first line does,
+ * and then the sting is link enough where there is nothing to say.
+ */
+export function linkInto(stage: Stage, index: number, voice: VoiceId, lead: VoiceId): Speech[] {
   const telling = stage.tellings[index] as Telling;
   const outlet = outletOf(telling);
   const { publishedAt } = openingItem(telling);
@@ -23,14 +22,18 @@ export function linkInto(stage: Stage, index: number, handTo: string | null): Li
     outlet,
     Outlet: capitalise(outlet),
     subject: telling.script.subject ?? '',
-    name: handTo ?? '',
+    name: nameOf(lead),
     weekday: publishedAt ? localTime(publishedAt, stage.timeZone).weekday : '',
   };
-  for (const choices of [...fittingLinks(stage, index, handTo !== null), LINKS.next, SPARE_LINKS]) {
-    const text = stage.phrases.pick(choices, keyOf(telling), blanks);
-    if (text) return { text, namesSource: !SOURCELESS_LINKS.includes(choices) };
+  const occasions = occasionsOf(stage, index);
+  const choices = telling.script.facts[0]?.namesOutlet
+    ? [...occasions.map((occasion) => BARE_LINKS[occasion] ?? []), ...(voice === lead ? [] : [HANDOVERS, TURNS])]
+    : [...occasions.map((occasion) => LINKS[occasion]), ...spareLinks(occasions)];
+  for (const phrases of choices) {
+    const text = stage.phrases.pick(phrases, keyOf(telling), blanks);
+    if (text) return remark(voice, text, phrases === HANDOVERS ? PUBLIC_SCOPE : telling.scope);
   }
-  return { text: null, namesSource: false };
+  return [];
 }
 
 export function isOld({ airsAt }: Stage, telling: Telling): boolean {
@@ -41,50 +44,32 @@ export function isOld({ airsAt }: Stage, telling: Telling): boolean {
 const isLight = (telling: Telling) => !isSombre(telling) && (telling.script.mood ?? 'plain') !== 'plain';
 
 /** The kinds of link that are true here, the most telling first. */
-function fittingLinks(stage: Stage, index: number, isHandover: boolean): string[][] {
-  const { tellings, phrases, kind } = stage;
+function occasionsOf(stage: Stage, index: number): Occasion[] {
+  const { tellings, kind } = stage;
   const telling = tellings[index] as Telling;
   const previous = tellings[index - 1];
-  const { subject, isPersonal, facts, mood } = telling.script;
+  const { subject, isPersonal, isFeature, mood } = telling.script;
   const [{ kind: itemKind }] = telling.story.items;
-  if (itemKind === 'shared') return previous ? [LINKS.shared, asShared(SPARE_LINKS)] : [LINKS.firstShared];
-  if (itemKind === 'mail') return [previous ? LINKS.mail : LINKS.firstMail];
-  if (kind === 'quiet')
-    return [openingItem(telling).publishedAt && !isOld(stage, telling) ? LINKS.recap : LINKS.undatedRecap];
+  if (itemKind === 'shared') return [previous ? 'shared' : 'firstShared'];
+  if (itemKind === 'mail') return [previous ? 'mail' : 'firstMail'];
+  if (kind === 'quiet') return [openingItem(telling).publishedAt && !isOld(stage, telling) ? 'recap' : 'undatedRecap'];
+  if (!previous) return [isPersonal ? 'firstPersonal' : subject ? 'firstSubject' : 'first'];
 
-  // The news comes first where its source can follow without splitting two facts that belong together.
-  const canCreditLater =
-    !facts[0]?.signpost &&
-    !facts[0]?.text.startsWith('According to') &&
-    !facts[1]?.continues &&
-    !isOld(stage, telling) &&
-    phrases.canSay(LINKS.credit, { outlet: outletOf(telling) });
-  if (!previous) {
-    if (isPersonal) return [LINKS.firstPersonal];
-    return [canCreditLater ? (subject ? LINKS.firstSubject : LINKS.firstAlone) : LINKS.first];
-  }
-  const creditsLater = canCreditLater && phrases.chance(2, `credit ${keyOf(telling)}`);
-  const isSameOutlet = outletOf(previous) === outletOf(telling);
   const isSameSubject = subject === previous.script.subject || (isLight(telling) && mood === previous.script.mood);
-  const options: [unknown, string[]][] = [
-    [isPersonal, LINKS.personal],
-    [index === tellings.length - 1 && index > 1 && mood !== 'grave', LINKS.last],
-    [isLight(telling) && previous.script.mood === 'serious', LINKS.lighter],
-    [isLight(previous) && mood === 'grave', LINKS.graver],
-    [subject && isSameSubject, LINKS.sameSubject],
-    [subject && !isSameSubject, creditsLater ? LINKS.subjectAlone : LINKS.subject],
-    [isSameOutlet, LINKS.sameOutlet],
-    [creditsLater, LINKS.nextAlone],
-    [
-      isHandover &&
-        mood !== 'grave' &&
-        (stage.cast.format === 'guest' || phrases.chance(2, `handover ${keyOf(telling)}`)),
-      LINKS.handover,
-    ],
+  const options: [unknown, Occasion][] = [
+    [isPersonal, 'personal'],
+    [index === tellings.length - 1 && index > 1 && mood !== 'grave', 'last'],
+    [isLight(telling) && previous.script.mood === 'serious', 'lighter'],
+    [isLight(previous) && mood === 'grave', 'graver'],
+    [subject, isSameSubject ? 'sameSubject' : 'subject'],
+    [isFeature, 'feature'],
+    [outletOf(previous) === outletOf(telling), 'sameOutlet'],
   ];
-  return options.flatMap(([fits, choices]) => (fits ? [choices] : []));
+  return options.flatMap(([fits, occasion]) => (fits ? [occasion] : []));
 }
 
-function asShared(links: string[]): string[] {
-  return links.map((link) => `${link} You shared this one too.`);
+function spareLinks(occasions: Occasion[]): string[][] {
+  return occasions.includes('shared')
+    ? [SPARE_LINKS.map((link) => `${link} You shared this one too.`)]
+    : [LINKS.next, SPARE_LINKS];
 }

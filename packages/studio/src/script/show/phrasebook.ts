@@ -15,7 +15,7 @@ export class Phrasebook {
    */
   pick(phrases: readonly string[], occasion: string, blanks: Record<string, string> = {}): string | null {
     const fill = (phrase: string) => filled(phrase, blanks);
-    const first = numberFrom(`${this.#day} ${occasion} ${phrases[0]}`) % phrases.length;
+    const first = numberFrom(`${this.#day} ${occasion} ${phrases[0]}`) % Math.max(1, phrases.length);
     const unsaid = [...phrases.slice(first), ...phrases.slice(0, first)].filter(
       (phrase) => !this.#used.has(fill(phrase)),
     );
@@ -23,15 +23,6 @@ export class Phrasebook {
     if (phrase === undefined) return null;
     this.#used.add(phrase).add(fill(phrase));
     return fill(phrase);
-  }
-
-  canSay(phrases: readonly string[], blanks: Record<string, string>): boolean {
-    return phrases.some((phrase) => !this.#used.has(filled(phrase, blanks)));
-  }
-
-  /** True on about one occasion in `odds`, the same for every listener that day. */
-  chance(odds: number, occasion: string): boolean {
-    return numberFrom(`${this.#day} ${occasion}`) % odds === 0;
   }
 }
 

@@ -1,16 +1,27 @@
 import type { ShowPlan } from '../types.ts';
 
-const MAX_CHARS = 72;
-const LEAD_STORIES = 4;
+const MAX_CHARS = { headline: 72, title: 96 };
+const LEAST_CHARS = 28;
+/** What follows these only adds to a headline, unless it takes something back. */
+const CLAUSE = /,? (?=(?:after|amid|as|because|following|while) )/g;
+const QUALIFIES = /\b(says?|said|claims?|not|no|but|if|den\w+|alleg\w+|reports?|finds?)\b/i;
 
-/** The lead's headline, then the next stories by name. Where that leaves no room, all of them by name. */
+/** The lead's headline, and the next story's where both fit whole. */
 export function titleOf({ tellings, kind }: ShowPlan): string {
-  const [lead, ...others] = tellings.slice(0, LEAD_STORIES).map(({ script }) => script);
+  const [lead, second] = tellings.map(({ script }) => script);
   if (!lead) return 'A quiet day';
-  const prefix = kind === 'quiet' ? 'The week in review: ' : '';
-  const names = [...new Set(others.flatMap(({ name }) => (name && !lead.title.includes(name) ? name : [])))];
-  const titles = [lead.title, lead.name].flatMap((start) =>
-    start ? [2, 1].map((count) => prefix + [start, ...names.slice(0, count)].join(' · ')) : [],
-  );
-  return titles.find((title) => names.length > 0 && title.length <= MAX_CHARS) ?? prefix + lead.title;
+  const first = (kind === 'quiet' ? 'The week in review: ' : '') + shortened(lead.title);
+  if (!second) return first;
+  const both = `${first} · ${shortened(second.title)}`;
+  if (!second.isFeature && both.length <= MAX_CHARS.title) return both;
+  return /[.?!]['’”]?$/.test(first) ? first : `${first}, and more`;
+}
+
+function shortened(headline: string): string {
+  if (headline.length <= MAX_CHARS.headline) return headline;
+  const end = [...headline.matchAll(CLAUSE)].find(({ index }) => {
+    const tail = headline.slice(index);
+    return index >= LEAST_CHARS && !QUALIFIES.test(tail) && !/^[^“‘]*(”|['’](?!\p{L}))/u.test(tail);
+  });
+  return headline.slice(0, end?.index);
 }

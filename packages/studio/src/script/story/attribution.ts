@@ -51,7 +51,11 @@ export function speakerFirst(sentence: string, context: string): string {
 
 function fronted(sentence: string, context: string): string | null {
   const cited = partsOf(sentence, ACCORDING_TO);
-  if (cited?.claim && countWords(cited.speaker ?? '') <= 13 && !ATTRIBUTES.test(maskQuotes(cited.claim))) {
+  if (
+    cited?.claim &&
+    countWords(cited.speaker ?? '') <= 13 &&
+    !ATTRIBUTES.test(maskQuotes(cited.claim).replace(/\balleged /g, ''))
+  ) {
     return `According to ${cited.speaker}, ${withFullStop(decapitalise(cited.claim, context))}`;
   }
   const inverted = partsOf(sentence, SPEAKER_LAST);

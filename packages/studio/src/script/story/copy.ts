@@ -6,6 +6,7 @@ import { speakerOf } from './attribution.ts';
 import {
   addressesReader,
   asOutletsReport,
+  asRelayed,
   asWritersView,
   asWritersWords,
   authorOf,
@@ -26,6 +27,8 @@ const LEANS_ON_TITLE = /^(The|He|She|His|Her|Both) /;
 export class Copy {
   readonly facts: Fact[] = [];
   replacedLines = 0;
+  /** No sentence or headline gave the news. */
+  isFeature = false;
   #text = '';
   #terms = new Set<string>();
   #last: { passage: Passage | null; report: Report; isCut: boolean } | null = null;
@@ -51,7 +54,7 @@ export class Copy {
         if (credit === 'writer') this.#credits.lastWriterAt = this.facts.length;
         this.#add({
           ...statement,
-          ...(!this.#signpost && cuesOf(text, this.facts, report.people)),
+          ...(!this.#signpost && cuesOf(plain, this.facts, report.people)),
           ...(edited.continues && { continues: true }),
         });
         this.#last = { passage, report, isCut: edited.isCut };
@@ -114,6 +117,8 @@ export class Copy {
     const isReminderDue =
       isPersonal && this.facts.length - lastWriterAt > 1 && !speakerOf(text) && !/^According to/.test(text);
     if (isJudgement(text) || isReminderDue) return { text: asWritersView(text, item, turn), credit: 'writer' };
+    const relayed = asRelayed(text, item, this.#text);
+    if (relayed) return { text: relayed };
     return isNewOutlet ? { text: asOutletsReport(text, item, outlet), credit: 'outlet' } : { text };
   }
 }

@@ -1,14 +1,20 @@
 import type { Item } from '../../types.ts';
+import { isOutlet } from '../check/credit.ts';
 import { capitalise, countWords, spokenOutlet } from '../wording.ts';
 import { ATTRIBUTES, speakerOf } from './attribution.ts';
 import { decapitalise } from './grammar.ts';
 import { hasHalfQuote, maskQuotes, quotesIn } from './quotes.ts';
 
 const FIRST_PERSON =
-  /\b(I|[Mm]y|me|mine|myself|[Ww]e|[Oo]urs?|us|ourselves)\b(?![.-]\w)(?<!(War|Part|Phase|Charles|Elizabeth|coal|gold|copper|a|the) (I|mine))/;
+  /(?<!\p{Lu}\.)\b(I|[Mm]y|me|mine|myself|[Ww]e|[Oo]urs?|us|ourselves)\b(?![.-]\w)(?<!(War|Part|Phase|Charles|Elizabeth|coal|gold|copper|a|the) (I|mine))/u;
 const SECOND_PERSON = /\byou(rs?|rself)?\b/i;
 const JUDGES =
   /\b(should|shouldn['’]t|ought|must(?! still| now| be (at|over|under))|obviously|clearly|frankly|sadly|thankfully|unfortunately|fortunately|hopefully|probably|perhaps|arguably|surely|seems?|ridiculous|absurd|fascinating|silly|dumb|crap|crud|garbage|dubious|stupid|terrible|awful|disgrace\w*|shameful|outrageous|brilliant|wonderful|amazing|excellent|delicious|perfect|superb|stunning|gorgeous|is (wrong|right|bad|good|great|a mistake))\b|!/i;
+const RELAYS =
+  /^(?:According to ((?:(?:the|and|\p{Lu}\S*) ){0,4}\p{Lu}[^\s,]*),|((?:\p{Lu}\S* ){0,3}\p{Lu}\S*) sa(?:id|ys)(?! (?:on|in) )) (.+)$/u;
+const RELAYED_WORDS = 30;
+/** A reporter's "I", which makes no column of a report. */
+const REPORTS_LEGWORK = /\bI (asked|spoke|talked|reached|contacted|reviewed|viewed|verified|reported)\b/;
 const OPINION_SECTION = /\b(opinions?|comment(ary|isfree)?|editorials?|columns?|op-ed|reviews?)\b/i;
 
 export const speaksAsWriter = (text: string) => FIRST_PERSON.test(maskQuotes(text));
@@ -27,7 +33,11 @@ export function isPersonalPiece(item: Item, sentences: string[]): boolean {
     .split('\n')
     .filter((paragraph) => /^[^“”"]*\bI (think|believe|wrote|suspect)\b[^“”"]*$/.test(paragraph));
   const own = sentences.filter(
-    (text) => !hasHalfQuote(text) && /\b(I|[Mm]y)\b/.test(maskQuotes(text)) && speaksAsWriter(text),
+    (text) =>
+      !hasHalfQuote(text) &&
+      /\b(I|[Mm]y)\b/.test(maskQuotes(text)) &&
+      speaksAsWriter(text) &&
+      !REPORTS_LEGWORK.test(text),
   );
   return (
     OPINION_SECTION.test(labels.join(' ')) ||
@@ -82,6 +92,18 @@ export function asOutletsReport(text: string, item: Item, turn: number): string 
   const hasOwnSource = speakerOf(text) !== undefined || /^According to/.test(text);
   const leads = [`${outlet} reports that`, `According to ${outlet},`, `${outlet} adds that`, `${outlet} says`];
   return leadInto(text, inTurn(hasOwnSource ? leads.slice(0, 1) : leads, turn), item);
+}
+
+/** An outlet that the item cites is not one of the listener's, so its first mention says who cites it. */
+export function asRelayed(text: string, item: Item, heard: string): string | null {
+  const [, cited, speaker, claim = ''] = RELAYS.exec(text) ?? [];
+  const name = cited ?? speaker ?? '';
+  const outlet = capitalise(spokenOutlet(item.sourceTitle));
+  const bare = name.replace(/^the /i, '');
+  if (!isOutlet(name) || heard.includes(bare) || outlet.includes(bare) || countWords(text) > RELAYED_WORDS) return null;
+  return cited
+    ? `${outlet}, citing ${cited}, reports that ${claim}`
+    : `${outlet} cites ${name.replace(/^The /, 'the ')} as saying ${claim}`;
 }
 
 function leadInto(text: string, lead: string, item: Item): string {

@@ -1,5 +1,8 @@
+import { shareKnown, termsOf } from '../../rundown/words.ts';
+import { isOutlet } from '../check/credit.ts';
 import type { Cue, Fact, Surprise } from '../types.ts';
 import { speakerOf } from './attribution.ts';
+import { isCountry } from './countries.ts';
 import type { Person } from './people.ts';
 import { maskQuotes } from './quotes.ts';
 
@@ -7,13 +10,19 @@ const MONEY = /[$£€]\d|\d (million |billion )?(dollars|pounds|euros)/;
 const HARM = /\b(injur\w+|wounded|hurt|killed|died|dead|casualties|deaths?)\b/;
 const SHARE = /\d(%| ?per ?cent)/;
 const LATER =
-  /\b(next (week|month|year|spring|summer|autumn|fall|winter|\w+day)|later this|in the coming|(on|in|by|from) (January|February|March|April|May|June|July|August|September|October|November|December))\b/;
+  /\b(next (week|month|year|spring|summer|autumn|fall|winter|\w+day)|(continue|resume|meet|vote|decide|appear|begin|start)\w* (\w+ ){0,2}on \w+day|will now|later this|in the coming|(on|in|by|from) (January|February|March|April|May|June|July|August|September|October|November|December))\b/;
+/** Speakers whom a listener can ask after before they have been named. */
+const ROLE =
+  /\b(judge|family|(?<=^(?:The )?)(?:mayor|governor|prime minister|chief executive|coach)|(?<=^The )(?:company|government|council|union|ministry))\b(?!['’]s)(?=$|(?: \S+){1,2}$)/i;
+const GROUP =
+  /^(?:\S+ )?(police|prosecutors|researchers|scientists|experts|analysts|economists|doctors|organi[sz]ers|regulators|authorities)$/i;
 
 /** Each rule is narrow: a question that the next line does not answer is worse than none. */
 const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
   [
     'why',
-    (fact) =>
+    (fact, heard) =>
+      explains(fact, heard) ||
       /^((That|This|It)(['’]s| is| was) (\w+ )?because|The (main )?reason (is|was)|The (aim|goal|idea) is to|The (move|decision|change|delay|closure) (is|was) (\w+ )?(meant|intended|aimed|prompted|caused|due))\b/.test(
         fact,
       ),
@@ -25,12 +34,8 @@ const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
         fact,
       ),
   ],
-  [
-    'experts',
-    (fact, heard) =>
-      /^(But )?(\w+ )?(experts|analysts|economists) (have )?(say|said|warn(ed)?|expect|believe)\b/i.test(fact) &&
-      !/experts|analysts|economists/.test(heard),
-  ],
+  ['how', (fact) => /^(It|The \w+) works by /.test(fact)],
+  ['vote', (fact, heard) => /\b(\d+ votes to \d+|voted \d+(-|–| to )\d+)\b/.test(fact) && !/\bvotes to\b/.test(heard)],
   [
     'harm',
     (fact, heard) =>
@@ -40,34 +45,38 @@ const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
   [
     'response',
     (fact, heard) =>
-      /^(?!.* (before|after|when|then|and) )([^, ]+ ){1,8}((did not|didn['’]t) (immediately )?(respond|reply)|declined to comment|(has |have )?(denie[ds]|rejected|dismissed|condemned|welcomed) (the|any|all)|responded)\b/.test(
+      /^(?!.* (before|after|when|then|and) )([^, ]+ ){1,8}((did not|didn['’]t) (immediately )?(respond|reply)|declined to comment|(has |have )?(denie[ds]|rejected|dismissed|condemned|welcomed) (the|any|all|it|that|he|she)|responded)\b/.test(
         fact,
       ) && !/\b(denie[ds]|respon\w+)\b/.test(heard),
   ],
   [
     'next',
     (fact) =>
-      /^[^,]{3,70} (will|(is|are) (now )?(expected|due|scheduled|set) to) /.test(fact) &&
-      LATER.test(fact) &&
+      (/^[^,]{3,40} (now (goes|heads|moves) to|must now|still needs?) /.test(fact) ||
+        (/^[^,]{3,70} (will|(is|are) (now )?(expected|due|scheduled|set) to) /.test(fact) && LATER.test(fact))) &&
       !/\b(was|were|had|said)\b/.test(fact),
   ],
+  ['spent', (fact, heard) => /^(It|The \w+) cost (\w+ ){0,3}[$£€]\d/.test(fact) && !MONEY.test(heard)],
+  ['cost', (fact, heard) => /\b(costs?|priced at|starts? at) (\w+ ){0,3}[$£€]\d/.test(fact) && !MONEY.test(heard)],
   [
     'money',
-    (fact, heard) =>
-      /\b(costs?|priced at|worth|valued at|starts? at|pay|budget of) (\w+ ){0,3}[$£€]\d/.test(fact) &&
-      !MONEY.test(heard),
+    (fact, heard) => /\b(worth|valued at|pay|budget of|lost|fined) (\w+ ){0,3}[$£€]\d/.test(fact) && !MONEY.test(heard),
   ],
   [
     'figures',
     (fact, heard) =>
-      SHARE.test(fact) && (fact.match(/\b(?!(19|20)\d\d\b)\d[\d.,]*/g)?.length ?? 0) >= 2 && !SHARE.test(heard),
+      SHARE.test(fact) &&
+      /\b(rose|fell|grew|up|down|dropped|increased?|compared|poll|survey)\b/.test(fact) &&
+      (fact.match(/\b(?!(19|20)\d\d\b)\d[\d.,]*/g)?.length ?? 0) >= 2 &&
+      !SHARE.test(heard),
   ],
+  ['cause', (fact) => /^The \w+ ((comes?|came) (\w+ ){0,2}(after|amid)|follow(s|ed))\b/.test(fact)],
   [
     'background',
-    (fact) =>
-      /^(Last (year|month)|Earlier this (year|month)|(Back in|In) (\w+ )?(19|20)\d\d),? |^The \w+ (comes?|came|follows?|followed) (after|amid|as|months|weeks|years)\b/.test(
-        fact,
-      ) && !/\bwill\b/.test(fact),
+    (fact, heard) =>
+      /^(Last (year|month)|Earlier this year|(Back in|In) (\w+ )?(19|20)\d\d),? /.test(fact) &&
+      !/\b(will|also|I|my)\b/.test(fact) &&
+      !/\bIn (\w+ )?\d{4}/.test(heard),
   ],
 ];
 
@@ -76,15 +85,50 @@ export function cuesOf(text: string, earlier: Fact[], people: Person[]): Pick<Fa
   if (earlier.length === 0) return {};
   const own = maskQuotes(text);
   const heard = earlier.map((fact) => fact.text).join(' ');
+  const denier = /^The (\p{Ll}+[^s]) (denie[ds]|has denied) /u.exec(own)?.[1];
+  if (denier && denier !== 'police') return { answers: 'words', speaker: `the ${denier}` };
   const answers = RULES.find(([, fits]) => fits(own, heard))?.[0];
-  if (answers) return { answers };
+  if (answers) return earlier.some((fact) => fact.answers === answers) ? {} : { answers };
 
   const speaker = speakerOf(text) ?? '';
-  const speakers = earlier.flatMap((fact) => speakerOf(fact.text) ?? []);
+  const introduction = own.slice(0, Math.max(0, own.search(/ (said|says?|told|tells|warned|argued)\b/)));
+  if (
+    !speaker ||
+    !introduction ||
+    isOutlet(speaker) ||
+    isCountry(speaker) ||
+    /\b(also|former|deputy|vice|assistant|acting)\b/i.test(introduction)
+  )
+    return {};
   const surname = people.find((person) => speaker.endsWith(person.surname))?.surname;
-  if (!surname || speakers.some((name) => name.endsWith(surname) || /^(He|She)$/.test(name))) return {};
-  if (speaker === surname) return { answers: 'words', speaker };
-  return { answers: speakers.length > 0 ? 'voices' : 'quote' };
+  const last = speaker.split(' ').at(-1) ?? '';
+  const hasSpoken = [last, 'He', 'She'].some((name) =>
+    [' said', ' says', ' told'].some((verb) => heard.includes(name + verb)),
+  );
+  if (hasSpoken || earlier.some((fact) => speakerOf(fact.text)?.endsWith(last))) return {};
+
+  const isKnown = surname !== undefined && /\p{Ll}/u.test(surname) && heard.includes(surname);
+  if (isKnown) return { answers: 'words', speaker: surname };
+  const [role, group] = [ROLE, GROUP].map((pattern) => pattern.exec(speaker)?.[1]?.toLowerCase());
+  if (role) return { answers: 'words', speaker: `the ${role}` };
+  if (group) return { answers: 'theirWords', speaker: `the ${group}` };
+  const expertise = /\b(research|scientist|analyst|economist|professor|lecturer|expert)/i.exec(introduction)?.[1];
+  if (expertise) return { answers: 'theirWords', speaker: /^res/i.test(expertise) ? 'the researchers' : 'the experts' };
+  const isNamed =
+    /^(\p{Lu}\S+ ?){1,2}$/u.test(speaker) &&
+    !/^(He|She|It|They|The|An?|One)\b|s$/.test(speaker) &&
+    heard.includes(speaker);
+  return isNamed ? { answers: 'words', speaker } : {};
+}
+
+/** "The otters help the kelp because…" answers "Why?" only when the listener has just heard the rest. */
+function explains(fact: string, heard: string): boolean {
+  const [claim = '', reason] = fact.split(/ because /);
+  return (
+    reason !== undefined &&
+    !/\b(not|no|but)\b|n['’]t|,/.test(claim) &&
+    shareKnown(termsOf(claim), termsOf(heard)) >= 0.65
+  );
 }
 
 export function surpriseOf(fact: string): Surprise | undefined {

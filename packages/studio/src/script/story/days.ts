@@ -1,3 +1,5 @@
+import { ATTRIBUTES } from './attribution.ts';
+import { decapitalise, hasVerb } from './grammar.ts';
 import { maskQuotes } from './quotes.ts';
 
 const RELATIVE_DAY =
@@ -6,6 +8,15 @@ const RELATIVE_DAY =
 const PAST =
   /\b((is|are) (launch|announc|releas|introduc|unveil|roll)ing|\w{3,}ed|said|was|were|told|took|made|met|won|lost|began|fell|rose|gave|held|left|came|went)\b/;
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const DAY = `(?:${WEEKDAYS.join('|')})`;
+const DAY_BEFORE_OBJECT = new RegExp(
+  `^([^,“]+?) (\\p{Ll}+ed|held|won|took|made|began) on (${DAY}) ((?:an?|the|its|their) (?!\\w+ of \\w+,).+)$`,
+  'u',
+);
+const DAY_BEFORE_VERB = new RegExp(
+  `^((?:\\p{Lu}\\S* )+(?!Easter|Black|Cyber|Super|Good)\\p{Lu}\\S*) (${DAY}(?= \\p{Ll}+ed ))`,
+  'u',
+);
 /** An item does not say its writer's time zone. In these UTC hours, California and Sydney agree on the date. */
 const SURE_HOURS = { from: 8, to: 13 };
 
@@ -27,6 +38,14 @@ export function withNamedDays(sentence: string, publishedAt: Date | null): strin
   // What happened is as true without its day.
   if (!isPast || possessive) return null;
   return index === 0 ? after.replace(/^,? /, '') : before.trimEnd() + after;
+}
+
+/** Wire style puts the day where nobody says it: "held on Tuesday a second round", "The agency Thursday revoked". */
+export function withDayInPlace(sentence: string, context: string): string {
+  const [, subject, verb, day, object] = DAY_BEFORE_OBJECT.exec(sentence) ?? [];
+  if (subject && !ATTRIBUTES.test(`${subject} ${verb}`) && !hasVerb(subject))
+    return `On ${day}, ${decapitalise(subject, context)} ${verb} ${object}`;
+  return sentence.replace(DAY_BEFORE_VERB, '$1 on $2');
 }
 
 function weekdayOf(phrase: string, publishedAt: Date | null): string | null {

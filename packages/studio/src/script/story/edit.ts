@@ -1,8 +1,8 @@
 import { capitalise } from '../wording.ts';
 import { ATTRIBUTES, quotesBeforeSpeaker, speakerFirst, speakerOf } from './attribution.ts';
 import { addressesReader, hasOrphanQuote, speaksAsWriter } from './credit.ts';
-import { withNamedDays } from './days.ts';
-import { hasStranger, introduce } from './introduce.ts';
+import { withDayInPlace, withNamedDays } from './days.ts';
+import { hasStranger, introduce, isUnplaced } from './introduce.ts';
 import type { Passage } from './passages.ts';
 import { leanOf } from './references.ts';
 import type { Report } from './report.ts';
@@ -41,7 +41,7 @@ export function edit(passage: Passage, report: Report, ear: Ear, { verbatim = fa
   let text = ear.previous === 'whole' ? capitalise(dated) : withoutConnective(dated);
   let start = passage.start;
   const keepsItsWords = verbatim || speaksAsWriter(text) || addressesReader(text);
-  if (!keepsItsWords) text = speakerFirst(text, report.text);
+  if (!keepsItsWords) text = withDayInPlace(speakerFirst(text, report.text), report.text);
   if (!verbatim && quotesBeforeSpeaker(text)) return null;
   const speaker = !keepsItsWords && ear.previous === 'none' && speakerBehind(text, passage, report);
   if (speaker) {
@@ -53,6 +53,7 @@ export function edit(passage: Passage, report: Report, ear: Ear, { verbatim = fa
   const introduced = introduce(text, isFirst ? [] : report.people, ear.text);
   if (!introduced || (keepsItsWords && introduced.added.length > 0)) return null;
   if (!isFirst && hasStranger(introduced.text, report.lastNames, ear.text)) return null;
+  if (!isFirst && isUnplaced(introduced.text, report, ear.text)) return null;
   if (introduced.added.some((person) => person.start > passage.start)) return null;
   start = Math.min(start, ...introduced.added.map((person) => sentenceStart(person.start, report)));
   if (passage.end - start > MAX_EVIDENCE_CHARS) return null;

@@ -78,3 +78,14 @@ function isCommonPlural(word: string): boolean {
   const singular = word.replace(/ies$/, 'y').replace(/s$/, '');
   return singular !== word && !nlp.readDoc('').isOOV(singular) && tag(`the ${singular} is`)[1]?.pos === 'NOUN';
 }
+
+const PAST_FORM =
+  /(ed|ght|ew|ook|oke|ame|ave|ade|aid|old|eld|ost|ent|und|ell|ose|ote|ept|eft)$|^(had|did|won|met|led|ran|began|saw|hit|cut|set|put|quit|shot|struck|fled|got|built|beat|sank|shut)$/;
+
+/** "Robots perform at gala": a bare noun, and an action in the simple present. */
+export function isInHeadlineTense(text: string): boolean {
+  const tokens = tag(text.split(',')[0] ?? '');
+  const isSpoken = ({ word, pos }: Token) =>
+    pos === 'AUX' || PAST_FORM.test(word) || /^(says?|den(y|ies)|warns?)$/.test(word);
+  return tokens.length > 4 && tokens[0]?.pos !== 'DET' && !tokens.some(isSpoken);
+}

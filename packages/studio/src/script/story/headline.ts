@@ -2,6 +2,7 @@ import type { Item } from '../../types.ts';
 import { capitalise, countWords } from '../wording.ts';
 import { addressesReader, isJudgement, speaksAsWriter } from './credit.ts';
 import { isNoun, isVerb, tag } from './grammar.ts';
+import { asSpeech, eventVerbOf, isTitleCase } from './headlinese.ts';
 import { curlQuotes, hasHalfQuote, maskQuotes, withFullStop } from './quotes.ts';
 import { isCommand, isUnspeakable } from './unfit.ts';
 
@@ -31,9 +32,10 @@ export function headlineOf(item: Item): string | null {
   const title = plainTitle(item.title);
   if (!title || countWords(title) < 4 || NOT_A_CLAIM.test(title) || /^[‘“']/.test(title)) return null;
   const own = maskQuotes(title);
-  const isPlain = !/[:?;|—–]| - |\w{3}\. |\b(today|tonight|tomorrow|yesterday|vs|FM|PM|govt)\b/i.test(own);
+  const isPlain =
+    !/[:?;|—–]| - |\w{3}\. |\b(today|tonight|tomorrow|yesterday|vs|FM|PM|govt|in (pictures|photos))\b/i.test(own);
   const isNeutral = !speaksAsWriter(title) && !addressesReader(title) && !isJudgement(title) && !isCommand(title);
-  if (!isPlain || !isNeutral || !verbOf(title)) return null;
+  if (!isPlain || !isNeutral || !(verbOf(title) || asSpeech(title, item.text))) return null;
   // A headline's comma between two names stands for "and".
   return withFullStop(title.replace(/^([\p{Lu}][\p{L}.]*), (?!.* and )(?=\p{Lu}[^,]*$)/u, '$1 and '));
 }
@@ -41,16 +43,15 @@ export function headlineOf(item: Item): string | null {
 /** The verb that makes a title a statement. */
 export function verbOf(title: string): string | undefined {
   // In Title Case, every word would be taken for a name.
-  const isTitleCase = !/\s(?!with|from|over|into|amid)\p{Ll}{4}/u.test(title);
   const tokens = tag(
-    isTitleCase ? title.replace(/(?<=\s)\p{Lu}(?=\p{Ll})/gu, (letter) => letter.toLowerCase()) : title,
+    isTitleCase(title) ? title.replace(/(?<=\s)\p{Lu}(?=\p{Ll})/gu, (letter) => letter.toLowerCase()) : title,
   );
-  const untagged = isTitleCase ? undefined : NAME_THEN_VERB.exec(title)?.[1];
+  const untagged = isTitleCase(title) ? undefined : (eventVerbOf(title) ?? NAME_THEN_VERB.exec(title)?.[1]);
   const index = tokens.findIndex((token, at) => at > 0 && isVerb(token) && !/ing$/.test(token.word));
   const [subject, verb] = [tokens.slice(0, index).findLast(({ pos }) => pos !== 'ADV'), tokens[index]];
   if (!verb || !(isNoun(subject) || subject?.pos === 'NUM' || (subject?.word === ',' && /s$/.test(verb.word))))
     return untagged;
-  if (tokens.slice(0, index).some(({ word }) => /^(that|who|which)$/.test(word))) return undefined;
+  if (tokens.slice(0, index).some(({ word }) => /^(that|who|which|whose)$/.test(word))) return undefined;
   const isLabel = /^(The|An?)$/.test(tokens[0]?.word ?? '') && verb.pos !== 'AUX' && !/s$/.test(verb.word);
   return isLabel ? undefined : verb.word;
 }

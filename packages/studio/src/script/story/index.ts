@@ -1,15 +1,19 @@
 import { shareKnown, termsOf } from '../../rundown/words.ts';
 import type { Story } from '../../types.ts';
 import type { Fact, Statement, StoryScript } from '../types.ts';
-import { capitalise, countWords, spokenOutlet } from '../wording.ts';
+import { capitalise, countWords, numberFrom, spokenOutlet } from '../wording.ts';
 import { tellArticle } from './article.ts';
 import { Copy, isSupported } from './copy.ts';
+import { asOutletsReport } from './credit.ts';
 import { headlineOf, plainTitle } from './headline.ts';
+import { asSpeech } from './headlinese.ts';
 import { moodOf } from './mood.ts';
 import { tellNewsletter, topicsOf } from './newsletter.ts';
 import { type Report, reportOf } from './report.ts';
-import { nameOf, subjectOf } from './subject.ts';
+import { subjectOf } from './subject.ts';
 import { isEnglish } from './unfit.ts';
+
+const CREDITED_WORDS = 28;
 
 /** Picks the sentences that carry a story and edits them for the ear. */
 export function writeStory({ items }: Story): StoryScript {
@@ -23,19 +27,21 @@ export function writeStory({ items }: Story): StoryScript {
   if (topics.length > 1) tellNewsletter(copy, lead, topics);
   else tellArticle(copy, reports, headlines);
 
-  const { facts, replacedLines } = copy;
+  const { facts, replacedLines, isFeature } = copy;
   const headline = unusedHeadline(headlines, facts);
   const subject = subjectOf(lead.item, facts);
-  const title = (headline ?? headlines[0])?.text.replace(/(?<!\.\w)\.(”?)$/, '$1') ?? plainTitle(lead.item.title);
-  const name = title && nameOf(title, facts);
+  const titled = reports[(headline ?? headlines[0])?.item ?? 0]?.item ?? lead.item;
+  const title = plainTitle(titled.title);
   return {
     title: title ?? capitalise(spokenOutlet(lead.item.sourceTitle)),
     ...(headline && { headline }),
     ...(subject && { subject }),
-    ...(name && { name }),
     mood: moodOf([lead.item.title, ...facts.map(({ text }) => text)].join(' '), whole),
     isPersonal: reports[facts[0]?.item ?? 0]?.isPersonal ?? false,
-    facts,
+    isFeature,
+    facts: facts.map((fact, index) =>
+      index === 0 && !isFeature ? creditedLead(fact, reports[fact.item] ?? lead) : fact,
+    ),
     writer: 'rules',
     replacedLines,
   };
@@ -45,8 +51,27 @@ function headlineStatement(report: Report): Statement | null {
   const { item, index, text, isPersonal } = report;
   const isForeign = countWords(text) > 12 && !isEnglish(text);
   const headline = !isPersonal && !isForeign && headlineOf(item);
-  const statement = headline && { text: headline, item: index, evidence: item.title };
-  return statement && isSupported(statement, report) ? statement : null;
+  if (!headline) return null;
+  return (
+    [asSpeech(headline, text) ?? headline, headline]
+      .map((text) => ({ text, item: index, evidence: item.title }))
+      .find((statement) => isSupported(statement, report)) ?? null
+  );
+}
+
+/** A short first line names its outlet itself. A bare headline, or one with a source of its own, leaves that to the link. */
+function creditedLead(fact: Fact, report: Report): Fact {
+  const { item, isPersonal } = report;
+  const outlet = spokenOutlet(item.sourceTitle);
+  if (item.kind !== 'feed' || isPersonal || fact.signpost) return fact;
+  if (fact.text.startsWith(capitalise(outlet))) return { ...fact, namesOutlet: true };
+  const isSpeech = fact.evidence !== item.title || /^(\S+ ){1,8}(ha(s|ve) (been )?\w+ed|(is|are) to) /.test(fact.text);
+  const text = asOutletsReport(fact.text, item, numberFrom(item.title) % 3 === 0 ? 1 : 0);
+  const isEasy =
+    isSpeech &&
+    !/\b(according to|sa(id|ys?)|report(s|ed)|writes)\b/i.test(fact.text) &&
+    countWords(text) <= CREDITED_WORDS;
+  return isEasy && isSupported({ ...fact, text }, report) ? { ...fact, text, namesOutlet: true } : fact;
 }
 
 /** The headline nearest to the story's first fact without being that fact. */

@@ -1,5 +1,7 @@
-import { NOT_A_NAME, type Person } from './people.ts';
+import { speakerOf } from './attribution.ts';
+import { NOT_A_NAME, type Person, TITLE } from './people.ts';
 import { maskQuotes } from './quotes.ts';
+import type { Report } from './report.ts';
 
 const HONORIFIC = /^(Mrs?|Ms|Dr)\.? $/;
 
@@ -12,8 +14,10 @@ export function introduce(sentence: string, people: Person[], heard: string): { 
   const added: Person[] = [];
   for (const person of people) {
     const name = person.fullName.split(' ').slice(-2).join(' ');
-    if (!text.includes(person.surname) || text.includes(name) || heard.includes(name)) continue;
-    const mention = bareMention(text, person);
+    if (!text.includes(person.surname) || heard.includes(name)) continue;
+    const lacksRole = text.startsWith(`${name} sa`) && (person.role !== null || person.fullName !== name);
+    if (text.includes(name) && !lacksRole) continue;
+    const mention = lacksRole ? { start: 0, end: name.length } : bareMention(text, person);
     if (!mention) continue;
     const [before, after] = [text.slice(0, mention.start), text.slice(mention.end)];
     if (maskQuotes(text)[mention.start] === '_') return null;
@@ -41,11 +45,19 @@ function bareMention(text: string, person: Person): { start: number; end: number
 }
 
 const ACTOR =
-  /(?<!\p{Lu}\S* |\b[Tt]he )\b\p{Lu}\p{Ll}+(?= (?:was quoted|said|says|told|added|wrote|and (?:his|her))\b)/gu;
+  /(?<!\p{Lu}\S* |\b[Tt]he )\b\p{Lu}\p{Ll}+(?= (?:was quoted|said|says|told|added|wrote|argue[sd]|and (?:his|her|its))\b)/gu;
 
 /** Whether someone whom `introduce` could not place still speaks under a bare surname. */
 export function hasStranger(sentence: string, lastNames: Set<string>, heard: string): boolean {
   return (sentence.match(ACTOR) ?? []).some(
     (name) => lastNames.has(name) && !heard.includes(name) && sentence.split(name).length === 2,
   );
+}
+
+/** Whether a person speaks under a full name that means nothing to the listener: no title, no role, no headline. */
+export function isUnplaced(sentence: string, { item, people }: Report, heard: string): boolean {
+  const speaker = speakerOf(sentence) ?? '';
+  const person = people.find(({ fullName }) => fullName === speaker);
+  if (!person || !/^\p{Lu}\p{Ll}+ \p{Lu}\S+$/u.test(speaker) || sentence.startsWith(`${speaker},`)) return false;
+  return !TITLE.test(speaker) && !`${item.title} ${heard}`.includes(person.surname);
 }

@@ -1,4 +1,5 @@
 import { shareKnown, termsOf } from '../../rundown/words.ts';
+import type { Item } from '../../types.ts';
 import type { Signpost, Statement } from '../types.ts';
 import { countWords } from '../wording.ts';
 import type { Copy } from './copy.ts';
@@ -12,6 +13,8 @@ import { isCommand } from './unfit.ts';
 const OPENING_PASSAGES = 5;
 /** A sentence that covers this much of the title tells the news. */
 const COVERS_TITLE = { first: 0.28, further: 0.5, summary: 0.45, summaryWithoutVerb: 0.7 };
+const SETS_THE_SCENE = /^(For (a while|years|decades|months|as long)|If|When|Once|Imagine|A few \w+ ago|Back in)\b/;
+const GUIDE = /^(How to|What to|The (\d+ )?(best|most)|\d+ (ways|things|tips|reasons))\b/i;
 /** Longer than this, it is an article's opening and not a summary. */
 const SUMMARY_WORDS = 24;
 
@@ -29,7 +32,9 @@ export function open(
     );
   };
   const candidates = lead.item.kind === 'feed' ? reports : [lead];
-  for (const report of candidates) if (!report.isPersonal && tellsTheNews(report, 0)) return { report, resumeAt: 1 };
+  for (const report of candidates.toSorted((a, b) => Number(a.isPersonal) - Number(b.isPersonal))) {
+    if (tellsTheNews(report, 0)) return { report, resumeAt: 1 };
+  }
   for (let at = 1; at < OPENING_PASSAGES && !lead.isPersonal; at++) {
     if (tellsTheNews(lead, at)) return { report: lead, resumeAt: at + 1 };
   }
@@ -39,14 +44,16 @@ export function open(
     copy.tellHeadline(headline, report);
     return { report, resumeAt: 0 };
   }
+  copy.isFeature = true;
   copy.beginTopic(titleSignpost(lead));
   return { report: lead, resumeAt: 0 };
 }
 
-function isTheNews(text: string, at: number, { item, passages }: Report): boolean {
+function isTheNews(text: string, at: number, { item, passages, isPersonal }: Report): boolean {
   const title = termsOf(item.title);
   const covered = title.size > 2 ? shareKnown(title, termsOf(text)) : 0;
-  if (/: “/.test(text)) return false;
+  if (/: “/.test(text) || GUIDE.test(item.title)) return false;
+  if (isPersonal) return covered >= COVERS_TITLE.further && !speaksAsWriter(text) && verbOf(item.title) !== undefined;
   if (at > 0) return covered >= COVERS_TITLE.further && !/\b(had|also)\b/.test(text);
   // A summary often leaves the news to its headline.
   if (passages.length <= 2) {
@@ -55,7 +62,17 @@ function isTheNews(text: string, at: number, { item, passages }: Report): boolea
     const sharesVerb = termsOf(verb).intersection(termsOf(text)).size > 0;
     return covered >= (sharesVerb ? COVERS_TITLE.first : COVERS_TITLE.summaryWithoutVerb);
   }
-  return covered >= COVERS_TITLE.first || (covered > 0 && /\b(on )?[A-Z]\w+day\b/.test(text));
+  if (SETS_THE_SCENE.test(text)) return false;
+  if (covered > 0 && /\b(on )?[A-Z]\w+day\b/.test(text)) return true;
+  return covered >= (lacksSubject(text, item) ? COVERS_TITLE.further : COVERS_TITLE.first);
+}
+
+/** The headline is about someone whom the sentence does not mention. */
+function lacksSubject(text: string, item: Item): boolean {
+  const [subject = ''] = termsOf(item.title);
+  const name = /^\p{Lu}\p{L}+/u.exec(item.title)?.[0];
+  const isName = name !== undefined && new RegExp(`[\\p{Ll},] ${name}\\b`, 'u').test(item.text);
+  return isName && !termsOf(text).has(subject);
 }
 
 /** A feature has no news to lead with, so its title says what it is about. */
@@ -67,7 +84,10 @@ export function titleSignpost({ item, index, text, isPersonal }: Report): Signpo
     isPersonal || speaksAsWriter(title) || addressesReader(title) || isJudgement(title) || /^[‘“]/.test(title);
   const isStatement = verbOf(title) !== undefined && !/^(How|Why|What)|:/.test(title);
   const speaksForItself =
-    !isWritersOwn && !isCommand(title) && countWords(title) >= 4 && (isStatement || /^[^:.]*\?$/.test(title));
+    !isWritersOwn &&
+    !isCommand(title) &&
+    countWords(title) >= 4 &&
+    (isStatement || /^[^:.]*\?$|^(How|Why) [^:]+$/.test(title));
   return {
     text: withFullStop(title),
     item: index,

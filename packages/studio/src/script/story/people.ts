@@ -20,7 +20,7 @@ const NAME = new RegExp(
 const HONORIFIC = /^(Mrs?|Ms|Dr) \S+$/;
 export const NOT_A_NAME =
   /^((The|A|An|But|And|In|On|At|For|As|When|While|If|After|Before|With|By|From|To|Now|Then|Last|That|This|Yet|So|Both|Since|Under|Meanwhile|However|Although|Like|\w+day) )+/;
-const TITLE =
+export const TITLE =
   /\b(President|Minister|Secretary|Senator|Governor|Mayor|Judge|Justice|Chair(man|woman)?|Chancellor|Director|CEO|Professor|General|Leader|Coach|Chief|Rep|Sen|Dr|Sir)\b/;
 const JOB =
   /(?:(?:(?:\p{Lu}[\p{L}’']+|(?:\p{Lu}\.)+) ){0,3}(?:\b(?:former|senior|chief|lead|head|executive|prime|foreign|defen[cs]e|vice) )*\b(?:spokes\w+|director|leader|minister|president|secretary|analyst|coach|editor|(?:co-)?founder|executive|professor|economist|researcher|author|lawyer|attorney|host|manager|activist|candidate|envoy|chief|chair\w*|senator|governor|scientist|actor|singer|writer|reporter|journalist) )$/u;
@@ -113,10 +113,10 @@ function initialsIn(text: string): Person[] {
   });
 }
 
-/** The last word of every name in a text, whether or not it is surely a person's. */
+/** What each name in a text may be shortened to, whether or not it is surely a person's. */
 export function lastNamesIn(text: string): Set<string> {
   const names = [...text.matchAll(NAME)].map(([run]) => run.replace(NOT_A_NAME, '').split(' '));
-  return new Set(
-    names.flatMap((words) => (words.length > 1 ? words.slice(-1) : [])).filter((word) => !isCountry(word)),
-  );
+  const lastWords = names.flatMap((words) => (words.length > 1 ? words.slice(-1) : []));
+  const firstParts = text.match(/\p{Lu}\p{Ll}+(?=-(?:\p{Ll}{1,2}-)?\p{Lu})/gu) ?? [];
+  return new Set([...lastWords, ...firstParts].filter((word) => !isCountry(word)));
 }

@@ -6,9 +6,11 @@ export type Lean = 'person' | 'thing' | null;
 
 const TIME_WORD = /^(week|weekend|month|year|season|summer|winter|spring|autumn|fall|century|decade|quarter|days)$/;
 const LEANING_START =
-  /^(yes|no,|sure|better yet|worse|closer to|one more|among (them|those)|but|and|yet|so|or|nor|then|instead|still|however|also|even so|even then|thus|hence|therefore|otherwise|similarly|likewise|as a result|in (response|turn|return|contrast|other words|practice|both|short|the meantime|the end|addition|comparison)|by (contrast|then|comparison)|on the other hand|for (example|instance|one|now|starters)|at the time|since then|after(wards?| all)|later|soon|earlier,|there,|that|both|neither|either|each|others?|another|the (other|rest|latter|former|same|first|second|third|last|result|answer|problem|idea|point|two|three|pair)|one (of them|such|is|was)|(some|many|most|all|none|several|few) (say|said|are|were|have|had|of)|first,|second|third|next|which|because|not|what|asked|(\w+ ){1,3}(later|earlier))\b/i;
+  /^(yes|no,|sure|better yet|worse|closer to|one more|a (second|third) \w+ is|among (them|those)|but|and|yet|so|or|nor|then|instead|still|however|also|even so|even then|thus|hence|therefore|otherwise|similarly|likewise|as a result|in (response|turn|return|contrast|other words|practice|both|short|the meantime|the end|addition|comparison)|by (contrast|then|comparison)|on the other hand|for (example|instance|one|now|starters)|at the time|since then|after(wards?| all)|later|soon|earlier,|there,|that|both|neither|either|each|others?|another|the (other|rest|latter|former|same|first|second|third|last|result|answer|problem|idea|point|two|three|pair)|one (of them|such|is|was)|(some|many|most|all|none|several|few) (say|said|are|were|have|had|of)|first,|second|third|next|which|because|not|what|asked|(\w+ ){1,3}(later|earlier))\b/i;
 const LEANING_WORD =
-  /\b(the (latter|former(?= [a-z]+s\b)|same(?! (time|day)))|(do|did|does|doing|hope|think) so|(do|did|does) it|(will|would|was|were) then|as well\.|aforementioned|\w, too\b|either\.)/i;
+  /\b(the (latter|former(?= [a-z]+s\b)|same(?! (time|day)))|(do|did|does|doing|hope|think) so|(do|did|does) it|(will|would|was|were) then|as well\.|aforementioned|\w, too\b|either\.)|\b(ha(s|ve|d)|is|are|was|were|do(es)?|did)(n['’]t| not)\.$|: “(moreover|also|and|but|so)\b/i;
+/** "Marlin had added a note" is earlier than something that has to have been told. */
+const LOOKS_BACK = /^(\p{Lu}\S* ){1,3}had (also |already )?\p{Ll}+ed\b|\bmade the (remarks|comments)\b/u;
 const EMPTY_IT =
   /^It(?: is|['’]s| was| remains| has been) (?:\w+ ){0,2}(?:(?:un)?clear|(?:im)?possible|hard|difficult|easy|time) (?:to|that|whether|if|how|why|what|when|who)\b/;
 /** After "the", these stand for something that was named earlier. */
@@ -22,7 +24,8 @@ const ONE_OF_MANY =
 /** `heard` holds the terms that the listener has had so far. */
 export function leanOf(sentence: string, heard: Set<string>): Lean {
   const tokens = tag(sentence);
-  if (LEANING_START.test(sentence) || LEANING_WORD.test(sentence) || points(tokens)) return 'thing';
+  if (LEANING_START.test(sentence) || LEANING_WORD.test(sentence) || LOOKS_BACK.test(sentence) || points(tokens))
+    return 'thing';
   const pronoun = loosePronoun(tokens);
   if (pronoun && !EMPTY_IT.test(sentence)) return /^(he|she|him|his|her)$/i.test(pronoun) ? 'person' : 'thing';
   return hasUnheardStandIn(tokens, heard) ? 'thing' : null;

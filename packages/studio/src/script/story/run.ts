@@ -3,13 +3,16 @@ import { countWords } from '../wording.ts';
 import type { Copy } from './copy.ts';
 import { addressesReader, speaksAsWriter } from './credit.ts';
 import type { Edit } from './edit.ts';
+import { isInHeadlineTense } from './grammar.ts';
 import type { Passage } from './passages.ts';
 import { quotesIn } from './quotes.ts';
 import type { Report } from './report.ts';
 
 /** While this many passages are left to choose from, a mouthful is passed over. */
-const PLENTY = 8;
-const MOUTHFUL_WORDS = 29;
+const PLENTY = 5;
+/** The first facts are hard to do without. */
+const OPENING_FACTS = 3;
+const MOUTHFUL_WORDS = { opening: 33, later: 28 };
 
 /** A report's passages that have not had their turn. */
 export interface Queue {
@@ -19,8 +22,10 @@ export interface Queue {
 
 /** Tells up to `count` more facts of a report, and then one that would be lost if parted from them. */
 export function tellRun(copy: Copy, { report, waiting }: Queue, count: number): number {
-  const isEasy = ({ sentences }: Edit) =>
-    waiting.length < PLENTY || copy.facts.length < 2 || sentences.every((text) => countWords(text) < MOUTHFUL_WORDS);
+  const isEasy = ({ sentences }: Edit) => {
+    const most = copy.facts.length < OPENING_FACTS ? MOUTHFUL_WORDS.opening : MOUTHFUL_WORDS.later;
+    return waiting.length < PLENTY || sentences.every((text) => countWords(text) < most);
+  };
   const tell = (passage: Passage | undefined, wanted: (edited: Edit) => boolean) =>
     passage !== undefined && isWorthTelling(copy, passage, report) && copy.tell(passage, report, wanted);
   let told = 0;
@@ -44,5 +49,12 @@ function isWorthTelling(copy: Copy, passage: Passage, report: Report): boolean {
   const isQuoteAfterQuote = isInOwnWords(text) && copy.facts.slice(-2).some((fact) => isInOwnWords(fact.text));
   // A listener cannot hear where each of several snippets begins and ends.
   const isPatchwork = quotesIn(text).length > 2 && !isFirst;
-  return !isThin && !isPatchwork && staysOnSubject && !isQuoteAfterQuote;
+  // "Leaders share memories" describes another outlet's page, and is no news.
+  const isCaption =
+    !isNext &&
+    report.passages.length <= 2 &&
+    copy.facts.length > 0 &&
+    copy.facts[0]?.item !== report.index &&
+    isInHeadlineTense(text);
+  return !isCaption && !isThin && !isPatchwork && staysOnSubject && !isQuoteAfterQuote;
 }

@@ -6,6 +6,8 @@ import { maskQuotes, withFullStop } from './quotes.ts';
 
 /** A sentence longer than this is cut or split where that is safe. */
 const EASY_WORDS = 22;
+/** One longer than this is cut even where there is no comma. */
+const LONG_WORDS = 28;
 export const MAX_WORDS = 35;
 const LEAST_WORDS = 8;
 
@@ -17,8 +19,8 @@ const OWN_ATTRIBUTION = /\b(that|which|what|who|where) [^,]{1,40} sa(id|ys?) (?=
 const ASIDE = /\s?(?:—|\s–|\s--?\s)[^—–]+?(?:—|–\s|\s--?\s)\s?|, (?:which|who|whose) [^,]+,(?= )/g;
 const APPOSITIVE = /(?<=^(?:[\p{Lu}\d]\S* )*\p{Lu}\S*), (?:an?|the) [^,]+,(?= )/gu;
 const TRAILER =
-  /(?:,”?|”,) (?=(?:which|who|whose|where|with|as|after|amid|including|following|while|in what|in an?|an?|the (?:latest|first)|part of|one of|such as|especially|particularly|(?:\w+ ){0,2}(?:days?|weeks?|months?|years?) (?:after|before)|(?!during|\w*thing)\p{Ll}{2,}ing) )|\s?—\s?|\s[–-]\s|; /gu;
-/** Without a comma these are cut only from a sentence that is otherwise too long to use. */
+  /(?:,”?|”,) (?=(?:which|who|whose|where|with|as|after|amid|including|following|while|in what|in an?|an?|the (?:latest|first)|part of|one of|and (?:\w+ly |later |then )?\p{Ll}{3,}ed (?:an?|the|its|his|her)|such as|especially|particularly|(?:\w+ ){0,2}(?:days?|weeks?|months?|years?) (?:after|before)|(?!during|\w*thing)\p{Ll}{2,}ing) )|\s?—\s?|\s[–-]\s|; /gu;
+/** Without a comma these are cut only from a long sentence. */
 const BARE_TRAILER =
   / (?=(?:after|amid|following|during|while|due to|as (?:he|she|they|more)|and (?:had|has|was|were|gave|took|made|\w{3,}ed) (?:an?|the|no|to|its|his|her|their|\w+ed)|as part of|ahead of|in an? (?:bid|effort|attempt|move)) )/gu;
 /** "Came days after", "is due to" and "as much as he" cannot lose what follows. */
@@ -89,9 +91,11 @@ function withoutTrailer(sentence: string): string {
   const heads = headsOf(sentence, TRAILER);
   const head = heads.findLast((words) => countWords(words) <= EASY_WORDS) ?? heads[0] ?? sentence;
   // "Did not leave after the vote" says less than "did not leave".
-  if (countWords(head) <= MAX_WORDS - 4 || /\b(not|no|never|only)\b|n['’]t/.test(head)) return head;
-  const shorter = headsOf(head, BARE_TRAILER).filter((words) => !DANGLES.test(words));
-  return shorter.findLast((words) => countWords(words) <= MAX_WORDS - 4) ?? shorter[0] ?? head;
+  if (countWords(head) <= LONG_WORDS || /\b(not|no|never|only)\b|n['’]t/.test(head)) return head;
+  // What follows may be the point, so a sentence that can still be said keeps at least half of itself.
+  const least = countWords(head) > MAX_WORDS ? 0 : countWords(head) / 2;
+  const shorter = headsOf(head, BARE_TRAILER).filter((words) => !DANGLES.test(words) && countWords(words) >= least);
+  return shorter.findLast((words) => countWords(words) <= LONG_WORDS) ?? shorter[0] ?? head;
 }
 
 /** The beginnings of a sentence that are true and whole without the rest, shortest first. */

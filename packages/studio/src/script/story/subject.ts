@@ -1,6 +1,5 @@
 import type { Item } from '../../types.ts';
 import type { Fact } from '../types.ts';
-import { countWords } from '../wording.ts';
 import { COUNTRY } from './countries.ts';
 
 const FIELDS: { name: string; label: RegExp; words: RegExp }[] = [
@@ -65,20 +64,4 @@ function countryOf(title: string, opening: string): string | undefined {
   if (!country || others.length > 0 || !title.includes(country) || UNCLEAR.test(country) || ELSEWHERE.test(opening))
     return undefined;
   return /^(Netherlands|Philippines|Bahamas|Maldives|Gambia)$/.test(country) ? `the ${country}` : country;
-}
-
-/** The fullest name that the title and the news have in common. */
-export function nameOf(title: string, facts: Fact[]): string | undefined {
-  const news = facts
-    .slice(0, 2)
-    .filter(({ text }) => !text.startsWith(title))
-    .map(({ text }) => text)
-    .join(' ');
-  const runs = news.match(/\p{Lu}[\p{L}\d-]+(?: \p{Lu}[\p{L}\d-]+)*/gu) ?? [];
-  const endings = runs.flatMap((run) => [3, 2, 1].map((words) => run.split(' ').slice(-words).join(' ')));
-  const isName = (name: string) =>
-    name.length > 3 && !/^(The|A|An|In|On) /.test(name) && (name.includes(' ') || new RegExp(`\\w ${name}`).test(news));
-  return endings
-    .filter((name) => title.includes(name) && isName(name))
-    .sort((a, b) => countWords(b) - countWords(a))[0];
 }

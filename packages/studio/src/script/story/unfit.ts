@@ -10,6 +10,9 @@ const INSTRUCTIONS = [
 ];
 
 const PAGE_FURNITURE = [
+  // On air, "the publication" would be taken for the outlet that the presenter named.
+  /\bthe (publication|outlet|newspaper) (said|says|report(s|ed)|added)\b/i,
+  /\s\.[A-Z]{2}|\b[A-Z]{2,3}c\d\b|^A look (back )?at\b/,
   /https?:|www\.|\S@\w|(^|\s)[@#]\w|[<>{}|©*=→]|\/\/|.•|“”|::|\bpic\.twitter|\.(com|org|net)\/\w/,
   /\b(click|tap) (here|on|the)\b|\b(sign(ed)? up (for|to|here|now)|unsubscribe|subscribe (to|for|now|here)|log in to|all rights reserved)\b/i,
   /\b(feel free|contact us|let (us|me) know|get (your )?tickets|(register|buy|order|book|shop|donate) (now|today)|like to thank)\b/i,
@@ -23,6 +26,8 @@ const PAGE_FURNITURE = [
   /\b(poses?|speaks|attends|walks|stands|looks on|gestures|is seen|are seen)\b.*\b(on|,) \w+\.? \d{1,2}, \d{4}/,
 ];
 
+const OBSCENE = /\b(\w*fuck\w*|(bull)?shit\w*|cunts?|pussy(?! riot))\b/i;
+
 const ENGLISH_WORD =
   /\b(the|of|and|to|is|are|was|were|has|have|had|for|with|that|from|by|on|at|its?|will|says?|said|after|over|as|be|their|his|her)\b/i;
 const OTHER_SCRIPT = /[^\p{Script=Latin}\P{L}]/u;
@@ -32,7 +37,7 @@ const OTHER_LANGUAGE =
 /** Words that must never reach the air, in a sentence or a headline. */
 export function isUnspeakable(text: string): boolean {
   return (
-    [...INSTRUCTIONS, ...PAGE_FURNITURE].some((pattern) => pattern.test(text)) ||
+    [...INSTRUCTIONS, ...PAGE_FURNITURE, OBSCENE].some((pattern) => pattern.test(text)) ||
     OTHER_SCRIPT.test(text) ||
     (text.match(OTHER_LANGUAGE)?.length ?? 0) >= 2
   );
