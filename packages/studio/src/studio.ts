@@ -23,9 +23,9 @@ export function openStudio(settings: StudioSettings): Studio {
   const speech = openSpeech({ ...settings, shelf, processes: settings.speechProcesses });
   const rewriter = openRewriter(settings);
 
-  async function write(request: EpisodeRequest, options: EpisodeOptions) {
+  async function write(request: EpisodeRequest, options: EpisodeOptions, onNewStory?: () => void) {
     const takes = new Takes(speech);
-    const draft = await draftEpisode(request, { shelf, articles, embedder }, takes.durationOf, options);
+    const draft = await draftEpisode(request, { shelf, articles, embedder, onNewStory }, takes.durationOf, options);
     const voicingStarts = (request.dueAt ?? request.airsAt).getTime() - request.minutes * VOICING_MS_A_MINUTE;
     const deadline = new Date(request.hurry ? 0 : voicingStarts);
     await reword(draft.entries, { rewriter, shelf, deadline }, options);
@@ -34,7 +34,8 @@ export function openStudio(settings: StudioSettings): Studio {
   }
 
   async function writeAndVoice(request: EpisodeRequest, options: EpisodeOptions) {
-    const { draft, takes } = await write(request, options);
+    // The voices load while the rest is written.
+    const { draft, takes } = await write(request, options, speech.warmUp);
     for (let refits = 0; ; refits++) {
       const show = draft.show();
       await takes.voice(

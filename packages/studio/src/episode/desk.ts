@@ -19,6 +19,8 @@ export interface Desk {
   articles: Articles;
   linkSites: Set<string>;
   listenerScope: Scope;
+  /** Called for a story that nobody has had written before, and so has no clips either. */
+  onNewStory?: () => void;
 }
 
 /** Reads a story's articles and writes it, or finds it already written for another listener. */
@@ -36,6 +38,7 @@ export async function writeEntry(group: Group, desk: Desk): Promise<Entry> {
   const story = { items } as Story;
   const scope = scopeOf(items, desk.listenerScope);
   const script = await desk.shelf.onceJson<StoryScript>(storySlot({ story, scope }), async () => {
+    desk.onNewStory?.();
     const { writeStory } = await import('../script/story/index.ts');
     return writeStory(story);
   });

@@ -22,6 +22,7 @@ export interface Tools {
   shelf: Shelf;
   articles: Articles;
   embedder: Embedder;
+  onNewStory?: () => void;
 }
 
 /** An episode's script while its length is still being fitted. */
@@ -36,14 +37,14 @@ export interface Draft {
 
 export async function draftEpisode(
   request: EpisodeRequest,
-  { shelf, articles, embedder }: Tools,
+  { shelf, articles, embedder, onNewStory }: Tools,
   durationOf: (line: Line) => number,
   { onProgress, signal }: EpisodeOptions,
 ): Promise<Draft> {
   const { cast, airsAt, timeZone, scope } = request;
   const { personal, unreadable } = await readPersonal(request.items, articles, onProgress);
   const feedItems = request.items.filter((item) => item.kind === 'feed');
-  const desk = { shelf, articles, linkSites: linkSitesAmong(feedItems), listenerScope: scope };
+  const desk = { shelf, articles, onNewStory, linkSites: linkSitesAmong(feedItems), listenerScope: scope };
   const publishedAfter = (time: number) =>
     feedItems.filter((item) => !item.publishedAt || item.publishedAt.getTime() > time);
 
