@@ -77,8 +77,10 @@ export function strangersIn(line: string, known: string): string[] {
   const words = numbersAndNames.map((word) => word.toLowerCase());
   const isNamedDay = (word: string) =>
     /day$/.test(word) && /yesterday|today|tomorrow|tonight|last night|this (morning|afternoon|evening)/i.test(known);
+  // The speaker's name may interrupt a quotation in print.
+  const spoken = known.match(/“[^“”]+”|"[^"]+"/g)?.join(' ') ?? '';
   const quoted = (line.match(/“[^“”]+”/g) ?? []).filter(
-    (quote) => !wordsOf(known).join(' ').includes(wordsOf(quote).join(' ')),
+    (quote) => ![known, spoken].some((text) => wordsOf(text).join(' ').includes(wordsOf(quote).join(' '))),
   );
   return [...words.filter((word) => !source.has(word) && !isNamedDay(word)), ...quoted];
 }
@@ -123,6 +125,7 @@ function longestTurn(lines: TranscriptLine[]): number {
 function showRows(shows: Sample[]): Row[] {
   const lines = shows.flatMap(({ episode }) => episode.lines);
   const duos = shows.filter(({ format }) => format === 'duo').map(({ episode }) => episode.lines);
+  const pairs = shows.filter(({ format }) => format !== 'solo').map(({ episode }) => episode.lines);
   const shares = duos.map((duo) => wordsIn(duo.filter(({ voice }) => voice !== duo[0]?.voice)) / wordsIn(duo));
   const repeats = shows.map(
     ({ episode }) => episode.lines.length - new Set(episode.lines.map(({ text }) => text)).size,
@@ -136,7 +139,11 @@ function showRows(shows: Sample[]): Row[] {
     },
     { what: 'The same, in lines of news alone', result: lengthsOf(lines.filter(({ note }) => note !== null)) },
     { what: 'Second voice’s share of a duo, lowest', result: percent(Math.min(...shares)), target: '30% or more' },
-    { what: 'Longest turn in a duo', result: `${Math.max(...duos.map(longestTurn))} words`, target: '70 words' },
+    {
+      what: 'Longest turn, in a duo or with a guest',
+      result: `${Math.max(...pairs.map(longestTurn))} words`,
+      target: '70 words',
+    },
     { what: 'Lines repeated within a show', result: `${repeats.reduce((a, b) => a + b)}`, target: '0' },
     {
       what: 'Script’s estimated length against the length asked, worst',

@@ -13,6 +13,10 @@ export interface Statement {
 export type Cue =
   | 'why'
   | 'how'
+  | 'who'
+  | 'meaning'
+  | 'findings'
+  | 'reaction'
   | 'next'
   | 'spent'
   | 'cost'
@@ -43,7 +47,7 @@ export interface Fact extends Statement {
   /** The question that this fact answers, given the facts before it. */
   answers?: Cue;
   surprise?: Surprise;
-  /** Whose words it reports, as a question would name them: "Ruiz", "the mayor". */
+  /** Whom it quotes or describes, as a question would name them: "Ruiz", "the mayor". */
   speaker?: string;
   /** It opens a story and credits the outlet, so the link need not. */
   namesOutlet?: boolean;

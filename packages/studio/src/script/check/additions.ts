@@ -1,6 +1,6 @@
 import { type Alignment, means, type Objection } from './align.ts';
 import { phraseEnd, span } from './grammar.ts';
-import { FIRST_PERSON, NEGATIONS, PERSONAL, PRONOUNS, TIMES } from './lexicon.ts';
+import { FIRST_PERSON, LIMITERS, NEGATIONS, PERSONAL, PRONOUNS, TIMES, TITLES } from './lexicon.ts';
 import type { Sentence } from './passage.ts';
 import { antecedents, descriptionsOf, type Mention, standsIn } from './referents.ts';
 import { isAttached, isNominal, type Word } from './words.ts';
@@ -39,11 +39,18 @@ function gapAt({ source, places }: Alignment, run: number[]): number[] {
 }
 
 function isMentioned(words: Word[], mentions: Mention[], { drawsOn }: Setting): boolean {
+  const has = (other?: Word) => words.some((word) => word.key === other?.key);
   const mention = mentions.find((found) => {
-    return words.every((word) =>
-      found.words.some(
-        (other) => other.key === word.key && (!other.isPossessive || word.isPossessive || words.length > 1),
-      ),
+    const dropsLimit = found.words.some(
+      (other, at) => LIMITERS.has(other.stem) && !has(other) && has(found.words[at + 1]),
+    );
+    return (
+      !dropsLimit &&
+      words.every((word) =>
+        found.words.some(
+          (other) => other.key === word.key && (!other.isPossessive || word.isPossessive || words.length > 1),
+        ),
+      )
     );
   });
   if (mention) drawsOn.add(mention.from);
@@ -56,7 +63,7 @@ function namesPronoun(alignment: Alignment, run: number[], setting: Setting): bo
   const words = run.map((at) => line.words[at] as Word);
   const place = gapAt(alignment, run).findLast((place) => {
     const pronoun = source.words[place] as Word;
-    if (!standsIn(pronoun)) return false;
+    if (!standsIn(source.words, place)) return false;
     if (FIRST_PERSON.has(pronoun.stem) && words.every((word) => setting.credits.has(word.key)))
       return !pronoun.isQuoted;
     const mentions = antecedents(setting.passage, setting.index, source, place);
@@ -70,7 +77,7 @@ function namesPronoun(alignment: Alignment, run: number[], setting: Setting): bo
 }
 
 /** A first name, title or description that the passage gives to the person or thing beside the run. */
-function completesName({ line, places }: Alignment, run: number[], setting: Setting): boolean {
+function completesName({ line, source, places }: Alignment, run: number[], setting: Setting): boolean {
   const words = run.map((at) => line.words[at] as Word);
   if (words.some((word) => !isNominal(word) || word.kind === 'number' || (word.link === 'and' && word !== words[0])))
     return false;
@@ -87,18 +94,26 @@ function completesName({ line, places }: Alignment, run: number[], setting: Sett
       mention.from === setting.index
         ? mentions.filter(({ from }) => from === setting.index).length === 1 &&
           mention.words.slice(1).some((word) => !isAttached(word))
-        : neighbour.isName || !isDescribed(neighbour, setting);
+        : neighbour.isName
+          ? !isNamesake(mention.words, source.words, places[at] ?? 0)
+          : !isDescribed(neighbour, setting);
     return isMentioned(words, mentions.filter(isSameThing), setting);
   });
+}
+
+/** Ana Ruiz is not the Ruiz of a sentence that calls him Luis. */
+function isNamesake(mention: Word[], words: Word[], surname: number): boolean {
+  const before = words[surname - 1];
+  if (!before?.isName || before.isPossessive || TITLES.has(before.stem) || !isAttached(words[surname] as Word))
+    return false;
+  return !mention.some((word) => word.key === before.key);
 }
 
 function isDescribed(noun: Word, { passage, index }: Setting): boolean {
   const words = passage[index]?.words ?? [];
   const at = words.findIndex((word) => word.key === noun.key);
   const [word, before] = [words[at], words[at - 1]];
-  return (
-    !!word && !!before && isAttached(word) && isNominal(before) && !/^(?:mister|mrs|ms|miss|doctor)$/.test(before.text)
-  );
+  return !!word && !!before && isAttached(word) && isNominal(before) && !TITLES.has(before.stem);
 }
 
 /** A whole phrase of time, place or manner, or one of a pair joined by "and", said elsewhere in its own clause. */

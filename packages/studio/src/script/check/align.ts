@@ -18,8 +18,11 @@ const NEIGHBOURS = 4;
 const SKIP = 0.05;
 
 export function means(word: Word, source: Word, words: Word[]): boolean {
-  if (word.key === source.key)
-    return !(word.isName && source.isName) || word.text.replace(/s$/, '') === source.text.replace(/s$/, '');
+  if (word.key === source.key) {
+    // Jones and Jon are not forms of one name, though they share a stem.
+    const mustMatch = word.isName && source.isName && word.stem === source.stem;
+    return !mustMatch || word.text.replace(/s$/, '') === source.text.replace(/s$/, '');
+  }
   if (SAYING.has(word.stem) && isReport(word) && isReport(source)) {
     // Adding jobs and writing a book are not saying, so one of the two must be a verb that always is.
     return [word, source].some(({ stem }) => /^(?:say|tel|according)$/.test(stem));

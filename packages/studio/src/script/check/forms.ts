@@ -6,9 +6,9 @@ import { isNominal, isReport, isVerb, opening, PLAIN, type Word } from './words.
 /** "On Monday, A did B" as "A did B on Monday". */
 function openingLast(words: Word[], start = 0): Word[] | undefined {
   const first = words[start];
-  const isOpening =
-    first && (first.preposition || SUBORDINATORS.has(first.stem) || TIMES.has(first.stem) || first.kind === 'joint');
   const pause = nextPause(words, start);
+  const isTime = TIMES.has(first?.stem ?? '') || /^(?:ago|later|earlier)$/.test(words[pause - 1]?.text ?? '');
+  const isOpening = first && (first.preposition || SUBORDINATORS.has(first.stem) || isTime || first.kind === 'joint');
   const verb = span(pause, words.length).find((at) => isVerb(words[at] as Word));
   if (!isOpening || verb === undefined) return undefined;
   const end = isReport(words[verb] as Word) && !SUBORDINATORS.has(first.stem) ? verb + 1 : nextPause(words, verb);
@@ -22,9 +22,9 @@ function openingLast(words: Word[], start = 0): Word[] | undefined {
 
 /** "B was bought by A" as "A bought B". With no doer named, "B was bought" as "bought B". */
 function activeVoice(words: Word[]): Word[] | undefined {
-  const start = frameLength(words);
-  const verb = span(start, words.length).find((at) => isVerb(words[at] as Word));
-  if (verb === undefined || !words[verb]?.isPassive) return undefined;
+  const verb = words.findIndex((word) => word.isPassive);
+  const start = words.slice(0, verb).findLastIndex(isVerb) + 1;
+  if (verb < 0 || (start > 0 && !isReport(words[start - 1] as Word))) return undefined;
   const own = verbStart(words, verb);
   const by = span(verb + 1, nextPause(words, verb)).find(
     (at) => words[at]?.preposition === 'by' || isVerb(words[at] as Word),

@@ -5,11 +5,14 @@ const stems = (list: string): ReadonlySet<string> => new Set([...words(list)].ma
 
 // Small words, as written. They are not aligned themselves, but noted on the word that follows.
 
-export const ARTICLES = words('a an the');
-export const PREPOSITIONS = words('of in on at to for with as by from into onto');
+export const ARTICLES = words('a an the per');
+export const PREPOSITIONS = words('of in on at to for with as by from into onto across');
 export const RELATIVES = words('who which whose whom where');
 export const LINKS = words('and but yet while whereas although though so that');
-export const PADDING = words('also however meanwhile now then there just both even already indeed itself actually');
+export const PADDING = words(
+  'also however meanwhile now then there just both even already indeed itself actually currently',
+);
+export const POSSESSIVES = words('his its their my our');
 export const BE = words('be am is are was were been being');
 export const AUXILIARIES = new Set([...BE, ...words('have has had having do does did')]);
 
@@ -24,6 +27,9 @@ export const PRONOUNS = new Set([...FIRST_PERSON, ...PERSONAL, ...stems('it its 
 
 /** Nouns that stand for something named earlier, as a pronoun does. */
 export const STAND_INS = stems('company firm group agency organisation organization airline bank club team startup');
+/** The same for a person. "Old" is that of "the 48-year-old". */
+export const CALLINGS = stems('actor actress singer star author athlete striker forward envoy billionaire old');
+export const TITLES = stems('mister mrs ms miss doctor professor sir president senator governor judge mayor minister');
 
 export const NEGATIONS =
   stems(`not no never none nobody nothing neither nor without hardly barely scarcely unable unlikely
@@ -51,34 +57,51 @@ export const REPORTING = new Set([
 ]);
 
 /** "The city of Lyon" is Lyon, unlike "the mayor of Lyon". */
-export const CONTAINERS = stems('city town village state island total age month sum series number group pair');
+export const CONTAINERS = stems('city town village state island total age month sum series number group pair mix');
 
 export const WEEKDAYS = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
 export const MONTHS = words('january february march april may june july august september october november december');
+const PERIODS = ['last', 'this', 'next'].flatMap((which) =>
+  ['week', 'weekend', 'month', 'year'].map((period) => [`${which} ${period}`, `${which}-${period}`] as const),
+);
 export const TIMES = stems(
-  `${WEEKDAYS.join(' ')} today yesterday tomorrow tonight overnight last next this early earlier later`,
+  `${WEEKDAYS.join(' ')} ${PERIODS.map(([, joined]) => joined).join(' ')} today yesterday tomorrow tonight overnight
+  last next this early earlier later`,
 );
 
 /** Each first form is read as the second, so that ordinary radio wording aligns with print. */
-export const PHRASES: ReadonlyMap<string, string> = new Map(
-  `more than=over, less than=under, fewer than=under, up to=upto, as many as=upto, as much as=upto, at least=atleast,
+export const PHRASES: ReadonlyMap<string, string> = new Map([
+  ...PERIODS,
+  ...`more than=over, less than=under, fewer than=under, up to=upto, as many as=upto, as much as=upto, at least=atleast,
   per cent=percent, went up=rose, gone up=risen, go up=rise, goes up=rises, going up=rising, went down=fell, gone down=fallen,
   go down=fall, goes down=falls, prior to=before, due to=because, because of=because, in order to=to, as well as=and,
   as long as=if, subject to=if, according to=according, according to their=by, united states=usa, united kingdom=uk, european union=eu,
-  united nations=un, artificial intelligence=ai, chief executive=ceo,  shut down=shut, ruled out=excluded, rule out=exclude, rules out=excludes, ruling out=excluding, no one=nobody`
+  united nations=un, artificial intelligence=ai, chief executive=ceo,  shut down=shut, ruled out=excluded, rule out=exclude, rules out=excludes, ruling out=excluding, no one=nobody,
+  at all=even, in fact=indeed`
     .split(/,\s+/)
     .map((pair) => pair.split('=') as [string, string]),
-);
+]);
 
 const SYNONYMS = `about approximately roughly around; nearly almost; buy purchase acquire; rise increase climb grow
   fall drop decline decrease; begin start commence; close shut; injure hurt; help assist; need require; show demonstrate
   use utilize utilise; get receive obtain; try attempt; big large; may might could; quit resign; ask request; film movie
-  cut reduce;  because owing; company firm; child kid; buyer purchaser; enough sufficient; extra additional
-  pick choose select; allow permit; job role; home house; spokesperson spokesman spokeswoman; usa america`;
+  cut reduce;  because owing; company firm; child kid youngster; buyer purchaser; enough sufficient; extra additional
+  pick choose select; allow permit let; job role; home house; spokesperson spokesman spokeswoman; usa america american
+  scientist researcher; affect impact; post upload; kill slay; investigation inquiry probe; deal agreement; doctor physician
+  lawyer attorney; worker employee; concern worry; criticise condemn slam; promise pledge vow; jail prison imprison; car vehicle
+  fire blaze; explosion blast; crash collision; find discover; finish complete; stay remain; happen occur; want wish
+  delay postpone; ban prohibit; cancel scrap; expect anticipate; near nearby; shop store; photo photograph picture`;
+
+/** A country, and what its people and things are called. */
+const COUNTRIES = `uk britain british; england english; scotland scottish; wales welsh; ireland irish; france french
+  germany german; italy italian; spain spanish; sweden swedish; norway norwegian; denmark danish; poland polish
+  greece greek; turkey turkish; russia russian; ukraine ukrainian; israel israeli; iran iranian; iraq iraqi; syria syrian
+  egypt egyptian; nigeria nigerian; kenya kenyan; india indian; pakistan pakistani; china chinese; japan japanese
+  australia australian; canada canadian; mexico mexican; brazil brazilian; europe european`;
 
 /** One stem for each group of words that mean the same in a news line. */
 export const SAME_AS: ReadonlyMap<string, string> = new Map(
-  SYNONYMS.split(/[;\n]/).flatMap((group) => {
+  `${SYNONYMS};${COUNTRIES}`.split(/[;\n]/).flatMap((group) => {
     const [first = '', ...others] = [...stems(group)];
     return others.map((other): [string, string] => [other, first]);
   }),

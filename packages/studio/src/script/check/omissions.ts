@@ -1,6 +1,7 @@
 import { type Alignment, type Objection, pairsOf } from './align.ts';
 import { type Parse, phraseEnd, span, verbStart } from './grammar.ts';
 import { BOUNDS, CONDITIONS, HEDGES, LIMITERS, NEGATIONS, PARTICLES, RELATIVES, SUBORDINATORS } from './lexicon.ts';
+import { isMainVerb } from './speaker.ts';
 import { isAttached, isReport, isVerb, type Word } from './words.ts';
 
 const isOperator = (word: Word) =>
@@ -10,7 +11,10 @@ const isOperator = (word: Word) =>
 function reachOf({ words }: Parse, operator: number): number[] {
   const isParenthetical = words[operator]?.kind === 'adverb' && (words[operator + 1]?.afterPause ?? true);
   if (isParenthetical && (operator === 0 || words[operator]?.afterPause)) return span(0, words.length);
-  const end = span(operator + 2, words.length).find((at) => {
+  // In "denied that the founder, Ruiz, lied", the clause goes on at least to its verb.
+  const opensClause = words[operator + 1]?.link === 'that' || CONDITIONS.has(words[operator]?.stem ?? '');
+  const verb = opensClause ? span(operator + 1, words.length).find((at) => isMainVerb(words, at)) : undefined;
+  const end = span((verb ?? operator + 1) + 1, words.length).find((at) => {
     const word = words[at] as Word;
     const sharesOperator =
       word.link === 'and' && word.kind === 'verb' && !word.hasAuxiliary && !word.text.endsWith('ed');

@@ -51,7 +51,7 @@ class Parser implements Parse {
     const { subject, from, isAside } =
       this.#relative(verb) ?? this.#participle(verb) ?? this.#joined(verb) ?? this.#full(verb);
 
-    this.subjects.set(at, subject);
+    this.subjects.set(at, [...new Set(subject)]);
     for (const own of span(from, at)) {
       if (own >= start || owners[own] === undefined || owners[own] === this.#main) owners[own] = at;
     }

@@ -52,14 +52,24 @@ export class Sentence {
   }
 }
 
+/** Text that has been through a tokenizer is in lower case, with "line - up" for a hyphen and "- -" for a dash. */
+const withHyphens = (sentence: string) =>
+  sentence
+    .replaceAll(' - - ', ' — ')
+    .replace(
+      /(?<=[\p{L}\d]) - (?!(?:and|but|or|who|which|with|an?|the|including|is|was|has) (?!- ))(?=[\p{L}\d])/gu,
+      '-',
+    );
+
 export function readPassage(text: string): Sentence[] {
   let quotes = new QuoteTracker();
   let end = 0;
+  const isTokenized = !/\p{L}-\p{L}|\p{Ll} \p{Lu}/u.test(text);
   return splitSentences(text).map((sentence) => {
     const start = text.indexOf(sentence, end);
     if (text.slice(end, start).includes('\n')) quotes = new QuoteTracker();
     end = start + sentence.length;
-    return new Sentence(sentence, start, tokenize(sentence, quotes));
+    return new Sentence(sentence, start, tokenize(isTokenized ? withHyphens(sentence) : sentence, quotes));
   });
 }
 

@@ -8,7 +8,7 @@ import { isAttached, isNominal, isReport, type Word } from './words.ts';
 type Pair = ReturnType<typeof pairsOf>[number];
 type Rule = (pair: Pair, alignment: Alignment) => boolean;
 
-const senseOf = (preposition: string) => (/^(?:in|on|at|into|onto)$/.test(preposition) ? 'in' : preposition);
+const senseOf = (preposition: string) => (/^(?:in|on|at|into|onto|across)$/.test(preposition) ? 'in' : preposition);
 
 /** Every word from the start of the source's clause up to this one is kept, so its grammar cannot have changed. */
 function isUncut({ at, place }: Pair, { places, source }: Alignment): boolean {
@@ -32,7 +32,12 @@ const keepsSubject: Rule = (pair, alignment) => {
   const { line, source, places } = alignment;
   const [own, original] = [line.subjects.get(pair.at), source.subjects.get(pair.place)];
   if (!own?.length || !original || isUncut(pair, alignment) || skipsOnlyAside(pair, alignment)) return true;
-  if (own.some((at) => original.includes(places[at] ?? -1))) return true;
+  const isOriginal = (at: number) => original.includes(places[at] ?? -1);
+  // Both of "Ruiz and Lee" must have done it.
+  const second = own.findIndex((at, index) => index > 0 && line.words[at]?.link === 'and');
+  const doers = second < 0 ? [own] : [own.slice(0, second), own.slice(second)];
+  if (doers.every((doer) => doer.some(isOriginal))) return true;
+  if (own.some(isOriginal)) return false;
   if (own.every((at) => places[at] === undefined)) return own.some((at) => line.words[at]?.kind === 'pronoun');
   // "Ruiz spoke and she left" may be told as "Ruiz left".
   const topic = [...source.subjects.values()][0] ?? [];
@@ -40,8 +45,12 @@ const keepsSubject: Rule = (pair, alignment) => {
   return isPronoun && own.some((at) => topic.includes(places[at] ?? -1));
 };
 
-const keepsVoice: Rule = ({ word, original, at, place }, { line, source }) => {
+const keepsVoice: Rule = ({ word, original, at, place }, { line, source, places }) => {
   if (word.isPassive === original.isPassive) return true;
+  // "Ruiz named player of the year": what follows is what was named, so it cannot have become the object.
+  const follows = source.words[place + 1];
+  const isHeadline = original.isPassive && !word.hasAuxiliary && places[at + 1] === place + 1;
+  if (isHeadline && follows && isNominal(follows) && !follows.preposition && !follows.afterPause) return true;
   const [active, after] = word.isPassive ? [original, source.words[place + 1]] : [word, line.words[at + 1]];
   const hasObject = after && isNominal(after) && !after.preposition && !after.afterPause && !TIMES.has(after.stem);
   const gainsDoer =
@@ -58,6 +67,7 @@ const keepsClause: Rule = ({ at, place, word }, { line, source, places }) => {
     return true;
   const skipped = source.words.slice(previous + 1, place);
   const skipsVerb = skipped.some((other) => other.kind === 'verb');
+  const skipsParticiple = /ing$|^made$/.test(skipped[0]?.text ?? '') && !skipped[0]?.hasAuxiliary;
   // "A died and B is missing after the flood" says both of the flood.
   if (
     SUBORDINATORS.has(word.stem) &&
@@ -66,7 +76,7 @@ const keepsClause: Rule = ({ at, place, word }, { line, source, places }) => {
     !skipped.some((other) => other.preposition)
   )
     return true;
-  if (skipped.length === 1 && skipped[0]?.text.endsWith('ing') && !skipped[0].hasAuxiliary) return true;
+  if (skipped.length === 1 && skipsParticiple) return true;
   const owner = places[line.owners[at] ?? -1];
   if (owner === undefined)
     return !skipsVerb || line.owners[at] === undefined || source.owners[place] === source.owners[previous];
@@ -112,7 +122,13 @@ const keepsHead: Rule = ({ at, place, word, original }, { line, source, places }
   if (!isNominal(original) || original.kind === 'pronoun') return true;
   if (word.isPossessive && !original.isPossessive) {
     const next = source.words[place + 1];
-    return !next || isAttached(next) || next.link === 'whose' || original.preposition === 'of' || standsIn(original);
+    return (
+      !next ||
+      isAttached(next) ||
+      next.link === 'whose' ||
+      original.preposition === 'of' ||
+      standsIn(source.words, place)
+    );
   }
   const rest = span(place + 1, phraseEnd(source.words, place));
   if (rest.length === 0 || places[at + 1] === place + 1) return true;

@@ -9,7 +9,7 @@ interface Frame {
   words: Word[];
 }
 
-const isMainVerb = (words: Word[], at: number) =>
+export const isMainVerb = (words: Word[], at: number) =>
   isVerb(words[at] as Word) &&
   !RELATIVES.has(words[verbStart(words, at)]?.link ?? '') &&
   !/(?<!accord)ing$/.test(words[at]?.text ?? '');

@@ -6,6 +6,7 @@ import { type Parse, span, verbStart } from './grammar.ts';
 import { objectToOmissions } from './omissions.ts';
 import { parse } from './parse.ts';
 import { quotationsIn, readPassage, type Sentence, withSpeaker } from './passage.ts';
+import { descriptionsFirst } from './phrases.ts';
 import { topicOf } from './referents.ts';
 import { objectToRoles } from './roles.ts';
 import { frameLength, speakerFirst } from './speaker.ts';
@@ -29,8 +30,20 @@ function nearest(words: Word[], passage: Sentence[]): number[] {
   const shared = passage.map(({ stems, tokens }) => {
     return tokens.length > LONGEST_SENTENCE ? 0 : words.filter((word) => stems.has(word.stem)).length;
   });
-  const ranked = span(0, passage.length).filter((index) => shared[index]);
+  // Nearly all of a supported line comes from one sentence, so one with far less in common is not worth parsing.
+  const enough = Math.max(1, shared.reduce((most, count) => Math.max(most, count), 0) / 2);
+  const ranked = span(0, passage.length).filter((index) => (shared[index] ?? 0) >= enough);
   return ranked.sort((a, b) => (shared[b] ?? 0) - (shared[a] ?? 0)).slice(0, CANDIDATES);
+}
+
+/** Each form of the line with the source: as they stand, then with the descriptions of both in one order. */
+function* pairings(forms: Parse[], source: Parse): Generator<[Parse, Parse]> {
+  for (const line of forms) yield [line, source];
+  const reordered = descriptionsFirst(source.words);
+  for (const line of forms) {
+    const words = descriptionsFirst(line.words);
+    if (words !== line.words || reordered !== source.words) yield [parse(words), parse(reordered)];
+  }
 }
 
 /** Looks for the one sentence of the passage that says all that these words say. */
@@ -39,8 +52,8 @@ function supportWhole(words: Word[], passage: Sentence[], credits: Set<string>):
   let reason: Objection;
   for (const index of nearest(words, passage)) {
     const quoted = withSpeaker(passage, index);
-    for (const source of quoted ? [quoted.form] : (passage[index]?.readings() ?? [])) {
-      for (const line of forms) {
+    for (const reading of quoted ? [quoted.form] : (passage[index]?.readings() ?? [])) {
+      for (const [line, source] of pairings(forms, reading)) {
         const drawsOn = new Set([index, quoted?.from ?? index]);
         const objection = objectTo(line, source, { passage, index: Math.max(...drawsOn), credits, drawsOn });
         if (!objection) return { rests: [...drawsOn] };

@@ -1,6 +1,6 @@
 import model from 'wink-eng-lite-web-model';
 import winkNLP, { type WinkMethods } from 'wink-nlp';
-import { ARTICLES, AUXILIARIES, HEDGES, PREPOSITIONS, REPORTING } from './lexicon.ts';
+import { ARTICLES, AUXILIARIES, HEDGES, PREPOSITIONS, RELATIVES, REPORTING } from './lexicon.ts';
 import { stem } from './stem.ts';
 import type { Token } from './tokens.ts';
 
@@ -19,7 +19,8 @@ function guessTags(tokens: Token[]): string[] {
     if (token.isPossessive) text += "'s";
     return start;
   });
-  const found = tagger.readDoc(`${text} .`).tokens();
+  const document = tagger.readDoc(`${text} .`);
+  const found = document.tokens();
   const tags = found.out(tagger.its.pos);
   const tagAt = new Map<number, string | undefined>();
   let position = 0;
@@ -28,7 +29,21 @@ function guessTags(tokens: Token[]): string[] {
     tagAt.set(position, tags[index]);
     position += value.length;
   }
-  return starts.map((start) => tagAt.get(start) ?? 'NOUN');
+  // Where no capitals mark the names, a noun that the dictionary lacks is one.
+  const isUncased = !tokens.slice(1).some((token) => token.isCapitalized);
+  return tokens.map(({ text: word, isCapitalized }, at) => {
+    const tag = tagAt.get(starts[at] ?? -1) ?? 'NOUN';
+    const isUnknown = /^(?:NOUN|PROPN)$/.test(tag) && /^\p{L}+$/u.test(word) && document.isOOV(word);
+    if (isUncased && (isUnknown || word === 'united')) return 'PROPN';
+    return tag === 'PROPN' && !isCapitalized ? 'NOUN' : tag;
+  });
+}
+
+/** "State-backed" in "a state-backed bank", but not "re-opened" or "co-founded". */
+function isCompoundAdjective(tokens: Token[], tags: string[], at: number): boolean {
+  const hasPrefix = /^(?:re|co|de|un|pre|mis|out|over|under)$/.test(tokens[at - 1]?.text ?? '');
+  const describesNext = /^(?:NOUN|PROPN|ADJ)$/.test(tags[at + 1] ?? '') && !tokens[at + 1]?.afterPause;
+  return !!tokens[at]?.isHyphenated && tags[at] === 'VERB' && !hasPrefix && describesNext;
 }
 
 /** The tagger takes many present-tense verbs for plural nouns: "the firm claims that", "Acme buys a rival". */
@@ -41,6 +56,8 @@ function isMissedVerb(tokens: Token[], tags: string[], at: number): boolean {
     /^(?:NOUN|PROPN|PRON)$/.test(tags[at - 1] ?? '') ||
     ARTICLES.has(tokens[at - 2]?.text ?? '');
   if (!followsSubject || ARTICLES.has(before.text) || PREPOSITIONS.has(before.text)) return false;
+  const endsAside = token.afterPause && tokens.slice(0, at).some(({ text }) => RELATIVES.has(text));
+  if (endsAside && after && !after.afterPause && ARTICLES.has(after.text)) return true;
   if (!token.text.endsWith('s') && !before.text.endsWith('s')) return false;
   const root = stem(token.text);
   if (!after) return REPORTING.has(root) && tokens.slice(Math.max(0, at - 5), at).some((earlier) => earlier.afterPause);
@@ -57,6 +74,7 @@ export function tagsOf(tokens: Token[]): string[] {
     const isName =
       tokens[at]?.isCapitalized && (isInside || /^(?:said|says|reports)$/.test(tokens[at + 1]?.text ?? ''));
     if (isName && tag === 'VERB') return 'PROPN';
+    if (isCompoundAdjective(tokens, guessed, at)) return 'ADJ';
     return isMissedVerb(tokens, guessed, at) ? 'VERB' : tag;
   });
   if (tags.includes('VERB') || tokens.some((token) => AUXILIARIES.has(token.text))) return tags;

@@ -9,8 +9,10 @@ export interface Token {
   /** A comma, dash, bracket or the like comes before it. */
   afterPause: boolean;
   isQuoted: boolean;
-  /** It stands in brackets or between dashes. */
+  /** It stands in brackets or between dashes, or is an age between commas. */
   isAside: boolean;
+  /** A hyphen joins it to the word before. */
+  isHyphenated: boolean;
 }
 
 const PIECE =
@@ -22,7 +24,13 @@ const SPLIT_FIGURE = new RegExp(
   'gi',
 );
 
-const ASIDE = /\([^()]{1,300}\)|(?:—| [–-]{1,2} )[^—–]{1,300}?(?:—| [–-]{1,2} )/g;
+/** "The index added 20 points" reports nobody's words. */
+const GAIN = /\badded(?= [\d.,]+ ?(?:%|per ?cent|points|jobs))/g;
+
+/** A wire service's code for a share or index, as in "the Nasdaq .IXIC". */
+const TICKER = / \.[A-Z][A-Z\d]+\b/g;
+
+const ASIDE = /, \d\d?,|\([^()]{1,300}\)|(?:—| [–-]{1,2} )[^—–]{1,300}?(?:—| [–-]{1,2} )/g;
 const MOST_ASIDES = 8;
 
 const pairs = (list: string) => new Map(list.split(/,\s+/).map((pair) => pair.split('=') as [string, string]));
@@ -99,7 +107,7 @@ function orderDates(tokens: Token[]): Token[] {
 }
 
 export function tokenize(written: string, quotes: QuoteTracker): Token[] {
-  const sentence = written.replace(SPLIT_FIGURE, '$1');
+  const sentence = written.replace(SPLIT_FIGURE, '$1').replace(GAIN, 'gained').replace(TICKER, '');
   const asides = [...sentence.matchAll(ASIDE)]
     .slice(0, MOST_ASIDES)
     .map(({ 0: aside, index }) => [index, index + aside.length] as const);
@@ -124,10 +132,11 @@ export function tokenize(written: string, quotes: QuoteTracker): Token[] {
         SIGNS.get(sign ?? '') ??
         sign;
       const { texts, isPossessive } = word ? expand(word) : { texts: [plain ?? ''], isPossessive: false };
+      const isHyphenated = before === '-' && !afterPause;
       for (const [index, text] of texts.entries()) {
         const isCapitalized = index === 0 && /\p{Lu}/u.test(word ?? '');
         const isAside = asides.some(([start, end]) => start < match.index && match.index < end);
-        tokens.push({ text, isCapitalized, isPossessive, afterPause, isQuoted: quotes.isOpen, isAside });
+        tokens.push({ text, isCapitalized, isPossessive, afterPause, isQuoted: quotes.isOpen, isAside, isHyphenated });
         afterPause = false;
       }
     } else {

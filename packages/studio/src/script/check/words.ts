@@ -15,11 +15,12 @@ export interface Word extends Token {
   /** The conjunction or relative pronoun before it. */
   link: string;
   hasArticle: boolean;
+  isDefinite: boolean;
   hasAuxiliary: boolean;
   isPassive: boolean;
 }
 
-const NOTHING_BEFORE = { preposition: '', link: '', hasArticle: false, afterPause: false };
+const NOTHING_BEFORE = { preposition: '', link: '', hasArticle: false, isDefinite: false, afterPause: false };
 const KINDS: Record<string, Word['kind']> = {
   VERB: 'verb',
   ADV: 'adverb',
@@ -62,16 +63,18 @@ function helpedVerb(tokens: Token[], tags: string[], at: number): number | undef
 function kindOf(token: Token, tag: string, before: typeof NOTHING_BEFORE, previous: Word | undefined): Word['kind'] {
   const root = stem(token.text);
   if (/^-?\d/.test(token.text)) return token.text.endsWith('th') ? 'modifier' : 'number';
-  if (lexicon.PRONOUNS.has(root)) return /^(?:his|its|their|my|our)$/.test(root) ? 'modifier' : 'pronoun';
+  if (lexicon.PRONOUNS.has(root)) return lexicon.POSSESSIVES.has(root) ? 'modifier' : 'pronoun';
   if (lexicon.AUXILIARIES.has(token.text) || /^(?:said|says|told|according)$/.test(token.text)) return 'verb';
   if (lexicon.SUBORDINATORS.has(root) || token.text === 'following') return 'joint';
-  const isDetermined = before.hasArticle || (previous?.isPossessive && !token.afterPause);
+  if (token.isPossessive) return 'noun';
+  const isOwned = previous?.isPossessive || lexicon.POSSESSIVES.has(previous?.text ?? '');
+  const isDetermined = before.hasArticle || (isOwned && !token.afterPause);
   if (token.text === 'may' && (before.preposition || token.isCapitalized)) return 'noun';
   if (token.text === 'not' || (lexicon.MODALS.has(root) && !isDetermined)) return 'adverb';
-  if (tag === 'VERB' && isDetermined) return 'modifier';
+  if ((tag === 'VERB' && isDetermined) || (tag === 'ADJ' && token.isHyphenated)) return 'modifier';
   const followsNoun =
     previous && isNominal(previous) && previous.kind !== 'modifier' && !before.preposition && !isDetermined;
-  if (followsNoun && !token.isCapitalized && !before.link && isPastForm(token.text)) return 'verb';
+  if (followsNoun && tag !== 'PROPN' && !token.isCapitalized && !before.link && isPastForm(token.text)) return 'verb';
   if (previous && lexicon.MODALS.has(previous.stem) && previous.kind === 'adverb' && tag !== 'ADV') return 'verb';
   return KINDS[tag] ?? (tag === 'NOUN' || tag === 'PROPN' ? 'noun' : 'modifier');
 }
@@ -95,7 +98,8 @@ export function wordsOf(tokens: Token[]): Word[] {
     const helped = lexicon.AUXILIARIES.has(text) ? helpedVerb(tokens, tags, at) : undefined;
     const isLetter = text === 'a' && token.isCapitalized && at > 0 && !token.afterPause && !token.isQuoted;
     if (helped !== undefined) helpers.set(helped, text);
-    else if (lexicon.ARTICLES.has(text) && !isLetter) before.hasArticle = true;
+    else if (lexicon.ARTICLES.has(text) && !isLetter)
+      before = { ...before, hasArticle: true, isDefinite: text === 'the' };
     else if (lexicon.PREPOSITIONS.has(text)) before.preposition = text;
     else if (lexicon.LINKS.has(text) || lexicon.RELATIVES.has(text)) before.link = text;
     else if (!lexicon.PADDING.has(text)) {
@@ -103,7 +107,7 @@ export function wordsOf(tokens: Token[]): Word[] {
       const isBound = lexicon.BOUNDS.has(keyOf(text)) && /^\d/.test(tokens[at + 1]?.text ?? '');
       const tag = isBound ? 'ADJ' : (tags[at] ?? '');
       const kind = helper ? 'verb' : kindOf(token, tag, before, words.at(-1));
-      const isName = token.isCapitalized && kind !== 'pronoun' && (at > 0 || tags[at] === 'PROPN');
+      const isName = kind !== 'pronoun' && ((token.isCapitalized && at > 0) || tags[at] === 'PROPN');
       const isPassive = lexicon.BE.has(helper ?? '') && isPastForm(text);
       words.push({
         ...token,

@@ -69,7 +69,7 @@ function guestsTurn(stage: Stage, telling: Telling, index: number, turn: Turn, t
     return { voice: guest, question: setsUp ? ask(INVITATIONS) : null };
   }
   if (turnWords + wordsToTell(fact) <= MAX_TURN_WORDS) return turn;
-  const question = fact.continues ? null : ask(FOLLOW_UPS);
+  const question = questionFor(stage, telling, fact) ?? ask(FOLLOW_UPS);
   return question ? { voice: guest, question } : { voice: cast.host };
 }
 

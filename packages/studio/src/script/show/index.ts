@@ -64,7 +64,7 @@ function storyLines(stage: Stage, index: number, lead: VoiceId, lastVoice: Voice
   const telling = stage.tellings[index] as Telling;
   const [first] = telling.script.facts;
   const isLongStart = first !== undefined && wordsToTell(first) > TURN_WITH_ROOM_FOR_LINK;
-  const usual = stage.cast.format === 'guest' ? stage.cast.host : otherVoice(stage, lastVoice);
+  const usual = stage.cast.format === 'guest' && index === 0 ? stage.cast.host : otherVoice(stage, lastVoice);
   const voice = isLongStart ? otherVoice(stage, lead) : usual;
   const warning = stage.kind !== 'quiet' && isOld(stage, telling) ? stage.phrases.pick(OLDER, keyOf(telling)) : null;
   return [...linkInto(stage, index, voice, lead), ...remark(voice, warning), ...conversation(stage, telling, lead)];

@@ -79,8 +79,7 @@ function introductions({ cast: { host, partner, format }, phrases }: Stage): Spe
 
 function headlines(stage: Stage): Speech[] | null {
   const { cast, phrases, tellings } = stage;
-  const voiceAt = (index: number): VoiceId =>
-    cast.format === 'duo' && index % 2 ? otherVoice(stage, cast.host) : cast.host;
+  const voiceAt = (index: number): VoiceId => (index % 2 ? otherVoice(stage, cast.host) : cast.host);
   const lines = tellings
     .slice(0, STORIES.headlined)
     .flatMap((telling) => (telling.script.headline ? { telling, headline: telling.script.headline } : []))

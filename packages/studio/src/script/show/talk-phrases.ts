@@ -3,7 +3,11 @@ import type { Cue, Mood, Surprise } from '../types.ts';
 export const QUESTIONS: Record<Cue, string[]> = {
   why: ['Why?', 'Why is that?', 'And why is that?', 'Do we know why?'],
   how: ['How does it work?', 'And how does that work?'],
-  next: ['So what happens now?', 'What happens next?', 'And what comes next?', 'Where does it go from here?'],
+  who: ['What do we know about {speaker}?', 'Tell us about {speaker}.'],
+  meaning: ['What does that mean?', 'So what does it mean in practice?'],
+  findings: ['What did they find?', 'And what did they find?'],
+  reaction: ['How have people reacted?', 'What’s the reaction been?'],
+  next: ['So what happens now?', 'What happens next?', 'And what comes next?', 'And what’s still to come?'],
   spent: ['How much did it cost?', 'And what did it cost?'],
   cost: ['And the cost?', 'What about the cost?'],
   money: ['How much money are we talking about?', 'And how much money is involved?'],
@@ -19,7 +23,7 @@ export const QUESTIONS: Record<Cue, string[]> = {
 };
 
 /** A narrator can ask only these of themselves without sounding odd. */
-export const SOLO_CUES: Cue[] = ['why', 'how', 'next'];
+export const SOLO_CUES: Cue[] = ['why', 'how', 'meaning', 'next'];
 
 /** True of any second fact, for bringing a guest in. */
 export const INVITATIONS = [
@@ -43,6 +47,9 @@ export const FOLLOW_UPS = [
   'And what else?',
   'Go on.',
   'What else stands out?',
+  'What else can you tell us?',
+  'Is there anything to add?',
+  'What else has been reported?',
 ];
 
 /** Said while taking a story over. */

@@ -8,6 +8,8 @@ import { maskQuotes } from './quotes.ts';
 
 const MONEY = /[$£€]\d|\d (million |billion )?(dollars|pounds|euros)/;
 const HARM = /\b(injur\w+|wounded|hurt|killed|died|dead|casualties|deaths?)\b/;
+const REACTION =
+  /\b((prompted|drew|drawn|sparked|responded with) (\w+ ){0,3}(condemnation|criticism|outrage|backlash|praise|anger)|tributes (have )?poured)\b/i;
 const SHARE = /\d(%| ?per ?cent)/;
 const LATER =
   /\b(next (week|month|year|spring|summer|autumn|fall|winter|\w+day)|(continue|resume|meet|vote|decide|appear|begin|start)\w* (\w+ ){0,2}on \w+day|will now|later this|in the coming|(on|in|by|from) (January|February|March|April|May|June|July|August|September|October|November|December))\b/;
@@ -34,6 +36,15 @@ const RULES: [Cue, (fact: string, heard: string) => boolean][] = [
         fact,
       ),
   ],
+  ['meaning', (fact) => /^(That|This|The (move|decision|ruling|change|deal|law)) (would |will )?means? /.test(fact)],
+  [
+    'findings',
+    (fact, heard) =>
+      /^(They|The (study|survey|trial|team|researchers)) (found|showed) /.test(fact) &&
+      /\b(study|survey|trial|researchers)\b/i.test(heard) &&
+      !/\b(found|finds?|show\w*)\b/.test(heard),
+  ],
+  ['reaction', (fact, heard) => REACTION.test(fact) && !REACTION.test(heard)],
   ['how', (fact) => /^(It|The \w+) works by /.test(fact)],
   ['vote', (fact, heard) => /\b(\d+ votes to \d+|voted \d+(-|–| to )\d+)\b/.test(fact) && !/\bvotes to\b/.test(heard)],
   [
@@ -85,11 +96,22 @@ export function cuesOf(text: string, earlier: Fact[], people: Person[]): Pick<Fa
   if (earlier.length === 0) return {};
   const own = maskQuotes(text);
   const heard = earlier.map((fact) => fact.text).join(' ');
+  const described = /^((?:\p{Lu}[\p{L}-]+ ){0,2}\p{Lu}[\p{L}-]+) (?:is|was) an? /u.exec(own)?.[1];
+  if (described && !/^(He|She|It|Th(e|is|at|ere))\b/.test(described) && heard.includes(described))
+    return { answers: 'who', speaker: described };
   const denier = /^The (\p{Ll}+[^s]) (denie[ds]|has denied) /u.exec(own)?.[1];
   if (denier && denier !== 'police') return { answers: 'words', speaker: `the ${denier}` };
   const answers = RULES.find(([, fits]) => fits(own, heard))?.[0];
   if (answers) return earlier.some((fact) => fact.answers === answers) ? {} : { answers };
 
+  return speakerCue(text, earlier, people);
+}
+
+/** Asks after whoever speaks for the first time, if the listener has met them or would expect them. */
+function speakerCue(text: string, earlier: Fact[], people: Person[]): Pick<Fact, 'answers' | 'speaker'> {
+  const own = maskQuotes(text);
+  const heard = earlier.map((fact) => fact.text).join(' ');
+  if (/ said (last|earlier|in (\p{Lu}\p{Ll}+ )?\d)/u.test(own)) return {};
   const speaker = speakerOf(text) ?? '';
   const introduction = own.slice(0, Math.max(0, own.search(/ (said|says?|told|tells|warned|argued)\b/)));
   if (

@@ -1,6 +1,6 @@
 import { ATTRIBUTES } from './attribution.ts';
 import { decapitalise, hasVerb } from './grammar.ts';
-import { maskQuotes } from './quotes.ts';
+import { maskQuotes, replaceUnquoted } from './quotes.ts';
 
 const RELATIVE_DAY =
   /\b(?<!USA )(?:(?:earlier|later) )?(?:(?:yesterday|today|tomorrow)(?: (?:morning|afternoon|evening|night))?|tonight|last night|this (?:morning|afternoon|evening))\b(['’]s)?/gi;
@@ -14,8 +14,8 @@ const DAY_BEFORE_OBJECT = new RegExp(
   'u',
 );
 const DAY_BEFORE_VERB = new RegExp(
-  `^((?:\\p{Lu}\\S* )+(?!Easter|Black|Cyber|Super|Good)\\p{Lu}\\S*) (${DAY}(?= \\p{Ll}+ed ))`,
-  'u',
+  `( (?!Easter|Black|Cyber|Super|Good|Ash|Bloody)\\p{Lu}\\p{Ll}+) (${DAY}(?= \\p{Ll}+ed ))`,
+  'gu',
 );
 /** An item does not say its writer's time zone. In these UTC hours, California and Sydney agree on the date. */
 const SURE_HOURS = { from: 8, to: 13 };
@@ -45,7 +45,7 @@ export function withDayInPlace(sentence: string, context: string): string {
   const [, subject, verb, day, object] = DAY_BEFORE_OBJECT.exec(sentence) ?? [];
   if (subject && !ATTRIBUTES.test(`${subject} ${verb}`) && !hasVerb(subject))
     return `On ${day}, ${decapitalise(subject, context)} ${verb} ${object}`;
-  return sentence.replace(DAY_BEFORE_VERB, '$1 on $2');
+  return replaceUnquoted(sentence, DAY_BEFORE_VERB, (found) => found.replace(/ (?=\w+$)/, ' on '));
 }
 
 function weekdayOf(phrase: string, publishedAt: Date | null): string | null {

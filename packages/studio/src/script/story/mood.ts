@@ -14,6 +14,7 @@ const THEMES: [Theme, RegExp][] = [
     'space',
     /\b(astronom\w+|telescopes?|galax(y|ies)|planets?|comets?|asteroids?|NASA|spacecraft|lunar|orbit\w*|eclipse|astronauts?)\b/gi,
   ],
+  ['history', /\b(archaeolog\w+|fossils?|dinosaurs?|ancient|medieval|excavat\w+)\b/gi],
   [
     'animals',
     /\b(dogs?|pupp(y|ies)|cats?|kittens?|penguins?|otters?|whales?|dolphins?|birds?|bees?|pandas?|owls?|seals|zoo|wildlife|octopus\w*)\b/gi,
@@ -26,7 +27,6 @@ const THEMES: [Theme, RegExp][] = [
   ['screen', /\b(films?|movies?|cinemas?|box office|sitcom|trailer|Oscars?|starring)\b/gi],
   ['music', /\b(albums?|songs?|concerts?|singers?|orchestra|jazz|choir|musicians?)\b/gi],
   ['travel', /\b(hotels?|resorts?|beach(es)?|holidays?|vacations?|travell?ers?|spa|getaway)\b/gi],
-  ['history', /\b(archaeolog\w+|fossils?|dinosaurs?|ancient|medieval|excavat\w+)\b/gi],
 ];
 const LEAST_MENTIONS = 3;
 

@@ -13,7 +13,8 @@ import { isCommand } from './unfit.ts';
 const OPENING_PASSAGES = 5;
 /** A sentence that covers this much of the title tells the news. */
 const COVERS_TITLE = { first: 0.28, further: 0.5, summary: 0.45, summaryWithoutVerb: 0.7 };
-const SETS_THE_SCENE = /^(For (a while|years|decades|months|as long)|If|When|Once|Imagine|A few \w+ ago|Back in)\b/;
+const SETS_THE_SCENE =
+  /^(For (a while|years|decades|months|as long)|During|If|When|Once|Imagine|A few \w+ ago|Back in)\b/;
 const GUIDE = /^(How to|What to|The (\d+ )?(best|most)|\d+ (ways|things|tips|reasons))\b/i;
 /** Longer than this, it is an article's opening and not a summary. */
 const SUMMARY_WORDS = 24;
@@ -64,7 +65,8 @@ function isTheNews(text: string, at: number, { item, passages, isPersonal }: Rep
   }
   if (SETS_THE_SCENE.test(text)) return false;
   if (covered > 0 && /\b(on )?[A-Z]\w+day\b/.test(text)) return true;
-  return covered >= (lacksSubject(text, item) ? COVERS_TITLE.further : COVERS_TITLE.first);
+  const hasJustHappened = /^[^,]+ ha(s|ve) \w+ed\b/.test(text);
+  return covered >= (lacksSubject(text, item) && !hasJustHappened ? COVERS_TITLE.further : COVERS_TITLE.first);
 }
 
 /** The headline is about someone whom the sentence does not mention. */

@@ -5,6 +5,7 @@ import type { Report } from './report.ts';
 /** The share of a sentence's terms that makes it a repeat. Outlets repeat each other in other words, so less will do. */
 const OF_ONE_FACT = { sameItem: 0.7, otherItem: 0.45, contained: 0.6 };
 const OF_ALL_HEARD = { oneOutlet: 0.8, article: 0.65, summary: 0.5, longSummary: 0.38 };
+const OF_TITLE = { restated: 0.65, heard: 0.5 };
 const SUMMARY_PASSAGES = 3;
 const LONG_SUMMARY_TERMS = 12;
 
@@ -17,7 +18,13 @@ export function isRepeat(text: string, report: Report, facts: Fact[], heard: Set
     if (fact.item === report.index) return shareKnown(terms, told) >= OF_ONE_FACT.sameItem;
     return shareKnown(terms, told) >= OF_ONE_FACT.otherItem || shareKnown(told, terms) >= OF_ONE_FACT.contained;
   };
-  return facts.some(retells) || shareKnown(terms, heard) >= mostKnown(terms, report, facts);
+  // Another outlet's lead tells its headline's event, which the listener has by now.
+  const title = termsOf(report.item.title);
+  const isSecondLead =
+    facts[0]?.item !== report.index &&
+    shareKnown(title, terms) >= OF_TITLE.restated &&
+    shareKnown(title, heard) >= OF_TITLE.heard;
+  return isSecondLead || facts.some(retells) || shareKnown(terms, heard) >= mostKnown(terms, report, facts);
 }
 
 function mostKnown(terms: Set<string>, report: Report, facts: Fact[]): number {

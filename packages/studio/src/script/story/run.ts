@@ -43,7 +43,8 @@ function isWorthTelling(copy: Copy, passage: Passage, report: Report): boolean {
   const { text } = passage;
   const isFirst = passage === report.passages[0] || (passage.previous === null && report.item.kind === 'mail');
   const isNext = copy.isNext(passage, report);
-  const isThin = termsOf(text).size < (isNext ? 4 : 5) || countWords(text) < 7;
+  const isThin =
+    termsOf(text).size < (isNext ? 4 : 5) || countWords(text) < (speaksAsWriter(text) && !report.isPersonal ? 12 : 7);
   const staysOnSubject =
     isNext || isFirst || copy.familiarTerms(text) >= (copy.facts.length < 2 || report.item.kind === 'mail' ? 1 : 2);
   const isQuoteAfterQuote = isInOwnWords(text) && copy.facts.slice(-2).some((fact) => isInOwnWords(fact.text));
