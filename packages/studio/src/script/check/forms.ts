@@ -1,16 +1,23 @@
 import { nextPause, span, verbStart } from './grammar.ts';
-import { SUBORDINATORS, TIMES } from './lexicon.ts';
+import { CONDITIONS, SUBORDINATORS, TIMES } from './lexicon.ts';
 import { frameLength } from './speaker.ts';
 import { isNominal, isReport, isVerb, opening, PLAIN, type Word } from './words.ts';
 
 /** "On Monday, A did B" as "A did B on Monday". */
 function openingLast(words: Word[], start = 0): Word[] | undefined {
   const first = words[start];
-  const pause = nextPause(words, start);
+  const isBareTime =
+    TIMES.has(first?.stem ?? '') &&
+    !first?.isPossessive &&
+    !!words[start + 1]?.isName &&
+    !TIMES.has(words[start + 1]?.stem ?? '');
+  const pause = isBareTime ? start + 1 : nextPause(words, start);
   const isTime = TIMES.has(first?.stem ?? '') || /^(?:ago|later|earlier)$/.test(words[pause - 1]?.text ?? '');
   const isOpening = first && (first.preposition || SUBORDINATORS.has(first.stem) || isTime || first.kind === 'joint');
   const verb = span(pause, words.length).find((at) => isVerb(words[at] as Word));
-  if (!isOpening || verb === undefined) return undefined;
+  // What follows "At issue is whether the founder," is still inside that clause.
+  const runsOn = words.slice(start + 1, pause).some((word) => CONDITIONS.has(word.stem) || word.link === 'that');
+  if (!isOpening || runsOn || verb === undefined) return undefined;
   const end = isReport(words[verb] as Word) && !SUBORDINATORS.has(first.stem) ? verb + 1 : nextPause(words, verb);
   return [
     ...words.slice(0, start),

@@ -57,7 +57,8 @@ function isMissedVerb(tokens: Token[], tags: string[], at: number): boolean {
     ARTICLES.has(tokens[at - 2]?.text ?? '');
   if (!followsSubject || ARTICLES.has(before.text) || PREPOSITIONS.has(before.text)) return false;
   const endsAside = token.afterPause && tokens.slice(0, at).some(({ text }) => RELATIVES.has(text));
-  if (endsAside && after && !after.afterPause && ARTICLES.has(after.text)) return true;
+  const hasObject = after && !after.afterPause && /^(?:the|an?)$/.test(after.text);
+  if (hasObject && (endsAside || /^(?:cost|hit|cut|set|put|hurt|beat|shut)$/.test(token.text))) return true;
   if (!token.text.endsWith('s') && !before.text.endsWith('s')) return false;
   const root = stem(token.text);
   if (!after) return REPORTING.has(root) && tokens.slice(Math.max(0, at - 5), at).some((earlier) => earlier.afterPause);
