@@ -95,6 +95,56 @@ for (const [evidence, faithful, unfaithful] of [
     'He left the chamber after the vote.',
     'After the vote, she left the chamber.',
   ],
+  [
+    'The mayor of Tarn praised the governor of Oslo.',
+    'The Tarn mayor praised the Oslo governor.',
+    'The Oslo mayor praised the Tarn governor.',
+  ],
+  ['Police in Sweden held two men.', 'Swedish police held two men.', 'Danish police held two men.'],
+  ['Berg was held in Lyon for a theft in Nice.', 'Berg was held in Lyon.', 'Berg was held in Nice.'],
+  [
+    'Rumours that the bank has collapsed spread online.',
+    'Rumours that the bank has collapsed spread.',
+    'The bank has collapsed.',
+  ],
+  [
+    'A court ruled the arrest was unlawful.',
+    'A court has ruled that the arrest was unlawful.',
+    'The arrest was unlawful.',
+  ],
+  [
+    'It is unclear whether the driver, Ana Ruiz, had been drinking.',
+    "It's unclear whether the driver had been drinking.",
+    'Ana Ruiz had been drinking.',
+  ],
+  ['The plant is due to close in June.', 'The plant is due to shut in June.', 'The plant closed in June.'],
+  ['Parking is often free in Tarn.', 'Parking is often free.', 'Parking is free in Tarn.'],
+  ['Smog reached 50 times the safe level.', 'Smog reached fifty times the safe level.', 'Smog reached the safe level.'],
+  ['Under the proposal, drivers pay a $5 toll.', 'Drivers pay a $5 toll under the proposal.', 'Drivers pay a $5 toll.'],
+  ['Had the dam burst, the town would have flooded. The dam held.', 'The dam held.', 'The town would have flooded.'],
+  ['Is the mayor corrupt? An inquiry opens today.', 'An investigation opens today.', 'The mayor is corrupt.'],
+  ['The bridge was open last year.', 'Last year, the bridge was open.', 'The bridge is open.'],
+  ['Acme was given a warning.', 'Acme given a warning.', 'Acme gave a warning.'],
+  [
+    'Tomas Berg was held. His brother, Nils Berg, runs a bakery. Nils Berg denied any part.',
+    'Nils Berg runs a bakery.',
+    'Tomas Berg denied any part.',
+  ],
+  [
+    'Ana Ruiz watched Clara Voss play in Bern.',
+    'Ana Ruiz watched Clara Voss play.',
+    'Ana Ruiz and Clara Voss play in Bern.',
+  ],
+  [
+    'Acme grew. Acme hired. Holt sold his stake in Acme. The company shut a plant.',
+    'Acme shut a plant.',
+    'Holt shut a plant.',
+  ],
+  [
+    'Rovers signed kofi adjei on a two - year deal, beating a state - backed club.',
+    'Rovers signed Kofi Adjei on a two-year deal.',
+    'Rovers signed Kofi Adjei on a three-year deal.',
+  ],
 ] as const) {
   test(`"${evidence}" supports one edit and not the other`, () => {
     assert.deepEqual(checkLine(faithful, evidence), { supported: true });

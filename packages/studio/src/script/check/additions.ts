@@ -2,7 +2,7 @@ import { type Alignment, means, type Objection } from './align.ts';
 import { phraseEnd, span } from './grammar.ts';
 import { FIRST_PERSON, LIMITERS, NEGATIONS, PERSONAL, PRONOUNS, TIMES, TITLES } from './lexicon.ts';
 import type { Sentence } from './passage.ts';
-import { antecedents, descriptionsOf, type Mention, standsIn } from './referents.ts';
+import { antecedents, type Mention, namings, standsIn } from './referents.ts';
 import { isAttached, isNominal, type Word } from './words.ts';
 
 /** Where an alignment stands in its passage. */
@@ -67,9 +67,10 @@ function namesPronoun(alignment: Alignment, run: number[], setting: Setting): bo
     if (FIRST_PERSON.has(pronoun.stem) && words.every((word) => setting.credits.has(word.key)))
       return !pronoun.isQuoted;
     const mentions = antecedents(setting.passage, setting.index, source, place);
-    const fuller = mentions
-      .flatMap((mention) => mention.words.filter((word) => word.isName).slice(-1))
-      .flatMap((surname) => descriptionsOf(setting.passage, setting.index, surname));
+    const fuller = mentions.flatMap((mention) => {
+      const surname = mention.words.findLastIndex((word) => word.isName);
+      return surname < 0 ? [] : namings(setting.passage, setting.index, mention.words, surname);
+    });
     return isMentioned(words, [...mentions, ...fuller], setting);
   });
   if (place !== undefined) places[run.at(-1) as number] = place;
@@ -88,25 +89,15 @@ function completesName({ line, source, places }: Alignment, run: number[], setti
   return neighbours.some((at) => {
     const neighbour = line.words[at];
     if (!neighbour || places[at] === undefined || !isNominal(neighbour) || neighbour.kind === 'number') return false;
-    const mentions = descriptionsOf(setting.passage, setting.index, neighbour);
+    const mentions = namings(setting.passage, setting.index, source.words, places[at] ?? 0);
     // A common noun in another sentence may be another thing of the same kind.
     const isSameThing = (mention: Mention) =>
       mention.from === setting.index
         ? mentions.filter(({ from }) => from === setting.index).length === 1 &&
           mention.words.slice(1).some((word) => !isAttached(word))
-        : neighbour.isName
-          ? !isNamesake(mention.words, source.words, places[at] ?? 0)
-          : !isDescribed(neighbour, setting);
+        : neighbour.isName || !isDescribed(neighbour, setting);
     return isMentioned(words, mentions.filter(isSameThing), setting);
   });
-}
-
-/** Ana Ruiz is not the Ruiz of a sentence that calls him Luis. */
-function isNamesake(mention: Word[], words: Word[], surname: number): boolean {
-  const before = words[surname - 1];
-  if (!before?.isName || before.isPossessive || TITLES.has(before.stem) || !isAttached(words[surname] as Word))
-    return false;
-  return !mention.some((word) => word.key === before.key);
 }
 
 function isDescribed(noun: Word, { passage, index }: Setting): boolean {

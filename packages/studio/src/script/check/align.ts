@@ -62,12 +62,16 @@ export function align(line: Word[], source: Word[]): Alignment['places'] {
   return places;
 }
 
+/** A word of the line, and the source's word that it stands for. */
+export interface Pair {
+  at: number;
+  place: number;
+  word: Word;
+  original: Word;
+}
+
 /** The aligned words, in the line's order. */
-export function pairsOf({
-  line,
-  source,
-  places,
-}: Alignment): { at: number; place: number; word: Word; original: Word }[] {
+export function pairsOf({ line, source, places }: Alignment): Pair[] {
   return places.flatMap((place, at) => {
     return place === undefined
       ? []

@@ -1,5 +1,5 @@
 import { nextPause, span, verbStart } from './grammar.ts';
-import { CONDITIONS, SUBORDINATORS, TIMES } from './lexicon.ts';
+import { CONDITIONS, SUBORDINATORS, SUPPOSITIONS, TIMES } from './lexicon.ts';
 import { frameLength } from './speaker.ts';
 import { isNominal, isReport, isVerb, opening, PLAIN, type Word } from './words.ts';
 
@@ -12,11 +12,13 @@ function openingLast(words: Word[], start = 0): Word[] | undefined {
     !!words[start + 1]?.isName &&
     !TIMES.has(words[start + 1]?.stem ?? '');
   const pause = isBareTime ? start + 1 : nextPause(words, start);
-  const isTime = TIMES.has(first?.stem ?? '') || /^(?:ago|later|earlier)$/.test(words[pause - 1]?.text ?? '');
-  const isOpening = first && (first.preposition || SUBORDINATORS.has(first.stem) || isTime || first.kind === 'joint');
+  const isWhen = TIMES.has(first?.stem ?? '') || /^(?:ago|later|earlier)$/.test(words[pause - 1]?.text ?? '');
+  const isOpening = first && (first.preposition || SUBORDINATORS.has(first.stem) || isWhen || first.kind === 'joint');
   const verb = span(pause, words.length).find((at) => isVerb(words[at] as Word));
   // What follows "At issue is whether the founder," is still inside that clause.
-  const runsOn = words.slice(start + 1, pause).some((word) => CONDITIONS.has(word.stem) || word.link === 'that');
+  const runsOn = words
+    .slice(start + 1, pause)
+    .some((word) => CONDITIONS.has(word.stem) || SUPPOSITIONS.has(word.stem) || word.link === 'that');
   if (!isOpening || runsOn || verb === undefined) return undefined;
   const end = isReport(words[verb] as Word) && !SUBORDINATORS.has(first.stem) ? verb + 1 : nextPause(words, verb);
   return [
@@ -30,8 +32,15 @@ function openingLast(words: Word[], start = 0): Word[] | undefined {
 /** "B was bought by A" as "A bought B". With no doer named, "B was bought" as "bought B". */
 function activeVoice(words: Word[]): Word[] | undefined {
   const verb = words.findIndex((word) => word.isPassive);
-  const start = words.slice(0, verb).findLastIndex(isVerb) + 1;
-  if (verb < 0 || (start > 0 && !isReport(words[start - 1] as Word))) return undefined;
+  const start = words.slice(0, verb).findLastIndex((word) => isVerb(word) || SUBORDINATORS.has(word.stem)) + 1;
+  const opener = words[start - 1];
+  if (
+    verb < 0 ||
+    words[start]?.preposition ||
+    words[start]?.kind === 'joint' ||
+    (opener && isVerb(opener) && !isReport(opener))
+  )
+    return undefined;
   const own = verbStart(words, verb);
   const by = span(verb + 1, nextPause(words, verb)).find(
     (at) => words[at]?.preposition === 'by' || isVerb(words[at] as Word),
@@ -48,7 +57,7 @@ function activeVoice(words: Word[]): Word[] | undefined {
     : doerStart;
   return [
     ...words.slice(0, start),
-    ...opening(words.slice(doerStart, doerEnd), { ...PLAIN, link: start ? 'that' : '' }),
+    ...opening(words.slice(doerStart, doerEnd), { ...PLAIN, link: opener && isReport(opener) ? 'that' : '' }),
     ...opening([...words.slice(own, verb), { ...(words[verb] as Word), isPassive: false }], PLAIN),
     ...opening(words.slice(start, own), PLAIN),
     ...words.slice(verb + 1, doerStart),

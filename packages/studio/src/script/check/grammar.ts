@@ -31,6 +31,14 @@ export function phraseStart(words: Word[], at: number): number {
   return start;
 }
 
+/** The same, but at "Ruiz" for the second of "with Ruiz and Lee", since one preposition governs both. */
+export function pairStart({ words, owners }: Parse, at: number): number {
+  const start = phraseStart(words, at);
+  const [before, word] = [words[start - 1], words[start] as Word];
+  const isSecond = word.link === 'and' && !word.preposition && !word.afterPause && owners[start] === owners[start - 1];
+  return isSecond && before && isNominal(before) ? phraseStart(words, start - 1) : start;
+}
+
 /** The position after the noun phrase that holds a word. */
 export function phraseEnd(words: Word[], at: number): number {
   let end = at + 1;

@@ -7,10 +7,11 @@ const stems = (list: string): ReadonlySet<string> => new Set([...words(list)].ma
 
 export const ARTICLES = words('a an the per');
 export const PREPOSITIONS = words('of in on at to for with as by from into onto across');
+export const senseOf = (preposition: string) => (/^(?:on|at|into|onto|across)$/.test(preposition) ? 'in' : preposition);
 export const RELATIVES = words('who which whose whom where');
 export const LINKS = words('and but yet while whereas although though so that');
 export const PADDING = words(
-  'also however meanwhile now then there just both even already indeed itself actually currently',
+  'also however meanwhile now then there just both even already indeed itself actually currently inc corp ltd plc',
 );
 export const POSSESSIVES = words('his its their my our');
 export const BE = words('be am is are was were been being');
@@ -39,7 +40,9 @@ export const HEDGES = new Set([
   ...MODALS,
   ...stems(`allegedly alleged reportedly apparently supposedly purportedly possibly probably perhaps maybe potentially likely
     possible seem appear believe think suspect expect fear hope plan intend aim want consider propose threaten try attempt
-    accuse rumor rumour suggest estimate predict forecast doubt wonder imagine pretend almost nearly`),
+    accuse rumor rumour suggest estimate predict forecast doubt wonder imagine pretend almost nearly
+    often sometimes usually occasionally rarely seldom typically generally mostly largely partly partially temporarily
+    arguably presumably seemingly`),
 ]);
 
 /** They narrow or cancel the noun after them. */
@@ -48,13 +51,18 @@ export const LIMITERS = stems(`former ex deputy vice acting interim alleged susp
 /** They make the number after them a bound or an estimate. */
 export const BOUNDS = stems('about nearly over under upto atleast estimated');
 export const CONDITIONS = stems('if unless provided assuming whether pending depending except');
+/** What follows "Under the plan," or "In the film," is so only there. */
+export const SUPPOSITIONS = stems('plan proposal bill draft scenario theory simulation film movie novel dream');
 
 /** Plain verbs of saying: any of them may stand for any verb of report. */
 export const SAYING = stems('say tell add state report write note announce explain according');
 export const REPORTING = new Set([
   ...SAYING,
   ...stems('claim allege warn argue insist caution admit acknowledge assert contend maintain testify stress complain'),
+  ...stems('tweet recount comment assure boast'),
 ]);
+/** Verbs that report only when a clause follows. */
+export const FINDINGS = stems('find show indicate conclude rule determine declare recall feel hear calculate project');
 
 /** "The city of Lyon" is Lyon, unlike "the mayor of Lyon". */
 export const CONTAINERS = stems('city town village state island total age month sum series number group pair mix');
@@ -74,10 +82,12 @@ export const PHRASES: ReadonlyMap<string, string> = new Map([
   ...PERIODS,
   ...`more than=over, less than=under, fewer than=under, up to=upto, as many as=upto, as much as=upto, at least=atleast,
   per cent=percent, went up=rose, gone up=risen, go up=rise, goes up=rises, going up=rising, went down=fell, gone down=fallen,
-  go down=fall, goes down=falls, prior to=before, due to=because, because of=because, in order to=to, as well as=and,
+  go down=fall, goes down=falls, prior to=before, because of=because, in order to=to, as well as=and,
   as long as=if, subject to=if, according to=according, according to their=by, united states=usa, united kingdom=uk, european union=eu,
   united nations=un, artificial intelligence=ai, chief executive=ceo,  shut down=shut, ruled out=excluded, rule out=exclude, rules out=excludes, ruling out=excluding, no one=nobody,
-  at all=even, in fact=indeed`
+  at all=even, in fact=indeed, the then=former, take part=participate, takes part=participates, took part=participated,
+  taking part=participating, hand out=distribute, handed out=distributed, step down=resign, stepped down=resigned,
+  called off=cancelled, turned down=rejected, set up=established, carried out=conducted, find out=discover`
     .split(/,\s+/)
     .map((pair) => pair.split('=') as [string, string]),
 ]);
@@ -90,7 +100,9 @@ const SYNONYMS = `about approximately roughly around; nearly almost; buy purchas
   scientist researcher; affect impact; post upload; kill slay; investigation inquiry probe; deal agreement; doctor physician
   lawyer attorney; worker employee; concern worry; criticise condemn slam; promise pledge vow; jail prison imprison; car vehicle
   fire blaze; explosion blast; crash collision; find discover; finish complete; stay remain; happen occur; want wish
-  delay postpone; ban prohibit; cancel scrap; expect anticipate; near nearby; shop store; photo photograph picture`;
+  delay postpone; ban prohibit; cancel scrap; expect anticipate; near nearby; shop store; photo photograph picture
+  under below beneath; watch observe; long lengthy prolonged; give provide; build construct; keep retain; end terminate
+  live reside; main principal; huge enormous massive; quickly rapidly swiftly`;
 
 /** A country, and what its people and things are called. */
 const COUNTRIES = `uk britain british; england english; scotland scottish; wales welsh; ireland irish; france french

@@ -1,8 +1,21 @@
-import { type Alignment, type Objection, pairsOf } from './align.ts';
-import { type Parse, phraseEnd, span, verbStart } from './grammar.ts';
-import { BOUNDS, CONDITIONS, HEDGES, LIMITERS, NEGATIONS, PARTICLES, RELATIVES, SUBORDINATORS } from './lexicon.ts';
+import { type Alignment, type Objection, type Pair, pairsOf } from './align.ts';
+import { type Parse, phraseEnd, phraseStart, span, verbStart } from './grammar.ts';
+import {
+  BOUNDS,
+  CONDITIONS,
+  FINDINGS,
+  HEDGES,
+  LIMITERS,
+  NEGATIONS,
+  PARTICLES,
+  RELATIVES,
+  SUBORDINATORS,
+  SUPPOSITIONS,
+} from './lexicon.ts';
 import { isMainVerb } from './speaker.ts';
-import { isAttached, isReport, isVerb, type Word } from './words.ts';
+import { isAttached, isNominal, isReport, isVerb, type Word } from './words.ts';
+
+const MULTIPLE = /^(?:times|twice|double|triple|half)$/;
 
 const isOperator = (word: Word) =>
   !word.isName && (NEGATIONS.has(word.stem) || HEDGES.has(word.stem)) && !(word.text === 'may' && word.kind === 'noun');
@@ -34,6 +47,10 @@ function claimOf({ words }: Parse, verb: number): number[] {
 
 function isCondition(words: Word[], at: number): boolean {
   const { stem } = words[at] as Word;
+  if (SUPPOSITIONS.has(stem)) {
+    const start = phraseStart(words, at);
+    return start < 2 && (words[start - 1]?.text === 'under' || words[start]?.preposition === 'in');
+  }
   if (stem === 'until') return words.slice(0, at).some((word) => word.text === 'not');
   if (stem === 'sinc')
     return words.slice(Math.max(0, at - 3), at).some((word) => /(?:est|^1th|^worst|^most)$/.test(word.text));
@@ -71,6 +88,19 @@ function dropsSpeaker({ source, at, word, next, keepsAny, keepsVerb }: Cut): boo
   return keepsClaim && !keepsAny(span(0, at).filter(hasSameSpeaker));
 }
 
+/** "Found that", "the rumour that", "the study shows": whatever introduces a clause may be all that vouches for it. */
+function dropsFrame({ source, at, word, next, keepsAny, keepsVerb }: Cut): boolean {
+  const { words } = source;
+  if (!next || !isNominal(next) || word.text === 'fact') return false;
+  const verb = span(at + 1, words.length).find((later) => isMainVerb(words, later) && !words[later]?.preposition);
+  if (verb === undefined || !keepsVerb([verb])) return false;
+  if (next.link === 'that') return !keepsAny([words.slice(0, at).findLastIndex(isVerb)]);
+  const runsOn = !words
+    .slice(at + 1, verb + 1)
+    .some((later) => later.afterPause || later.link || later.kind === 'joint');
+  return isVerb(word) && !next.preposition && FINDINGS.has(word.stem) && runsOn;
+}
+
 function dropsOperator({ source, at, word, next, keepsAny, keepsVerb }: Cut): boolean {
   const isMereNoun =
     word.kind === 'noun' && !NEGATIONS.has(word.stem) && next?.link !== 'that' && next?.preposition !== 'to';
@@ -82,21 +112,25 @@ function dropsOperator({ source, at, word, next, keepsAny, keepsVerb }: Cut): bo
 function dropsCondition({ source, at, word, keepsVerb }: Cut): boolean {
   const { words, owners } = source;
   if (!isCondition(words, at)) return false;
+  if (word.text === 'whether') return keepsVerb(reachOf(source, at));
   const verbBefore = words.slice(0, at).findLastIndex(isVerb);
   const opensClause = verbBefore < 0 || word.link !== '';
   return keepsVerb(opensClause ? span(at, words.length) : [verbBefore, owners[at - 1], ...reachOf(source, at)]);
 }
 
-/** "Former" before a title, "about" before a number, "two of" before a group. */
+/** "Former" before a title, "about" before a number, "two of" or "twice" before a whole. */
 function dropsLimit({ source, at, word, next, keepsAny }: Cut): boolean {
   if (!next) return false;
-  const isPartOf = next.preposition === 'of' && (word.kind === 'number' || LIMITERS.has(word.stem));
+  const isPartOf =
+    next.preposition === 'of'
+      ? word.kind === 'number' || LIMITERS.has(word.stem)
+      : next.hasArticle && MULTIPLE.test(word.text);
   const limits =
     isPartOf || (LIMITERS.has(word.stem) && isAttached(next)) || (BOUNDS.has(word.key) && next.kind === 'number');
   return limits && keepsAny(span(at + 1, phraseEnd(source.words, at + 1)));
 }
 
-const LOSSES = [dropsSpeaker, dropsPivot, dropsOperator, dropsCondition, dropsLimit];
+const LOSSES = [dropsSpeaker, dropsFrame, dropsPivot, dropsOperator, dropsCondition, dropsLimit];
 
 /** A negation or hedge that is kept must still bear on the same words. */
 function objectToShift(alignment: Alignment): Objection {
@@ -112,11 +146,13 @@ function objectToShift(alignment: Alignment): Objection {
 
 /** Nothing may be left out that denies, doubts, limits or attributes what is kept. */
 export function objectToOmissions(alignment: Alignment): Objection {
-  const { source, places } = alignment;
+  const { line, source, places } = alignment;
   const kept = new Set(places.filter((place) => place !== undefined));
   const keepsAny: Cut['keepsAny'] = (some) => some.some((place) => kept.has(place ?? -1));
-  const keepsVerb: Cut['keepsVerb'] = (some) =>
-    keepsAny(some.filter((place) => source.words[place ?? -1]?.kind === 'verb'));
+  // The tagger misses verbs, so either side's word counts, and any word does in a line that seems to have none.
+  const states = ({ word, original }: Pair) => isVerb(word) || isVerb(original) || !line.words.some(isVerb);
+  const verbs = pairsOf(alignment).filter(states);
+  const keepsVerb: Cut['keepsVerb'] = (some) => verbs.some(({ place }) => some.includes(place));
   for (const [at, word] of source.words.entries()) {
     if (kept.has(at)) continue;
     const cut = { source, at, word, next: source.words[at + 1], keepsAny, keepsVerb };

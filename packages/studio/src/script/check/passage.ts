@@ -2,6 +2,7 @@ import { formsOf } from './forms.ts';
 import type { Parse } from './grammar.ts';
 import { CONDITIONS, HEDGES, NEGATIONS, REPORTING } from './lexicon.ts';
 import { parse } from './parse.ts';
+import { isTokenized, withHyphens } from './respell.ts';
 import { splitSentences } from './sentences.ts';
 import { frameLength, speakerFirst } from './speaker.ts';
 import { stem } from './stem.ts';
@@ -52,24 +53,15 @@ export class Sentence {
   }
 }
 
-/** Text that has been through a tokenizer is in lower case, with "line - up" for a hyphen and "- -" for a dash. */
-const withHyphens = (sentence: string) =>
-  sentence
-    .replaceAll(' - - ', ' — ')
-    .replace(
-      /(?<=[\p{L}\d]) - (?!(?:and|but|or|who|which|with|an?|the|including|is|was|has) (?!- ))(?=[\p{L}\d])/gu,
-      '-',
-    );
-
 export function readPassage(text: string): Sentence[] {
   let quotes = new QuoteTracker();
   let end = 0;
-  const isTokenized = !/\p{L}-\p{L}|\p{Ll} \p{Lu}/u.test(text);
+  const lacksHyphens = isTokenized(text);
   return splitSentences(text).map((sentence) => {
     const start = text.indexOf(sentence, end);
     if (text.slice(end, start).includes('\n')) quotes = new QuoteTracker();
     end = start + sentence.length;
-    return new Sentence(sentence, start, tokenize(isTokenized ? withHyphens(sentence) : sentence, quotes));
+    return new Sentence(sentence, start, tokenize(lacksHyphens ? withHyphens(sentence) : sentence, quotes));
   });
 }
 

@@ -1,7 +1,8 @@
 import { type Parse, phraseStart, span } from './grammar.ts';
-import { CALLINGS, NEGATIONS, PERSONAL, POSSESSIVES, PRONOUNS, STAND_INS, TIMES } from './lexicon.ts';
+import { CALLINGS, NEGATIONS, PERSONAL, POSSESSIVES, PRONOUNS, STAND_INS, TIMES, TITLES } from './lexicon.ts';
 import type { Sentence } from './passage.ts';
-import { isNominal, type Word } from './words.ts';
+import { frameLength } from './speaker.ts';
+import { isAttached, isNominal, type Word } from './words.ts';
 
 const LOOK_BACK = 4;
 const MOST_MENTIONS = 60;
@@ -70,7 +71,9 @@ function offeredBy(form: Parse, pronoun: Word, main: string | undefined): Word[]
   }
   if (STAND_INS.has(pronoun.stem) && !topic.some(({ text }) => text === main)) {
     const named = words.findIndex(({ text }) => text === main);
-    if (!isNamed || isAboutPerson(form)) return named >= 0 ? [[words[named] as Word]] : isNamed ? [] : [topic];
+    const isRival = isNamed && !isAboutPerson(form) && frameLength(words) === 0;
+    if (named >= 0) return isRival ? [] : [[words[named] as Word]];
+    if (isNamed && isAboutPerson(form)) return [];
   }
   if (pronoun.text !== 'they' || isPlural(topic)) return [topic];
   const plural = [...form.subjects.values()].map((heads) => heads.map((at) => words[at] as Word)).find(isPlural);
@@ -99,7 +102,7 @@ export function antecedents(passage: Sentence[], index: number, source: Parse, p
 }
 
 /** Every description, nearest first, of what a word names. A common noun is looked for only up to this sentence. */
-export function descriptionsOf(passage: Sentence[], index: number, word: Word): Mention[] {
+function descriptionsOf(passage: Sentence[], index: number, word: Word): Mention[] {
   return [...span(0, index + 1).reverse(), ...(word.isName ? span(index + 1, passage.length) : [])]
     .filter((from) => passage[from]?.stems.has(word.stem))
     .slice(0, MOST_MENTIONS)
@@ -110,4 +113,12 @@ export function descriptionsOf(passage: Sentence[], index: number, word: Word): 
         return isSame ? [{ words: descriptionAt(words, at), from }] : [];
       });
     });
+}
+
+/** The descriptions of one word of a sentence, without those of a namesake: Ana Ruiz is not Luis Ruiz. */
+export function namings(passage: Sentence[], index: number, words: Word[], at: number): Mention[] {
+  const [before, word] = [words[at - 1], words[at] as Word];
+  const mentions = descriptionsOf(passage, index, word);
+  const isFirstName = before?.isName && !before.isPossessive && !TITLES.has(before.stem) && isAttached(word);
+  return isFirstName ? mentions.filter((mention) => mention.words.some(({ key }) => key === before.key)) : mentions;
 }

@@ -1,18 +1,17 @@
-import { type Alignment, type Objection, pairsOf } from './align.ts';
-import { phraseEnd, phraseStart, span } from './grammar.ts';
-import { CONTAINERS, RELATIVES, SUBORDINATORS, TIMES } from './lexicon.ts';
+import { type Alignment, type Objection, type Pair, pairsOf } from './align.ts';
+import { keepsAttachment } from './attachment.ts';
+import { pairStart, phraseEnd, phraseStart, span } from './grammar.ts';
+import { CONTAINERS, RELATIVES, SUBORDINATORS, senseOf, TIMES } from './lexicon.ts';
 import { descriptionAt, standsIn } from './referents.ts';
 import { isPastForm } from './stem.ts';
-import { isAttached, isNominal, isReport, type Word } from './words.ts';
+import { isAttached, isNominal, isReport, isTime, type Word } from './words.ts';
 
-type Pair = ReturnType<typeof pairsOf>[number];
 type Rule = (pair: Pair, alignment: Alignment) => boolean;
 
-const senseOf = (preposition: string) => (/^(?:in|on|at|into|onto|across)$/.test(preposition) ? 'in' : preposition);
-
 /** Every word from the start of the source's clause up to this one is kept, so its grammar cannot have changed. */
-function isUncut({ at, place }: Pair, { places, source }: Alignment): boolean {
+function isUncut({ at, place }: Pair, { line, places, source }: Alignment): boolean {
   const start = Math.min(place, ...(source.subjects.get(place) ?? []));
+  if (line.words[at - (place - start)]?.link === 'and' && source.words[start]?.link !== 'and') return false;
   return start < place && span(start, place).every((earlier) => places[at - (place - earlier)] === earlier);
 }
 
@@ -47,10 +46,10 @@ const keepsSubject: Rule = (pair, alignment) => {
 
 const keepsVoice: Rule = ({ word, original, at, place }, { line, source, places }) => {
   if (word.isPassive === original.isPassive) return true;
-  // "Ruiz named player of the year": what follows is what was named, so it cannot have become the object.
-  const follows = source.words[place + 1];
-  const isHeadline = original.isPassive && !word.hasAuxiliary && places[at + 1] === place + 1;
-  if (isHeadline && follows && isNominal(follows) && !follows.preposition && !follows.afterPause) return true;
+  // "Ruiz named champion" and "Ruiz given a ban" cannot be heard as active, as "Ruiz paid $5" can.
+  const isPlainlyPassive = /^(?:given|named|crowned|elected|appointed)$/.test(word.text);
+  const keepsComplement = places[at + 1] === place + 1 && !source.words[place + 1]?.preposition;
+  if (original.isPassive && !word.hasAuxiliary && isPlainlyPassive && keepsComplement) return true;
   const [active, after] = word.isPassive ? [original, source.words[place + 1]] : [word, line.words[at + 1]];
   const hasObject = after && isNominal(after) && !after.preposition && !after.afterPause && !TIMES.has(after.stem);
   const gainsDoer =
@@ -58,6 +57,12 @@ const keepsVoice: Rule = ({ word, original, at, place }, { line, source, places 
     after?.preposition !== 'by';
   // "A man held on Friday" is passive without saying so.
   return isPastForm(active.text) && !active.hasAuxiliary && !hasObject && !gainsDoer;
+};
+
+/** What was so at a stated time need not be so still. Reported speech puts the present in the past, though. */
+const keepsTense: Rule = ({ word, original }, { source }) => {
+  const isMadePresent = /^(?:is|are)$/.test(word.text) && /^(?:was|were)$/.test(original.text);
+  return !isMadePresent || source.words.some(isReport) || !source.words.some(isTime);
 };
 
 /** After a cut, the words must still belong to the verb that they had. */
@@ -88,7 +93,7 @@ const keepsClause: Rule = ({ at, place, word }, { line, source, places }) => {
 
 const keepsPreposition: Rule = ({ at, place, word, original }, { line, source, places }) => {
   if (place > 0 && places[at - 1] === place - 1 && word.preposition === original.preposition) return true;
-  const start = isNominal(original) ? phraseStart(source.words, place) : place;
+  const start = isNominal(original) ? pairStart(source, place) : place;
   const lineStart = isNominal(word) ? phraseStart(line.words, at) : at;
   if (span(start, place).some((earlier) => places.includes(earlier)))
     return !word.preposition || word.preposition === 'of' || word.preposition === original.preposition;
@@ -114,7 +119,11 @@ const keepsPhrase: Rule = ({ at, place, word }, { line, source, places }) => {
     return true;
   if (line.owners[at] !== line.owners[at - 1] || before.kind === 'pronoun' || word.kind === 'pronoun') return true;
   if (before.kind === 'number' || word.kind === 'number') return phraseStart(source.words, place) <= previous;
-  return descriptionAt(source.words, place).includes(source.words[previous] as Word);
+  const isPairedAdjective =
+    before.kind === 'modifier' &&
+    source.words[previous + 1]?.link === 'and' &&
+    phraseStart(source.words, place) === previous + 1;
+  return isPairedAdjective || descriptionAt(source.words, place).includes(source.words[previous] as Word);
 };
 
 /** "The school library" is not "the school", nor "five percent" "five", nor "Lee's lawyer" "Lee". */
@@ -146,7 +155,9 @@ const keepsHead: Rule = ({ at, place, word, original }, { line, source, places }
 const RULES: [Rule, string][] = [
   [keepsSubject, 'has another subject'],
   [keepsVoice, 'is done by the other party'],
+  [keepsTense, 'is in the past'],
   [keepsClause, 'belongs to another clause'],
+  [keepsAttachment, 'belongs to other words'],
   [keepsPreposition, 'has another role'],
   [keepsPhrase, 'describes something else'],
   [keepsHead, 'is only part of a phrase'],

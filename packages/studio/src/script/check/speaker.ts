@@ -12,7 +12,7 @@ interface Frame {
 export const isMainVerb = (words: Word[], at: number) =>
   isVerb(words[at] as Word) &&
   !RELATIVES.has(words[verbStart(words, at)]?.link ?? '') &&
-  !/(?<!accord)ing$/.test(words[at]?.text ?? '');
+  (!!words[at]?.hasAuxiliary || !/(?<!accord)ing$/.test(words[at]?.text ?? ''));
 
 /** "…, said Ruiz" and "according to Ruiz". */
 function invertedFrame(words: Word[], at: number): Frame | undefined {

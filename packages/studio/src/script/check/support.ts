@@ -27,8 +27,9 @@ function objectTo(line: Parse, source: Parse, setting: Setting): Objection {
 }
 
 function nearest(words: Word[], passage: Sentence[]): number[] {
-  const shared = passage.map(({ stems, tokens }) => {
-    return tokens.length > LONGEST_SENTENCE ? 0 : words.filter((word) => stems.has(word.stem)).length;
+  const shared = passage.map(({ stems, tokens, text }) => {
+    const statesNothing = text.endsWith('?');
+    return statesNothing || tokens.length > LONGEST_SENTENCE ? 0 : words.filter((word) => stems.has(word.stem)).length;
   });
   // Nearly all of a supported line comes from one sentence, so one with far less in common is not worth parsing.
   const enough = Math.max(1, shared.reduce((most, count) => Math.max(most, count), 0) / 2);

@@ -1,5 +1,6 @@
 import { joinAmounts } from './amounts.ts';
 import { MONTHS, PHRASES } from './lexicon.ts';
+import { respell } from './respell.ts';
 
 /** A word in its plain form: lower case, contractions and signs written out, numbers as figures. */
 export interface Token {
@@ -17,18 +18,6 @@ export interface Token {
 
 const PIECE =
   /(?<word>\p{L}(?:\.\p{L})+(?!\p{L})|\p{L}[\p{L}\p{M}\d]*(?:['’]\p{L}+)*)|(?<figure>(?:(?<![\p{L}\d])[-−](?=\d))?\d+(?:,\d{3})*(?:[.:]\d+)*(?:st|nd|rd|th|s)?)|(?<sign>[\p{Sc}%&])|(?<quote>["“”‘’'`])|(?<pause>[,;:()[\]—]|\s[-–]+\s|--)/gu;
-
-/** Text that has been through a tokenizer has "56, 000" and "7. 8". "May 5, 200 people" is two numbers. */
-const SPLIT_FIGURE = new RegExp(
-  String.raw`(?<=(?<!\d|(?:${[...MONTHS].join('|')}) )\d{1,3})(,(?= \d{3}\b)|\.(?= \d)) `,
-  'gi',
-);
-
-/** "The index added 20 points" reports nobody's words. */
-const GAIN = /\badded(?= [\d.,]+ ?(?:%|per ?cent|points|jobs))/g;
-
-/** A wire service's code for a share or index, as in "the Nasdaq .IXIC". */
-const TICKER = / \.[A-Z][A-Z\d]+\b/g;
 
 const ASIDE = /, \d\d?,|\([^()]{1,300}\)|(?:—| [–-]{1,2} )[^—–]{1,300}?(?:—| [–-]{1,2} )/g;
 const MOST_ASIDES = 8;
@@ -107,7 +96,7 @@ function orderDates(tokens: Token[]): Token[] {
 }
 
 export function tokenize(written: string, quotes: QuoteTracker): Token[] {
-  const sentence = written.replace(SPLIT_FIGURE, '$1').replace(GAIN, 'gained').replace(TICKER, '');
+  const sentence = respell(written);
   const asides = [...sentence.matchAll(ASIDE)]
     .slice(0, MOST_ASIDES)
     .map(({ 0: aside, index }) => [index, index + aside.length] as const);

@@ -47,6 +47,9 @@ export const isAttached = (word: Word) =>
   !word.hasArticle &&
   !lexicon.TIMES.has(word.stem);
 
+export const isTime = ({ stem, text }: Word) =>
+  lexicon.TIMES.has(stem) || lexicon.MONTHS.has(text) || /^(?:19|20)\d\d$/.test(text);
+
 export const isReport = (word: Word) => word.kind === 'verb' && lexicon.REPORTING.has(word.stem);
 
 /** "Was" helps another verb in "was not hurt", and is the verb itself in "was healthy". */
