@@ -25,5 +25,5 @@ export function sayAddresses(text: string): string {
   let said = rewrite(text, LINK, ({ host = '' }) => sayHost(host));
   said = rewrite(said, MAIL, ({ user = '', host = '' }) => `${user.replaceAll('.', ' dot ')} at ${sayHost(host)}`);
   said = rewrite(said, BARE, ({ host = '' }) => sayHost(host));
-  return said.replace(/(?<!\w)[@#](?=\p{L})/gu, '');
+  return said.replace(/(?<!\w)[@#](\p{L}+)/gu, (_, tag: string) => tag.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' '));
 }

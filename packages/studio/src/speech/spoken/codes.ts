@@ -1,7 +1,7 @@
 import { rewrite } from './context.ts';
-import { anyOf, digits, END, inPairs, letters, pattern, quantity, START, table } from './words.ts';
+import { anyOf, digits, END, inPairs, letters, ordinal, pattern, quantity, START, table } from './words.ts';
 
-const IDIOMS = table(`24/7 = twenty-four seven; 9/11 = nine eleven; 7/7 = seven seven; 50/50, 50-50 = fifty-fifty
+const IDIOMS = table(`24/7 = twenty-four seven; 9/11 = nine eleven; 7/7 = seven seven; 50/50, 50-50, 50:50 = fifty-fifty
   20/20 = twenty-twenty; 401(k), 401k, 401K = four oh one K; 7-Eleven = Seven Eleven; 007 = double oh seven
   1080p = ten eighty P; 720p = seven twenty P; 1440p = fourteen forty P`);
 
@@ -21,6 +21,10 @@ const DOTTED = pattern(
 const MODEL = pattern(
   String.raw`(?<=\b(?:Boeing|Airbus|Flight|flight|Room|room|Route|Highway|Interstate|Porsche|RTX|GTX|RX|Xbox|Microsoft|Office|Section|Form) )(?<figure>[1-9]\d{2,3})(?![\d]|[.,]\d|%)`,
 );
+const QUARTER = pattern(
+  String.raw`(?<=\b(?:in|for|by|since|during|until|from|to) )Q(?<quarter>[1-4]) (?=20\d\d${END})`,
+);
+const FISCAL_YEAR = pattern(String.raw`${START}FY ?(?:20)?(?<year>\d\d)${END}`);
 const LETTER_DASH = pattern(String.raw`(?<=\p{L})(?<!\bA)-(?=\d)`);
 const MIXED = pattern(
   String.raw`(?<![\p{L}\d])(?=[\p{L}\d.]{0,30}?(?:\p{L}\d|\d\p{L}))(?:[\p{L}\d]|(?<=\d)[.,](?=\d))+`,
@@ -32,6 +36,8 @@ const sayVersion = (written: string) => written.split('.').map(quantity).join(' 
 /** Figures that are labels and not quantities: telephone numbers, versions and model numbers. */
 export function sayLabels(text: string): string {
   let said = rewrite(text, IDIOM, (_, __, written) => IDIOMS.get(written));
+  said = rewrite(said, QUARTER, ({ quarter = '' }) => `the ${ordinal(quarter)} quarter of `);
+  said = rewrite(said, FISCAL_YEAR, ({ year = '' }) => `fiscal 20${year}`);
   said = rewrite(said, PHONE, (_, __, written) => (written.startsWith('+') ? 'plus ' : '') + sayGroups(written));
   said = rewrite(said, DIALLED, (_, __, written) => sayGroups(written));
   said = rewrite(said, DOTTED, ({ v, parts, short }) => {

@@ -15,7 +15,8 @@ const DOTTED_THOUSANDS = pattern(String.raw`${START}\d{1,3}(?:\.\d{3}){2,5}(?!\d
 const ANY_NUMBER = pattern(NUMBER);
 
 const SCORE_AFTER = /^\d+ (?:win|victory|defeat|loss|lead|draw|tie|record|vote|ruling|decision|series)\b/;
-const SCORE_BEFORE = /\b(?:won|lost|drew|led|trailed|beat(?: \p{Lu}\p{L}+){1,3}) \d$/u;
+/** A result goes on through its later sets: "won 6-4, 7-6 (7-3)". */
+const SCORE_BEFORE = /\b(?:won|lost|drew|led|trailed|beat(?: \p{Lu}\p{L}+){1,3})(?: ?\(?\d+-\d+\)?,?){0,8} ?\(?\d$/u;
 const YEAR_CUE =
   /\b(?:in|since|until|by|from|of|the|early|late|mid|year|before|after|during|its|his|her|their|an?)[ -]$/i;
 const COUNTED =

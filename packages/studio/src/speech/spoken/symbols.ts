@@ -21,6 +21,7 @@ export function sayComparisons(text: string): string {
 export function saySymbols(text: string): string {
   return text
     .replace(/\b([CF])#/g, '$1 sharp')
+    .replace(/\b([Aa]) one (?=hundred|thousand)/g, '$1 ')
     .replace(/\b(he|his|him|yes)\/(?=(?:she|her|no)\b)/gi, '$1 or ')
     .replace(/={2,}/g, ' ')
     .replace(NAMED, (sign) => ` ${NAMES.get(sign)} `)

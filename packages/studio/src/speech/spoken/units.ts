@@ -21,6 +21,7 @@ const UNITS = table(`km = kilometer; cm = centimeter; mm = millimeter; nm = nano
 const PER = table(`mo, month = month; yr, year = year; wk, week = week; day = day; h, hr, hour = hour; min = minute
   lb = pound; kg = kilogram; oz = ounce; gal, gallon = gallon; ml, mL = milliliter; l, L, litre, liter = liter; bbl, barrel = barrel
   kWh = kilowatt hour; MWh = megawatt hour; GB = gigabyte; share = share; user = user; person = person; night = night
+  m³, m3 = cubic meter; m², m2 = square meter; sq ft = square foot; ha = hectare; dL = deciliter
   ton, tonne = ton; km = kilometer`);
 
 const FIGURE = `${START}(?<figure>${NUMBER})`;
@@ -47,6 +48,8 @@ function unitName(unit: string, isSingular: boolean): string {
 }
 
 const measure = (figure: string, unit: string, around: Around) => {
+  if (unit.endsWith('per hour') && /^ (?:winds?|gusts?|zones?|speed|limits?)\b/.test(around.after))
+    return `${figure} ${unitName(unit, true)}`;
   return `${figure} ${unitName(unit, figure === '1' || /(?<!\d )\b\d\/$/.test(around.before) || describesNoun(around))}`;
 };
 
