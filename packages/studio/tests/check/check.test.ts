@@ -145,6 +145,12 @@ for (const [evidence, faithful, unfaithful] of [
     'Rovers signed Kofi Adjei on a two-year deal.',
     'Rovers signed Kofi Adjei on a three-year deal.',
   ],
+  [
+    'Growth fell to its lowest rate in 30 years.',
+    'Growth dropped to its lowest rate in thirty years.',
+    'Growth fell to its lowest rate.',
+  ],
+  ['The probe will orbit Venus but study Mars.', 'The probe will orbit Venus.', 'The probe will orbit Mars.'],
 ] as const) {
   test(`"${evidence}" supports one edit and not the other`, () => {
     assert.deepEqual(checkLine(faithful, evidence), { supported: true });

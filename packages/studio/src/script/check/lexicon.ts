@@ -11,7 +11,7 @@ export const senseOf = (preposition: string) => (/^(?:on|at|into|onto|across)$/.
 export const RELATIVES = words('who which whose whom where');
 export const LINKS = words('and but yet while whereas although though so that');
 export const PADDING = words(
-  'also however meanwhile now then there just both even already indeed itself actually currently inc corp ltd plc',
+  'also however meanwhile now then there just both even already indeed itself actually currently relatively inc corp ltd plc',
 );
 export const POSSESSIVES = words('his its their my our');
 export const BE = words('be am is are was were been being');
@@ -59,7 +59,7 @@ export const SAYING = stems('say tell add state report write note announce expla
 export const REPORTING = new Set([
   ...SAYING,
   ...stems('claim allege warn argue insist caution admit acknowledge assert contend maintain testify stress complain'),
-  ...stems('tweet recount comment assure boast'),
+  ...stems('tweet recount comment assure'),
 ]);
 /** Verbs that report only when a clause follows. */
 export const FINDINGS = stems('find show indicate conclude rule determine declare recall feel hear calculate project');
@@ -102,7 +102,7 @@ const SYNONYMS = `about approximately roughly around; nearly almost; buy purchas
   fire blaze; explosion blast; crash collision; find discover; finish complete; stay remain; happen occur; want wish
   delay postpone; ban prohibit; cancel scrap; expect anticipate; near nearby; shop store; photo photograph picture
   under below beneath; watch observe; long lengthy prolonged; give provide; build construct; keep retain; end terminate
-  live reside; main principal; huge enormous massive; quickly rapidly swiftly`;
+  especially particularly; live reside; main principal; huge enormous massive; quickly rapidly swiftly`;
 
 /** A country, and what its people and things are called. */
 const COUNTRIES = `uk britain british; england english; scotland scottish; wales welsh; ireland irish; france french

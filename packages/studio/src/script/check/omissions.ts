@@ -15,6 +15,8 @@ import {
 import { isMainVerb } from './speaker.ts';
 import { isAttached, isNominal, isReport, isVerb, type Word } from './words.ts';
 
+const SUPERLATIVE =
+  /^(?:1th|worst|best|most|(?:low|high|larg|bigg|small|long|short|old|young|fast|slow|strong|weak|hott|cold|wett|dri|deadli|rich|poor|great)est)$/;
 const MULTIPLE = /^(?:times|twice|double|triple|half)$/;
 
 const isOperator = (word: Word) =>
@@ -52,8 +54,6 @@ function isCondition(words: Word[], at: number): boolean {
     return start < 2 && (words[start - 1]?.text === 'under' || words[start]?.preposition === 'in');
   }
   if (stem === 'until') return words.slice(0, at).some((word) => word.text === 'not');
-  if (stem === 'sinc')
-    return words.slice(Math.max(0, at - 3), at).some((word) => /(?:est|^1th|^worst|^most)$/.test(word.text));
   return CONDITIONS.has(stem);
 }
 
@@ -118,6 +118,13 @@ function dropsCondition({ source, at, word, keepsVerb }: Cut): boolean {
   return keepsVerb(opensClause ? span(at, words.length) : [verbBefore, owners[at - 1], ...reachOf(source, at)]);
 }
 
+/** "The worst since 2008" and "the largest in Europe" are not simply the worst and the largest. */
+function dropsRange({ source, at, word, keepsAny }: Cut): boolean {
+  if (word.afterPause || (word.text !== 'since' && word.preposition !== 'in')) return false;
+  const ranks = span(Math.max(0, at - 3), at).filter((before) => SUPERLATIVE.test(source.words[before]?.text ?? ''));
+  return keepsAny(ranks) && !keepsAny(span(at, phraseEnd(source.words, at)));
+}
+
 /** "Former" before a title, "about" before a number, "two of" or "twice" before a whole. */
 function dropsLimit({ source, at, word, next, keepsAny }: Cut): boolean {
   if (!next) return false;
@@ -130,7 +137,7 @@ function dropsLimit({ source, at, word, next, keepsAny }: Cut): boolean {
   return limits && keepsAny(span(at + 1, phraseEnd(source.words, at + 1)));
 }
 
-const LOSSES = [dropsSpeaker, dropsFrame, dropsPivot, dropsOperator, dropsCondition, dropsLimit];
+const LOSSES = [dropsSpeaker, dropsFrame, dropsPivot, dropsOperator, dropsCondition, dropsRange, dropsLimit];
 
 /** A negation or hedge that is kept must still bear on the same words. */
 function objectToShift(alignment: Alignment): Objection {

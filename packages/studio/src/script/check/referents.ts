@@ -69,6 +69,8 @@ function offeredBy(form: Parse, pronoun: Word, main: string | undefined): Word[]
     const named = words.findIndex((word) => word.isName && !word.preposition && !TIMES.has(word.stem));
     return isNamed ? [topic] : named >= 0 ? [topic, descriptionAt(words, named)] : undefined;
   }
+  if (STAND_INS.has(pronoun.stem) && !isNamed && words.some((word) => word.isDefinite && word.key === pronoun.key))
+    return undefined;
   if (STAND_INS.has(pronoun.stem) && !topic.some(({ text }) => text === main)) {
     const named = words.findIndex(({ text }) => text === main);
     const isRival = isNamed && !isAboutPerson(form) && frameLength(words) === 0;

@@ -10,6 +10,7 @@ const RESPELLINGS: [RegExp, string][] = [
   // "Closed due to snow", but not "is due to close".
   [/(?<!\b(?:is|are|was|were|been|now|not|also) )\bdue to\b(?! be\b)/gi, 'because of'],
   [/\b[Ii]n the (?:view|opinion|words) of\b/g, 'according to'],
+  [/\baround(?= the (?:world|globe|country)\b)/g, 'across'],
   // "Had the dam burst, …" is a condition.
   [/^(?:Had|Should|Were) (?=[^?]*$)/, 'If '],
 ];

@@ -82,6 +82,7 @@ const keepsClause: Rule = ({ at, place, word }, { line, source, places }) => {
   )
     return true;
   if (skipped.length === 1 && skipsParticiple) return true;
+  if (!word.link && !word.afterPause && skipped.some((other) => other.link === 'but')) return false;
   const owner = places[line.owners[at] ?? -1];
   if (owner === undefined)
     return !skipsVerb || line.owners[at] === undefined || source.owners[place] === source.owners[previous];

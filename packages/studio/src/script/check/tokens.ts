@@ -30,7 +30,7 @@ const ENDINGS = pairs("n't=not, 're=are, 've=have, 'll=will, 'd=would, 'm=am, 's
 const SHORT =
   pairs(`km=kilometers, kilometres=kilometers, metres=meters, kg=kilograms, pc=percent, jan=january, feb=february,
   aug=august, sept=september, oct=october, nov=november, dec=december, sen=senator, gov=governor, rep=representative,
-  dr=doctor, prof=professor, gen=general, st=saint, mr=mister`);
+  dr=doctor, prof=professor, gen=general, lt=lieutenant, col=colonel, sgt=sergeant, capt=captain, st=saint, mr=mister`);
 
 function expand(written: string): { texts: string[]; isPossessive: boolean } {
   const word = written.toLowerCase().replaceAll('’', "'").replaceAll('.', '').normalize('NFD').replace(/\p{M}/gu, '');
