@@ -15,10 +15,12 @@ function openingLast(words: Word[], start = 0): Word[] | undefined {
   const isWhen = TIMES.has(first?.stem ?? '') || /^(?:ago|later|earlier)$/.test(words[pause - 1]?.text ?? '');
   const isOpening = first && (first.preposition || SUBORDINATORS.has(first.stem) || isWhen || first.kind === 'joint');
   const verb = span(pause, words.length).find((at) => isVerb(words[at] as Word));
-  // What follows "At issue is whether the founder," is still inside that clause.
+  // What follows "At issue is whether the founder," is still inside that clause, and "In the film," frames all the rest.
   const runsOn = words
-    .slice(start + 1, pause)
-    .some((word) => CONDITIONS.has(word.stem) || SUPPOSITIONS.has(word.stem) || word.link === 'that');
+    .slice(start, pause)
+    .some(
+      (word) => SUPPOSITIONS.has(word.stem) || (word !== first && (CONDITIONS.has(word.stem) || word.link === 'that')),
+    );
   if (!isOpening || runsOn || verb === undefined) return undefined;
   const end = isReport(words[verb] as Word) && !SUBORDINATORS.has(first.stem) ? verb + 1 : nextPause(words, verb);
   return [
@@ -34,13 +36,8 @@ function activeVoice(words: Word[]): Word[] | undefined {
   const verb = words.findIndex((word) => word.isPassive);
   const start = words.slice(0, verb).findLastIndex((word) => isVerb(word) || SUBORDINATORS.has(word.stem)) + 1;
   const opener = words[start - 1];
-  if (
-    verb < 0 ||
-    words[start]?.preposition ||
-    words[start]?.kind === 'joint' ||
-    (opener && isVerb(opener) && !isReport(opener))
-  )
-    return undefined;
+  const hasOpening = words[start]?.preposition || words[start]?.kind === 'joint';
+  if (verb < 0 || hasOpening || (opener && isVerb(opener) && !isReport(opener))) return undefined;
   const own = verbStart(words, verb);
   const by = span(verb + 1, nextPause(words, verb)).find(
     (at) => words[at]?.preposition === 'by' || isVerb(words[at] as Word),

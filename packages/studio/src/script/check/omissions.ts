@@ -78,7 +78,8 @@ function dropsPivot({ at, word, next, keepsAny }: Cut): boolean {
 }
 
 function dropsSpeaker({ source, at, word, next, keepsAny, keepsVerb }: Cut): boolean {
-  if (!isReport(word)) return false;
+  // Being asked "to report how much" passes on no claim.
+  if (!isReport(word) || (word.preposition === 'to' && next?.text === 'how')) return false;
   const { words, subjects } = source;
   const claim = next || !/^sa(?:id|ys?)$/.test(word.text) ? claimOf(source, at) : span(0, at);
   const speaker = subjects.get(at) ?? [];

@@ -19,6 +19,12 @@ export function subjectStart(words: Word[], last: number, isFirstClause: boolean
   let start = phraseStart(words, last);
   while (start > 0 && words[start - 1]?.kind !== 'verb') {
     const word = words[start] as Word;
+    const joinsNames =
+      word.link === 'and' &&
+      word.isName &&
+      words[start - 1]?.isName &&
+      words[phraseStart(words, start - 1) - 1]?.kind === 'joint';
+    if (joinsNames && !word.afterPause) return phraseStart(words, start - 1);
     const goesOn =
       word.preposition ||
       word.kind === 'joint' ||

@@ -43,6 +43,8 @@ function guessTags(tokens: Token[]): string[] {
 function isCompoundAdjective(tokens: Token[], tags: string[], at: number): boolean {
   const hasPrefix = /^(?:re|co|de|un|pre|mis|out|over|under)$/.test(tokens[at - 1]?.text ?? '');
   const describesNext = /^(?:NOUN|PROPN|ADJ)$/.test(tags[at + 1] ?? '') && !tokens[at + 1]?.afterPause;
+  if (tags[at] === 'VERB' && tokens[at + 1]?.isHyphenated && /(?:ing|ed)$/.test(tokens[at + 1]?.text ?? ''))
+    return true;
   return !!tokens[at]?.isHyphenated && tags[at] === 'VERB' && !hasPrefix && describesNext;
 }
 
