@@ -13,6 +13,7 @@ import {
   NEEDS_BROWSER,
   openTab,
   press,
+  recordTray,
   seeHeading,
   seeText,
   seeToast,
@@ -152,27 +153,16 @@ describe('the Library', NEEDS_BROWSER, () => {
   test('a ready notice becomes a notification, and a tap on it opens the episode', async () => {
     const { context } = app.server;
     const listener = await app.server.signIn({ show: {} });
-    const page = await app.open(listener, { path: '/library' });
+    const tray = recordTray();
+    const page = await app.open(listener, { path: '/library', prepare: tray.prepare });
     await seeText(page, 'Your first episode will appear here');
     await page.waitForFunction(() => localStorage.getItem('account\\notices'));
     const episodeId = await seedSpokenAt(app.server, listener.id, 2);
     const notice = { kind: 'episode_ready', message: 'Ready.', createdAt: new Date() } as const;
     await addNotice(context.db, { ...notice, userId: listener.id, episodeId });
 
-    await eventually(async () => {
-      const shown = await page.evaluate(async () => {
-        const notifications = await (await navigator.serviceWorker.ready).getNotifications();
-        return notifications.map(({ title, body }) => [title, body]);
-      });
-      assert.deepEqual(shown, [['Your episode is ready', TITLE]]);
-    });
-    // No tool can click the desktop's notification, so the click is raised inside the worker.
-    await page
-      .context()
-      .serviceWorkers()[0]
-      ?.evaluate(`registration.getNotifications().then(([notification]) => {
-      dispatchEvent(new NotificationEvent('notificationclick', { notification }));
-    })`);
+    await eventually(async () => assert.deepEqual(tray.texts(), [['Your episode is ready', TITLE]]));
+    await tray.tapLatest(page);
     await seeHeading(page, TITLE);
   });
 

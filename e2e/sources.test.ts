@@ -9,6 +9,7 @@ import {
   NEEDS_BROWSER,
   openTab,
   press,
+  recordTray,
   seeText,
   seeToast,
   setUpApp,
@@ -69,22 +70,13 @@ describe('sources', NEEDS_BROWSER, () => {
 
   it('check 7: a mailed code raises a notification and a banner, and appears in Sources', async () => {
     const listener = await app.server.signIn({ show: {} });
-    const shown: string[] = [];
-    const page = await app.open(listener, {
-      // A headless browser has no notification tray, so what it is asked to show is recorded.
-      async prepare(device) {
-        await device.exposeFunction('notified', (text: string) => shown.push(text));
-        await device.addInitScript(`
-          Object.defineProperty(Notification, 'permission', { value: 'granted' });
-          if (isSecureContext) ServiceWorkerRegistration.prototype.showNotification = (title, { body }) => notified(title + ' ' + body);
-        `);
-      },
-    });
+    const tray = recordTray();
+    const page = await app.open(listener, { prepare: tray.prepare });
     await page.waitForFunction(() => localStorage.getItem('account\\notices')?.includes('"lastId":0'));
     await mailCode(app.server, listener.account.emailAlias);
 
     await seeText(page, 'Verification code received');
-    await eventually(async () => assert.match(shown.join('\n'), /Your code from Tide Tables is ready\./));
+    await eventually(async () => assert.match(tray.texts().join('\n'), /Your code from Tide Tables is ready\./));
     await press(page, 'View');
     await press(page, 'Copy code from Tide Tables');
     await seeToast(page, 'Copied');

@@ -3,3 +3,4 @@ export * from './axe.ts';
 export * from './browser.ts';
 export * from './mail.ts';
 export * from './page.ts';
+export * from './tray.ts';
