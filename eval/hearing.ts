@@ -30,7 +30,7 @@ async function record(speech: Speech, voice: VoiceId, script: string[]) {
   await writeFile(path, audio);
   const text = script.join(' ');
   const talkSec = layout.durationSec - (layout.lines[0]?.startSec ?? 0);
-  const estimated = script.reduce((sum, line) => sum + estimateSec(line, voice), 0);
+  const estimated = script.reduce((sum, line) => sum + estimateSec(line), 0);
   const measured = clips.reduce((sum, clip) => sum + clip.durationSec, 0);
   const facts = [
     `${Math.round((text.split(' ').length / talkSec) * 60)} words a minute`,

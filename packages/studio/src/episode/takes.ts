@@ -16,7 +16,7 @@ export class Takes {
 
   readonly durationOf = (line: Line): number => {
     const key = keyOf(line);
-    const seconds = this.#clips.get(key)?.durationSec ?? this.#estimates.get(key) ?? estimateSec(line.text, line.voice);
+    const seconds = this.#clips.get(key)?.durationSec ?? this.#estimates.get(key) ?? estimateSec(line.text);
     this.#estimates.set(key, seconds);
     return seconds;
   };

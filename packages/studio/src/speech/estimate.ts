@@ -1,4 +1,3 @@
-import type { VoiceId } from '@daybrief/contract';
 import { spokenForm } from './spoken/index.ts';
 
 /** Seconds for each thing that can be counted in a line, fitted by least squares to voiced news sentences. */
@@ -12,7 +11,7 @@ const COSTS = [
 const LINE_SEC = 0.05;
 
 /** How long a line's clip is likely to be. The voices keep one pace, so it is the same for all of them. */
-export function estimateSec(text: string, _voice: VoiceId): number {
+export function estimateSec(text: string): number {
   const spoken = spokenForm(text);
   if (!/\p{L}/u.test(spoken)) return 0;
   return COSTS.reduce((sum, { of, seconds }) => sum + seconds * (spoken.match(of)?.length ?? 0), LINE_SEC);

@@ -36,12 +36,12 @@ test('a single word is as loud as a sentence', async () => {
 
 test('a line with no words takes no time', async () => {
   assert.equal((await clip('🌞')).durationSec, 0);
-  assert.equal(estimateSec('🌞', 'af_bella'), 0);
+  assert.equal(estimateSec('🌞'), 0);
 });
 
 test('the estimate follows what is said, not what is written', async () => {
   const text = 'The port handled 1,248 ships and earned $37.5m in 2026.';
-  const ratio = estimateSec(text, 'af_bella') / (await clip(text)).durationSec;
+  const ratio = estimateSec(text) / (await clip(text)).durationSec;
   assert.ok(Math.abs(ratio - 1) < 0.15, String(ratio));
 });
 
