@@ -67,3 +67,14 @@ export interface ToldStory {
   /** The source passages that were told. */
   evidence: string[];
 }
+
+/** A listener's choices. They change which stories are picked, never how one is written. */
+export interface Preferences {
+  /** Words, names or subjects as typed. A story about one is left out, unless the listener shared it. */
+  mutes: string[];
+  /** Each is a typed subject, or a story's title, a line break and its opening. */
+  moreLike: string[];
+  lessLike: string[];
+  /** The `sourceTitle` that each favourite source's items carry. */
+  favouriteSources: string[];
+}

@@ -1,5 +1,5 @@
 import type { Chapter, NoteItem, TranscriptLine } from '@daybrief/contract';
-import type { Cast, Item, Scope, ToldStory } from '../types.ts';
+import type { Cast, Item, Preferences, Scope, ToldStory } from '../types.ts';
 
 /** All that one episode depends on. It survives structured cloning, so it can cross to a child process. */
 export interface EpisodeRequest {
@@ -18,6 +18,7 @@ export interface EpisodeRequest {
   cast: Cast;
   /** What the listener's recent episodes told. */
   told: ToldStory[];
+  preferences?: Preferences;
   /** Where to keep work that mixes this listener's private sources with others. */
   scope: Scope;
 }
