@@ -4,10 +4,16 @@ import { z } from 'zod';
 /** Account data is wiped on sign-out; device data stays. */
 export type Scope = 'device' | 'account';
 
-/** Stored beside every value, so that a later release can tell which shape it is reading. */
-const VERSION = 1;
+/**
+ * A slot's history: the first step turns what version 1 stored into version 2, and so on. Add a step whenever a
+ * schema stops accepting what was stored, and never remove one.
+ */
+// biome-ignore lint/suspicious/noExplicitAny: each step names the old shape that it takes
+export type Upgrades = ((older: any) => unknown)[];
 
-const areas = { device: createMMKV({ id: 'device' }), account: createMMKV({ id: 'account' }) };
+const storedSchema = z.object({ version: z.int().positive(), value: z.unknown() });
+
+export const areas = { device: createMMKV({ id: 'device' }), account: createMMKV({ id: 'account' }) };
 
 export interface Slot<Value> {
   /** Undefined when nothing is stored, or nothing that fits the schema. */
@@ -16,26 +22,22 @@ export interface Slot<Value> {
   remove(): void;
 }
 
-export function slot<Value>(scope: Scope, key: string, schema: z.ZodType<Value>): Slot<Value> {
+export function slot<Value>(scope: Scope, key: string, schema: z.ZodType<Value>, upgrades: Upgrades = []): Slot<Value> {
   const area = areas[scope];
-  const stored = z.object({ version: z.literal(VERSION), value: schema });
   return {
     get() {
       try {
-        return stored.parse(JSON.parse(area.getString(key) ?? '')).value;
+        const { version, value } = storedSchema.parse(JSON.parse(area.getString(key) ?? ''));
+        return schema.parse(upgrades.slice(version - 1).reduce((older, upgrade) => upgrade(older), value));
       } catch {
         return undefined;
       }
     },
-    set: (value) => area.set(key, JSON.stringify({ version: VERSION, value })),
+    set: (value) => area.set(key, JSON.stringify({ version: upgrades.length + 1, value })),
     remove: () => void area.remove(key),
   };
 }
 
 export function storedKeys(scope: Scope): string[] {
   return areas[scope].getAllKeys();
-}
-
-export function clearScope(scope: Scope): void {
-  areas[scope].clearAll();
 }

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { create } from 'zustand';
-import { clearScope, type Scope, slot } from './slot';
+import { areas, type Scope, slot, type Upgrades } from './slot';
 
-const accountResets: (() => void)[] = [];
+const accountStores = new Map<string, () => void>();
 
 /** A zustand store that starts from what was stored and stores every change. */
 export function storedState<State extends object>(
@@ -10,15 +10,24 @@ export function storedState<State extends object>(
   key: string,
   schema: z.ZodType<State>,
   initial: NoInfer<State>,
+  upgrades?: Upgrades,
 ) {
-  const saved = slot(scope, key, schema);
-  const store = create<State>(() => saved.get() ?? initial);
+  const saved = slot(scope, key, schema, upgrades);
+  const read = () => saved.get() ?? initial;
+  const store = create<State>(read);
   store.subscribe((state) => saved.set(state));
-  if (scope === 'account') accountResets.push(() => store.setState(initial, true));
+  if (scope === 'account') accountStores.set(key, () => store.setState(read(), true));
   return store;
 }
 
+/** For an account's key that was written behind its store's back. */
+export function reloadStoredState(key: string): void {
+  accountStores.get(key)?.();
+}
+
 export function wipeAccountData(): void {
-  for (const reset of accountResets) reset();
-  clearScope('account');
+  areas.account.clearAll();
+  for (const reload of accountStores.values()) reload();
+  // Each store has just written its initial state.
+  areas.account.clearAll();
 }
