@@ -8,6 +8,8 @@ import { episodes } from '../episodes/tables.ts';
 export const feeds = pgTable('feeds', {
   id: uuid().primaryKey().defaultRandom(),
   url: text().notNull().unique(),
+  /** Where its redirects last ended, which tells two addresses of one feed. */
+  landsAt: text(),
   /** A pasted address may be a secret, so what is made from it is kept apart. */
   isPrivate: boolean().notNull(),
   etag: text(),
@@ -79,6 +81,9 @@ export const sharedItems = pgTable(
     title: text().notNull(),
     sharedAt: instant().notNull(),
     consumedByEpisodeId: uuid().references(() => episodes.id, { onDelete: 'cascade' }),
+    /** Set together, when it cannot be told. The reason is for the listener. */
+    setAsideAt: instant(),
+    setAsideReason: text(),
   },
   (table) => [index().on(table.userId), index().on(table.consumedByEpisodeId)],
 );
