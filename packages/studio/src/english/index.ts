@@ -1,0 +1,5 @@
+export * from './language.ts';
+export * from './sentences.ts';
+export * from './terms.ts';
+export * from './tokens.ts';
+export * from './words.ts';
