@@ -6,4 +6,5 @@ export * from './fields.ts';
 export * from './plans.ts';
 export * from './show.ts';
 export * from './sources.ts';
+export * from './steering.ts';
 export * from './voices.ts';

@@ -5,12 +5,17 @@ import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid 
 import { ownedBy } from '../accounts/tables.ts';
 import { instant } from '../database/columns.ts';
 
+/** A listener's own article or newsletter. An article keeps its address, since it may be unshared before it is read. */
+export type Piece = { kind: 'shared'; id: string; url: string } | { kind: 'mail'; id: string };
+
 export const episodes = pgTable(
   'episodes',
   {
     id: uuid().primaryKey().defaultRandom(),
     userId: ownedBy(),
     trigger: text().$type<'schedule' | 'listener'>().notNull(),
+    /** Set when the episode is one piece read in full, and not a show. */
+    piece: jsonb().$type<Piece>(),
     title: text().notNull(),
     scheduledFor: instant().notNull(),
     localDate: date().notNull(),
