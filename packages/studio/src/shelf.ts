@@ -1,11 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, readFile, rename, rm, stat, utimes, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { tryLock } from 'fs-native-extensions';
+import { createHash } from 'node:crypto';
+import { readdir, readFile, rm, stat, utimes } from 'node:fs/promises';
+import { join } from 'node:path';
+import { ifMissing, waitForLock, writeWhole } from './system/index.ts';
 import type { Scope } from './types.ts';
-
-const LOCK_POLL_MS = 50;
 
 /** Where a piece of work is kept. `key` is any JSON that decides its content, versions included. */
 export interface Slot {
@@ -66,21 +63,12 @@ export class Shelf {
   /** The system frees the lock of a killed process, so nobody waits for work that will never come. */
   async #makeLocked(slot: Slot, make: () => Promise<Uint8Array>): Promise<Buffer> {
     const path = this.#pathOf(slot);
-    const draft = `${path}.${randomUUID()}.part`;
-    await mkdir(dirname(path), { recursive: true });
-    await using lock = await open(`${path}.lock`, 'a');
-    while (!tryLock(lock.fd)) await sleep(LOCK_POLL_MS);
-    try {
-      const found = await this.find(slot);
-      if (found) return found;
-      const bytes = Buffer.from(await make());
-      await writeFile(draft, bytes, { flush: true });
-      await rename(draft, path);
-      return bytes;
-    } finally {
-      await rm(draft, { force: true });
-      await rm(`${path}.lock`, { force: true });
-    }
+    await using _lock = await waitForLock(path);
+    const found = await this.find(slot);
+    if (found) return found;
+    const bytes = Buffer.from(await make());
+    await writeWhole(path, bytes);
+    return bytes;
   }
 
   #folderOf(scope: Scope): string {
@@ -92,8 +80,4 @@ export class Shelf {
     const name = createHash('sha256').update(JSON.stringify(key)).digest('hex').slice(0, 32);
     return join(this.#folderOf(scope), kind, name);
   }
-}
-
-function ifMissing(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== 'ENOENT') throw error;
 }

@@ -1,10 +1,11 @@
-import { access, constants, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { ShowFormat, VoiceId } from '@daybrief/contract';
 import { type Cast, type EpisodeRequest, type Item, openStudio, type Progress, PUBLIC_SCOPE } from '@daybrief/studio';
 import { createFetcher, normalizeAddress, outletName } from '@daybrief/studio/read';
 import { isEnglish } from '@daybrief/studio/rundown';
+import { writeTogether } from '@daybrief/studio/system';
 import { readConfig, studioSettings } from '../config.ts';
 import { loadFeed, messageOf, originsOf } from './inputs.ts';
 import { createProgress, type ProgressDisplay } from './progress.ts';
@@ -124,15 +125,4 @@ async function readFeeds(inputs: string[], allow: string[], progress: ProgressDi
   });
   const items = (await Promise.all(lists)).flat();
   return { items, failures };
-}
-
-/** No file takes its name until all are written, so a full disk leaves the folder as it was. */
-async function writeTogether(files: Map<string, Uint8Array | string>): Promise<void> {
-  const draftOf = (path: string) => `${path}.${process.pid}.part`;
-  try {
-    for (const [path, content] of files) await writeFile(draftOf(path), content);
-    for (const path of files.keys()) await rename(draftOf(path), path);
-  } finally {
-    for (const path of files.keys()) await rm(draftOf(path), { force: true });
-  }
 }

@@ -1,7 +1,7 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { syncPath } from '@daybrief/studio/system';
 import type { Config } from '../config.ts';
-import { syncPath } from '../files.ts';
 import { listenerScope } from './scopes.ts';
 
 interface Attempt {

@@ -1,4 +1,5 @@
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
+import { writeWhole } from '@daybrief/studio/system';
 import Fastify from 'fastify';
 import { bearerToken, isSameSecret, newSecret } from '../accounts/secrets.ts';
 import type { Context } from '../context.ts';
@@ -28,7 +29,7 @@ export async function openOperatorChannel(context: Context, origin: string): Pro
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   app.server.unref();
-  await publish(channelFile(dataDir), { url, secret });
+  await writeWhole(channelFile(dataDir), JSON.stringify({ url, secret } satisfies ChannelAddress), 0o600);
 
   return {
     async close() {
@@ -38,11 +39,4 @@ export async function openOperatorChannel(context: Context, origin: string): Pro
       await app.close();
     },
   };
-}
-
-/** By renaming a new file, so that the secret never takes on the permissions of an old one. */
-async function publish(file: string, address: ChannelAddress): Promise<void> {
-  const draft = `${file}.${new URL(address.url).port}`;
-  await writeFile(draft, JSON.stringify(address), { mode: 0o600 });
-  await rename(draft, file);
 }

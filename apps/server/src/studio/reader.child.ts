@@ -1,14 +1,11 @@
 import { createFetcher, fetchArticle, fetchFeed, readMail } from '@daybrief/studio/read';
-import { answerParent, settingsFromParent } from './parent-process.ts';
-import type { Reader } from './reader.ts';
 
-const fetcher = createFetcher(settingsFromParent<{ allow: string[] }>());
-
-const reader: Reader & { ping(): void } = {
-  fetchFeed: (url, validators) => fetchFeed(fetcher, url, validators),
-  fetchArticle: (url) => fetchArticle(fetcher, url),
-  readMail,
-  ping() {},
-};
-
-answerParent(reader);
+export default function openReader(allow: string[]) {
+  const fetcher = createFetcher({ allow });
+  return {
+    fetchFeed: ({ url, ...validators }: { url: string; etag?: string | null; lastModified?: string | null }) =>
+      fetchFeed(fetcher, url, validators),
+    fetchArticle: (url: string) => fetchArticle(fetcher, url),
+    readMail: (bytes: Uint8Array) => readMail(bytes),
+  };
+}

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
+import { makeFileOnce } from '../system/index.ts';
 import { download } from './download.ts';
-import { makeFileOnce } from './once.ts';
 import type { ModelFile, ModelOptions } from './types.ts';
 
 export type { ModelFile, ModelOptions };

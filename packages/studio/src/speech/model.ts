@@ -1,6 +1,6 @@
 import { ensureModel, type ModelOptions, modelPath } from '../models/index.ts';
-import { makeFileOnce } from '../models/once.ts';
-import { startChild } from './child.ts';
+import { Child, makeFileOnce } from '../system/index.ts';
+import type openTuner from './tune/tune.child.ts';
 
 export const KOKORO = {
   repo: 'onnx-community/Kokoro-82M-v1.0-ONNX',
@@ -24,11 +24,16 @@ export async function ensureVoiceModel(options: ModelOptions): Promise<string> {
 }
 
 async function tune(original: string, graphPath: string, weightsPath: string, signal?: AbortSignal): Promise<void> {
-  const { child, ended } = startChild(TUNER, [original, graphPath, weightsPath], signal);
-  let failure: string | undefined;
-  child.on('message', (message: string) => {
-    failure = message;
-  });
-  const how = await ended;
-  if (child.exitCode !== 0) throw new Error(`Could not prepare the voices from ${original}: ${failure ?? how}`);
+  const child = new Child<typeof openTuner>({ name: 'tuning', entry: TUNER, settings: undefined, busySec: 300 });
+  const stop = () => child.close();
+  signal?.throwIfAborted();
+  signal?.addEventListener('abort', stop);
+  try {
+    await child.call('tune', [original, graphPath, weightsPath]);
+  } catch (cause) {
+    throw new Error(`Could not prepare the voices from ${original}: ${(cause as Error).message}`, { cause });
+  } finally {
+    signal?.removeEventListener('abort', stop);
+    await stop();
+  }
 }

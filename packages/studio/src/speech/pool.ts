@@ -1,11 +1,22 @@
 import { availableParallelism, totalmem } from 'node:os';
-import { Speaker } from './speaker.ts';
+import { Child } from '../system/index.ts';
+import type openSpeaker from './speaker.child.ts';
 import type { Utterance } from './types.ts';
 
 /** A process's own memory at its longest utterance. The weights, which all share, are part of the reserve. */
 const PROCESS_BYTES = 0.8e9;
 const RESERVED_BYTES = 1.6e9;
-const IDLE_MS = 60_000;
+
+const SPEAKER = {
+  name: 'speech',
+  entry: new URL('./speaker.child.ts', import.meta.url),
+  // Speech fills every core, and a request that waits behind it is noticed long before a later clip is.
+  priority: 'belowNormal',
+  idleMs: 60_000,
+  busySec: 180,
+} as const;
+
+type Speaker = Child<typeof openSpeaker>;
 
 /** One process a core, as far as the machine's or the container's memory allows. */
 export function affordableProcesses(): number {
@@ -16,8 +27,8 @@ export function affordableProcesses(): number {
 /** Speech processes, started as they are needed and stopped when idle. The caller bounds how many speak at once. */
 export class Pool {
   readonly #ensureModel: () => Promise<string>;
-  readonly #speakers = new Set<Speaker>();
-  readonly #idle = new Map<Speaker, NodeJS.Timeout>();
+  readonly #speakers: Speaker[] = [];
+  readonly #busy = new Set<Speaker>();
   #model: Promise<string> | undefined;
   #closed: Error | undefined;
 
@@ -28,17 +39,30 @@ export class Pool {
   /** A process that crashes or hangs is replaced, and the words get one more try. */
   async say(utterance: Utterance): Promise<Uint8Array> {
     const model = await this.#modelPath();
-    return this.#attempt(model, utterance).catch(() => this.#attempt(model, utterance));
+    // The first that is free, so that the others can reach their idle time.
+    const speaker = this.#speakers.find((one) => !this.#busy.has(one)) ?? this.#add(model);
+    this.#busy.add(speaker);
+    try {
+      return await speaker.call('say', utterance).catch(async () => {
+        await speaker.stop();
+        return speaker.call('say', utterance);
+      });
+    } catch (cause) {
+      throw new Error(`A line could not be voiced: ${(cause as Error).message}`, { cause });
+    } finally {
+      this.#busy.delete(speaker);
+    }
   }
 
   async warmUp(count: number): Promise<void> {
     const model = await this.#modelPath();
-    while (this.#speakers.size < count) this.#rest(this.#start(model));
+    while (this.#speakers.length < count) this.#add(model);
+    await Promise.all(this.#speakers.map((speaker) => speaker.start()));
   }
 
   async close(reason: Error): Promise<void> {
     this.#closed = reason;
-    await Promise.all([...this.#speakers].map((speaker) => this.#stop(speaker)));
+    await Promise.all(this.#speakers.map((speaker) => speaker.close()));
   }
 
   /** Callers at the same time share one download, and its failure. */
@@ -49,40 +73,10 @@ export class Pool {
     return this.#model;
   }
 
-  async #attempt(model: string, utterance: Utterance): Promise<Uint8Array> {
-    // The one that spoke last, so that the others can reach their idle time.
-    const speaker = [...this.#idle.keys()].at(-1) ?? this.#start(model);
-    this.#wake(speaker);
-    try {
-      const frames = await speaker.say(utterance);
-      this.#rest(speaker);
-      return frames;
-    } catch (error) {
-      await this.#stop(speaker);
-      throw error;
-    }
-  }
-
-  #start(model: string): Speaker {
+  #add(model: string): Speaker {
     if (this.#closed) throw this.#closed;
-    const speaker = new Speaker(model);
-    this.#speakers.add(speaker);
-    void speaker.ended.then(() => this.#stop(speaker));
+    const speaker: Speaker = new Child({ ...SPEAKER, settings: model });
+    this.#speakers.push(speaker);
     return speaker;
-  }
-
-  #rest(speaker: Speaker): void {
-    this.#idle.set(speaker, setTimeout(() => this.#stop(speaker), IDLE_MS).unref());
-  }
-
-  #wake(speaker: Speaker): void {
-    clearTimeout(this.#idle.get(speaker));
-    this.#idle.delete(speaker);
-  }
-
-  #stop(speaker: Speaker): Promise<void> {
-    this.#wake(speaker);
-    this.#speakers.delete(speaker);
-    return speaker.stop();
   }
 }

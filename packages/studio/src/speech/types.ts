@@ -33,5 +33,3 @@ export interface Utterance {
   spoken: string;
   voice: VoiceId;
 }
-
-export type Reply = { frames: Uint8Array } | { error: string };

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { closeSync, existsSync, fsyncSync, openSync } from 'node:fs';
+import { rename, rm, writeFile } from 'node:fs/promises';
+import { waitForLock } from './locks.ts';
+
+type Content = Uint8Array | string;
+
+/** No file takes its name until all are on the disk, so a reader never sees half of one and a full disk changes nothing. */
+export async function writeTogether(files: Map<string, Content>, mode?: number): Promise<void> {
+  const ending = `.${randomUUID()}.part`;
+  try {
+    for (const [path, content] of files) await writeFile(path + ending, content, { mode, flush: true });
+    for (const path of files.keys()) await rename(path + ending, path);
+  } finally {
+    for (const path of files.keys()) await rm(path + ending, { force: true });
+  }
+}
+
+export const writeWhole = (path: string, content: Content, mode?: number) =>
+  writeTogether(new Map([[path, content]]), mode);
+
+/**
+ * Has one of all the processes that ask write a draft, a file or a folder, which takes the name `path` when it is
+ * complete. A failed attempt's draft stays, for the next attempt to continue.
+ */
+export async function makeFileOnce(
+  path: string,
+  write: (draft: string) => Promise<void>,
+  signal?: AbortSignal,
+): Promise<void> {
+  if (existsSync(path)) return;
+  await using _lock = await waitForLock(path, signal);
+  if (existsSync(path)) return;
+  await write(`${path}.part`);
+  await rename(`${path}.part`, path);
+}
+
+/** Waits until a file, or a folder's list of names, is on the disk. */
+export function syncPath(path: string): void {
+  // Windows can neither open a folder nor flush a file that is open for reading.
+  if (process.platform === 'win32') return;
+  const descriptor = openSync(path, 'r');
+  try {
+    fsyncSync(descriptor);
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
+/** For `catch`: a file that is not there gives undefined. */
+export function ifMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+}

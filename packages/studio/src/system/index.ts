@@ -1,0 +1,3 @@
+export { type CallOptions, Child, ChildEndedError, type ChildOptions } from './child.ts';
+export { ifMissing, makeFileOnce, syncPath, writeTogether, writeWhole } from './files.ts';
+export { takeLock, waitForLock } from './locks.ts';
