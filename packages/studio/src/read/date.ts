@@ -1,3 +1,5 @@
+import { inZone, takeZoneName } from './zones.ts';
+
 /** Month names by their first letters, in English, French, German, Spanish, Portuguese, Italian and Dutch. */
 const MONTHS = [
   /^(?:jan|ene|gen)/,
@@ -14,60 +16,23 @@ const MONTHS = [
   /^d[eéi][cz]/,
 ];
 
-/** Zones that feeds name and `Date` does not know. Ambiguous names take their commonest use in news feeds. */
-const ZONES: Record<string, string> = {
-  WET: '+0000',
-  BST: '+0100',
-  WEST: '+0100',
-  WAT: '+0100',
-  CET: '+0100',
-  MEZ: '+0100',
-  CEST: '+0200',
-  MESZ: '+0200',
-  EET: '+0200',
-  SAST: '+0200',
-  EEST: '+0300',
-  MSK: '+0300',
-  EAT: '+0300',
-  PKT: '+0500',
-  IST: '+0530',
-  AWST: '+0800',
-  HKT: '+0800',
-  SGT: '+0800',
-  JST: '+0900',
-  KST: '+0900',
-  ACST: '+0930',
-  AEST: '+1000',
-  ACDT: '+1030',
-  AEDT: '+1100',
-  NZST: '+1200',
-  NZDT: '+1300',
-  ADT: '-0300',
-  BRT: '-0300',
-  AST: '-0400',
-  AKDT: '-0800',
-  AKST: '-0900',
-  HST: '-1000',
-};
-
 const TIME =
-  /T?(?<![\d+])(?<clock>\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?) ?(?<half>[ap]\.?m\b\.?)? ?(?<zone>(?:GMT|UTC)? ?[+-]\d\d?(?::?\d\d)?\b|[A-Z]{1,4}\b)?/i;
+  /T?(?<![\d+])(?<clock>\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?) ?(?<half>[ap]\.?m\b\.?)? ?\(?(?<zone>(?:GMT|UTC)? ?[+-]\d\d?(?::?\d\d)?\b|[A-Z]{1,4}\b)?/i;
 
 /** A date as feeds write it. One without a zone is taken as UTC, so that it reads the same on every server. */
 export function parseDate(written: string | undefined): Date | null {
   if (!written || written.length > 100) return null;
-  const time = TIME.exec(written);
-  const day = calendarDay(written.replace(TIME, ' ').toLowerCase());
+  const { name, rest } = takeZoneName(written);
+  const time = TIME.exec(rest);
+  const day = calendarDay(rest.replace(TIME, ' ').toLowerCase());
   if (!day) return null;
 
-  const { clock = '00:00', half = '', zone = 'Z' } = time?.groups ?? {};
-  const date = new Date(`${day} ${clock} ${half.replaceAll('.', '')} ${knownZone(zone.toUpperCase())}`);
+  const { clock = '00:00', half = '', zone = name ?? 'Z' } = time?.groups ?? {};
+  const isOffset = !name?.startsWith(zone) && /\d|^(?:[ECMP][SD]T|GMT|UTC?|Z)$/i.test(zone);
+  const date = new Date(`${day} ${clock} ${half.replaceAll('.', '')} ${isOffset ? zone : 'UTC'}`);
   // Year 1 and the start of 1970 are what publishing systems print for "no date".
-  return date.getUTCFullYear() > 1970 ? date : null;
-}
-
-function knownZone(zone: string): string {
-  return /\d|^[ECMP][SD]T$/.test(zone) ? zone : (ZONES[zone] ?? 'UTC');
+  if (!(date.getUTCFullYear() > 1970)) return null;
+  return isOffset ? date : inZone(date, name ?? zone.toUpperCase());
 }
 
 /** The day as year/month/day. A day such as 05/03/2019 could be either of two, and gives null. */

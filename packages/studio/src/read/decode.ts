@@ -21,11 +21,19 @@ export function decodeDocument(bytes: Uint8Array, syntax: 'xml' | 'html', conten
   return text;
 }
 
-/** Refuses garbled text. One character cut in half by a publisher passes, if the other accents all decoded. */
+/** How much text may hold one more stray byte than the first, and still be called damaged and not garbled. */
+const LENGTH_A_STRAY_BYTE = 20_000;
+
+/** Refuses garbled text. A stray byte passes, however often its word is repeated, and so do a few among good accents. */
 export function checkDecoded(text: string, encoding: string): void {
   if (!text.includes('\ufffd')) return;
+  const spots = new Set(text.match(/[a-z]{0,2}\ufffd[a-z]{0,2}/gi));
   const beyondAscii = text.replace(/\p{ASCII}+/gu, '');
-  if (beyondAscii.replaceAll('\ufffd', '').length >= beyondAscii.length * 0.75) return;
+  const isFew =
+    spots.size <= 1 + text.length / LENGTH_A_STRAY_BYTE &&
+    !/\ufffd{4}/.test(text) &&
+    beyondAscii.length < text.length / 10;
+  if (isFew || beyondAscii.replaceAll('\ufffd', '').length >= beyondAscii.length * 0.75) return;
   throw new ReadError('invalid', `Its bytes are not ${encoding} text, and it declares no other character encoding.`);
 }
 

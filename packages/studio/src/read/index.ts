@@ -2,7 +2,7 @@ export { type Article, fetchArticle, readArticle } from './article/article.ts';
 export { ReadError } from './error.ts';
 export { type Feed, type FetchedFeed, fetchFeed, readFeed } from './feed/feed.ts';
 export type { FeedItem } from './feed/item.ts';
-export { outletName } from './feed/outlet.ts';
+export { isUnnamed, outletName } from './feed/outlet.ts';
 export { normalizeAddress } from './fetch/address.ts';
 export { createFetcher, type Fetcher } from './fetch/fetcher.ts';
 export { MAX_DOCUMENT_BYTES, MAX_MAIL_BYTES } from './limits.ts';

@@ -43,6 +43,7 @@ describe('each format gives the same item', () => {
     text: FIRST,
     author: 'Ida Lund',
     categories: ['Fishing'],
+    outlet: null,
   };
   for (const [format, document] of Object.entries(documents)) {
     test(format, () => {

@@ -5,14 +5,19 @@ import { MAX_MARKUP_LENGTH } from '../limits.ts';
 import { cleanText } from '../text/clean.ts';
 import { htmlToBlocks } from '../text/html.ts';
 import { titleFromText } from '../text/title.ts';
+import { findContent } from './content.ts';
 import { type Metadata, readMetadata } from './metadata.ts';
 import { pruneBody } from './prune.ts';
+import { refreshTarget } from './redirect.ts';
 import { checkForWall } from './walls.ts';
 
 export interface Article extends Omit<Metadata, 'isPaid'> {
   text: string;
 }
 
+const ACCEPT = 'text/html, application/xhtml+xml, */*;q=0.5';
+const MAX_REFRESHES = 3;
+const REFRESH_WITHIN_BYTES = 65_536;
 const NOT_A_PAGE = /^(?:image|audio|video|font)\/|^application\/(?!xhtml|xml|octet-stream)/i;
 
 export async function readArticle(bytes: Uint8Array, { contentType = '' }: Provenance = {}): Promise<Article> {
@@ -35,14 +40,17 @@ export async function fetchArticle(
   url: string,
   { signal }: { signal?: AbortSignal } = {},
 ): Promise<Article> {
-  const reply = await fetcher.get(url, { headers: { accept: 'text/html, application/xhtml+xml, */*;q=0.5' }, signal });
-  return readArticle(reply.bytes, { url: reply.url, contentType: reply.headers['content-type'] });
-}
-
-async function findContent(body: string): Promise<string> {
-  const [{ parseHTML }, { Readability }] = await Promise.all([import('linkedom'), import('@mozilla/readability')]);
-  const { document } = parseHTML(`<html><head></head><body>${body}</body></html>`);
-  return new Readability(document, { disableJSONLD: true }).parse()?.content ?? '';
+  for (let address = url, hops = 0; ; hops++) {
+    const reply = await fetcher.get(address, { headers: { accept: ACCEPT }, signal });
+    try {
+      return await readArticle(reply.bytes, { url: reply.url, contentType: reply.headers['content-type'] });
+    } catch (error) {
+      const head = new TextDecoder().decode(reply.bytes.subarray(0, REFRESH_WITHIN_BYTES));
+      const next = refreshTarget(head, reply.headers.refresh?.toString(), reply.url);
+      if (!next || hops === MAX_REFRESHES) throw error;
+      address = next;
+    }
+  }
 }
 
 /** All that a visitor without scripts would see, furniture included. */

@@ -14,11 +14,14 @@ export interface Metadata {
 }
 
 const TITLE_SEPARATOR = / [-–—|·»] /;
+const PUBLISHER = /"publisher" ?: ?\{[^{}]{0,300}?"name" ?: ?"([^"\\]{2,80})"/;
+/** Tags that change what a headline says, and so are left in it for `plainTitle`. */
+const TELLING_TAG = /^(?:sup|s|strike|del)$/;
 
 export function readMetadata(html: string): Metadata {
   const found = collect(html);
   const first = (...keys: string[]) => keys.map((key) => plainTitle(found.get(key))).find(Boolean);
-  const namedSite = first('og:site_name', 'application-name');
+  const namedSite = first('og:site_name', 'application-name') ?? plainTitle(PUBLISHER.exec(html)?.[1]);
   const siteName = namedSite && !isSection(namedSite) ? namedSite : null;
   const author = first('author', 'parsely-author', 'byl', 'dc.creator', 'article:author');
   const published = first('article:published_time', 'datepublished', 'date', 'dc.date', 'pubdate');
@@ -38,6 +41,10 @@ function collect(html: string): Map<string, string> {
   let capturing: string | null = null;
   let depth = 0;
 
+  const capture = (text: string) => {
+    if (capturing) found.set(capturing, (found.get(capturing) ?? '') + text);
+  };
+
   const parser = new Parser({
     onopentag(tag, { property, name, itemprop, content }) {
       depth += 1;
@@ -45,11 +52,11 @@ function collect(html: string): Map<string, string> {
       const key = (property ?? name ?? itemprop)?.toLowerCase();
       if (tag === 'meta' && key && content && !found.has(key)) found.set(key, content);
       if ((tag === 'title' || tag === 'h1') && !found.has(`<${tag}>`)) capturing ??= `<${tag}>`;
+      if (TELLING_TAG.test(tag)) capture(`<${tag}>`);
     },
-    ontext(text) {
-      if (capturing) found.set(capturing, (found.get(capturing) ?? '') + text);
-    },
+    ontext: capture,
     onclosetag(tag) {
+      if (TELLING_TAG.test(tag)) capture(`</${tag}>`);
       depth -= 1;
       if (capturing !== `<${tag}>`) return;
       capturing = null;

@@ -8,7 +8,7 @@ const MAX_NODES = 15_000;
 const MAX_KEPT_DEPTH = 60;
 
 const KEPT_ATTRIBUTES = ['class', 'id', 'href', 'role', 'rel', 'itemprop', 'style', 'width', 'height', 'src'];
-const KEPT_ELEMENT = /^(?!(?:html|head|body|meta|link|source|input|wbr)$)[a-z][\w-]*$/;
+const KEPT_ELEMENT = /^(?!(?:html|head|body|meta|link|source|input|wbr|sup)$)[a-z][\w-]*$/;
 const EMPTY = new Set(['br', 'hr', 'img']);
 
 interface OpenElement {

@@ -4,6 +4,7 @@ import { type Fetcher, NOT_MODIFIED } from '../fetch/fetcher.ts';
 import { plainTitle } from '../text/title.ts';
 import { toChannel } from './formats.ts';
 import { type FeedItem, toItems } from './item.ts';
+import { publisherOf, siteOf } from './outlet.ts';
 import { parseDocument } from './parse.ts';
 
 export interface Feed {
@@ -26,10 +27,14 @@ export function readFeed(bytes: Uint8Array, { url, contentType }: Provenance = {
   const site = webAddress(channel.site, url);
   const address = (url && withoutSecrets(url)) ?? webAddress(channel.self) ?? site;
   const base = webAddress(channel.base, address) ?? address;
-  return {
-    title: plainTitle(channel.title) || (URL.parse(site ?? '')?.hostname.replace(/^www\./, '') ?? 'Untitled feed'),
-    items: toItems(channel.entries, base),
-  };
+  const title = plainTitle(channel.title) || (siteOf(site) ?? 'Untitled feed');
+  const publisher = publisherOf(
+    title,
+    channel.owners.map(plainTitle),
+    site,
+    webAddress(channel.entries[0]?.links.find(Boolean), base),
+  );
+  return { title, items: toItems(channel.entries, base, publisher) };
 }
 
 export async function fetchFeed(

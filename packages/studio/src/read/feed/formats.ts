@@ -11,6 +11,8 @@ export interface Entry {
   dates: Candidates;
   bodies: Candidates;
   author?: string;
+  /** Who published it, where the feed only passes it on. */
+  source?: string;
   categories: Candidates;
 }
 
@@ -19,6 +21,8 @@ interface Channel {
   site?: string;
   self?: string;
   base?: string;
+  /** Where else the feed may give its publisher's name. */
+  owners: Candidates;
   entries: Entry[];
 }
 
@@ -30,16 +34,29 @@ export function toChannel({ format, feed }: AnyFeed): Channel {
         site: feed.link,
         self: linkOf(feed.atom?.links, 'self'),
         base: feed.xml?.base,
+        owners: [
+          feed.image?.title,
+          feed.copyright,
+          feed.dc?.publishers?.[0],
+          feed.itunes?.author,
+          feed.managingEditor?.name,
+        ],
         entries: (feed.items ?? []).map(fromRss),
       };
     case 'rdf':
-      return { title: feed.title, site: feed.link, entries: (feed.items ?? []).map(fromRdf) };
+      return {
+        title: feed.title,
+        site: feed.link,
+        owners: [feed.image?.title, feed.dc?.publishers?.[0]],
+        entries: (feed.items ?? []).map(fromRdf),
+      };
     case 'atom':
       return {
         title: feed.title?.value,
         site: linkOf(feed.links, 'alternate'),
         self: linkOf(feed.links, 'self'),
         base: feed.xml?.base,
+        owners: [feed.rights?.value, feed.authors?.[0]?.name],
         entries: (feed.entries ?? []).map(fromAtom),
       };
     case 'json':
@@ -47,6 +64,7 @@ export function toChannel({ format, feed }: AnyFeed): Channel {
         title: feed.title,
         site: feed.home_page_url,
         self: feed.feed_url,
+        owners: [feed.authors?.[0]?.name],
         entries: (feed.items ?? []).map(fromJson),
       };
   }
@@ -63,6 +81,7 @@ function fromRss(item: RssFeed.Item<string>): Entry {
     dates: [item.pubDate, item.dc?.dates?.[0], item.atom?.published, item.atom?.updated],
     bodies: [item.content?.encoded, item.description, item.atom?.content?.value, item.itunes?.summary],
     author: item.dc?.creators?.[0] ?? item.authors?.[0]?.name,
+    source: item.source?.title ?? item.atom?.source?.title?.value,
     categories: item.categories?.map((category) => category.name) ?? item.dc?.subjects ?? [],
   };
 }
@@ -88,6 +107,7 @@ function fromAtom(entry: AtomFeed.Entry<string>): Entry {
     dates: [entry.published, entry.updated, entry.dc?.dates?.[0]],
     bodies: [entry.content?.value, entry.summary?.value, entry.media?.groups?.[0]?.description?.value],
     author: entry.authors?.[0]?.name,
+    source: entry.source?.title?.value,
     categories: entry.categories?.map((category) => category.label ?? category.term) ?? [],
   };
 }

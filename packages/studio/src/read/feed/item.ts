@@ -6,6 +6,7 @@ import { cleanText } from '../text/clean.ts';
 import { isTeaser } from '../text/teaser.ts';
 import { plainTitle, titleFromText } from '../text/title.ts';
 import type { Entry } from './formats.ts';
+import { isSection, outletName, siteOf } from './outlet.ts';
 
 export interface FeedItem {
   /** The same on every fetch, and distinct within the feed. */
@@ -17,11 +18,16 @@ export interface FeedItem {
   text: string;
   author: string | null;
   categories: string[];
+  /** Whom to credit, where the feed's title does not say: an aggregator's source, or the publisher of "Top stories". */
+  outlet: string | null;
 }
 
 const MAX_CATEGORIES = 20;
+/** How Reddit and Hacker News name the article that a post is about. */
+const LINK_POST = /\[link\]|Article URL:/;
+const REDDIT_ITSELF = /(?:^|\.)(?:redd\.it|reddit\.com|imgur\.com)$/;
 
-export function toItems(entries: Entry[], base: string | null): FeedItem[] {
+export function toItems(entries: Entry[], base: string | null, publisher: string | null): FeedItem[] {
   const entriesById = Map.groupBy(entries, (entry) => entry.id);
   const timesSeen = new Map<string, number>();
 
@@ -31,11 +37,15 @@ export function toItems(entries: Entry[], base: string | null): FeedItem[] {
     const identity = JSON.stringify(hasOwnId ? [entry.id] : [entry.id, item.url, item.title]);
     const repeat = timesSeen.get(identity) ?? 0;
     timesSeen.set(identity, repeat + 1);
-    return { key: hash('sha256', `${identity}${repeat}`, 'base64url').slice(0, 22), ...item };
+    return {
+      key: hash('sha256', `${identity}${repeat}`, 'base64url').slice(0, 22),
+      ...item,
+      ...creditOf(entry, item, publisher),
+    };
   });
 }
 
-function toItem(entry: Entry, base: string | null): Omit<FeedItem, 'key'> {
+function toItem(entry: Entry, base: string | null): Omit<FeedItem, 'key' | 'outlet'> {
   const title = plainTitle(entry.title);
   const text = fullestText(entry.bodies, title);
   return {
@@ -46,6 +56,30 @@ function toItem(entry: Entry, base: string | null): Omit<FeedItem, 'key'> {
     author: plainTitle(entry.author).replace(/^by /i, '') || null,
     categories: [...new Set(entry.categories.slice(0, MAX_CATEGORIES).map(plainTitle))].filter(Boolean),
   };
+}
+
+/** A link post leads to its article, not to its comments, and an aggregator's headline loses the source's name. */
+function creditOf(
+  entry: Entry,
+  { title, url }: Pick<FeedItem, 'title' | 'url'>,
+  publisher: string | null,
+): Pick<FeedItem, 'title' | 'url' | 'outlet'> {
+  const article = linkedArticle(entry.bodies);
+  if (article && article !== url) return { title, url: article, outlet: siteOf(article) ?? publisher };
+
+  const source = plainTitle(entry.source);
+  const outlet = source && !webAddress(source) && outletName(source, url);
+  if (!outlet || isSection(outlet)) return { title, url, outlet: publisher };
+  const signature = [' - ', ' – ', ' — ', ' | '].map((dash) => dash + source).find((ending) => title.endsWith(ending));
+  return { title: signature ? title.slice(0, -signature.length) : title, url, outlet };
+}
+
+function linkedArticle(bodies: Entry['bodies']): string | null {
+  const body = bodies.find((written) => written && LINK_POST.test(written));
+  const links = body ? toBlocks(body).flatMap(({ text, links }) => (LINK_POST.test(text) ? links : [])) : [];
+  const link = links.find(({ text }) => text === '[link]' || /^https?:/.test(text));
+  const address = webAddress(link?.href);
+  return address && !REDDIT_ITSELF.test(new URL(address).hostname) ? address : null;
 }
 
 /** The content is not always fuller than the summary: some feeds put only a picture there. */

@@ -25,7 +25,7 @@ export function outletName(feedTitle: string, link?: string | null): string {
     .map(withoutFeedWords)
     .filter(Boolean);
   const names = parts.filter((part) => !isSection(part));
-  const site = /^(?:www\.)?(.+\.[a-z]{2,})$/.exec(URL.parse(link ?? '')?.hostname ?? '')?.[1];
+  const site = siteOf(link);
   if (names.length === 0 && site) return site;
 
   const name = names.find(isCapitalised) ?? names.find((part) => !isSlogan(part)) ?? names[0] ?? parts[0] ?? title;
@@ -33,6 +33,50 @@ export function outletName(feedTitle: string, link?: string | null): string {
     .replace(/^www\./i, '')
     .replace(/(?<=\p{L}{3})\.(?:com\.au|com|co\.uk|ca)\b/iu, '')
     .replace(/^(The|\p{Lu}{2,})(?=\p{Lu}\p{Ll}{3})/u, '$1 ');
+}
+
+export function siteOf(link: string | null | undefined): string | null {
+  return /^(?:www\.)?(.+\.[a-z]{2,})$/.exec(URL.parse(link ?? '')?.hostname ?? '')?.[1] ?? null;
+}
+
+/** Whether an outlet is known only by its section or its site, so that a page's own name for it is better. */
+export const isUnnamed = (outlet: string) => isSection(outlet) || /^[a-z\d.-]+\.[a-z]{2,}$/.test(outlet);
+
+/**
+ * Who is behind a feed whose title names only a section, such as "UK homepage". An owner counts if the site's address
+ * shortens its name, as ft.com does "Financial Times": otherwise it may be a parent company or an editor.
+ */
+export function publisherOf(title: string, owners: string[], home: string | null, link: string | null): string | null {
+  if (!isSection(outletName(title))) return null;
+  const site = siteOf(home) ?? siteOf(link);
+  const names = owners.map((owner) => outletName(withoutLegalWords(owner))).filter((name) => name && !isSection(name));
+  const name = names.find(
+    (owner) =>
+      !site ||
+      site
+        .split('.')
+        .slice(0, -1)
+        .some((label) => shortens(label, owner)),
+  );
+  return name ?? (site === siteOf(link) ? null : site);
+}
+
+function withoutLegalWords(owner: string): string {
+  return owner
+    .replace(/^(?:copyright|\(c\)|[©\d\s:,.–-])+/i, '')
+    .replace(/(?:[.,] |,? (?:Ltd|Limited|Inc|LLC|L\.P|plc|Company|\d{4}|all rights)\b|\.$).*/i, '');
+}
+
+function shortens(label: string, name: string): boolean {
+  const letters = label.replace(/^the|[^a-z\d]/g, '');
+  return (
+    letters.length > 1 &&
+    letters !== 'co' &&
+    new RegExp(
+      `^(?:the )?${[...letters].map((letter, index) => (index ? `[^${letter}]*` : '') + letter).join('')}`,
+      'i',
+    ).test(name)
+  );
 }
 
 function withoutFeedWords(part: string): string {

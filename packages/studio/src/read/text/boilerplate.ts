@@ -35,13 +35,14 @@ const LABEL_OPENINGS = [
   /(?:advertisement|advertising|ad|comments?|\d+ comments?|permalink|source|loading|tweet|print|e-?mail|save|like|restack|paid|(?:story|article) continues.*|scroll to continue.*)\W*$/,
   /(?:tags?|tagged|filed under|posted (?:in|on|by)|categor(?:y|ies)|topics|article url|comments url|points|updated|published|last updated)(?::| (?:on |at )?(?:\w+\.? )?\d)|submitted by |\d+[ -]min(?:ute)?s? read/,
   /\d\d?:\d\d(?::\d\d)? (?![ap]\.?m)/,
+  /(?:by|posted:?|[a-z]{3,9}\.? \d\d?, \d{4},?) .{0,50}\b\d\d?:\d\d ?[ap]\.?m\b.{0,20}$|don['’]t miss$/,
   /(?:prep|cook|total) time:? \d|servings:? \d|\d+ \w+ ago\b|by .{0,80}\b\d{4}\b|.{0,60}\b(?:view|read) (?:online|in browser)/,
   /(?:copyright )?(?:©|\(c\) ?\d{4})|copyright \d{4}|your browser (?:does not|doesn['’]t)|media playback is|list of \d+ items|list \d+ of \d+|end of list/,
   /(?:[a-z]{3,9},? )?(?:[a-z]{3,9}\.? \d\d?(?:st|nd|rd|th)?|\d\d? [a-z]{3,9}),? \d{4}$|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w*\.? \d\d?$/,
 ];
 
 const ANYWHERE = anyOf([
-  /\bclick here\b|^thanks for watching|^listen on (?:apple|spotify)|all rights reserved|(?:may|we) (?:earn|receive|get) (?:an? )?(?:small |affiliate )?commission|(?:contains?|includes?) affiliate links/,
+  /\bclick here\b|^thanks for watching|^listen on (?:apple|spotify)|all rights reserved|(?:may|we) (?:earn|receive|get) (?:an? )?(?:small |affiliate )?commission|(?:contains?|includes?) affiliate (?:\S+ ){0,2}links|contents of this site are ©/,
   /contributed (?:reporting|to this (?:report|story|article))|is a reader-supported publication|pic\.twitter\.com|a post shared by|view this post on instagram/,
   /(?:subscribe|sign(?:ing)? up) (?:to|for) (?:our|my|[^.]{0,40}newsletter)\b|(?:to|in|into) your inbox|(?:becoming|become) a (?:free or )?paid subscriber/,
   /(?:this (?:web)?site|^we) uses? (?:cookies|akismet)|(?:enable|turn on) javascript (?:to|in|and)|^(?:please )?enable javascript/,
@@ -63,7 +64,7 @@ const AGENCY =
 const AGENCY_CREDIT = new RegExp(`(?:[/|] ?|via |^)${AGENCY}\\W*$|\\b${AGENCY}/(?!Ipsos)[^.]{0,60}$|/ ?Getty`);
 const CLOSING_CREDIT =
   /[.(|[—-] ?(?:Photo(?:graph)?|Image|Picture|Illustration|Screenshot|Credit)(?: [Cc]redit)?(?::| by | courtesy).{0,90}$/;
-const BYLINE = /^(?:By|BY|—|–) ?(?:\p{Lu}[\p{L}.'’-]*(?:,? | and | & |$)){2,8}$/u;
+const BYLINE = /^(?:By|BY|—|–) ?(?:\p{Lu}[\p{L}.'’-]*(?:,? | and | & |$)){1,8}$/u;
 
 /** Whether a paragraph is a credit, pointer, appeal or label, and no part of what the item says. */
 export function isBoilerplate(text: string): boolean {

@@ -1,5 +1,6 @@
 import { type Block, linkedShare } from './block.ts';
 import { isBoilerplate } from './boilerplate.ts';
+import { withoutDamagedFigures } from './damage.ts';
 import { withoutCutOff, withoutPointer } from './ending.ts';
 import { joinWrappedLines } from './lines.ts';
 import { withoutSideSections } from './sections.ts';
@@ -7,6 +8,7 @@ import { endsSentence, tidy } from './tidy.ts';
 
 const MAX_CAPTION_LENGTH = 300;
 const MAX_HEADLINE_LENGTH = 160;
+const MIN_SENTENCE_WORDS = 10;
 
 const MARKDOWN_LINK = /!?\[([^\][]{0,200})\]\(https?:[^\s)]{1,2000}\)/g;
 const ASIDES =
@@ -43,7 +45,7 @@ function withQuotationMarks({ text, isQuoted, kind }: Block): string {
 function withoutInlineJunk(block: Block): Block {
   const hasAside = /[[<]|http/.test(block.text);
   const text = hasAside ? tidy(block.text.replace(MARKDOWN_LINK, '$1').replace(ASIDES, '')) : block.text;
-  return { ...block, text: withoutPointer(text).replace(/^[•▪►▶●◦·] ?/, '') };
+  return { ...block, text: withoutDamagedFigures(withoutPointer(text)).replace(/^[•▪►▶●◦·] ?/, '') };
 }
 
 function isProse(block: Block): boolean {
@@ -57,8 +59,16 @@ function isCaption(block: Block): boolean {
 }
 
 function isLinkOnly(block: Block): boolean {
-  if (block.kind === 'heading' || (block.text.length > MAX_HEADLINE_LENGTH && endsSentence(block.text))) return false;
+  // A headline seldom has a full stop, so a link that ends in one is a sentence of the text.
+  const isSentence = block.text.length > MAX_HEADLINE_LENGTH ? endsSentence(block.text) : isLinkedSentence(block);
+  if (block.kind === 'heading' || isSentence) return false;
   return linkedShare(block) > (endsSentence(block.text) ? 0.95 : 0.6);
+}
+
+function isLinkedSentence({ kind, text }: Block): boolean {
+  const capitalised = text.match(/ \p{Lu}/gu)?.length ?? 0;
+  const words = text.split(' ').length;
+  return kind === 'paragraph' && words >= MIN_SENTENCE_WORDS && capitalised < words / 2 && /[^.]\.["”’]?$/.test(text);
 }
 
 function isEmbeddedPost({ text }: Block, next: Block | undefined): boolean {

@@ -3,11 +3,14 @@ export type Attributes = Record<string, string | undefined>;
 const names = (list: string) => new Set(list.split(/\s+/));
 
 const UNSEEN = names(
-  'script style title template noscript svg iframe object video audio canvas select textarea rt rp del',
+  'script style title template noscript svg iframe object video audio canvas select textarea rt rp del s strike',
 );
-const HIDDEN_STYLE = /display: ?none|visibility: ?hidden|(?:^|[; ])max-height: ?0(?:px)? ?(?:[;!]|$)/i;
+const HIDDEN_STYLE = /line-through|display: ?none|visibility: ?hidden|(?:^|[; ])max-height: ?0(?:px)? ?(?:[;!]|$)/i;
 const HIDDEN_CLASS =
-  /sr-only|screen-?reader|visually-?hidden|off-screen|preheader|footnote-(?:anchor|ref)|mw-editsection|rollover-\w+-block|tooltip-(?:text|content)|hover-?card/i;
+  /sr-only|screen-?reader|visually-?hidden|off-screen|preheader|footnote-(?:anchor|ref)|mw-editsection|(?:^|[-_ ])(?:strike-?(?:through|out)|line-through|struck)(?:$| )|(?:^| )strike(?:$| )/i;
+/** What opens over a word. The word itself, which is a link or is named as the trigger, stays. */
+const POP_UP_CLASS =
+  /rollover-\w+-block|tooltip-(?:text|content)|(?<!has-)hover-?card(?![-_]*(?:link|trigger|anchor|target|wrap))/i;
 
 export const BLOCKS = names(`address article aside blockquote body button caption center dd details div dl dt fieldset
   figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr label li main nav ol p pre section summary table td th tr ul`);
@@ -28,6 +31,11 @@ const INLINE_FURNITURE_NAME = /caption|credit|read-?more|more-link/;
 /** Classes such as "tag-social" and "has-comments" describe the article and name no part of the page. */
 const DESCRIPTIVE_CLASS = /(?:^| )(?:tag|category|has|with|no|format)-\S+/g;
 
+const ARTICLE_BODY = /(?:^| )(?:article|entry|post|story)[-_]*(?:body|content|text)(?:$| )/i;
+
+/** Whether an element is named as an article's body, which outweighs any other class that it has. */
+export const isArticleBody = ({ class: classes, itemprop }: Attributes) => ARTICLE_BODY.test(`${classes} ${itemprop}`);
+
 /** Anything longer is the article itself, whatever its class says. */
 export const MAX_FURNITURE_LENGTH = 1500;
 
@@ -40,7 +48,7 @@ export function isUnseen(name: string, { style, hidden, id, class: classes, role
     role === 'doc-noteref' ||
     (href !== undefined && /^#_?(?:fn|ftn|footnote|cite_note)/.test(href)) ||
     (style !== undefined && HIDDEN_STYLE.test(style)) ||
-    (classes !== undefined && HIDDEN_CLASS.test(classes))
+    (classes !== undefined && (HIDDEN_CLASS.test(classes) || (name !== 'a' && POP_UP_CLASS.test(classes))))
   );
 }
 
@@ -51,7 +59,7 @@ export function furnitureKind(name: string, attributes: Attributes): 'certain' |
 
   const label = `${attributes.class ?? ''} ${attributes.id ?? ''} ${attributes['data-component-name'] ?? ''}`;
   // A heading's id is made from its words, and so says nothing of its role.
-  if (label.length === 2 || name === 'body' || /^h\d$/.test(name)) return null;
+  if (label.length === 2 || name === 'body' || /^h\d$/.test(name) || isArticleBody(attributes)) return null;
   const words = label
     .slice(0, 300)
     .replace(/([a-z])([A-Z])/g, '$1-$2')

@@ -1,4 +1,4 @@
-import { endsSentence } from './tidy.ts';
+import { splitSentences } from '../../english/sentences.ts';
 
 /** Markers are looked for only this near the end, so that a huge paragraph costs no more than a short one. */
 const TAIL_LENGTH = 400;
@@ -6,8 +6,7 @@ const TAIL_LENGTH = 400;
 const POINTER =
   /(?<=[.!?…\]"”’)]) ?[[(]?(?:(?:Continue|Keep) [Rr]eading\b.*|Read (?:[Mm]ore|[Oo]n|the (?:full|rest|whole))\b[^.]*\.{0,3}|More ?[»→>]+|The post .* (?:appeared first|first appeared) on .*)$/;
 const CUT_OFF = / ?(?:[[(] ?(?:…|\.{3}|\+\d+ chars|more…?) ?[\])]|…|\.{3,4}|\. \. \.)$/;
-const SENTENCE_END =
-  /(?<!\b(?:\p{Lu}|Mr|Mrs|Ms|Dr|St|Sen|Rep|Gov|Gen|Prof|No|vs|Inc|Jan|Feb|Aug|Sept|Oct|Nov|Dec))[.!?]["'”’)]?(?= ["“‘]?\p{Lu})|[。！？]/gu;
+const NEXT_WORD = ' Someone';
 
 /** A paragraph without the "Read more" that was run on to it. */
 export function withoutPointer(paragraph: string): string {
@@ -21,8 +20,8 @@ export function withoutCutOff(paragraph: string): string {
   const marker = CUT_OFF.exec(paragraph.slice(-20));
   if (!marker) return paragraph;
   const kept = paragraph.slice(0, -marker[0].length);
-  if (endsSentence(kept) && !/\b\p{Lu}\p{Ll}{0,2}\.$/u.test(kept.slice(-5))) return kept;
-
-  const lastEnd = [...kept.matchAll(SENTENCE_END)].at(-1);
-  return lastEnd ? kept.slice(0, lastEnd.index + lastEnd[0].length) : '';
+  // A word is put in the marker's place, so that the splitter judges the last stop like any other.
+  const unfinished = splitSentences(kept + NEXT_WORD).at(-1) ?? '';
+  const end = Math.max(kept.length + NEXT_WORD.length - unfinished.length, kept.search(/(?<=[。！？])[^。！？]*$/));
+  return kept.slice(0, end).trimEnd();
 }

@@ -1,6 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { MAX_DEPTH } from '../limits.ts';
 import { type Attributes, isUnseen } from './elements.ts';
+import { InlineRuns } from './inline.ts';
 
 export interface Visitor {
   open(name: string, attributes: Attributes): void;
@@ -9,7 +10,8 @@ export interface Visitor {
 }
 
 /** Visits what a reader of the markup would see, in one pass. It stops where nesting becomes absurd. */
-export function walkVisible(html: string, visitor: Visitor): void {
+export function walkVisible(html: string, reader: Visitor): void {
+  const visitor = new InlineRuns(reader);
   let depth = 0;
   let unseenAt = Number.POSITIVE_INFINITY;
 
@@ -35,4 +37,5 @@ export function walkVisible(html: string, visitor: Visitor): void {
     { recognizeSelfClosing: true },
   );
   parser.end(html);
+  visitor.flush();
 }

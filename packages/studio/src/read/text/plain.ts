@@ -28,7 +28,10 @@ export function plainToBlocks(plain: string): Block[] {
 
 function readLine(line: string, follows: Block['follows']): Block {
   const marker = /^(?:#{1,6}|[-*•]) /.exec(line)?.[0] ?? '';
-  const text = line.slice(marker.length).replace(/(?<![\w*])(\*{1,2})(?=\S)([^*]{1,300})(?<=\S)\1(?![\w*])/g, '$2');
+  const text = line
+    .slice(marker.length)
+    .replace(/~~[^~]{1,300}~~ ?/g, '')
+    .replace(/(?<![\w*])(\*{1,2})(?=\S)([^*]{1,300})(?<=\S)\1(?![\w*])/g, '$2');
   const block = newBlock(follows, text);
   if (marker) block.kind = marker.startsWith('#') ? 'heading' : 'listItem';
   block.links = (text.match(ADDRESS) ?? []).map((address) => ({

@@ -1,6 +1,6 @@
-/** Control bytes, invisible padding, soft hyphens, private-use icons and lone surrogates. */
+/** Control bytes, invisible padding, soft hyphens, private-use icons, lone surrogates, and lost bytes that touch no figure. */
 const INVISIBLE =
-  /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u2800\ufeff\ufffc\ufffd\p{Co}\p{Cs}]|\u034f|(?<![\p{L}\p{M}\p{So}])[\u200c\u200d]/gu;
+  /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u2800\ufeff\ufffc\p{Co}\p{Cs}]|(?<![\d\ufffd])\ufffd+(?![\d\ufffd])|\u034f|(?<![\p{L}\p{M}\p{So}])[\u200c\u200d]/gu;
 
 /** Punctuation that a publisher's database has encoded twice. */
 const MANGLED: Record<string, string> = {
