@@ -108,11 +108,11 @@ async function readFeeds(inputs: string[], allow: string[], progress: ProgressDi
       if (feed.items.length > 0 && !feed.items.some(isEnglish))
         throw new Error('It is not in English, the one language that the voices speak.');
       const sourceTitle = outletName(feed.title, feed.items[0]?.url);
-      return feed.items.map(({ key, ...item }) => ({
+      return feed.items.map(({ key, outlet, ...item }) => ({
         ...item,
         id: `${index} ${key}`,
         kind: 'feed',
-        sourceTitle,
+        sourceTitle: outlet ?? sourceTitle,
         scope: PUBLIC_SCOPE,
       }));
     } catch (error) {

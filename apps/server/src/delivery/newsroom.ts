@@ -68,6 +68,7 @@ export class Newsroom {
         url: item.url,
         publishedAt: dateOf(item),
         text: item.text,
+        sourceTitle: item.outlet ?? origin.sourceTitle,
         author: item.author,
         categories: item.categories,
         offeredBefore: item.revision <= source.offeredRevision,

@@ -58,6 +58,7 @@ const EDITED_CONTENT = {
   text: sql`excluded.text`,
   author: sql`excluded.author`,
   categories: sql`excluded.categories`,
+  outlet: sql`excluded.outlet`,
   publishedAt: sql`excluded.published_at`,
   digest: sql`excluded.digest`,
 };

@@ -41,6 +41,8 @@ export const feedItems = pgTable(
     text: text().notNull(),
     author: text(),
     categories: text().array().notNull(),
+    /** Whom to credit, where the source's title does not say. */
+    outlet: text(),
     publishedAt: instant(),
     firstSeenAt: instant().notNull(),
     /** The feed's revision that first held it. */

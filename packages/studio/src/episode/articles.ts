@@ -1,9 +1,9 @@
-import { type Article, type Fetcher, fetchArticle, isTeaser, outletName, ReadError } from '../read/index.ts';
+import { type Article, type Fetcher, fetchArticle, isTeaser, isUnnamed, outletName, ReadError } from '../read/index.ts';
 import { shareKnown, termsOf } from '../rundown/words.ts';
 import type { Shelf } from '../shelf.ts';
 import type { Item } from '../types.ts';
 
-const READER_VERSION = 1;
+const READER_VERSION = 2;
 /** A page that failed is not asked for again within the same such period. */
 const RETRY_PERIOD_MS = 10 * 60_000;
 
@@ -43,7 +43,8 @@ export class Articles {
     const page = await this.#page(item.url, item);
     if ('reason' in page || page.text.length <= item.text.length) return item;
     if (shareKnown(termsOf(item.title), termsOf(`${page.title} ${page.text}`)) < 0.5) return item;
-    if (!isLinkSite) return { ...item, text: page.text, author: item.author ?? page.author };
+    const sourceTitle = isUnnamed(item.sourceTitle) && page.siteName ? publisherOf(page, item.url) : item.sourceTitle;
+    if (!isLinkSite) return { ...item, text: page.text, author: item.author ?? page.author, sourceTitle };
     // The words are the linked publisher's, not those of the site that pointed to them.
     return { ...item, text: page.text, author: page.author, sourceTitle: publisherOf(page, item.url) };
   }

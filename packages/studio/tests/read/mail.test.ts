@@ -111,7 +111,10 @@ describe('a message saved another way reads the same', () => {
   }
 
   test('but an undeclared encoding is named as the cause', async () => {
-    await assert.rejects(readMail(Buffer.from(plain, 'latin1')), { kind: 'invalid', message: /encoding/ });
+    await assert.rejects(readMail(Buffer.from(`${plain}Voilà, déjà.`, 'latin1')), {
+      kind: 'invalid',
+      message: /encoding/,
+    });
   });
 });
 
