@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns.ts';
 
 /** A listener's plan is not stored: it follows from their entitlement at the time of asking. */
@@ -29,7 +29,13 @@ export const ownedBy = () =>
 
 export const sessions = pgTable(
   'sessions',
-  { tokenHash: text().primaryKey(), userId: ownedBy(), createdAt: instant().notNull() },
+  {
+    tokenHash: text().primaryKey(),
+    userId: ownedBy(),
+    /** The `sequence` of this device's latest save of the show. */
+    lastShowSave: bigint({ mode: 'number' }).notNull().default(0),
+    createdAt: instant().notNull(),
+  },
   (table) => [index().on(table.userId)],
 );
 

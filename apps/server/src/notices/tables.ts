@@ -1,5 +1,5 @@
 import type { Notice } from '@daybrief/contract';
-import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ownedBy, sessions } from '../accounts/tables.ts';
 import { instant } from '../database/columns.ts';
 
@@ -11,6 +11,7 @@ export const notices = pgTable(
     kind: text().$type<Notice['kind']>().notNull(),
     message: text().notNull(),
     episodeId: uuid(),
+    dismissed: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.userId, table.id)],

@@ -11,4 +11,6 @@ export const shows = pgTable('shows', {
   lengthMin: integer().notNull(),
   days: integer().array().notNull(),
   deliveryTime: text().notNull(),
+  /** The session whose save stands. */
+  savedBy: text(),
 });
