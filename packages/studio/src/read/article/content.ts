@@ -16,18 +16,18 @@ interface Container {
   names: string;
 }
 
-/** As much of the DOM as is used here. The studio is compiled without a browser's types. */
-interface Element {
+/** As much of the DOM as is used here. The studio may be compiled without a browser's types. */
+interface PageElement {
   localName: string;
   innerHTML: string;
   textContent: string | null;
-  parentElement: Element | null;
-  firstElementChild: Element | null;
+  parentElement: PageElement | null;
+  firstElementChild: PageElement | null;
   getAttribute(name: string): string | null;
   setAttribute(name: string, value: string): void;
-  closest(selector: string): Element | null;
-  querySelector(selector: string): Element | null;
-  querySelectorAll(selector: string): Element[];
+  closest(selector: string): PageElement | null;
+  querySelector(selector: string): PageElement | null;
+  querySelectorAll(selector: string): PageElement[];
   insertAdjacentHTML(where: 'beforebegin', html: string): void;
 }
 
@@ -43,15 +43,17 @@ const BESIDE_ARTICLE =
 export async function findContent(body: string): Promise<string> {
   const [{ parseHTML }, { Readability }] = await Promise.all([import('linkedom'), import('@mozilla/readability')]);
   const { document } = parseHTML(`<html><head></head><body>${body}</body></html>`);
-  const paragraphs = numberParagraphs(document.body);
-  const content = new Readability(document, { disableJSONLD: true, serializer: (node) => node as Element }).parse()
-    ?.content;
+  const paragraphs = numberParagraphs(document.body as unknown as PageElement);
+  const content = new Readability(document, {
+    disableJSONLD: true,
+    serializer: (node) => node as unknown as PageElement,
+  }).parse()?.content;
   if (!content) return '';
 
   const kept = new Map([...content.querySelectorAll('[data-n]')].map((p) => [Number(p.getAttribute('data-n')), p]));
   const lost = lostParagraphs(paragraphs, new Set(kept.keys()));
   let waiting = '';
-  let last: Element | undefined;
+  let last: PageElement | undefined;
   for (const [index, paragraph] of paragraphs.entries()) {
     if (lost.has(paragraph)) waiting += paragraph.html;
     const element = kept.get(index);
@@ -64,9 +66,9 @@ export async function findContent(body: string): Promise<string> {
 }
 
 /** Readability changes the tree as it reads, so each paragraph is noted beforehand and known again by its number. */
-function numberParagraphs(body: Element): Paragraph[] {
+function numberParagraphs(body: PageElement): Paragraph[] {
   const paragraphs: Paragraph[] = [];
-  const chains = new Map<Element | null, Container[]>();
+  const chains = new Map<PageElement | null, Container[]>();
   let followsHeadline = false;
   for (const element of body.querySelectorAll('*')) {
     const tag = element.localName;
@@ -86,7 +88,7 @@ function numberParagraphs(body: Element): Paragraph[] {
   return paragraphs;
 }
 
-function shapeOf(element: Element | null, depth = SHAPE_DEPTH): string {
+function shapeOf(element: PageElement | null, depth = SHAPE_DEPTH): string {
   if (!element || depth === 0) return '';
   return `${element.localName}.${element.getAttribute('class')?.split(' ')[0]} ${shapeOf(element.parentElement, depth - 1)}`;
 }
