@@ -2,6 +2,13 @@ import { z } from 'zod';
 import { accountSchema, MAX_FEEDBACK_LENGTH, noticeSchema, serverInfoSchema, sessionSchema } from './account.ts';
 import { episodeDetailSchema, episodeSchema, playbackStateSchema, playbackWriteSchema } from './episodes.ts';
 import { id, instant, timeZone, typedText } from './fields.ts';
+import {
+  foundFeedSchema,
+  importBatchSchema,
+  importOutcomeSchema,
+  listedFeedSchema,
+  MAX_ADDRESS_LENGTH,
+} from './moving-in.ts';
 import { entitlementSchema, productIdSchema } from './plans.ts';
 import { showSettingsSchema } from './show.ts';
 import { catalogSchema, inboundCodeSchema, sharedItemSchema, sourceSchema } from './sources.ts';
@@ -19,7 +26,7 @@ export interface Endpoint {
 }
 
 const byId = z.object({ id });
-const address = typedText(2048).min(1);
+const address = typedText(MAX_ADDRESS_LENGTH).min(1);
 const secret = typedText(8192).min(1);
 
 export const API = {
@@ -85,14 +92,30 @@ export const API = {
     reply: sourceSchema,
   },
   deleteSource: { method: 'DELETE', path: '/sources/:id', params: byId },
+  /** Takes a feed or a site. Answers with the first feed that can be added, and with all that were found. */
   validateFeed: {
     method: 'POST',
     path: '/sources/validate-rss',
     body: z.object({ url: address }),
-    reply: z.object({ title: z.string(), feedUrl: z.string(), itemCount: z.int() }),
+    reply: foundFeedSchema.extend({ feeds: z.array(foundFeedSchema) }),
   },
+  /** Lists a file's feeds, and adds none. */
+  readOpml: {
+    method: 'POST',
+    path: '/sources/opml',
+    body: z.object({ file: z.base64() }),
+    reply: z.array(listedFeedSchema),
+  },
+  /** Answers, in order, for as many of the first addresses as it has time for. Send the rest again. */
+  importFeeds: {
+    method: 'POST',
+    path: '/sources/import',
+    body: importBatchSchema,
+    reply: z.array(importOutcomeSchema),
+  },
+  exportOpml: { method: 'GET', path: '/sources/opml', reply: z.object({ opml: z.string() }) },
 
-  /** The items that wait for an episode. */
+  /** The items that wait for an episode, and those that were set aside. */
   listSharedItems: { method: 'GET', path: '/shared-items', reply: z.array(sharedItemSchema) },
   /** A device that chooses the `id` can send the same item again without adding it twice. */
   shareItem: {
@@ -138,10 +161,15 @@ export const API = {
     }),
     reply: z.array(noticeSchema),
   },
+  /** With an `id` of the device's choosing, it is stored once however often it is sent. */
   sendFeedback: {
     method: 'POST',
     path: '/feedback',
-    body: z.object({ text: typedText(MAX_FEEDBACK_LENGTH).min(1), viaDictation: z.boolean().default(false) }),
+    body: z.object({
+      id: id.optional(),
+      text: typedText(MAX_FEEDBACK_LENGTH).min(1),
+      viaDictation: z.boolean().default(false),
+    }),
     reply: z.object({ id, createdAt: instant }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -47,6 +47,7 @@ export const sourceSchema = z.object({
   feedUrl: z.string().nullable(),
   title: z.string(),
   enabled: z.boolean(),
+  isEnglish: z.boolean().default(true),
   lastFetchedAt: instant.nullable(),
   errorState: z.enum(['none', 'unreachable', 'invalid']),
   errorMessage: z.string().nullable(),
@@ -59,6 +60,8 @@ export const sharedItemSchema = z.object({
   title: z.string(),
   sharedAt: instant,
   consumedByEpisodeId: id.nullable(),
+  /** Why it cannot be told. Null while it waits. */
+  setAsideReason: z.string().nullable().default(null),
 });
 export type SharedItem = z.infer<typeof sharedItemSchema>;
 

@@ -3,12 +3,12 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { ShowFormat, VoiceId } from '@daybrief/contract';
 import { type Cast, type EpisodeRequest, type Item, openStudio, type Progress, PUBLIC_SCOPE } from '@daybrief/studio';
-import { createFetcher, normalizeAddress, outletName } from '@daybrief/studio/read';
-import { isEnglish } from '@daybrief/studio/rundown';
+import { type Feed, normalizeAddress, outletName } from '@daybrief/studio/read';
 import { writeTogether } from '@daybrief/studio/system';
 import { readConfig, studioSettings } from '../config.ts';
-import { loadFeed, messageOf, originsOf } from './inputs.ts';
-import { createProgress, type ProgressDisplay } from './progress.ts';
+import { loadFeeds } from './feeds.ts';
+import { originsOf } from './inputs.ts';
+import { createProgress } from './progress.ts';
 
 const SAMPLES = new URL('../../../../samples/', import.meta.url);
 const SCOPE = 'command-line';
@@ -35,16 +35,19 @@ export async function makeEpisode(inputs: string[], flags: EpisodeFlags): Promis
 
   const progress = createProgress();
   const settings = studioSettings(readConfig(process.env));
-  const fetchAllow = [...settings.fetchAllow, ...originsOf([...feeds, ...flags.share])];
-  const { items, failures } = await readFeeds(feeds, fetchAllow, progress);
-  if (feeds.length > 0 && failures === feeds.length && shared.length === 0)
-    throw new Error('No feed could be read, so no episode was made.');
+  const typedOrigins = originsOf([...feeds, ...flags.share]);
+  const { feeds: loaded, allow: fetchAllow } = await loadFeeds(
+    feeds,
+    [...settings.fetchAllow, ...typedOrigins],
+    progress,
+  );
+  if (loaded.length + shared.length === 0) throw new Error('No feed could be read, so no episode was made.');
   await mkdir(flags.out, { recursive: true });
   await access(flags.out, constants.W_OK);
 
   const now = Date.now();
   const request: EpisodeRequest = {
-    items: [...items, ...shared],
+    items: [...loaded.flatMap(itemsOf), ...shared],
     since: new Date(now - 48 * HOUR_MS),
     airsAt: new Date(now),
     dueAt: new Date(now + HOUR_MS),
@@ -66,7 +69,7 @@ export async function makeEpisode(inputs: string[], flags: EpisodeFlags): Promis
       : await studio.record(request, options);
     const { told, toldItemIds, unreadable, ...published } = episode;
     for (const { itemId, reason } of unreadable) progress.say(`Skipped ${itemId}: ${reason}`);
-    if (failures === feeds.length && toldItemIds.length === 0)
+    if (loaded.length === 0 && toldItemIds.length === 0)
       throw new Error('Nothing could be read, so no episode was made.');
 
     const files = new Map<string, Uint8Array | string>(audio ? [[join(flags.out, 'episode.mp3'), audio]] : []);
@@ -98,31 +101,13 @@ function sharedItem(address: string): Item {
   return { id: url, kind: 'shared', title: '', url, publishedAt: null, text: '', sourceTitle: '', scope: SCOPE };
 }
 
-async function readFeeds(inputs: string[], allow: string[], progress: ProgressDisplay) {
-  const fetcher = createFetcher({ allow });
-  let done = 0;
-  let failures = 0;
-  const lists = inputs.map(async (input, index): Promise<Item[]> => {
-    try {
-      const feed = await loadFeed(input, fetcher);
-      if (feed.items.length > 0 && !feed.items.some(isEnglish))
-        throw new Error('It is not in English, the one language that the voices speak.');
-      const sourceTitle = outletName(feed.title, feed.items[0]?.url);
-      return feed.items.map(({ key, outlet, ...item }) => ({
-        ...item,
-        id: `${index} ${key}`,
-        kind: 'feed',
-        sourceTitle: outlet ?? sourceTitle,
-        scope: PUBLIC_SCOPE,
-      }));
-    } catch (error) {
-      failures++;
-      progress.say(`Skipped ${input}: ${messageOf(error)}`);
-      return [];
-    } finally {
-      progress.show('Fetching feeds', ++done, inputs.length);
-    }
-  });
-  const items = (await Promise.all(lists)).flat();
-  return { items, failures };
+function itemsOf(feed: Feed, index: number): Item[] {
+  const sourceTitle = outletName(feed.title, feed.items[0]?.url);
+  return feed.items.map(({ key, outlet, ...item }) => ({
+    ...item,
+    id: `${index} ${key}`,
+    kind: 'feed',
+    sourceTitle: outlet ?? sourceTitle,
+    scope: PUBLIC_SCOPE,
+  }));
 }

@@ -1,16 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context.ts';
-import { onlyRow } from '../database/rows.ts';
+import { Refusal } from '../http/refusal.ts';
 import { addRoute } from '../http/route.ts';
 import { feedback } from './tables.ts';
 
 export function feedbackRoutes(app: FastifyInstance, { db, clock }: Context): void {
   addRoute(app, 'sendFeedback', { perMinute: 10 }, async ({ userId, body }) => {
-    const createdAt = clock.now();
-    const stored = await db
+    const { id = randomUUID() } = body;
+    await db
       .insert(feedback)
-      .values({ ...body, userId, createdAt })
-      .returning({ id: feedback.id });
-    return { id: onlyRow(stored).id, createdAt: createdAt.toISOString() };
+      .values({ ...body, id, userId, createdAt: clock.now() })
+      .onConflictDoNothing();
+    const [stored] = await db
+      .select()
+      .from(feedback)
+      .where(and(eq(feedback.id, id), eq(feedback.userId, userId)));
+    if (!stored) throw new Refusal(409, 'id_taken', 'Choose another id for this feedback.', 'id');
+    return { id, createdAt: stored.createdAt.toISOString() };
   });
 }

@@ -8,7 +8,7 @@ const FOREIGN_KEY_VIOLATION = '23503';
 /** Fastify's own messages quote the request, so each is replaced. */
 const FRAMEWORK_REFUSALS: Record<number, ErrorBody> = {
   404: { code: 'not_found', message: 'There is nothing at this address.' },
-  413: { code: 'too_large', message: 'The request is larger than 64 KB.' },
+  413: { code: 'too_large', message: 'The request is too large. The limit is 64 KB, or 2 MB for an OPML file.' },
   415: { code: 'invalid_request', message: 'Send the body as application/json.' },
   416: { code: 'invalid_range', message: 'That range lies outside the file.' },
 };

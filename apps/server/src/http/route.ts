@@ -33,7 +33,7 @@ export const limitedTo = (perMinute: number) => ({ config: { rateLimit: { max: p
 export function addRoute<Name extends EndpointName>(
   app: FastifyInstance,
   name: Name,
-  { perMinute }: { perMinute: number },
+  { perMinute, bodyLimit }: { perMinute: number; bodyLimit?: number },
   handler: Handler<Name>,
 ): void {
   const endpoint: Endpoint = API[name];
@@ -45,6 +45,7 @@ export function addRoute<Name extends EndpointName>(
     method: endpoint.method,
     url: endpoint.path,
     ...limitedTo(perMinute),
+    bodyLimit,
     schema: schemaOf(name, endpoint),
     onRequest: endpoint.open ? [] : [requireSession],
     async handler({ params, query, body, caller, origin }, reply) {

@@ -4,13 +4,16 @@ import type { Database, Transaction } from '../database/database.ts';
 import { onlyRow } from '../database/rows.ts';
 import { feeds, sources } from './tables.ts';
 
-export type FeedSource = Source & { feedUrl: string };
+export type FeedSource = Source & { feedUrl: string; landsAt: string | null };
 
 export interface NewSource {
   feedUrl: string;
   title: string;
   catalogId: string | null;
   isPrivate: boolean;
+  /** Known only of a feed that has been fetched. */
+  landsAt?: string;
+  isEnglish?: boolean;
 }
 
 export async function sourcesOf(db: Database, userId: string): Promise<FeedSource[]> {
@@ -20,7 +23,9 @@ export async function sourcesOf(db: Database, userId: string): Promise<FeedSourc
       catalogId: sources.catalogId,
       title: sources.title,
       enabled: sources.enabled,
+      isEnglish: sources.isEnglish,
       feedUrl: feeds.url,
+      landsAt: feeds.landsAt,
       lastFetchedAt: feeds.lastFetchedAt,
       errorState: feeds.errorState,
       errorMessage: feeds.errorMessage,
@@ -39,12 +44,14 @@ export async function sourcesOf(db: Database, userId: string): Promise<FeedSourc
 export async function insertSources(tx: Transaction, userId: string, wanted: NewSource[], now: Date) {
   const ids: string[] = [];
   // In one order for everyone, so that two listeners who add overlapping packs cannot deadlock.
-  for (const { feedUrl: url, isPrivate, ...source } of wanted.toSorted((a, b) => (a.feedUrl < b.feedUrl ? -1 : 1))) {
-    // The update changes nothing, but its lock keeps the feed from being dropped with its last other listener.
+  for (const { feedUrl: url, isPrivate, landsAt, ...source } of wanted.toSorted((a, b) =>
+    a.feedUrl < b.feedUrl ? -1 : 1,
+  )) {
+    // The update's lock keeps the feed from being dropped with its last other listener.
     const feed = await tx
       .insert(feeds)
-      .values({ url, isPrivate })
-      .onConflictDoUpdate({ target: feeds.url, set: { url } })
+      .values({ url, isPrivate, landsAt })
+      .onConflictDoUpdate({ target: feeds.url, set: { url, landsAt } })
       .returning({ id: feeds.id });
     const added = await tx
       .insert(sources)

@@ -1,11 +1,15 @@
+import { MAX_OPML_BYTES } from '@daybrief/contract';
+import { writeOpml } from '@daybrief/studio/read/subscribe';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { changeListener } from '../accounts/change.ts';
 import type { Context } from '../context.ts';
 import { releaseFeed } from '../delivery/index.ts';
-import { notFound } from '../http/refusal.ts';
+import { notFound, Refusal } from '../http/refusal.ts';
 import { addRoute } from '../http/route.ts';
-import { addFromCatalog, addPack, addPasted, previewFeed } from './adding.ts';
+import { addFromCatalog, addPack } from './adding.ts';
+import { importFeeds, listFeedsIn } from './importing.ts';
+import { addPasted, previewFeeds } from './pasting.ts';
 import { sourcesOf } from './queries.ts';
 import { requireRoomForPasted, requireUnlocked } from './rules.ts';
 import { sources } from './tables.ts';
@@ -17,12 +21,25 @@ export function sourceRoutes(app: FastifyInstance, context: Context): void {
 
   addRoute(app, 'listSources', { perMinute: 300 }, ({ userId }) => sourcesOf(db, userId));
 
-  addRoute(app, 'validateFeed', { perMinute: 60 }, ({ userId, body }) => previewFeed(context, userId, body.url));
+  addRoute(app, 'validateFeed', { perMinute: 60 }, ({ userId, body }) => previewFeeds(context, userId, body.url));
 
   addRoute(app, 'addSource', { perMinute: 120 }, ({ userId, body }) => {
     if (body.kind === 'catalog') return addFromCatalog(context, userId, body.catalogId);
     if (body.kind === 'pack') return addPack(context, userId, body.packId);
     return addPasted(context, userId, body.feedUrl);
+  });
+
+  // Base64 is a third longer than the file.
+  addRoute(app, 'readOpml', { perMinute: 20, bodyLimit: MAX_OPML_BYTES * 1.5 }, ({ body }) =>
+    listFeedsIn(context, Buffer.from(body.file, 'base64')),
+  );
+
+  addRoute(app, 'importFeeds', { perMinute: 120 }, ({ userId, body }) => importFeeds(context, userId, body.feedUrls));
+
+  addRoute(app, 'exportOpml', { perMinute: 20 }, async ({ userId }) => {
+    const followed = await sourcesOf(db, userId);
+    if (followed.length === 0) throw new Refusal(409, 'no_sources', 'You have no sources to export.');
+    return { opml: writeOpml(followed.map(({ title, feedUrl }) => ({ title, address: feedUrl }))) };
   });
 
   addRoute(app, 'updateSource', { perMinute: 240 }, ({ userId, params, body: { enabled } }) =>

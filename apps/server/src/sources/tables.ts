@@ -67,6 +67,8 @@ export const sources = pgTable(
     catalogId: text(),
     title: text().notNull(),
     enabled: boolean().notNull().default(true),
+    /** As judged when it was added. */
+    isEnglish: boolean().notNull().default(true),
     /** The feed's revision that the listener's last episode chose from. Later items are news to them. */
     offeredRevision: integer().notNull().default(0),
     createdAt: instant().notNull(),

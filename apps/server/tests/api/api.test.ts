@@ -4,6 +4,7 @@ import { appleSignIn } from './cases/apple-sign-in.ts';
 import { appleWebFlow } from './cases/apple-web-flow.ts';
 import { library } from './cases/library.ts';
 import { media } from './cases/media.ts';
+import { movingIn } from './cases/moving-in.ts';
 import { notices } from './cases/notices.ts';
 import { plans } from './cases/plans.ts';
 import { playback } from './cases/playback.ts';
@@ -24,6 +25,7 @@ const SUBJECTS = {
   "Apple's web flow": appleWebFlow,
   'show settings and plans': plans,
   sources,
+  'moving in': movingIn,
   'shared items': sharedItems,
   'the library': library,
   'playback state': playback,

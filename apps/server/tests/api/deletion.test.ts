@@ -41,7 +41,7 @@ test('after a deletion no table and no file holds anything of the listener', asy
   await api.savePlayback({ body: { episodeId: episode.id, positionSec: 5, completed: false } });
   await api.sendFeedback({ body: { text: 'More from Tolliver, please.' } });
   await api.registerDevice({ body: { pushToken: key, platform: 'android' } });
-  await api.shareItem({ body: { url: `${server.site.url}/${key}`, title: 'Tolliver' } });
+  await api.shareItem({ body: { url: `${server.site.articleUrl}?${key}`, title: 'Tolliver' } });
   const mail = {
     from: 'news@letter.example',
     to: account.emailAlias,

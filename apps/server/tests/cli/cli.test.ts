@@ -7,6 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
 import { articlePage, servePages } from '../../../../packages/studio/tests/support/site.ts';
 import { runCommand } from '../support/command.ts';
+import { opmlOf } from '../support/opml.ts';
 
 const sample = fileURLToPath(new URL('../../../../samples/harbor-courier.xml', import.meta.url));
 const folder = scratchDir();
@@ -50,6 +51,29 @@ test('episode names each feed that fails, with its cause, and goes on with the r
     url: `${site.origin}/ferry`,
     sourceTitle: 'Harbor Journal',
   });
+});
+
+test('episode takes a site and an OPML list, and names what it could not use', async () => {
+  const feedOf = (name: string) => readFile(sample.replace('harbor-courier', name), 'utf8');
+  const declared = (href: string) => `<link rel="alternate" type="application/rss+xml" href="${href}">`;
+  const blog = await servePages({
+    '/': `<html>${declared('/all')}${declared('/other')}</html>`,
+    '/all': await feedOf('harbor-courier'),
+    '/other': await feedOf('circuit-weekly'),
+  });
+  const listed = await servePages({ '/notes': await feedOf('field-notes') });
+  const list = await file('feeds.opml', opmlOf([`${listed.origin}/notes`, `${listed.origin}/gone`, sample]));
+  const out = join(folder, 'moved-in');
+  const { failed, stderr } = await daybrief('episode', blog.origin, list, '--script-only', '--out', out);
+
+  assert.ok(!failed, stderr);
+  assert.match(stderr, /another feed, not used: Circuit Weekly/);
+  assert.match(stderr, /Skipped Feed 2: .*404/);
+  // A list names addresses, never files on this machine.
+  assert.match(stderr, /Skipped Feed 3: .*not a web address/);
+  const { showNotes } = JSON.parse(await readFile(join(out, 'episode.json'), 'utf8'));
+  const outlets = showNotes.map(({ sourceTitle }: { sourceTitle: string }) => sourceTitle).join();
+  assert.ok(/Harbor Courier/.test(outlets) && /Field Notes/.test(outlets) && !/Circuit/.test(outlets), outlets);
 });
 
 test('episode fails and writes nothing when no feed can be read', async () => {

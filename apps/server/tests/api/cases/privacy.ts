@@ -32,7 +32,9 @@ export function privacy({ api: visitor, apple, context, logLines, signIn, site, 
     ]) {
       await assert.rejects(attempt, { status: 404, code: 'not_found' });
     }
-    await assert.rejects(api.shareItem({ body: { id: item.id, url: feed, title: 'Mine' } }), { status: 409 });
+    await assert.rejects(api.shareItem({ body: { id: item.id, url: site.articleUrl, title: 'Mine' } }), {
+      status: 409,
+    });
     assert.deepEqual(await api.listEpisodes({ query: { before: episode.id } }), []);
     assert.deepEqual(await belongings(api), [[], [], []]);
     assert.deepEqual(await belongings(owner.api), before);

@@ -12,6 +12,7 @@ const toggle = (api: Client, id: string, enabled: boolean) => api.updateSource({
 
 export function sources({ context, signIn, site }: TestServer, clock: TestClock): void {
   const blog = site.serveFeed('/blog.xml', 'Tide Tables');
+  const moved = site.serve('/old-blog.xml', (_request, response) => response.writeHead(301, { location: blog }).end());
   const pasteMany = (api: Client, count: number) =>
     Promise.allSettled(Array.from({ length: count }, () => paste(api, `${blog}?key=${randomUUID()}`)));
 
@@ -49,12 +50,10 @@ export function sources({ context, signIn, site }: TestServer, clock: TestClock)
 
   test('a preview gives the title and adds nothing, however the address was pasted', async () => {
     const { api } = await signIn();
-    for (const url of [blog, `  ${blog}\n`, `feed:${blog}`, blog.replace('http', 'HTTP'), `${blog}#top`]) {
-      assert.deepEqual(await api.validateFeed({ body: { url } }), {
-        title: 'Tide Tables',
-        feedUrl: blog,
-        itemCount: 1,
-      });
+    const amidText = [`RSS: ${blog}`, `[${blog}]`, `<${blog}>`, `(see ${blog}).`, `[${blog}](${blog})`];
+    for (const url of [blog, `  ${blog}\n`, `feed:${blog}`, blog.replace('http', 'HTTP'), `${blog}#top`, ...amidText]) {
+      const feed = { title: 'Tide Tables', feedUrl: blog, itemCount: 1, isEnglish: true, isFollowed: false };
+      assert.deepEqual(await api.validateFeed({ body: { url } }), { ...feed, feeds: [feed] });
     }
     assert.deepEqual(await api.listSources(), []);
   });
@@ -62,10 +61,34 @@ export function sources({ context, signIn, site }: TestServer, clock: TestClock)
   test('a feed that is in the list is refused under any spelling', async () => {
     const { api } = await signIn();
     await paste(api, blog);
-    for (const url of [blog, `${blog}/`, blog.replace('http://', ''), blog.replace('http', 'feed')]) {
+    for (const url of [
+      blog,
+      `${blog}/`,
+      blog.replace('http://', ''),
+      blog.replace('http', 'feed'),
+      `${blog}?utm_source=mail&fbclid=1`,
+      moved,
+    ]) {
       await assert.rejects(api.validateFeed({ body: { url } }), { status: 409 });
       await assert.rejects(paste(api, url), { status: 409, code: 'duplicate_source' });
     }
+  });
+
+  test('a feed that was added through a redirect is not added again at its own address', async () => {
+    const { api } = await signIn();
+    await paste(api, moved);
+    await assert.rejects(paste(api, blog), { status: 409, code: 'duplicate_source' });
+    await paste(api, `${blog}?section=sport`);
+    assert.equal((await api.listSources()).length, 2);
+  });
+
+  test('a feed in another language says so, before and after it is added', async () => {
+    const { api } = await signIn();
+    const text = 'Le conseil du port a décidé lundi de draguer le chenal nord avant la saison du hareng.';
+    const url = site.serveFeed('/quai.xml', 'Le Quai', [{ title: 'Le chenal sera dragué', text }]);
+    assert.equal((await api.validateFeed({ body: { url } })).isEnglish, false);
+    await paste(api, url);
+    assert.partialDeepStrictEqual(await api.listSources(), [{ title: 'Le Quai', isEnglish: false }]);
   });
 
   test('an invalid feed is refused with its cause', async () => {
@@ -88,7 +111,7 @@ export function sources({ context, signIn, site }: TestServer, clock: TestClock)
     t.after(() => intranet.close());
     const { api } = await signIn();
     await assert.rejects(paste(api, `${intranet.url}/feed.xml`), { status: 422, message: /private network/ });
-    await api.shareItem({ body: { url: `${intranet.url}/page` } });
+    await assert.rejects(api.shareItem({ body: { url: `${intranet.url}/page` } }), { status: 422 });
     assert.equal(visits, 0);
   });
 

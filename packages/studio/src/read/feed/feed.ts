@@ -16,11 +16,14 @@ export interface Feed {
 export interface FetchedFeed {
   /** Null when the feed has not changed. */
   feed: Feed | null;
+  /** Where its redirects ended. */
+  url: string;
   etag: string | null;
   lastModified: string | null;
 }
 
-const ACCEPT = 'application/rss+xml, application/atom+xml, application/feed+json, application/xml;q=0.9, */*;q=0.8';
+export const ACCEPT =
+  'application/rss+xml, application/atom+xml, application/feed+json, application/xml;q=0.9, */*;q=0.8';
 
 export function readFeed(bytes: Uint8Array, { url, contentType }: Provenance = {}): Feed {
   const channel = toChannel(parseDocument(bytes, contentType));
@@ -47,10 +50,11 @@ export async function fetchFeed(
     signal,
   });
   if (reply.status === NOT_MODIFIED && (etag || lastModified)) {
-    return { feed: null, etag: reply.headers.etag ?? etag ?? null, lastModified: lastModified ?? null };
+    return { feed: null, url: reply.url, etag: reply.headers.etag ?? etag ?? null, lastModified: lastModified ?? null };
   }
   return {
     feed: readFeed(reply.bytes, { url: reply.url, contentType: reply.headers['content-type'] }),
+    url: reply.url,
     etag: reply.headers.etag ?? null,
     lastModified: reply.headers['last-modified'] ?? null,
   };
