@@ -13,13 +13,13 @@ const noteIndex = z.int().min(0).max(10_000);
 const storySchema = z.object({ episodeId: id, note: noteIndex });
 export type StoryAddress = z.infer<typeof storySchema>;
 
-const subjectChoiceSchema = z.object({
-  kind: z.enum(['mute', 'more', 'less']),
+export const subjectChoiceSchema = z.object({
+  kind: z.enum(['mute', 'less', 'more']),
   subject: typedText(MAX_SUBJECT_LENGTH).regex(/[\p{L}\p{N}]/u, 'Type a word, a name or a subject.'),
 });
 export type SubjectChoice = z.infer<typeof subjectChoiceSchema>;
 
-export const newChoiceSchema = z.union([
+const newChoiceSchema = z.union([
   subjectChoiceSchema,
   z.object({ kind: z.enum(['more', 'less']), story: storySchema }),
   z.object({ kind: z.literal('favourite'), sourceId: id }),

@@ -3,6 +3,7 @@ import { draftEpisode } from './episode/draft.ts';
 import { reword } from './episode/reword.ts';
 import { Takes } from './episode/takes.ts';
 import type { EpisodeOptions, EpisodeRequest, Studio, StudioSettings } from './episode/types.ts';
+import { recordReading } from './in-full/index.ts';
 import { mixEpisode } from './mix/index.ts';
 import { createFetcher } from './read/index.ts';
 import { Embedder } from './rundown/embedder.ts';
@@ -62,6 +63,7 @@ export function openStudio(settings: StudioSettings): Studio {
     async prepare(request, options = {}) {
       await writeAndVoice(request, options);
     },
+    read: (request, options) => recordReading(speech, request, options?.signal),
     async downloadModels() {
       await embedder.load();
       await speech.download();

@@ -8,6 +8,7 @@ import type { Context } from '../context.ts';
 import type { Database } from '../database/database.ts';
 import { episodes, scripts } from '../episodes/tables.ts';
 import { shows } from '../shows/tables.ts';
+import { preferencesOf } from '../steering/choices.ts';
 import { countEpisodes } from './allowance.ts';
 import { castOf, isPremium, withDefaultVoices } from './cast.ts';
 import type { FollowedFeed, Newsroom } from './newsroom.ts';
@@ -27,7 +28,13 @@ export interface Brief {
   cast: Cast;
 }
 
-export async function briefFor(db: Database, userId: string, plan: Plan, date: string): Promise<Brief | undefined> {
+export async function briefFor(
+  db: Database,
+  userId: string,
+  plan: Plan,
+  date: string,
+  isReading = false,
+): Promise<Brief | undefined> {
   const [found] = await db
     .select({ show: shows, timeZone: users.timezone, lastGuest: timetables.lastGuest })
     .from(shows)
@@ -35,8 +42,10 @@ export async function briefFor(db: Database, userId: string, plan: Plan, date: s
     .leftJoin(timetables, eq(timetables.userId, shows.userId))
     .where(eq(shows.userId, userId));
   if (!found) return undefined;
-  const { show, timeZone, lastGuest } = found;
+  const { timeZone, lastGuest } = found;
   const { maxLengthMin, premiumPerWeek } = PLAN_LIMITS[plan];
+  // The host reads a piece alone, for as long as the plan allows.
+  const show = isReading ? { ...found.show, format: 'solo' as const, lengthMin: maxLengthMin } : found.show;
 
   const chosen = castOf(show, date, lastGuest);
   const isAllowed =
@@ -59,8 +68,10 @@ export async function requestFor(
     .from(episodes)
     .innerJoin(scripts, eq(scripts.episodeId, episodes.id))
     .where(and(eq(episodes.userId, userId), gt(episodes.scheduledFor, before(clock.now(), MEMORY_MS))));
+  const outlets = new Map(followed.map(({ source }, index) => [source.id, published[index]?.[0]?.sourceTitle]));
   return {
     ...brief,
+    preferences: await preferencesOf(db, userId, outlets),
     items: [...published.flat(), ...(await waitingItems(db, userId))],
     since: before(airsAt, NEWS_AGE_MS),
     airsAt,

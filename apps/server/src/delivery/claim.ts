@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 import { planOf } from '../billing/plan.ts';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../database/database.ts';
@@ -35,7 +35,7 @@ export function claimEpisode(context: Context, jobId: string): Promise<Claim | u
     if (plan === 'free') await clampToFreePlan(context, tx, userId, found.localDate);
     // A premium episode that was interrupted gives its credit back before the credits are counted.
     if (found.voiceTier === 'premium') await tx.update(episodes).set({ voiceTier: 'default' }).where(isWaiting);
-    const brief = await briefFor(tx, userId, plan, found.localDate);
+    const brief = await briefFor(tx, userId, plan, found.localDate, found.piece !== null);
     if (!brief) throw new Error('An episode was queued for a listener without a show.');
 
     const changes = {
@@ -54,9 +54,11 @@ export function claimEpisode(context: Context, jobId: string): Promise<Claim | u
 export const isClaimed = ({ id, attempt }: EpisodeRow) =>
   and(eq(episodes.id, id), eq(episodes.attempt, attempt), inArray(episodes.status, RUNNING));
 
-/** Two runs at once would tell a listener the same stories, so the later one goes back to the queue. */
+/** Two runs at once would tell a listener the same stories, so the later one goes back to the queue. A reading tells none. */
 async function yieldToOtherRun(context: Context, tx: Transaction, episode: EpisodeRow): Promise<boolean> {
+  if (episode.piece) return false;
   const isOtherRun = and(
+    isNull(episodes.piece),
     eq(episodes.userId, episode.userId),
     ne(episodes.id, episode.id),
     inArray(episodes.status, RUNNING),

@@ -7,7 +7,8 @@ import { episodes } from '../episodes/tables.ts';
 import type { NewJob } from '../jobs/queue.ts';
 
 export type EpisodeRow = typeof episodes.$inferSelect;
-export type Order = Pick<EpisodeRow, 'userId' | 'trigger' | 'scheduledFor' | 'localDate'>;
+export type Order = Pick<EpisodeRow, 'userId' | 'trigger' | 'scheduledFor' | 'localDate'> &
+  Partial<Pick<EpisodeRow, 'piece' | 'title'>>;
 
 export const RUNNING: EpisodeStatus[] = ['fetching', 'scripting', 'rendering'];
 export const UNFINISHED: EpisodeStatus[] = ['queued', ...RUNNING];
@@ -27,7 +28,7 @@ export async function queueEpisodes(context: Context, tx: Transaction, orders: O
   const now = context.clock.now();
   const rows = orders.map((order) => ({
     ...order,
-    title: `${weekdayName.format(new Date(order.localDate))}'s Daybrief`,
+    title: order.title ?? `${weekdayName.format(new Date(order.localDate))}'s Daybrief`,
     status: 'queued' as const,
     voiceTier: 'default' as const,
     jobId: randomUUID(),

@@ -9,10 +9,15 @@ import { episodes } from '../episodes/tables.ts';
 import { Refusal } from '../http/refusal.ts';
 import { shows } from '../shows/tables.ts';
 import { countEpisodes } from './allowance.ts';
-import { type EpisodeRow, jobFor, queueEpisodes, UNFINISHED } from './episode-jobs.ts';
+import { type EpisodeRow, jobFor, type Order, queueEpisodes, UNFINISHED } from './episode-jobs.ts';
 import { lockListener } from './listener.ts';
 
-export function generateNow(context: Context, userId: string): Promise<EpisodeRow> {
+/** Queues a show, or with `reading` one piece to be read in full. The two share one allowance. */
+export function generateNow(
+  context: Context,
+  userId: string,
+  reading?: Pick<Order, 'piece' | 'title'>,
+): Promise<EpisodeRow> {
   return context.db.transaction(async (tx) => {
     const listener = await lockListener(tx, userId);
     if (!listener || (await tx.$count(shows, eq(shows.userId, userId))) === 0) {
@@ -22,7 +27,7 @@ export function generateNow(context: Context, userId: string): Promise<EpisodeRo
     const date = localDate(listener.timezone, now);
     await refuseIfBusy(tx, userId);
     await refuseIfUsedUp(tx, userId, date, now);
-    const order = { userId, trigger: 'listener', scheduledFor: now, localDate: date } as const;
+    const order = { ...reading, userId, trigger: 'listener', scheduledFor: now, localDate: date } as const;
     const [episode] = await queueEpisodes(context, tx, [order]);
     if (!episode) throw new Error('The episode was not stored.');
     return episode;

@@ -10,6 +10,7 @@ import { type EpisodeRow, isOnDemand } from './episode-jobs.ts';
 import { forgetDeparted } from './erase.ts';
 import { diskFull, Fault, faultOf } from './faults.ts';
 import { makeEpisode } from './make-episode.ts';
+import { makeReading } from './make-reading.ts';
 import type { FollowedFeed, Newsroom } from './newsroom.ts';
 import { fail, putBack } from './outcome.ts';
 import { LATE_LIMIT_MS, LEAD_MS } from './timetable.ts';
@@ -35,6 +36,7 @@ export async function runEpisode(context: Context, newsroom: Newsroom, job: RunJ
     await discardAttempts(context.config, { ...episode, attempt: episode.attempt - 1 }, null);
     refuseIfHopeless(episode, context.clock.now());
     if (await isShortOfRoom(context)) throw diskFull();
+    if (episode.piece) return await makeReading(context, claim, episode.piece, job.signal);
     const freshAfter = laterOf(episode.freshAfter ?? episode.createdAt, before(context.clock.now(), 2 * LEAD_MS));
     followed = await newsroom.refresh(episode.userId, freshAfter);
     await makeEpisode(context, newsroom, { claim, followed, signal: job.signal });

@@ -11,6 +11,7 @@ export function openStudioProcess(settings: StudioSettings): ServerStudio {
   return {
     record: (request, options) => child.call('record', request, options),
     prepare: (request, options) => child.call('prepare', request, options),
+    read: (request, options) => child.call('read', request, options),
     downloadModels: () => child.call('downloadModels'),
     forget: (scope) => child.call('forget', scope),
     sweep: (cutoff) => child.call('sweep', cutoff),

@@ -1,4 +1,5 @@
 import type { Chapter, NoteItem, TranscriptLine } from '@daybrief/contract';
+import type { Reading, ReadingRequest } from '../in-full/index.ts';
 import type { Cast, Item, Preferences, Scope, ToldStory } from '../types.ts';
 
 /** All that one episode depends on. It survives structured cloning, so it can cross to a child process. */
@@ -79,6 +80,8 @@ export interface Studio {
   script(request: EpisodeRequest, options?: EpisodeOptions): Promise<Episode>;
   /** Writes and voices what `record` is likely to need, so that it later only has to assemble. */
   prepare(request: EpisodeRequest, options?: EpisodeOptions): Promise<void>;
+  /** One article or newsletter, word for word. */
+  read(request: ReadingRequest, options?: EpisodeOptions): Promise<Reading>;
   /** Fetches every model, the language model included. */
   downloadModels(): Promise<void>;
   forget(scope: Scope): Promise<void>;

@@ -1,0 +1,2 @@
+export { wishesIn } from './feedback.ts';
+export { subjectsOf } from './headline.ts';
