@@ -4,6 +4,7 @@ export * from './api.ts';
 export * from './episodes.ts';
 export * from './errors.ts';
 export * from './fields.ts';
+export * from './mail.ts';
 export * from './moving-in.ts';
 export * from './plans.ts';
 export * from './show.ts';

@@ -22,7 +22,11 @@ export const article = (input: string) =>
       : readArticle(await readInputFile(input), {}),
   );
 
-export const mail = (file: string) => print(file, async () => readMail(await readInputFile(file)));
+export const mail = (file: string) =>
+  print(file, async () => {
+    const { paragraphs: _, others, ...read } = await readMail(await readInputFile(file));
+    return { ...read, alsoAttached: others.map(({ subject }) => subject) };
+  });
 
 export async function speech(text: string): Promise<void> {
   const { loadPronunciations, spokenForm } = await import('@daybrief/studio/speech/spoken');

@@ -1,7 +1,6 @@
 import { decodeDocument, type Provenance } from '../decode.ts';
 import { ReadError } from '../error.ts';
 import type { Fetcher } from '../fetch/fetcher.ts';
-import { MAX_MARKUP_LENGTH } from '../limits.ts';
 import { cleanText } from '../text/clean.ts';
 import { htmlToBlocks } from '../text/html.ts';
 import { titleFromText } from '../text/title.ts';
@@ -55,6 +54,6 @@ export async function fetchArticle(
 
 /** All that a visitor without scripts would see, furniture included. */
 function shownText(html: string): string {
-  const blocks = htmlToBlocks(html.slice(0, MAX_MARKUP_LENGTH).replace(/<\/?noscript>/gi, ''));
+  const blocks = htmlToBlocks(html.replace(/<\/?noscript>/gi, ''));
   return blocks.map((block) => block.text).join('\n');
 }

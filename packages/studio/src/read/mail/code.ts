@@ -1,4 +1,6 @@
+import { splitSentences } from '../../english/sentences.ts';
 import { anyOf } from '../text/tidy.ts';
+import { isReport } from './report.ts';
 
 const SHAPES = [
   /\d{3}[ -]\d{3}(?:[ -]\d{3})?|\d{4}[ -]\d{4}|\d\d(?: \d\d){2,3}|\d(?: \d){3,7}/,
@@ -44,6 +46,16 @@ const NAMED_KIND = new RegExp(`${KIND} ${CODE}|(?:verify|confirm) your (?:e-?mai
 const OTHER_NUMBER =
   /\b(?:order|invoice|issue|reference|ticket|account|member|customer)(?: (?:number|no\.?|id))?(?: is|:)?\s#?$/i;
 
+const BARE_PURPOSE =
+  /(?<!\b(?:can|cannot|not|will|would) )\b(?:verify|confirm|activate|validate)\b|\b(?:verification|confirmation|activation)\b/i;
+/** Two digits at least, and no year, ordinal or time of day. */
+const UNNAMED_SHAPE = /^(?!(?:19|20)\d\d$|\d+[a-z]{1,2}$|\d{3}-\d{4}$)(?=(?:.*\d){2})/;
+const COUNTS_NOTHING =
+  /^\W*$|^[\s"”)*]*(?:[,;:(–—-]|(?:on|in|into|to|at|as|is|and|or|when|where|within|before|for|if|there|here|now|below|back|so)\b)/i;
+/** Before a telephone number, a place or an amount. */
+const OTHER_LABEL =
+  /\b(?:call|phone|tel|fax|suite|o\.? box|of|than|about|by|since|until|at|from|near|or|(?<!(?:type|put|key|fill) )in)\W+$|(?:[#©]|, (?!is)[a-z]{2})\s?$/i;
+
 /** The code that a message hands its reader, without spaces or hyphens. */
 export function findCode(subject: string, lines: string[]): string | null {
   // Some senders draw each digit in a box of its own.
@@ -63,8 +75,31 @@ export function findCode(subject: string, lines: string[]): string | null {
     ),
   }));
   const [best] = candidates.filter(({ weight }) => weight > 0).sort((a, b) => b.weight - a.weight);
-  return best?.written.replace(/[ -]/g, '') ?? null;
+  return best ? compact(best.written) : null;
 }
+
+/**
+ * In a message that is not news: a number that counts nothing, alongside "verify" or "confirm". Where a link
+ * already confirms, the two must share a sentence.
+ */
+export function findUnnamedCode(subject: string, body: string, hasLink: boolean): string | null {
+  const sentences = [subject, ...splitSentences(body)];
+  const hasPurpose = (sentence = '') => BARE_PURPOSE.test(sentence);
+  if (OFFER.test(body)) return null;
+  for (const [index, sentence] of sentences.entries()) {
+    const around = hasLink ? [sentence] : [subject, ...sentences.slice(Math.max(0, index - 1), index + 2)];
+    if (!around.some(hasPurpose) || isReport(sentence) || OTHER_KIND_OF_CODE.test(sentence)) continue;
+    for (const { 0: written, index: at } of sentence.matchAll(CANDIDATE)) {
+      const before = sentence.slice(0, at);
+      const isLabelled = OTHER_NUMBER.test(before) || OTHER_LABEL.test(before);
+      const countsNothing = COUNTS_NOTHING.test(sentence.slice(at + written.length));
+      if (UNNAMED_SHAPE.test(written) && countsNothing && !isLabelled) return compact(written);
+    }
+  }
+  return null;
+}
+
+const compact = (written: string) => written.replace(/[ -]/g, '');
 
 function weigh(written: string, before: string, after: string): number {
   const sentence = `${/[^.!?\n]*\n?$/.exec(before)?.[0]}${/^[^.!?\n]*/.exec(after)?.[0]}`;

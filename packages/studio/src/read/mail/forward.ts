@@ -1,4 +1,5 @@
 import type { Block } from '../text/block.ts';
+import { withoutGatewayTags } from './gateway.ts';
 
 /** A message, or the one found inside a forward. */
 export interface Message {
@@ -51,7 +52,7 @@ function findForwarded({ subject, blocks }: Message): Message | null {
       const innerSubject = fields.find(({ name }) => SUBJECT.test(name))?.value;
       return {
         ...readSender(from),
-        subject: innerSubject ?? subject.replace(FORWARD_PREFIX, ''),
+        subject: withoutGatewayTags(innerSubject ?? subject.replace(FORWARD_PREFIX, '')),
         blocks: blocks.slice(end),
       };
     }

@@ -1,6 +1,8 @@
+import { splitSentences } from '../../english/sentences.ts';
 import { webAddress } from '../fetch/address.ts';
 import type { Block } from '../text/block.ts';
 import { anyOf } from '../text/tidy.ts';
+import { isReport } from './report.ts';
 
 /** A request to the reader, which news of someone confirming something is not. */
 const REQUEST = anyOf([
@@ -11,8 +13,10 @@ const REQUEST = anyOf([
   /(?:link|button|click|tap)[^.!?\n]{0,40} to (?:confirm|verify|(?:sign|log) in)|^\W*(?:(?:sign|log) in to |(?:please )?(?:confirm|verify)\W{0,3}(?:\n|$))/,
 ]);
 
+const CONFIRM_WORD =
+  /(?<!\b(?:can|cannot|not|will|would|how to) )\b(?:confirm|verify|activate|validate|opt[ -]in)\b|^yes\b.{0,40}$|\b(?:sign me up|subscribe me|count me in)\b/i;
 const ACTION =
-  /\b(?:confirm|verify|activate|validate|(?:sign|log)(?: me)?[ -]?in|^subscribe to|subscribe me|sign me up|^yes\b|complete|finish)/i;
+  /\b(?:confirm|verify|activate|validate|(?:sign|log)(?: me)?[ -]?in|^subscribe to|subscribe me|sign me up|count me in|opt[ -]in|^yes\b|complete|finish)/i;
 const ACTION_ADDRESS = /confirm|verif|activat|opt-?in|magic|token=|\/vf-/i;
 const OTHER_ACTION =
   /unsubscribe|opt[ -]?out|preferences|cancel|not (?:you|me)|didn['’]t|in (?:your )?browser|^(?:(?:get|more|need|contact) )?(?:privacy|terms|support|help|report)\b/i;
@@ -21,6 +25,11 @@ const MAX_LINKS_PER_BLOCK = 10;
 
 export function asksForConfirmation(text: string): boolean {
   return REQUEST.test(text.replace(/\b(?:how|why|when) (?:to|you \w+) \w+/gi, ''));
+}
+
+/** Whether the reader is told, or a button says, to confirm something. "We can confirm that…" is news. */
+export function hasConfirmWord(body: string): boolean {
+  return splitSentences(body).some((sentence) => CONFIRM_WORD.test(sentence) && !isReport(sentence));
 }
 
 /** The link that confirms or signs in. Senders wrap links in redirects, so their words count above their address. */
@@ -42,7 +51,7 @@ export function findConfirmLink(blocks: Block[]): string | null {
   return best?.address ?? null;
 }
 
-/** In a message whose subject asks for confirmation, the one link that does nothing else. */
+/** In a message that asks for confirmation, the one link that does nothing else. */
 export function findOnlyLink(blocks: Block[]): string | null {
   const links = blocks.flatMap((block) => block.links.filter(({ text }) => !OTHER_ACTION.test(text || block.text)));
   const addresses = new Set(links.map(({ href }) => webAddress(href)).filter(Boolean));

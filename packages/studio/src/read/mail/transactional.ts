@@ -1,11 +1,14 @@
 import type { Email } from 'postal-mime';
 import { anyOf } from '../text/tidy.ts';
+import { readsAsNews } from './report.ts';
 
 /** An issue of a newsletter may borrow any of these subjects, but runs longer. */
 const MAX_NOTICE_LENGTH = 3000;
+/** Less than this is no issue of anything. */
+const MAX_BARE_LENGTH = 100;
 
 const PURCHASE_SUBJECT = anyOf([
-  /\byour (?:[\w.'’&-]+ ){0,4}(?:order|receipt|invoice|payment|purchase|refund|booking|reservation|shipment|package|parcel|itinerary|statement)\b(?! of)/,
+  /(?:^\W*|[:|!–—-] |\b(?:for|about|of|is|re|on|received|got) )your (?:[\w.'’&-]+ ){0,4}(?:order|receipt|invoice|payment|purchase|refund|booking|reservation|shipment|package|parcel|itinerary|statement)\b(?! of)/,
   /(?:^|: )\W*(?:order|booking|reservation|payment|shipping|purchase|flight) (?:confirm|receipt|received|failed|declined|successful|#|no\b|\d)|^\W*(?:receipt|invoice)(?: (?:for|from|#|\d)|$)/,
 ]);
 
@@ -17,21 +20,27 @@ const ACCOUNT_SUBJECT = anyOf([
 ]);
 
 const NOTICE_BODY = anyOf([
-  /your (?:\w+ )?(?:subscription|membership) (?:is (?:now )?(?:confirmed|active)|has been|will (?:auto\w* )?(?:renew|expire|end))|your (?:order|payment) (?:#|number|has|was|of)/,
+  /your (?:\w+ )?(?:subscription|membership) (?:is (?:now )?(?:confirmed|active)|has been|will (?:auto\w* )?(?:renew|expire|end))|your (?:order|payment) (?:#|number|(?:has been|was) (?:received|processed|declined|confirmed|placed|successful)|has shipped)/,
   /(?:card|visa|mastercard) ending(?: in)? \d{4}|amount (?:paid|due|charged):? [$€£]|reset your password:|request to reset your password/,
 ]);
-const WELCOME_BODY =
-  /for (?:subscribing|signing up|joining)|you(?:['’]re| are|['’]ll| will)(?: now)? (?:subscribed|receive|get|start)|your (?:subscription|account|inbox)/i;
+/** What a business says of its own dealings with the reader. Alone it proves nothing. */
+const DEALINGS = anyOf([
+  /thanks?(?: you)? for (?:your|subscribing|signing|joining|shopping|choosing|booking)|\b(?:sub)?total\b:? ?\n?[$€£\d]|\b(?:order|invoice|receipt|booking|tracking|confirmation) (?:#|\d{4}|number|no\b|id\b|code)/,
+  /you(?:['’]re| are|['’]ll| will|['’]ve| have)(?: now| been)? (?:(?:un)?subscribed|charged|billed|receive|get|start)|you paid|we(?:['’]ve| have)? (?:received|charged|noticed|detected|updated|shipped|processed)/,
+  /your (?:\w+ )?(?:order|parcel|package|booking|subscription|membership|trial|inbox)|(?:if this|if it) (?:was|wasn['’]t)(?: not)? you|if you did(?: not|n['’]t)|our (?:terms|privacy)/,
+]);
 
 export function isPurchase(subject: string): boolean {
   return PURCHASE_SUBJECT.test(subject);
 }
 
-/** A receipt, a welcome note or a notice about an account. */
+/** A receipt, a welcome note or a notice about an account. A subject never decides alone: headlines borrow them all. */
 export function isAccountNotice(subject: string, body: string): boolean {
-  if (body.length > MAX_NOTICE_LENGTH) return false;
-  if (/^\W*welcome\b/i.test(subject) && WELCOME_BODY.test(body)) return true;
-  return isPurchase(subject) || ACCOUNT_SUBJECT.test(subject) || NOTICE_BODY.test(body.slice(0, 600));
+  if (body.length > MAX_NOTICE_LENGTH || readsAsNews(body)) return false;
+  if (NOTICE_BODY.test(body.slice(0, 600))) return true;
+  if (/^\W*welcome\b/i.test(subject)) return DEALINGS.test(body);
+  const soundsLikeOne = isPurchase(subject) || ACCOUNT_SUBJECT.test(subject);
+  return soundsLikeOne && (body.length < MAX_BARE_LENGTH || DEALINGS.test(body));
 }
 
 /** A bounce or an out-of-office reply. */

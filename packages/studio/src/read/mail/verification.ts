@@ -1,6 +1,7 @@
 import type { Block } from '../text/block.ts';
-import { findCode } from './code.ts';
-import { asksForConfirmation, findConfirmLink, findOnlyLink } from './link.ts';
+import { findCode, findUnnamedCode } from './code.ts';
+import { asksForConfirmation, findConfirmLink, findOnlyLink, hasConfirmWord } from './link.ts';
+import { readsAsNews } from './report.ts';
 
 export interface Verification {
   code: string | null;
@@ -16,20 +17,20 @@ const MAX_BLOCKS = 150;
 const CODE_SUBJECT =
   /\byour\b.*\b(?:code|pin|passcode)\b|^\W*(?:\w+ )?(?:verification|confirmation|log-?in|sign[ -]in) code/i;
 
-/** `withoutFooter` only measures the message: a code or link may stand anywhere in `allBlocks`. */
-export function findVerification(subject: string, allBlocks: Block[], withoutFooter: Block[]): Verification {
+/** `body` is the message without its footer. A code or link that is named as one may stand anywhere in `allBlocks`. */
+export function findVerification(subject: string, allBlocks: Block[], body: string): Verification {
   const isAnnounced = asksForConfirmation(subject);
   const maxLength = isAnnounced || CODE_SUBJECT.test(subject) ? MAX_LENGTH : MAX_UNANNOUNCED_LENGTH;
-  if (toLines(withoutFooter).join('').length > maxLength) return NO_VERIFICATION;
+  if (body.length > maxLength) return NO_VERIFICATION;
 
   const blocks = allBlocks.slice(0, MAX_BLOCKS);
-  const lines = toLines(blocks);
-  const code = findCode(subject, lines);
-  const isRequest = code !== null || isAnnounced || asksForConfirmation(lines.join('\n'));
-  if (!isRequest) return NO_VERIFICATION;
-  return { code, confirmLink: findConfirmLink(blocks) ?? (isAnnounced && !code ? findOnlyLink(blocks) : null) };
-}
-
-function toLines(blocks: Block[]): string[] {
-  return blocks.map((block) => block.text.replace(/https?:\/\/\S+/g, '…').slice(0, MAX_LENGTH + 1));
+  const lines = blocks.map((block) => block.text.replace(/https?:\/\/\S+/g, '…').slice(0, MAX_LENGTH + 1));
+  // Senders word these in endless ways, so in what is plainly not news the word "confirm" is enough.
+  const isNews = readsAsNews(body);
+  const isPlainRequest = !isNews && hasConfirmWord(body);
+  const named = findCode(subject, lines);
+  const isRequest = named !== null || isAnnounced || isPlainRequest || asksForConfirmation(lines.join('\n'));
+  const link = isRequest ? findConfirmLink(blocks) : null;
+  const code = named ?? (isNews ? null : findUnnamedCode(subject, body, link !== null));
+  return { code, confirmLink: link ?? ((isAnnounced || isPlainRequest) && !code ? findOnlyLink(blocks) : null) };
 }

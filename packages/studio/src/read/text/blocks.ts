@@ -9,10 +9,10 @@ const ESCAPED_TAG = /&lt;(?:\/(?:p|a|div)&gt;|br ?\/?&gt;|img )/i;
 const PARAGRAPH_TAG = /<(?:p|br|div|li|td)[\s/>]/i;
 
 /** Reads an item's body, which feeds give as HTML, as HTML escaped twice or as plain text, and seldom label truly. */
-export function toBlocks(written: string): Block[] {
-  const body = written.slice(0, MAX_MARKUP_LENGTH);
+export function toBlocks(body: string): Block[] {
   if (!TAG.test(body)) {
-    return ESCAPED_TAG.test(body) ? htmlToBlocks(decodeHTML(body)) : plainToBlocks(decodeHTML(body));
+    if (ESCAPED_TAG.test(body)) return htmlToBlocks(decodeHTML(body));
+    return plainToBlocks(decodeHTML(body.slice(0, MAX_MARKUP_LENGTH)));
   }
   return htmlToBlocks(PARAGRAPH_TAG.test(body) ? body : body.replace(/\n[ \t\r]*\n/g, '<p>'));
 }

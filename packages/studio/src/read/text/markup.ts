@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { MAX_DEPTH } from '../limits.ts';
+import { MAX_DEPTH, MAX_MARKUP_LENGTH } from '../limits.ts';
 import { type Attributes, isUnseen } from './elements.ts';
 import { InlineRuns } from './inline.ts';
 
@@ -9,23 +9,33 @@ export interface Visitor {
   close(name: string): void;
 }
 
-/** Visits what a reader of the markup would see, in one pass. It stops where nesting becomes absurd. */
+/** A tag costs about as much to read as this many characters. */
+const TAG_LENGTH = 10;
+
+/**
+ * Visits what a reader of the markup would see, in one pass. It stops where nesting or length becomes absurd.
+ * Inline pictures and style sheets add no length, however large they are.
+ */
 export function walkVisible(html: string, reader: Visitor): void {
   const visitor = new InlineRuns(reader);
   let depth = 0;
+  let length = 0;
   let unseenAt = Number.POSITIVE_INFINITY;
 
   const parser = new Parser(
     {
       onopentag(name, attributes) {
         depth += 1;
-        if (depth > MAX_DEPTH) return parser.pause();
+        length += TAG_LENGTH;
+        if (depth > MAX_DEPTH || length > MAX_MARKUP_LENGTH) return parser.pause();
         if (depth > unseenAt) return;
         if (isUnseen(name, attributes)) unseenAt = depth;
         else visitor.open(name, attributes);
       },
       ontext(text) {
-        if (depth < unseenAt) visitor.text(text);
+        if (depth >= unseenAt || length > MAX_MARKUP_LENGTH) return;
+        visitor.text(text.slice(0, MAX_MARKUP_LENGTH - length));
+        length += text.length;
       },
       onclosetag(name) {
         if (depth < unseenAt) visitor.close(name);
