@@ -1,11 +1,17 @@
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { domainToASCII } from 'node:url';
 import type { StudioSettings } from '@daybrief/studio';
 import { z } from 'zod';
 import { appleEnvironment, readAppleSettings } from './accounts/apple/settings.ts';
 
 const path = z.string().transform((name) => resolve(name));
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+/** As it stands in an address: without the final dot that a DNS record gives it. */
+function asMailDomain(name: string): string {
+  return /[/@]/.test(name) ? '' : domainToASCII(name.trim().replace(/\.$/, ''));
+}
 
 function wholeNumber(min: number, max: number) {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -38,7 +44,11 @@ const environmentSchema = z.object({
   WEB_APP_DIR: path.optional(),
   OPERATOR_CONTACT: z.string().optional(),
   ...appleEnvironment,
-  MAIL_DOMAIN: z.string().trim().toLowerCase().optional(),
+  MAIL_DOMAIN: z
+    .string()
+    .transform(asMailDomain)
+    .refine((domain) => /^[\w-]+(\.[\w-]+)*$/.test(domain), 'must be a domain, such as in.example.com')
+    .optional(),
   SMTP_PORT: wholeNumber(0, 65_535).optional(),
   SMTP_CERT_FILE: path.optional(),
   SMTP_KEY_FILE: path.optional(),
@@ -82,7 +92,7 @@ export function readConfig(environment: Record<string, string | undefined>) {
     purchases: env.ALLOW_FREE_PURCHASES ?? apple === undefined,
     webAppDir: env.WEB_APP_DIR,
     operatorContact: env.OPERATOR_CONTACT,
-    mailDomain: env.MAIL_DOMAIN ?? URL.parse(env.PUBLIC_URL ?? '')?.hostname ?? 'localhost',
+    mailDomain: env.MAIL_DOMAIN ?? asMailDomain(URL.parse(env.PUBLIC_URL ?? '')?.hostname ?? 'localhost'),
     smtpPort: env.SMTP_PORT,
     smtpCertFile: env.SMTP_CERT_FILE,
     smtpKeyFile: env.SMTP_KEY_FILE,

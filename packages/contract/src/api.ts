@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { accountSchema, MAX_FEEDBACK_LENGTH, noticeSchema, serverInfoSchema, sessionSchema } from './account.ts';
 import { episodeDetailSchema, episodeSchema, playbackStateSchema, playbackWriteSchema } from './episodes.ts';
 import { id, instant, timeZone, typedText } from './fields.ts';
+import { blockedSenderSchema, messageDetailSchema, messageSchema } from './mail.ts';
 import {
   foundFeedSchema,
   importBatchSchema,
@@ -131,7 +132,25 @@ export const API = {
     reply: z.object({ url: z.string(), title: z.string() }),
   },
   deleteSharedItem: { method: 'DELETE', path: '/shared-items/:id', params: byId },
+
   listInboundCodes: { method: 'GET', path: '/inbound-codes', reply: z.array(inboundCodeSchema) },
+  /** All that came to the listener's alias, newest first. */
+  listMessages: { method: 'GET', path: '/mail', reply: z.array(messageSchema) },
+  getMessage: { method: 'GET', path: '/mail/:id', params: byId, reply: messageDetailSchema },
+  updateMessage: {
+    method: 'PATCH',
+    path: '/mail/:id',
+    params: byId,
+    body: z.object({ inNextShow: z.boolean() }),
+    reply: messageDetailSchema,
+  },
+  deleteMessage: { method: 'DELETE', path: '/mail/:id', params: byId },
+  deleteSetAsideMessages: { method: 'DELETE', path: '/mail/set-aside' },
+  blockSender: { method: 'POST', path: '/mail/:id/block', params: byId, reply: messageDetailSchema },
+  listBlockedSenders: { method: 'GET', path: '/blocked-senders', reply: z.array(blockedSenderSchema) },
+  unblockSender: { method: 'DELETE', path: '/blocked-senders/:id', params: byId },
+  /** The old alias is refused from then on. */
+  changeAlias: { method: 'POST', path: '/alias/regenerate', reply: z.object({ emailAlias: z.string() }) },
 
   /** Newest first. `before` is the id of the last episode of the previous page. */
   listEpisodes: {

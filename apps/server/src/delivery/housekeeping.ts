@@ -6,14 +6,14 @@ import { before, DAY, WEEK } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { chunksOf, inBatches } from '../database/batches.ts';
 import { episodes } from '../episodes/tables.ts';
-import { inboundEmails } from '../mail/tables.ts';
+import { eraseExpiredCodes } from '../mail/codes.ts';
 import { notices } from '../notices/tables.ts';
 import { feedItems, sharedItems } from '../sources/tables.ts';
 import { audioPath, episodeIdIn } from './audio.ts';
 import { UNFINISHED } from './episode-jobs.ts';
-import { dropOverdueItems } from './waiting-items.ts';
+import { setOverdueItemsAside } from './waiting-items.ts';
 
-/** How long notices, and shared articles and mail that were told, are kept. */
+/** How long notices, and shared articles that were told, are kept. */
 const RECORDS_MS = 4 * WEEK;
 
 /** Deletes the rows whose time is up. */
@@ -21,11 +21,8 @@ export async function tidy(context: Context): Promise<void> {
   const { db, clock } = context;
   const now = clock.now();
   const longAgo = before(now, RECORDS_MS);
-  await db.transaction((tx) => dropOverdueItems(tx, now));
-  await db.delete(inboundEmails).where(lt(inboundEmails.expiresAt, now));
-  await db
-    .delete(inboundEmails)
-    .where(and(isNotNull(inboundEmails.consumedByEpisodeId), lt(inboundEmails.receivedAt, longAgo)));
+  await setOverdueItemsAside(db, now);
+  await eraseExpiredCodes(db, now);
   await db
     .delete(sharedItems)
     .where(and(isNotNull(sharedItems.consumedByEpisodeId), lt(sharedItems.sharedAt, longAgo)));

@@ -1,14 +1,16 @@
 import type { Episode, Item } from '@daybrief/studio';
-import { and, eq, gt, inArray, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lt, ne, type SQL } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
 import { before, WEEK } from '../clock.ts';
 import type { Database, Transaction } from '../database/database.ts';
+import { isWaitingMail, setAside, told } from '../mail/status.ts';
 import { inboundEmails } from '../mail/tables.ts';
 import { addNotice } from '../notices/notices.ts';
 import { sharedItems } from '../sources/tables.ts';
+import { lockListener } from './listener.ts';
 import { listenerScope } from './scopes.ts';
 
-const isWaitingShare = isNull(sharedItems.consumedByEpisodeId);
-const isWaitingMail = and(isNull(inboundEmails.consumedByEpisodeId), eq(inboundEmails.isVerification, false));
+const isWaitingShare = and(isNull(sharedItems.consumedByEpisodeId), isNull(sharedItems.setAsideAt));
 
 /** The shared articles, then the newsletters, that no episode has told yet. */
 export async function waitingItems(db: Database, userId: string): Promise<Item[]> {
@@ -18,8 +20,9 @@ export async function waitingItems(db: Database, userId: string): Promise<Item[]
     .from(sharedItems)
     .where(and(eq(sharedItems.userId, userId), isWaitingShare))
     .orderBy(sharedItems.sharedAt);
+  const { id, subject, bodyText, sender, receivedAt } = inboundEmails;
   const mail = await db
-    .select()
+    .select({ id, subject, bodyText, sender, receivedAt })
     .from(inboundEmails)
     .where(and(eq(inboundEmails.userId, userId), isWaitingMail))
     .orderBy(inboundEmails.receivedAt);
@@ -46,42 +49,60 @@ export async function waitingItems(db: Database, userId: string): Promise<Item[]
 export async function getsNewsletters(db: Database, userId: string, now: Date): Promise<boolean> {
   const isRecentNewsletter = and(
     eq(inboundEmails.userId, userId),
-    eq(inboundEmails.isVerification, false),
+    ne(inboundEmails.status, 'code'),
     gt(inboundEmails.receivedAt, before(now, 4 * WEEK)),
   );
   return (await db.$count(inboundEmails, isRecentNewsletter)) > 0;
 }
 
-/** Consumes what the episode told, and drops what can never be read. The rest waits for the next episode. */
+/** Marks what the episode told, and sets aside what can never be read. The rest waits for the next episode. */
 export async function settleItems(tx: Transaction, episodeId: string, offered: Item[], made: Episode, now: Date) {
-  const told = offered.filter((item) => item.kind !== 'feed' && made.toldItemIds.includes(item.id)).map(({ id }) => id);
-  if (told.length > 0) {
-    await tx.update(sharedItems).set({ consumedByEpisodeId: episodeId }).where(inArray(sharedItems.id, told));
-    await tx.update(inboundEmails).set({ consumedByEpisodeId: episodeId }).where(inArray(inboundEmails.id, told));
+  const ownIds = new Set(offered.filter((item) => item.kind !== 'feed').map(({ id }) => id));
+  const toldIds = made.toldItemIds.filter((id) => ownIds.has(id));
+  if (toldIds.length > 0) {
+    // What was set aside during the run has been told all the same.
+    const consumed = { consumedByEpisodeId: episodeId, setAsideAt: null, setAsideReason: null };
+    await tx.update(sharedItems).set(consumed).where(inArray(sharedItems.id, toldIds));
+    await tx.update(inboundEmails).set(told(episodeId, now)).where(inArray(inboundEmails.id, toldIds));
   }
   for (const { itemId, reason, passing } of made.unreadable) {
-    if (!passing)
-      await drop(tx, { shared: eq(sharedItems.id, itemId), mail: eq(inboundEmails.id, itemId) }, reason, now);
+    if (passing || !ownIds.has(itemId)) continue;
+    await setItemsAside(tx, { shared: eq(sharedItems.id, itemId), mail: eq(inboundEmails.id, itemId) }, reason, now);
   }
 }
 
-export function dropOverdueItems(tx: Transaction, now: Date): Promise<void> {
+export async function setOverdueItemsAside(db: Database, now: Date): Promise<void> {
   const weekAgo = before(now, WEEK);
-  const overdue = { shared: lt(sharedItems.sharedAt, weekAgo), mail: lt(inboundEmails.receivedAt, weekAgo) };
-  return drop(tx, overdue, 'It waited a week without being told.', now);
+  const [oldShare, oldMail] = [lt(sharedItems.sharedAt, weekAgo), lt(inboundEmails.statusAt, weekAgo)];
+  const listeners = await union(
+    db.select({ userId: sharedItems.userId }).from(sharedItems).where(and(isWaitingShare, oldShare)),
+    db.select({ userId: inboundEmails.userId }).from(inboundEmails).where(and(isWaitingMail, oldMail)),
+  );
+  for (const { userId } of listeners) {
+    const shared = and(oldShare, eq(sharedItems.userId, userId));
+    const mail = and(oldMail, eq(inboundEmails.userId, userId));
+    await db.transaction(async (tx) => {
+      await lockListener(tx, userId);
+      await setItemsAside(tx, { shared, mail }, 'It waited a week without being told.', now);
+    });
+  }
 }
 
-async function drop(tx: Transaction, which: { shared: SQL; mail: SQL }, reason: string, now: Date): Promise<void> {
+/** The items are one listener's, who gets one notice for them all. */
+async function setItemsAside(tx: Transaction, which: { shared?: SQL; mail?: SQL }, reason: string, now: Date) {
   const shared = await tx
-    .delete(sharedItems)
+    .update(sharedItems)
+    .set({ setAsideAt: now, setAsideReason: reason })
     .where(and(isWaitingShare, which.shared))
     .returning({ userId: sharedItems.userId, title: sharedItems.title });
   const mail = await tx
-    .delete(inboundEmails)
+    .update(inboundEmails)
+    .set(setAside(reason, now))
     .where(and(isWaitingMail, which.mail))
     .returning({ userId: inboundEmails.userId, title: inboundEmails.subject });
-  for (const { userId, title } of [...shared, ...mail]) {
-    const message = `“${title}” was left out of your show. ${reason}`;
-    await addNotice(tx, { userId, kind: 'item_dropped', message, createdAt: now });
-  }
+  const [first, ...others] = [...shared, ...mail];
+  if (!first) return;
+  const alike = others.length > 0 ? ` So did ${others.length} more.` : '';
+  const message = `“${first.title}” was set aside. ${reason}${alike}`;
+  await addNotice(tx, { userId: first.userId, kind: 'item_dropped', message, createdAt: now });
 }

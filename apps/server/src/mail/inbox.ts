@@ -1,69 +1,65 @@
 import { hash } from 'node:crypto';
 import type { Mail } from '@daybrief/studio/read';
-import { and, eq, isNull, lte } from 'drizzle-orm';
-import { users } from '../accounts/tables.ts';
+import { and, eq } from 'drizzle-orm';
 import { after, DAY } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { lockListener } from '../delivery/listener.ts';
 import { addNotice } from '../notices/notices.ts';
+import { BLOCKED, isBlocked } from './blocking.ts';
+import { eraseExpiredCodes } from './codes.ts';
+import { makeRoom, makeRoomInQueue } from './room.ts';
+import { setAside, waiting } from './status.ts';
 import { inboundEmails } from './tables.ts';
 
-/** Codes and newsletters are counted apart, so that a backlog of newsletters never keeps a code out. */
-export const MAX_WAITING = 50;
 /** Several times what the longest show could tell. */
 const MAX_TEXT_LENGTH = 100_000;
+export const NOTHING_TO_TELL = 'It holds nothing that can be read on air.';
 
-/** The id of the listener whose alias this is, in any case and with any "+tag". */
-export async function findListener({ db, config }: Context, address: string): Promise<string | undefined> {
-  const [, alias, domain] = /^([\w.-]+)(?:\+[^@]*)?@(.+)$/.exec(address.toLowerCase()) ?? [];
-  if (!alias || domain !== config.mailDomain) return undefined;
-  const [listener] = await db.select({ id: users.id }).from(users).where(eq(users.alias, alias));
-  return listener?.id;
-}
+/** With `refusal`, only the fact that a message came and was sent back. */
+export type Arrival = Mail & { refusal?: string };
 
-/** Keeps a message for a listener, once however often it comes. False if their inbox is full. */
-export function storeMail({ db, clock }: Context, userId: string, mail: Mail): Promise<boolean> {
-  const { isVerification, code, confirmLink, senderName: sender, subject } = mail;
-  const fingerprint = hash('sha256', JSON.stringify([mail.sender, subject, code, confirmLink, mail.text]), 'base64url');
+/** Keeps a message for a listener, once however often it comes. False if their list is full. */
+export function storeMail({ db, clock }: Context, userId: string, mail: Arrival): Promise<boolean> {
+  const { senderName: sender, subject, paragraphs } = mail;
+  const fingerprint = hash('sha256', JSON.stringify([mail.sender, subject, paragraphs, mail.refusal]), 'base64url');
+  const from = { userId, sender, senderAddress: mail.sender || null };
   const now = clock.now();
-  const isTheirs = eq(inboundEmails.userId, userId);
 
   return db.transaction(async (tx) => {
     // The account was deleted while the message came in.
     if (!(await lockListener(tx, userId))) return true;
 
-    await tx.delete(inboundEmails).where(and(isTheirs, lte(inboundEmails.expiresAt, now)));
-    if ((await tx.$count(inboundEmails, and(isTheirs, eq(inboundEmails.fingerprint, fingerprint)))) > 0) return true;
+    await eraseExpiredCodes(tx, now, userId);
+    const isCopy = and(eq(inboundEmails.userId, userId), eq(inboundEmails.fingerprint, fingerprint));
+    if ((await tx.$count(inboundEmails, isCopy)) > 0) return true;
 
-    const isWaiting = and(
-      isTheirs,
-      isNull(inboundEmails.consumedByEpisodeId),
-      eq(inboundEmails.isVerification, isVerification),
-    );
-    if ((await tx.$count(inboundEmails, isWaiting)) >= MAX_WAITING) return false;
+    const fate = (await isBlocked(tx, from)) ? setAside(BLOCKED, now) : fateOf(mail, now);
+    if (!(await makeRoom(tx, userId, fate.status === 'code', now))) return false;
+    if (fate.status === 'waiting') await makeRoomInQueue(tx, userId, now);
 
     await tx.insert(inboundEmails).values({
-      userId,
+      ...from,
+      ...fate,
+      ...(mail.isVerification && { code: mail.code, confirmLink: mail.confirmLink, expiresAt: after(now, DAY) }),
       fingerprint,
-      sender,
       subject: subject || `A message from ${sender}`,
-      bodyText: isVerification ? '' : withinLimit(mail.text),
+      bodyText: withinLimit(mail.text),
+      paragraphs,
       receivedAt: now,
-      isVerification,
-      code,
-      confirmLink,
-      expiresAt: isVerification ? after(now, DAY) : null,
     });
-    if (isVerification) {
-      await addNotice(tx, {
-        userId,
-        kind: 'code_received',
-        message: `Your code from ${sender} is ready.`,
-        createdAt: now,
-      });
+    if (fate.status === 'code') {
+      const message = `Your ${mail.code ? 'code' : 'confirmation link'} from ${sender} is ready.`;
+      await addNotice(tx, { userId, kind: 'code_received', message, createdAt: now });
     }
     return true;
   });
+}
+
+function fateOf({ refusal, isVerification, isTransactional, text }: Arrival, now: Date) {
+  if (refusal) return setAside(`It was sent back. ${refusal}`, now);
+  if (isVerification) return { status: 'code', statusAt: now } as const;
+  if (isTransactional) return setAside('It looks like a receipt, an account notice or an automatic reply.', now);
+  return text === '' ? setAside(NOTHING_TO_TELL, now) : waiting(now);
 }
 
 function withinLimit(text: string): string {

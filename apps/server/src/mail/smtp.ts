@@ -42,8 +42,8 @@ export async function startMailListener(context: Context): Promise<MailListener>
     closeTimeout: 5000,
     onRcptTo: ({ address }, _session, done) => answer(checkRecipient(context, address), done),
     onData(data, { envelope }, done) {
-      const recipients = envelope.rcptTo.map(({ address }) => address);
-      answer(receive(context, recipients, data), done);
+      const from = envelope.mailFrom ? envelope.mailFrom.address : '';
+      answer(receive(context, { from, to: envelope.rcptTo.map(({ address }) => address) }, data), done);
     },
   });
   server.on('error', ({ code }: NodeJS.ErrnoException) => log.debug({ code }, 'a mail connection failed'));

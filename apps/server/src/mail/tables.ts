@@ -1,4 +1,5 @@
-import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import type { Message, Paragraph } from '@daybrief/contract';
+import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { ownedBy } from '../accounts/tables.ts';
 import { instant } from '../database/columns.ts';
 import { episodes } from '../episodes/tables.ts';
@@ -12,15 +13,34 @@ export const inboundEmails = pgTable(
     fingerprint: text(),
     /** The name of the sender; of a forward, the original sender. */
     sender: text().notNull(),
+    senderAddress: text(),
     subject: text().notNull(),
+    /** What a show may tell. */
     bodyText: text().notNull(),
+    /** The whole message with its links. Without it, the listener reads `bodyText`. */
+    paragraphs: jsonb().$type<Paragraph[]>(),
     receivedAt: instant().notNull(),
-    isVerification: boolean().notNull(),
+    status: text().$type<Message['status']>().notNull(),
+    /** Since when it has had that status. */
+    statusAt: instant().notNull(),
+    reason: text(),
     code: text(),
     confirmLink: text(),
-    /** When a verification is deleted. */
+    /** When the code and the link are erased. */
     expiresAt: instant(),
-    consumedByEpisodeId: uuid().references(() => episodes.id, { onDelete: 'cascade' }),
+    consumedByEpisodeId: uuid().references(() => episodes.id, { onDelete: 'set null' }),
   },
   (table) => [unique().on(table.userId, table.fingerprint), index().on(table.consumedByEpisodeId)],
+);
+
+export const blockedSenders = pgTable(
+  'blocked_senders',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: ownedBy(),
+    /** In lower case. Of a sender whose address is not known, the name. */
+    address: text().notNull(),
+    name: text().notNull(),
+  },
+  (table) => [unique().on(table.userId, table.address)],
 );

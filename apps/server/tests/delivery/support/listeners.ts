@@ -86,7 +86,8 @@ export class Listener {
       subject: title,
       bodyText: sentences.join('\n\n'),
       receivedAt: this.#context.clock.now(),
-      isVerification: Boolean(verification),
+      status: verification ? 'code' : 'waiting',
+      statusAt: this.#context.clock.now(),
       ...verification,
     });
   }
