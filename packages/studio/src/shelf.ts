@@ -1,8 +1,13 @@
 import { createHash } from 'node:crypto';
 import { readdir, readFile, rm, stat, utimes } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
+import { crc32 } from 'node:zlib';
 import { ifMissing, waitForLock, writeWhole } from './system/index.ts';
 import type { Scope } from './types.ts';
+
+/** A worker that has held a lock this long may be frozen, and doing the work twice is better than waiting for ever. */
+const LOCK_PATIENCE_MS = 3 * 60_000;
+const CHECKSUM_BYTES = 4;
 
 /** Where a piece of work is kept. `key` is any JSON that decides its content, versions included. */
 export interface Slot {
@@ -20,13 +25,14 @@ export class Shelf {
     this.#folder = folder;
   }
 
+  /** An entry that is damaged in any way counts as missing, and so is made again. */
   async find(slot: Slot): Promise<Buffer | undefined> {
     const path = this.#pathOf(slot);
-    const bytes = await readFile(path).catch(ifMissing);
-    if (bytes) {
-      const now = new Date();
-      await utimes(path, now, now).catch(ifMissing);
-    }
+    const stored = await readFile(path).catch(() => undefined);
+    const bytes = stored?.subarray(CHECKSUM_BYTES);
+    if (!bytes || !stored?.subarray(0, CHECKSUM_BYTES).equals(checksumOf(path, bytes))) return undefined;
+    const now = new Date();
+    await utimes(path, now, now).catch(ifMissing);
     return bytes;
   }
 
@@ -63,11 +69,16 @@ export class Shelf {
   /** The system frees the lock of a killed process, so nobody waits for work that will never come. */
   async #makeLocked(slot: Slot, make: () => Promise<Uint8Array>): Promise<Buffer> {
     const path = this.#pathOf(slot);
-    await using _lock = await waitForLock(path);
+    await using _lock = await waitForLock(path, AbortSignal.timeout(LOCK_PATIENCE_MS)).catch((error) => {
+      if (error.name !== 'AbortError') throw error;
+      return undefined;
+    });
     const found = await this.find(slot);
     if (found) return found;
     const bytes = Buffer.from(await make());
-    await writeWhole(path, bytes);
+    // A file cannot be renamed over damage that has the form of a folder.
+    await rm(path, { recursive: true, force: true });
+    await writeWhole(path, Buffer.concat([checksumOf(path, bytes), bytes]));
     return bytes;
   }
 
@@ -80,4 +91,11 @@ export class Shelf {
     const name = createHash('sha256').update(JSON.stringify(key)).digest('hex').slice(0, 32);
     return join(this.#folderOf(scope), kind, name);
   }
+}
+
+/** It covers the name too, so that neither zeros nor another entry's bytes pass for an entry. */
+function checksumOf(path: string, bytes: Uint8Array): Buffer {
+  const checksum = Buffer.alloc(CHECKSUM_BYTES);
+  checksum.writeUInt32BE(crc32(bytes, crc32(basename(path))));
+  return checksum;
 }

@@ -6,6 +6,7 @@ import type { EpisodeOptions, EpisodeRequest, Studio, StudioSettings } from './e
 import { recordReading } from './in-full/index.ts';
 import { mixEpisode } from './mix/index.ts';
 import { createFetcher } from './read/index.ts';
+import { remake } from './remake.ts';
 import { Embedder } from './rundown/embedder.ts';
 import { openRewriter } from './script/model/index.ts';
 import { Shelf } from './shelf.ts';
@@ -20,12 +21,13 @@ const VOICING_MS_A_MINUTE = 60_000;
 export function openStudio(settings: StudioSettings): Studio {
   const shelf = new Shelf(settings.cacheDir);
   const embedder = new Embedder(shelf, settings);
-  const articles = new Articles(shelf, createFetcher({ allow: settings.fetchAllow }));
+  const fetcher = createFetcher({ allow: settings.fetchAllow });
   const speech = openSpeech({ ...settings, shelf, processes: settings.speechProcesses });
   const rewriter = openRewriter(settings);
 
   async function write(request: EpisodeRequest, options: EpisodeOptions, onNewStory?: () => void) {
     const takes = new Takes(speech);
+    const articles = new Articles(shelf, fetcher);
     const draft = await draftEpisode(request, { shelf, articles, embedder, onNewStory }, takes.durationOf, options);
     const voicingStarts = (request.dueAt ?? request.airsAt).getTime() - request.minutes * VOICING_MS_A_MINUTE;
     const deadline = new Date(request.hurry ? 0 : voicingStarts);
@@ -64,6 +66,7 @@ export function openStudio(settings: StudioSettings): Studio {
       await writeAndVoice(request, options);
     },
     read: (request, options) => recordReading(speech, request, options?.signal),
+    remake: (request, options) => remake(speech, request, options),
     async downloadModels() {
       await embedder.load();
       await speech.download();

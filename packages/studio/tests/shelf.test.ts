@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Shelf } from '../src/shelf.ts';
@@ -35,6 +35,26 @@ test('work that fails leaves no file and can be tried again', async () => {
   assert.deepEqual(await readdir(`${folder}/public/stories`), []);
   assert.equal(await shelf.onceJson(slot, async () => 'second try'), 'second try');
 });
+
+const DAMAGES: Record<string, (path: string) => Promise<unknown>> = {
+  emptied: (path) => truncate(path),
+  'cut short': (path) => truncate(path, 10),
+  'filled with zeros': async (path) => writeFile(path, (await readFile(path)).fill(0)),
+  'changed in one byte': async (path) => writeFile(path, (await readFile(path)).fill('x', 8, 9)),
+  'replaced by a folder': (path) => rm(path).then(() => mkdir(`${path}/inside`, { recursive: true })),
+};
+for (const [how, damage] of Object.entries(DAMAGES)) {
+  test(`an entry that was ${how} is made again`, async () => {
+    const folder = scratchDir();
+    const shelf = new Shelf(folder);
+    await shelf.onceJson(slot, async () => 'the first telling');
+    const [name] = await readdir(`${folder}/public/stories`);
+    await damage(`${folder}/public/stories/${name}`);
+    assert.equal(await shelf.find(slot), undefined);
+    assert.equal(await shelf.onceJson(slot, async () => 'the second'), 'the second');
+    assert.equal(await shelf.onceJson(slot, async () => 'the third'), 'the second');
+  });
+}
 
 test('nobody waits for a worker that was killed in the middle of its work', async () => {
   const folder = scratchDir();

@@ -12,6 +12,7 @@ export function openStudioProcess(settings: StudioSettings): ServerStudio {
     record: (request, options) => child.call('record', request, options),
     prepare: (request, options) => child.call('prepare', request, options),
     read: (request, options) => child.call('read', request, options),
+    remake: (request, options) => child.call('remake', request, options),
     downloadModels: () => child.call('downloadModels'),
     forget: (scope) => child.call('forget', scope),
     sweep: (cutoff) => child.call('sweep', cutoff),

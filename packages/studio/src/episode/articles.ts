@@ -1,4 +1,13 @@
-import { type Article, type Fetcher, fetchArticle, isTeaser, isUnnamed, outletName, ReadError } from '../read/index.ts';
+import {
+  type Article,
+  FetchBudget,
+  type Fetcher,
+  fetchArticle,
+  isTeaser,
+  isUnnamed,
+  outletName,
+  ReadError,
+} from '../read/index.ts';
 import { shareKnown, termsOf } from '../rundown/words.ts';
 import type { Shelf } from '../shelf.ts';
 import type { Item } from '../types.ts';
@@ -6,6 +15,9 @@ import type { Item } from '../types.ts';
 const READER_VERSION = 2;
 /** A page that failed is not asked for again within the same such period. */
 const RETRY_PERIOD_MS = 10 * 60_000;
+/** How long one run waits for pages, in all. After that its teasers stay teasers. */
+const BUDGET_MS = 60_000;
+const GIVEN_UP: ReadFailure = { reason: 'The site did not answer in time.', passing: true };
 
 type Page = Pick<Article, 'title' | 'text' | 'siteName' | 'author'>;
 export interface ReadFailure {
@@ -13,10 +25,11 @@ export interface ReadFailure {
   passing: boolean;
 }
 
-/** Fetches the pages behind teasers and shared addresses, each once for everyone. */
+/** One run's pages behind teasers and shared addresses. Each is fetched once for everyone. */
 export class Articles {
   readonly #shelf: Shelf;
   readonly #fetcher: Fetcher;
+  readonly #budget = new FetchBudget({ totalMs: BUDGET_MS });
 
   constructor(shelf: Shelf, fetcher: Fetcher) {
     this.#shelf = shelf;
@@ -55,14 +68,19 @@ export class Articles {
     if (found) return JSON.parse(found.toString());
 
     const attempt = { ...kept, key: [...kept.key, Math.floor(Date.now() / RETRY_PERIOD_MS)] };
-    return this.#shelf.onceJson<Page | ReadFailure>(attempt, () =>
-      this.#shelf
-        .onceJson<Page>(kept, () => fetchArticle(this.#fetcher, url))
-        .catch((error) => {
-          if (!(error instanceof ReadError)) throw error;
-          return { reason: error.message, passing: error.passing };
-        }),
-    );
+    const fetch = () =>
+      this.#shelf.onceJson<Page | ReadFailure>(attempt, () =>
+        this.#shelf
+          .onceJson<Page>(kept, () => fetchArticle(this.#fetcher, url))
+          .catch((error) => {
+            if (error instanceof ReadError) return { reason: error.message, passing: error.passing };
+            // The system's faults, such as a full disk, have a code. Any other is a page that breaks the reader.
+            if (error.code) throw error;
+            return { reason: 'The server could not read it.', passing: false };
+          }),
+      );
+    const page = await this.#budget.spend(url, fetch, (result) => 'reason' in result);
+    return typeof page === 'string' ? GIVEN_UP : page;
   }
 }
 

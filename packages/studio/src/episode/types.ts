@@ -1,5 +1,6 @@
 import type { Chapter, NoteItem, TranscriptLine } from '@daybrief/contract';
 import type { Reading, ReadingRequest } from '../in-full/index.ts';
+import type { RemakeRequest } from '../remake.ts';
 import type { Cast, Item, Preferences, Scope, ToldStory } from '../types.ts';
 
 /** All that one episode depends on. It survives structured cloning, so it can cross to a child process. */
@@ -82,6 +83,8 @@ export interface Studio {
   prepare(request: EpisodeRequest, options?: EpisodeOptions): Promise<void>;
   /** One article or newsletter, word for word. */
   read(request: ReadingRequest, options?: EpisodeOptions): Promise<Reading>;
+  /** The MP3 of an episode that was made before, from its transcript. */
+  remake(request: RemakeRequest, options?: EpisodeOptions): Promise<Uint8Array>;
   /** Fetches every model, the language model included. */
   downloadModels(): Promise<void>;
   forget(scope: Scope): Promise<void>;

@@ -4,6 +4,7 @@ export { type Feed, type FetchedFeed, fetchFeed, readFeed } from './feed/feed.ts
 export type { FeedItem } from './feed/item.ts';
 export { isUnnamed, outletName } from './feed/outlet.ts';
 export { normalizeAddress } from './fetch/address.ts';
+export { FetchBudget } from './fetch/budget.ts';
 export { createFetcher, type Fetcher } from './fetch/fetcher.ts';
 export { MAX_DOCUMENT_BYTES, MAX_MAIL_BYTES } from './limits.ts';
 export { type Mail, readMail } from './mail/mail.ts';

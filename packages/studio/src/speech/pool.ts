@@ -1,4 +1,5 @@
 import { availableParallelism, totalmem } from 'node:os';
+import { LRUCache } from 'lru-cache';
 import { Child } from '../system/index.ts';
 import type openSpeaker from './speaker.child.ts';
 import type { Utterance } from './types.ts';
@@ -13,8 +14,13 @@ const SPEAKER = {
   // Speech fills every core, and a request that waits behind it is noticed long before a later clip is.
   priority: 'belowNormal',
   idleMs: 60_000,
-  busySec: 180,
+  busySec: 120,
 } as const;
+
+/** The voices work, but not on these words. */
+export class UnspeakableError extends Error {
+  override readonly name = 'UnspeakableError';
+}
 
 type Speaker = Child<typeof openSpeaker>;
 
@@ -29,6 +35,8 @@ export class Pool {
   readonly #ensureModel: () => Promise<string>;
   readonly #speakers: Speaker[] = [];
   readonly #busy = new Set<Speaker>();
+  /** Remembered, so that words that hang a process do not take one again for each listener. */
+  readonly #unspeakable = new LRUCache<string, Error>({ max: 100, ttl: 3_600_000 });
   #model: Promise<string> | undefined;
   #closed: Error | undefined;
 
@@ -39,16 +47,16 @@ export class Pool {
   /** A process that crashes or hangs is replaced, and the words get one more try. */
   async say(utterance: Utterance): Promise<Uint8Array> {
     const model = await this.#modelPath();
+    const known = this.#unspeakable.get(utterance.spoken);
+    if (known) throw known;
     // The first that is free, so that the others can reach their idle time.
     const speaker = this.#speakers.find((one) => !this.#busy.has(one)) ?? this.#add(model);
     this.#busy.add(speaker);
     try {
       return await speaker.call('say', utterance).catch(async () => {
         await speaker.stop();
-        return speaker.call('say', utterance);
+        return this.#tryAgain(speaker, utterance);
       });
-    } catch (cause) {
-      throw new Error(`A line could not be voiced: ${(cause as Error).message}`, { cause });
     } finally {
       this.#busy.delete(speaker);
     }
@@ -63,6 +71,21 @@ export class Pool {
   async close(reason: Error): Promise<void> {
     this.#closed = reason;
     await Promise.all(this.#speakers.map((speaker) => speaker.close()));
+  }
+
+  /** Blames the words only if the voices then manage other words. */
+  async #tryAgain(speaker: Speaker, utterance: Utterance): Promise<Uint8Array> {
+    try {
+      return await speaker.call('say', utterance);
+    } catch (cause) {
+      const message = `A line could not be voiced: ${(cause as Error).message}`;
+      await speaker.call('say', { ...utterance, spoken: 'Yes.' }).catch(() => {
+        throw new Error(message, { cause });
+      });
+      const error = new UnspeakableError(message, { cause });
+      this.#unspeakable.set(utterance.spoken, error);
+      throw error;
+    }
   }
 
   /** Callers at the same time share one download, and its failure. */

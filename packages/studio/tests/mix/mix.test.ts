@@ -5,6 +5,8 @@ import { VOICE_IDS, WEEKDAY_COLORS } from '@daybrief/contract';
 import id3 from 'node-id3';
 import { coverArt, layOut, voiceSample } from '../../src/mix/index.ts';
 import { FRAME_BYTES, SAMPLE_RATE } from '../../src/mix/mp3.ts';
+import { remake } from '../../src/remake.ts';
+import type { Line } from '../../src/types.ts';
 import { between, decode, loudnessOf, openTestSpeech, peakOf, recordShow, segmentOf } from '../support/audio.ts';
 
 const BYTES_A_SECOND = 8000;
@@ -20,6 +22,16 @@ const close = segmentOf('close', ['Thanks for listening.'], VOICE_IDS.slice(7));
 const speech = openTestSpeech();
 const { audio, layout, clips } = await recordShow(speech, [opening, story, close]);
 const long = await recordShow(speech, [opening, ...Array.from({ length: 150 }, () => story), close]);
+const lines = [opening, story, close].flatMap((segment) => segment.lines);
+const remade = await remake(speech, {
+  title: 'Morning',
+  date: '2027-03-04',
+  showNotes: [],
+  chapters: layout.chapters,
+  lines: layout.lines.map((times, index) => ({ ...(lines[index] as Line), ...times, note: null, evidence: null })),
+  dueAt: new Date(),
+  scope: 'listener-1',
+});
 await speech.close();
 const samples = await decode(audio);
 
@@ -35,6 +47,10 @@ test('an episode is at −16 LUFS, every voice is at one level, and nothing clip
 test('the stated duration is the file’s', () => {
   assert.ok(Math.abs(samples.length / SAMPLE_RATE - layout.durationSec) < 0.05);
   assert.equal(withoutTags(long.audio).length, Math.round(long.layout.durationSec * BYTES_A_SECOND));
+});
+
+test('an episode that is made again from its transcript sounds the same at every moment', () => {
+  assert.ok(withoutTags(remade).equals(withoutTags(audio)));
 });
 
 test('every frame has the same rate, so a time is a byte offset', () => {

@@ -130,6 +130,15 @@ test('a body that stalls runs out of time', async (t) => {
   });
 });
 
+test('time that the reader spends on other documents is not held against a site', async (t) => {
+  const { origin } = await serve(t, (_, response) => {
+    const parsedAt = performance.now() + 1500;
+    while (performance.now() < parsedAt);
+    setTimeout(() => response.end(FEED), 150);
+  });
+  assert.equal((await createFetcher({ allow: [origin], timeoutSec: 1 }).get(origin)).status, 200);
+});
+
 test('a host gets six requests at once, and a caller can give up while waiting or fetching', async (t) => {
   const { server, origin, fetcher, requests } = await serve(t, neverAnswer);
   const controller = new AbortController();

@@ -21,7 +21,18 @@ test('a line is voiced although its process crashes', async (context) => {
   assert.ok((await saying).length > 0);
 });
 
+test('words that the voices fail on are blamed, once, and other words are still voiced', async (context) => {
+  const pool = new Pool(async () => model);
+  context.after(() => pool.close(new Error('closed')));
+  const broken = { ...YES, spoken: 7 as unknown as string };
+  await assert.rejects(pool.say(broken), { name: 'UnspeakableError' });
+  const started = children.length;
+  await assert.rejects(pool.say(broken), { name: 'UnspeakableError' });
+  assert.ok((await pool.say(YES)).length > 0);
+  assert.equal(children.length, started);
+});
+
 test('a model that cannot be loaded gives its reason', async () => {
   const pool = new Pool(async () => `${model}.missing`);
-  await assert.rejects(pool.say(YES), /could not be voiced.*\.missing/);
+  await assert.rejects(pool.say(YES), { name: 'Error', message: /could not be voiced.*\.missing/ });
 });

@@ -3,6 +3,7 @@ import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 import { ReadError } from '../error.ts';
 import { checkSize, MAX_DOCUMENT_BYTES } from '../limits.ts';
 import { webAddress } from './address.ts';
+import { waitingDeadline } from './deadline.ts';
 import { networkFailure, statusFailure } from './failures.ts';
 import { createGuard } from './guard.ts';
 import { createHostTurns } from './turns.ts';
@@ -79,13 +80,13 @@ export function createFetcher({ allow, timeoutSec = 10 }: FetcherOptions): Fetch
       if (!url) throw new ReadError('invalid', 'That is not a web address.');
 
       return inTurn(new URL(url).host, signal, async () => {
-        const deadline = AbortSignal.timeout(timeoutSec * 1000);
+        using deadline = waitingDeadline(timeoutSec * 1000);
         try {
-          return await follow(url, headers, signal ? AbortSignal.any([signal, deadline]) : deadline);
+          return await follow(url, headers, signal ? AbortSignal.any([signal, deadline.signal]) : deadline.signal);
         } catch (error) {
           signal?.throwIfAborted();
           if (error instanceof ReadError) throw error;
-          if (!deadline.aborted) throw networkFailure(error);
+          if (!deadline.signal.aborted) throw networkFailure(error);
           throw new ReadError('unreachable', `The site did not answer within ${timeoutSec} seconds.`, {
             passing: true,
           });
