@@ -104,3 +104,14 @@ export function studioSettings(config: Config): StudioSettings {
   const { cacheDir, modelsDir, fetchAllow, speechProcesses, writerModel, pronunciationsFile } = config;
   return { cacheDir, modelsDir, fetchAllow, speechProcesses, writerModel, pronunciationsFile };
 }
+
+/** The studio reads the list in a process of its own, where a fault in it would fail every episode. */
+export async function checkPronunciations({ pronunciationsFile }: Config): Promise<void> {
+  if (!pronunciationsFile) return;
+  const { loadPronunciations } = await import('@daybrief/studio/speech/spoken');
+  try {
+    loadPronunciations(pronunciationsFile);
+  } catch (cause) {
+    throw new Error(`PRONUNCIATIONS_FILE cannot be used. ${(cause as Error).message}`, { cause });
+  }
+}

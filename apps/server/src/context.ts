@@ -1,7 +1,8 @@
 import type { Logger } from 'pino';
 import { type Clock, systemClock } from './clock.ts';
-import { type Config, studioSettings } from './config.ts';
+import { type Config, checkPronunciations, studioSettings } from './config.ts';
 import { connect, type Database } from './database/database.ts';
+import { makePrivate } from './database/folders.ts';
 import { Queue } from './jobs/queue.ts';
 import { openLog } from './log.ts';
 import { type LoadedCatalog, loadCatalog } from './sources/catalog.ts';
@@ -28,6 +29,8 @@ export type Overrides = Partial<Pick<Context, 'clock' | 'log' | 'studio'>>;
 export async function openContext(config: Config, overrides: Overrides = {}): Promise<Context> {
   const { clock = systemClock, log = openLog(config) } = overrides;
   const catalog = await loadCatalog(config.catalogFile);
+  await checkPronunciations(config);
+  for (const folder of [config.dataDir, config.mediaDir, config.cacheDir]) await makePrivate(folder);
   await using opened = new AsyncDisposableStack();
   const closeLater = <Part extends { close(): Promise<void> }>(part: Part) => opened.adopt(part, () => part.close());
 

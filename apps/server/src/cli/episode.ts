@@ -1,11 +1,12 @@
 import { access, constants, mkdir, readdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { ShowFormat, VoiceId } from '@daybrief/contract';
 import { type Cast, type EpisodeRequest, type Item, openStudio, type Progress, PUBLIC_SCOPE } from '@daybrief/studio';
 import { type Feed, normalizeAddress, outletName } from '@daybrief/studio/read';
 import { writeTogether } from '@daybrief/studio/system';
-import { readConfig, studioSettings } from '../config.ts';
+import { checkPronunciations, readConfig, studioSettings } from '../config.ts';
+import { makePrivate } from '../database/folders.ts';
 import { loadFeeds } from './feeds.ts';
 import { originsOf } from './inputs.ts';
 import { createProgress } from './progress.ts';
@@ -34,7 +35,11 @@ export async function makeEpisode(inputs: string[], flags: EpisodeFlags): Promis
   const shared = flags.share.map(sharedItem);
 
   const progress = createProgress();
-  const settings = studioSettings(readConfig(process.env));
+  const config = readConfig(process.env);
+  await checkPronunciations(config);
+  if (dirname(config.cacheDir) === config.dataDir) await makePrivate(config.dataDir);
+  await makePrivate(config.cacheDir);
+  const settings = studioSettings(config);
   const typedOrigins = originsOf([...feeds, ...flags.share]);
   const { feeds: loaded, allow: fetchAllow } = await loadFeeds(
     feeds,

@@ -28,8 +28,8 @@ const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.u
 export async function connect(config: Config, log: Logger): Promise<Connection> {
   if (config.databaseUrl) {
     const { connectPostgres } = await import('./postgres.ts');
-    return connectPostgres(config.databaseUrl, migrationsFolder, log);
+    return connectPostgres(config, migrationsFolder, log);
   }
   const { connectEmbedded } = await import('./embedded.ts');
-  return connectEmbedded(config.dataDir, migrationsFolder);
+  return connectEmbedded(config, migrationsFolder);
 }

@@ -2,11 +2,14 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import type { Config } from '../config.ts';
 import type { Connection } from './database.ts';
+import { refuseIfDatabaseIsLost } from './folders.ts';
 
 const MIGRATION_LOCK = 0xda7b21ef;
 
-export async function connectPostgres(url: string, migrationsFolder: string, log: Logger): Promise<Connection> {
+export async function connectPostgres(config: Config, migrationsFolder: string, log: Logger): Promise<Connection> {
+  const url = config.databaseUrl;
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 30_000,
@@ -17,7 +20,7 @@ export async function connectPostgres(url: string, migrationsFolder: string, log
   pool.on('connect', (client) => client.on('error', (error) => log.warn(`database connection: ${error.message}`)));
   pool.on('error', () => {});
   try {
-    await migrateAlone(pool, migrationsFolder);
+    await migrateAlone(config, pool, migrationsFolder);
   } catch (error) {
     await pool.end();
     throw error;
@@ -31,12 +34,14 @@ export async function connectPostgres(url: string, migrationsFolder: string, log
 }
 
 /** The migrator takes no lock of its own, and several processes may start together. */
-async function migrateAlone(pool: pg.Pool, migrationsFolder: string): Promise<void> {
+async function migrateAlone(config: Config, pool: pg.Pool, migrationsFolder: string): Promise<void> {
   const client = await pool.connect().catch((cause: NodeJS.ErrnoException) => {
     throw new Error(`The database at DATABASE_URL cannot be reached: ${cause.message || cause.code}`, { cause });
   });
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    const { rows } = await client.query("select to_regclass('users') as found");
+    if (!rows[0].found) await refuseIfDatabaseIsLost(config, 'of Daybrief’s at DATABASE_URL');
     await migrate(drizzle(client), { migrationsFolder });
   } finally {
     // Ending the session frees the lock.

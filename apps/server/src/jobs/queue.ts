@@ -10,6 +10,7 @@ interface JobData {
   run: object;
   prepare: { timetableId: string; deliveryAt: string };
   forget: { scopes: string[] };
+  revoke: { clientId: string; refreshToken: string };
   tidy: object;
   sweep: object;
 }
@@ -40,6 +41,8 @@ const QUEUES: Record<JobName, QueueOptions & { policy?: string }> = {
   run: { ...insistent, expireInSeconds: 6 * HOUR_SEC },
   prepare: { ...periodic, expireInSeconds: 12 * HOUR_SEC },
   forget: insistent,
+  // Hourly in the end, for about a week.
+  revoke: { retryLimit: 170, retryDelay: 1, retryBackoff: true, retryDelayMax: HOUR_SEC, retentionSeconds: YEAR_SEC },
   tidy: periodic,
   sweep: { ...periodic, expireInSeconds: 12 * HOUR_SEC },
 };

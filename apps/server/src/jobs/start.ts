@@ -1,3 +1,4 @@
+import { revokeToken } from '../accounts/apple/grants.ts';
 import type { Context } from '../context.ts';
 import { SCHEDULED_PRIORITY } from '../delivery/episode-jobs.ts';
 import { forget } from '../delivery/erase.ts';
@@ -38,6 +39,7 @@ export async function startJobs(context: Context): Promise<void> {
   });
   await queue.work('tick', () => tick(context));
   await queue.work('forget', ({ data }) => forget(context, data.scopes));
+  await queue.work('revoke', ({ data }) => revokeToken(context, data));
   await queue.work('tidy', () => tidy(context));
   await queue.work('sweep', () => sweep(context));
 

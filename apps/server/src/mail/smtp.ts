@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
+import { createSecureContext } from 'node:tls';
 import { MAX_MAIL_BYTES } from '@daybrief/studio/read';
 import { SMTPServer } from 'smtp-server';
 import type { Config } from '../config.ts';
@@ -69,5 +70,11 @@ async function listen(server: SMTPServer, { config, log }: Context): Promise<num
 async function readCertificate({ smtpCertFile, smtpKeyFile }: Config) {
   if (!smtpCertFile && !smtpKeyFile) return undefined;
   if (!smtpCertFile || !smtpKeyFile) throw new Error('SMTP_CERT_FILE and SMTP_KEY_FILE must be set together.');
-  return { cert: await readFile(smtpCertFile), key: await readFile(smtpKeyFile) };
+  try {
+    const certificate = { cert: await readFile(smtpCertFile), key: await readFile(smtpKeyFile) };
+    createSecureContext(certificate);
+    return certificate;
+  } catch (cause) {
+    throw new Error(`SMTP_CERT_FILE and SMTP_KEY_FILE cannot be used: ${(cause as Error).message}`, { cause });
+  }
 }

@@ -1,4 +1,4 @@
-import { mkdir, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { writeWhole } from '@daybrief/studio/system';
 import Fastify from 'fastify';
 import { bearerToken, isSameSecret, newSecret } from '../accounts/secrets.ts';
@@ -26,7 +26,6 @@ export async function openOperatorChannel(context: Context, origin: string): Pro
     app.post<{ Body: never[] }>(`/${name}`, ({ body }) => command(...body));
   }
 
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   app.server.unref();
   await writeWhole(channelFile(dataDir), JSON.stringify({ url, secret } satisfies ChannelAddress), 0o600);

@@ -25,7 +25,7 @@ const TERMS: Section[] = [
 const PRIVACY: Section[] = [
   [
     'What is kept',
-    'Your Apple account identifier and the e-mail address that Apple passes on, your time zone, show settings, sources, plan, episodes and listening positions, the articles you share, mail sent to your alias, your feedback and a token for each of your devices. Verification codes are deleted after 24 hours.',
+    'Your Apple account identifier and the e-mail address that Apple passes on, your time zone, show settings, sources, plan, episodes and listening positions, the articles you share, mail sent to your alias, the senders you block, your saved stories and choices about the show, your feedback and a token for each of your devices. Mail stays until you delete it or your list is full. Verification codes and links are erased from it after 24 hours.',
   ],
   [
     'What it is used for',
@@ -37,7 +37,7 @@ const PRIVACY: Section[] = [
   ],
   [
     'Deleting it',
-    "Deleting your account removes your records, your audio and your alias from this server at once, and asks Apple to end its link to Daybrief. Copies in the operator's backups last as long as those backups do.",
+    "Deleting your account ends your alias and private feed, deletes your records and audio, and asks Apple to end its link to Daybrief. If Apple does not answer, its token is kept for up to a week to ask again. Deleting a message leaves the episodes that told it, and the working copy of its story for about a week. Daybrief can no longer show what was deleted, but its bytes stay in the database's files and on the disk until that space is used again, which has no fixed time. Copies in the operator's backups last as long as those backups do.",
   ],
 ];
 

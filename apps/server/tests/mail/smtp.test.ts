@@ -198,4 +198,6 @@ test('STARTTLS is offered only with the operator’s certificate', async (t) => 
 test('a port that is taken, or half a certificate, stops the start with its cause', async () => {
   await assert.rejects(listenerWith({ smtpPort: server.smtpPort }), /SMTP_PORT \d+ cannot be used \(EADDRINUSE\)/);
   await assert.rejects(listenerWith({ smtpKeyFile: 'key.pem' }), /set together/);
+  const noPem = { smtpCertFile: import.meta.filename, smtpKeyFile: import.meta.filename };
+  await assert.rejects(listenerWith(noPem), /SMTP_CERT_FILE and SMTP_KEY_FILE cannot be used/);
 });

@@ -38,15 +38,23 @@ export async function keepGrant(context: Context, userId: string, identity: Appl
   }
 }
 
-/** A failure does not stop the deletion. */
+/** A failure does not stop the deletion: a job asks again. */
 export async function revokeGrants(context: Context, userId: string): Promise<void> {
-  const grants = await context.db.select().from(appleGrants).where(eq(appleGrants.userId, userId));
-  const revocations = grants.map(({ clientId, refreshToken }) =>
-    postToApple(context, '/auth/revoke', clientId, { token: refreshToken, token_type_hint: 'refresh_token' }).catch(
-      (err) => context.log.warn({ err }, "Apple's token could not be revoked"),
-    ),
+  const { db, log, queue } = context;
+  const { clientId, refreshToken } = appleGrants;
+  const grants = await db.select({ clientId, refreshToken }).from(appleGrants).where(eq(appleGrants.userId, userId));
+  const revocations = grants.map((grant) =>
+    revokeToken(context, grant).catch((err) => {
+      log.warn({ err }, "Apple's token will be revoked later");
+      return queue.add(db, 'revoke', [{ data: grant }]);
+    }),
   );
   await Promise.all(revocations);
+}
+
+export async function revokeToken(context: Context, grant: { clientId: string; refreshToken: string }): Promise<void> {
+  const form = { token: grant.refreshToken, token_type_hint: 'refresh_token' };
+  await postToApple(context, '/auth/revoke', grant.clientId, form);
 }
 
 /** Undefined when the operator has given no key to sign with. */
