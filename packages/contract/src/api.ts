@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { accountSchema, MAX_FEEDBACK_LENGTH, noticeSchema, serverInfoSchema, sessionSchema } from './account.ts';
-import { episodeDetailSchema, episodeSchema, playbackStateSchema, playbackWriteSchema } from './episodes.ts';
+import {
+  episodeDetailSchema,
+  episodeSchema,
+  playbackAnswerSchema,
+  playbackStateSchema,
+  playbackWriteSchema,
+} from './episodes.ts';
 import { id, instant, timeZone, typedText } from './fields.ts';
 import { blockedSenderSchema, messageDetailSchema, messageSchema } from './mail.ts';
 import {
@@ -162,8 +168,15 @@ export const API = {
   getEpisode: { method: 'GET', path: '/episodes/:id', params: byId, reply: episodeDetailSchema },
   generateEpisode: { method: 'POST', path: '/episodes/generate', reply: episodeSchema },
   retryEpisode: { method: 'POST', path: '/episodes/:id/retry', params: byId, reply: episodeSchema },
-  /** Answers with the state that stands, which is another device's if that one is newer. */
-  savePlayback: { method: 'PUT', path: '/playback-state', body: playbackWriteSchema, reply: playbackStateSchema },
+  deleteEpisode: { method: 'DELETE', path: '/episodes/:id', params: byId },
+  getPlayback: {
+    method: 'GET',
+    path: '/episodes/:id/playback',
+    params: byId,
+    reply: z.object({ playback: playbackStateSchema.nullable() }),
+  },
+  /** Answers with the state that stands, which is not the write's if that had not seen the latest. */
+  savePlayback: { method: 'PUT', path: '/playback-state', body: playbackWriteSchema, reply: playbackAnswerSchema },
 
   registerDevice: {
     method: 'POST',

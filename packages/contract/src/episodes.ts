@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant } from './fields.ts';
+import { id, instant, typedText } from './fields.ts';
 import { voiceIdSchema, voiceTierSchema } from './voices.ts';
 
 export const MAX_RETRIES = 3;
@@ -37,15 +37,22 @@ export const playbackStateSchema = z.object({
   episodeId: id,
   positionSec: z.int().min(0).max(86_400),
   completed: z.boolean(),
-  /** When the listener was at this position. In replies it is on the server's clock. */
+  /** When the server took it. It rises with every write, so it also names this state. */
   updatedAt: instant,
+  /** The one that its write carried, by which a device whose answer was lost knows the state for its own. */
+  tag: z.string().nullable(),
 });
 export type PlaybackState = z.infer<typeof playbackStateSchema>;
 
-export const playbackWriteSchema = playbackStateSchema.extend({
-  updatedAt: instant.optional(),
-  /** The device's clock as it sends. The server dates the write `sentAt - updatedAt` ago, so a wrong clock cancels out. */
-  sentAt: instant.optional(),
+export const playbackWriteSchema = playbackStateSchema.omit({ updatedAt: true }).extend({
+  /** The `updatedAt` of the latest state that the device has seen, or null. Left out, the write only moves forward. */
+  basedOn: instant.nullable().optional(),
+  tag: typedText(40).optional(),
+});
+
+export const playbackAnswerSchema = playbackStateSchema.extend({
+  /** How long the state has stood, which a device with a wrong clock could not work out. */
+  ageMs: z.int(),
 });
 
 export const episodeSchema = z.object({

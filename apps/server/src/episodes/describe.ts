@@ -6,6 +6,7 @@ import { plainTranscript } from './transcript.ts';
 
 export function describeEpisode({ episode, playback }: ListedEpisode, audience: Audience): Episode {
   const { id, title, status, voiceTier, durationSec, failureReason, localDate } = episode;
+  if (status === 'deleted') throw new Error('A deleted episode was listed.');
   return {
     id,
     title,

@@ -12,16 +12,16 @@ interface PageRequest {
 
 type AsJson<Row> = { [Key in keyof Row]: Row[Key] extends Date ? string : Row[Key] };
 type Entry = AsJson<ListedEpisode['episode']> &
-  ({ playedAt: string; positionSec: number; completed: boolean } | { playedAt: null });
+  ({ playedAt: string; positionSec: number; completed: boolean; tag: string | null } | { playedAt: null });
 
 /** Each page comes back as one JSON value, which both drivers read far faster than hundreds of fields. */
 const PAGE = sql<Entry[] | null>`(
   select json_agg(page order by "scheduledFor" desc, id desc) from (
     select id, title, status, retries, scheduled_for as "scheduledFor", local_date as "localDate",
       voice_tier as "voiceTier", duration_sec as "durationSec", failure_reason as "failureReason",
-      created_at as "createdAt", position_sec as "positionSec", completed, updated_at as "playedAt"
+      created_at as "createdAt", position_sec as "positionSec", completed, tag, updated_at as "playedAt"
     from episodes left join playback_states on episode_id = id
-    where user_id = request.listener and (request.before is null or (scheduled_for, id) <
+    where user_id = request.listener and status <> 'deleted' and (request.before is null or (scheduled_for, id) <
       (select scheduled_for, id from episodes where id = request.before and user_id = request.listener))
     order by scheduled_for desc, id desc
     limit request.size
@@ -53,6 +53,6 @@ export function libraryReader(db: Database): (request: PageRequest) => Promise<L
 function fromJson(entry: Entry): ListedEpisode {
   const episode = { ...entry, scheduledFor: new Date(entry.scheduledFor), createdAt: new Date(entry.createdAt) };
   if (entry.playedAt === null) return { episode, playback: null };
-  const { id: episodeId, positionSec, completed, playedAt } = entry;
-  return { episode, playback: { episodeId, positionSec, completed, updatedAt: new Date(playedAt) } };
+  const { id: episodeId, positionSec, completed, tag, playedAt } = entry;
+  return { episode, playback: { episodeId, positionSec, completed, tag, updatedAt: new Date(playedAt) } };
 }

@@ -1,60 +1,67 @@
 import type { playbackWriteSchema } from '@daybrief/contract';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Clock } from '../clock.ts';
 import type { Database } from '../database/database.ts';
 import { together } from '../database/together.ts';
-import { findEpisode } from './queries.ts';
+import { isInLibraryOf } from './queries.ts';
 import { episodes, playbackStates } from './tables.ts';
 
 type PlaybackWrite = z.output<typeof playbackWriteSchema>;
 
-/** When the listener was at the position, on the server's clock, and never in the future. */
-function dateOf({ updatedAt, sentAt }: PlaybackWrite, now: Date): Date {
-  if (!updatedAt) return now;
-  const ageMs = (sentAt ? Date.parse(sentAt) : now.getTime()) - Date.parse(updatedAt);
-  return new Date(Math.max(0, now.getTime() - Math.max(0, ageMs)));
+/** Null for an episode that was never played, and nothing for one that is not the listener's. */
+export async function findPlayback(db: Database, userId: string, episodeId: string) {
+  const [found] = await db
+    .select({ id: episodes.id, playback: playbackStates })
+    .from(episodes)
+    .leftJoin(playbackStates, eq(playbackStates.episodeId, episodes.id))
+    .where(and(eq(episodes.id, episodeId), isInLibraryOf(userId)));
+  return found?.playback;
 }
 
-/** Saves a position unless a newer one stands, and returns the one that does. Nothing for another's episode. */
+/** Saves a position if its writer has seen the one that stands, and returns the one that then does. */
 export function playbackWriter(db: Database, clock: Clock) {
   const saveAll = saveStatement(db);
-  const save = together(async (writes: readonly (PlaybackWrite & { userId: string; at: Date })[]) => {
-    const inOrder = writes.map((write, arrival) => ({ ...write, arrival }));
-    const saved = await saveAll.execute({ writes: JSON.stringify(inOrder), now: clock.now().toISOString() });
+  const save = together(async (writes: readonly (PlaybackWrite & { userId: string })[]) => {
+    const rows = writes.map((write) => ({ ...write, basedOn: write.basedOn === null ? '-infinity' : write.basedOn }));
+    const saved = await saveAll.execute({ writes: JSON.stringify(rows), now: clock.now().toISOString() });
     return writes.map(({ userId, episodeId }) =>
       saved.find((row) => row.userId === userId && row.episodeId === episodeId),
     );
   });
 
-  return async (userId: string, write: PlaybackWrite) => {
-    const saved = await save({ ...write, userId, at: dateOf(write, clock.now()) });
-    return saved ?? (await findEpisode(db, userId, write.episodeId))?.playback;
-  };
+  return async (userId: string, write: PlaybackWrite) =>
+    (await save({ ...write, userId })) ?? (await findPlayback(db, userId, write.episodeId));
 }
 
 function saveStatement(db: Database) {
-  const newestOwnWrites = sql`
-    select distinct on (episodes.id) episodes.id, "positionSec", completed, at
+  const { positionSec, completed, updatedAt } = playbackStates;
+  const now = sql`${sql.placeholder('now')}::timestamptz`;
+  const writes = db.$with('writes', {}).as(sql`
+    select distinct on (episodes.id) episodes.id, "positionSec", completed, tag, "basedOn"
     from json_to_recordset(${sql.placeholder('writes')}::text::json)
-      as writes("userId" uuid, "episodeId" uuid, "positionSec" integer, completed boolean, at timestamptz, arrival integer)
-    join ${episodes} on episodes.id = "episodeId" and episodes.user_id = "userId"
-    order by episodes.id, at desc, arrival desc`;
-  const { updatedAt } = playbackStates;
-  // A state from the future means that the server's own clock was put back.
-  const isFromTheFuture = sql`${updatedAt} > ${sql.placeholder('now')}::timestamptz + interval '1 minute'`;
+      as sent("userId" uuid, "episodeId" uuid, "positionSec" integer, completed boolean, tag text, "basedOn" timestamptz)
+    join ${episodes} on episodes.id = "episodeId" and episodes.user_id = "userId" and episodes.status <> 'deleted'
+    order by episodes.id, "basedOn" desc nulls last, completed desc, "positionSec" desc`);
+  // Later than the one that stands, too: after a backup is restored, a device has seen more than the database has.
+  const hasSeenLatest = sql`(select "basedOn" from writes where id = excluded.episode_id)
+    >= date_trunc('milliseconds', ${updatedAt})`;
+  const goesForward = sql`(excluded.completed, excluded.position_sec) > (${completed}, ${positionSec})`;
 
   return db
+    .with(writes)
     .insert(playbackStates)
-    .select(newestOwnWrites)
+    .select(sql`select id, "positionSec", completed, ${now}, tag from writes`)
     .onConflictDoUpdate({
       target: playbackStates.episodeId,
       set: {
         positionSec: sql`excluded.position_sec`,
         completed: sql`excluded.completed`,
-        updatedAt: sql`excluded.updated_at`,
+        tag: sql`excluded.tag`,
+        // The date names the state, so it rises even if the server's clock does not.
+        updatedAt: sql`greatest(${now}, ${updatedAt} + interval '1 millisecond')`,
       },
-      setWhere: sql`${updatedAt} <= excluded.updated_at or ${isFromTheFuture}`,
+      setWhere: sql`coalesce(${hasSeenLatest}, ${goesForward})`,
     })
     .returning({
       ...getTableColumns(playbackStates),

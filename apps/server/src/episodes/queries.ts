@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, ne } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import type { Database } from '../database/database.ts';
 import { episodes, playbackStates, scripts } from './tables.ts';
@@ -23,13 +23,15 @@ export interface ListedEpisode {
 
 export const newestFirst = [desc(episodes.scheduledFor), desc(episodes.id)];
 
+export const isInLibraryOf = (userId: string) => and(eq(episodes.userId, userId), ne(episodes.status, 'deleted'));
+
 export async function findEpisode(db: Database, userId: string, episodeId: string) {
   const [found] = await db
     .select({ episode: listedColumns, playback: playbackStates, script: scripts })
     .from(episodes)
     .leftJoin(playbackStates, eq(playbackStates.episodeId, episodes.id))
     .leftJoin(scripts, eq(scripts.episodeId, episodes.id))
-    .where(and(eq(episodes.id, episodeId), eq(episodes.userId, userId)));
+    .where(and(eq(episodes.id, episodeId), isInLibraryOf(userId)));
   return found;
 }
 

@@ -3,9 +3,10 @@ import type { Context } from '../context.ts';
 import { generateNow, retryEpisode } from '../delivery/index.ts';
 import { notFound } from '../http/refusal.ts';
 import { addRoute } from '../http/route.ts';
+import { deleteEpisode } from './deletion.ts';
 import { describeEpisode, describePlayback, describeScript } from './describe.ts';
 import { libraryReader } from './library.ts';
-import { playbackWriter } from './playback.ts';
+import { findPlayback, playbackWriter } from './playback.ts';
 import { findEpisode } from './queries.ts';
 
 export function episodeRoutes(app: FastifyInstance, context: Context): void {
@@ -34,9 +35,17 @@ export function episodeRoutes(app: FastifyInstance, context: Context): void {
     return describeEpisode({ episode, playback: null }, call);
   });
 
+  addRoute(app, 'deleteEpisode', { perMinute: 240 }, ({ userId, params }) => deleteEpisode(context, userId, params.id));
+
+  addRoute(app, 'getPlayback', { perMinute: 600 }, async ({ userId, params }) => {
+    const standing = await findPlayback(db, userId, params.id);
+    if (standing === undefined) throw notFound('episode');
+    return { playback: standing && describePlayback(standing) };
+  });
+
   addRoute(app, 'savePlayback', { perMinute: 600 }, async ({ userId, body }) => {
     const standing = await writePlayback(userId, body);
     if (!standing) throw notFound('episode');
-    return describePlayback(standing);
+    return { ...describePlayback(standing), ageMs: Math.max(0, clock.now().getTime() - standing.updatedAt.getTime()) };
   });
 }

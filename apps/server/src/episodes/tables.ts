@@ -19,7 +19,8 @@ export const episodes = pgTable(
     title: text().notNull(),
     scheduledFor: instant().notNull(),
     localDate: date().notNull(),
-    status: text().$type<EpisodeStatus>().notNull(),
+    /** A `deleted` episode was ready, and its listener deleted it. It is in no reply. */
+    status: text().$type<EpisodeStatus | 'deleted'>().notNull(),
     voiceTier: text().$type<VoiceTier>().notNull(),
     durationSec: integer().notNull().default(0),
     /** The audio's path inside the media folder, and its size. Set when ready. */
@@ -67,4 +68,5 @@ export const playbackStates = pgTable('playback_states', {
   positionSec: integer().notNull(),
   completed: boolean().notNull(),
   updatedAt: instant().notNull(),
+  tag: text(),
 });

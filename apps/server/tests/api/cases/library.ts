@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { before, DAY } from '../../../src/clock.ts';
 import { seedEpisode, type TestClock, type TestServer } from '../../support/index.ts';
+import { filesHolding, tablesHolding } from '../../support/traces.ts';
 
 export function library({ context, signIn }: TestServer, clock: TestClock): void {
   test('pages run from newest to oldest and skip nothing, also among episodes of one instant', async () => {
@@ -26,6 +27,44 @@ export function library({ context, signIn }: TestServer, clock: TestClock): void
     const episode = await api.getEpisode({ params: { id: await seedEpisode(context, id) } });
     assert.equal(episode.transcript, 'Bella: Good morning.\n\nFinn: Ferry fares fall in May. Bikes go free.');
     assert.equal(episode.showNotes[0]?.sourceTitle, 'Harbor Courier');
+  });
+
+  test('a deleted episode is gone from the Library, the feed and the disk, and still counts against the plan', async () => {
+    const { api, id } = await signIn({ show: {} });
+    const title = 'Zanzibar regatta';
+    const kept = [
+      await seedEpisode(context, id, { durationSec: 1 }),
+      await seedEpisode(context, id, { durationSec: 1 }),
+    ];
+    const showNotes = [{ title, url: null, sourceTitle: 'Harbor Courier' }];
+    const params = { id: await seedEpisode(context, id, { title, durationSec: 1, script: { showNotes } }) };
+    const { audioUrl } = await api.getEpisode({ params });
+    const body = { episodeId: params.id, positionSec: 1, completed: false };
+    await api.savePlayback({ body });
+    await assert.rejects((await signIn()).api.deleteEpisode({ params }), { status: 404 });
+
+    await api.deleteEpisode({ params });
+    assert.deepEqual((await api.listEpisodes()).map((episode) => episode.id).sort(), kept.sort());
+    await assert.rejects(api.getEpisode({ params }), { status: 404 });
+    await assert.rejects(api.getPlayback({ params }), { status: 404 });
+    await assert.rejects(api.savePlayback({ body }), { status: 404 });
+    assert.equal((await fetch(audioUrl ?? '')).status, 404);
+    const feed = await (await fetch((await api.getAccount()).feedUrl)).text();
+    assert.equal(feed.match(/<item>/g)?.length, 2);
+    assert.deepEqual(await filesHolding(context.config.mediaDir, [params.id]), []);
+    assert.deepEqual(await tablesHolding(context.db, [title]), []);
+    await assert.rejects(api.generateEpisode(), { code: 'limit_episodes' });
+  });
+
+  test('a failed episode can be deleted, and one that is being made cannot', async () => {
+    const { api, id } = await signIn();
+    await api.deleteEpisode({ params: { id: await seedEpisode(context, id, { status: 'failed' }) } });
+    const making = await seedEpisode(context, id, { status: 'rendering' });
+    await assert.rejects(api.deleteEpisode({ params: { id: making } }), { status: 409 });
+    assert.deepEqual(
+      (await api.listEpisodes()).map((episode) => episode.id),
+      [making],
+    );
   });
 
   test('Generate queues one episode, however many times it is tapped', async () => {

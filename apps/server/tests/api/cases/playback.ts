@@ -1,72 +1,78 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '../../../src/clock.ts';
+import { playbackStates } from '../../../src/episodes/tables.ts';
 import { seedEpisode, type TestClock, type TestServer } from '../../support/index.ts';
-
-const at = (time: string) => `2027-03-02T${time}:00.000Z`;
 
 export function playback({ context, signIn }: TestServer, clock: TestClock): void {
   async function listen() {
     const { api, id } = await signIn();
     const episodeId = await seedEpisode(context, id, { durationSec: 1 });
     return {
-      /** The position that stands afterwards. */
-      save: async (positionSec: number, updatedAt?: string, sentAt?: string) =>
-        (await api.savePlayback({ body: { episodeId, positionSec, completed: false, updatedAt, sentAt } })).positionSec,
-      stored: async () => (await api.listEpisodes())[0]?.playback,
+      episodeId,
+      save: (positionSec: number, basedOn?: string | null, completed = false) =>
+        api.savePlayback({ body: { episodeId, positionSec, completed, basedOn, tag: `at ${positionSec}` } }),
+      stored: async () => (await api.getPlayback({ params: { id: episodeId } })).playback,
+      listed: async () => (await api.listEpisodes())[0]?.playback,
     };
   }
 
-  test('a phone that listened later while offline wins when it reconnects', async () => {
-    const { save, stored } = await listen();
-    await save(60, at('08:00'));
-    clock.set(at('08:30'));
-    assert.equal(await save(240, at('08:10'), at('08:30')), 240);
-    const state = await stored();
-    assert.deepEqual([state?.positionSec, state?.updatedAt], [240, at('08:10')]);
+  test('a device that has not seen the latest is refused, and told what stands and how old it is', async () => {
+    const { save, stored, listed } = await listen();
+    assert.equal(await stored(), null);
+    const seen = await save(249, null);
+    const { ageMs, ...latest } = await save(430, seen.updatedAt);
+    clock.advance(MINUTE);
+    for (const [positionSec, basedOn] of [
+      [251, seen.updatedAt],
+      [500, seen.updatedAt],
+      [5, null],
+    ] as const) {
+      assert.deepEqual(await save(positionSec, basedOn), { ...latest, ageMs: MINUTE - 1 });
+    }
+    assert.deepEqual([await stored(), await listed(), latest.tag], [latest, latest, 'at 430']);
   });
 
-  test('an older write that arrives late loses, and is told what stands', async () => {
+  test('a device that has seen the latest may go back, and a write of its own that comes late cannot undo that', async () => {
     const { save } = await listen();
-    await save(240);
-    assert.equal(await save(60, at('07:50'), at('08:00')), 240);
+    const { updatedAt } = await save(240, null, true);
+    assert.partialDeepStrictEqual(await save(10, updatedAt), { positionSec: 10, completed: false });
+    assert.equal((await save(245, updatedAt)).positionSec, 10);
   });
 
-  test('the newer write wins when it goes backwards, and on a tie the later arrival does', async () => {
+  test('a write that names no state only moves the listener forward', async () => {
     const { save } = await listen();
-    await save(240);
-    clock.advance(5000);
-    assert.equal(await save(10), 10);
-    assert.equal(await save(11), 11);
+    await save(60);
+    assert.equal((await save(240)).positionSec, 240);
+    assert.equal((await save(90)).positionSec, 240);
+    assert.equal((await save(0, undefined, true)).completed, true);
+    assert.equal((await save(250)).completed, true);
   });
 
-  test('a clock that is ahead cannot pin a position', async () => {
+  test("putting the server's clock back neither pins a position nor lets a stale write in", async () => {
     const { save } = await listen();
-    for (const sentAt of [undefined, '2099-01-01T00:00:00Z', '2001-01-01T00:00:00Z']) {
-      await save(60, '2099-01-01T00:00:00Z', sentAt);
-      clock.advance(1000);
-      assert.equal(await save(90), 90);
+    const first = await save(60, null);
+    clock.advance(-DAY);
+    assert.equal((await save(90, first.updatedAt)).positionSec, 90);
+    assert.equal((await save(70, first.updatedAt)).positionSec, 90);
+  });
+
+  test('a stored row is built on by its date, also from a device that is ahead of a restored backup', async () => {
+    for (const basedOn of ['2027-03-01T07:00:00.123Z', '2027-03-01T09:00:00.000Z']) {
+      const { save, episodeId } = await listen();
+      const updatedAt = new Date('2027-03-01T07:00:00.123Z');
+      await context.db.insert(playbackStates).values({ episodeId, positionSec: 130, completed: false, updatedAt });
+      assert.equal((await save(20, '2027-03-01T07:00:00.122Z')).positionSec, 130);
+      assert.equal((await save(20, basedOn)).positionSec, 20);
     }
   });
 
-  test('a clock that is behind still wins with its newer position', async () => {
-    const { save } = await listen();
-    await save(60);
-    clock.advance(10 * MINUTE);
-    assert.equal(await save(90, '2001-01-01T00:00:00Z', '2001-01-01T00:01:00Z'), 90);
-    assert.equal(await save(5, '0000-01-01T00:00:00Z', '9999-12-31T00:00:00Z'), 90);
-  });
-
-  test("putting the server's own clock back does not pin a position", async () => {
-    const { save } = await listen();
-    await save(60);
-    clock.advance(-DAY);
-    assert.equal(await save(90), 90);
-  });
-
-  test('of many simultaneous writes, the newest stands', async () => {
+  test('of many simultaneous writes on one state, exactly one is taken', async () => {
     const { save, stored } = await listen();
-    await Promise.all([13, 47, 59, 21, 35, 58, 10].map((minute) => save(minute, at(`07:${minute}`), at('08:00'))));
-    assert.equal((await stored())?.positionSec, 59);
+    const { updatedAt } = await save(5, null);
+    const answers = await Promise.all([13, 47, 59, 21, 35, 58, 10].map((positionSec) => save(positionSec, updatedAt)));
+    const { positionSec } = (await stored()) ?? {};
+    assert.notEqual(positionSec, 5);
+    assert.deepEqual(new Set(answers.map((answer) => answer.positionSec)), new Set([positionSec]));
   });
 }

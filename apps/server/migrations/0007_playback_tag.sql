@@ -1,0 +1,1 @@
+ALTER TABLE "playback_states" ADD COLUMN "tag" text;

@@ -1,0 +1,28 @@
+import { rm } from 'node:fs/promises';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import { audioPath } from '../delivery/audio.ts';
+import { notFound, Refusal } from '../http/refusal.ts';
+import { isInLibraryOf } from './queries.ts';
+import { episodes, playbackStates, scripts } from './tables.ts';
+
+/**
+ * Deletes an episode's audio, words and position. One that was ready leaves an empty row, so that it still counts
+ * against the plan and as its day's delivery, and its stories are not told again.
+ */
+export function deleteEpisode({ config, db }: Context, userId: string, episodeId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const isTheEpisode = and(eq(episodes.id, episodeId), isInLibraryOf(userId));
+    const [episode] = await tx.select().from(episodes).where(isTheEpisode).for('update');
+    if (!episode) throw notFound('episode');
+    if (episode.status === 'failed') return void (await tx.delete(episodes).where(isTheEpisode));
+    if (episode.status !== 'ready') {
+      throw new Refusal(409, 'already_generating', 'This episode is still being made.');
+    }
+    await tx.delete(playbackStates).where(eq(playbackStates.episodeId, episodeId));
+    await tx.update(scripts).set({ showNotes: [], chapters: [], lines: [] }).where(eq(scripts.episodeId, episodeId));
+    await tx.update(episodes).set({ status: 'deleted', title: '', audioFile: null }).where(isTheEpisode);
+    // Before the commit, so that no crash leaves a file that nothing names.
+    if (episode.audioFile) await rm(audioPath(config, episode.audioFile), { force: true });
+  });
+}
