@@ -5,14 +5,17 @@ import { useConnectivity } from '../api/connectivity';
 import { ApiError } from '../api/error';
 import { toast } from '../components/toast';
 import { localAudioUrl } from '../downloads/actions';
+import { isDownloaded } from '../downloads/store';
 import { longDate } from '../episodes/format';
+import { useListening } from '../episodes/listening';
+import { nextUnplayed } from '../episodes/merge';
 import { fetchEpisode } from '../episodes/scripts';
-import { findEpisode, onServerPosition } from '../episodes/store';
+import { dropEpisode, findEpisode, isNotFound, onServerPosition, useEpisodes } from '../episodes/store';
 import { onSignOut, useSession } from '../session/store';
 import { slot } from '../storage/slot';
 import { storedState } from '../storage/storedState';
 import { createEngine, type Engine, NOTHING_PLAYING, type NowPlaying } from './engine/engine.ts';
-import type { PlaybackWrite } from './engine/outbox.ts';
+import type { PositionServer } from './engine/sync.ts';
 import type { Track } from './engine/types.ts';
 import { clock, positions } from './positions';
 import { trackPlayer } from './trackPlayer';
@@ -34,19 +37,34 @@ async function trackFor(episodeId: string, afresh: boolean): Promise<Track> {
   return { url, title, durationSec, subtitle: `Daybrief · ${longDate(date)}`, artworkUrl: artworkUrl ?? undefined };
 }
 
-async function send(body: PlaybackWrite) {
-  try {
-    return await call('savePlayback', { body }, { quiet: true });
-  } catch (error) {
-    // Sending it again would only hold up the rest.
-    if (error instanceof ApiError && (error.code === 'not_found' || error.code === 'invalid_request')) return null;
-    throw error;
-  }
+const server: PositionServer = {
+  async save(body) {
+    try {
+      return await call('savePlayback', { body }, { quiet: true });
+    } catch (error) {
+      if (isNotFound(error)) dropEpisode(body.episodeId);
+      // Sending it again would only hold up the rest.
+      if (error instanceof ApiError && (error.code === 'not_found' || error.code === 'invalid_request')) return null;
+      throw error;
+    }
+  },
+  read: async (id) => (await call('getPlayback', { params: { id } }, { quiet: true })).playback,
+};
+
+function episodeAfter(episodeId: string): string | undefined {
+  if (!useListening.getState().playNext) return undefined;
+  const isWithinReach = (id: string) => useConnectivity.getState().online || isDownloaded(id);
+  return nextUnplayed(
+    useEpisodes.getState().episodes,
+    episodeId,
+    (id) => !positions.get(id).completed && isWithinReach(id),
+  );
 }
 
 function onChange(now: NowPlaying) {
+  const hasJustFailed = now.status === 'failed' && useNowPlaying.getState().status !== 'failed';
   useNowPlaying.setState(now);
-  if (now.status !== 'failed') return;
+  if (!hasJustFailed) return;
   if (now.sampleUrl) toast("The sample didn't play. Try again.", 'error');
   else if (useConnectivity.getState().online) toast("The episode didn't play. Your place is saved.", 'error');
   else toast(NOT_DOWNLOADED_MESSAGE, 'error');
@@ -61,7 +79,8 @@ export function playback(): Engine | undefined {
     player: trackPlayer,
     clock,
     positions,
-    send,
+    server,
+    episodeAfter,
     trackFor,
     onChange,
     lastEpisode: { get: () => lastEpisode.get() ?? null, set: lastEpisode.set },
@@ -73,6 +92,12 @@ export function playback(): Engine | undefined {
 
 useSpeed.subscribe(({ rate }) => engine?.setRate(rate));
 onServerPosition((state) => playback()?.adopt(state));
+useEpisodes.subscribe(({ loaded }) => {
+  const { episodeId } = useNowPlaying.getState();
+  if (!loaded || !episodeId || findEpisode(episodeId)?.status === 'ready') return;
+  engine?.close();
+  toast('That episode is no longer in your Library.', 'info');
+});
 onSignOut(() => {
   engine?.shutDown();
   engine = undefined;

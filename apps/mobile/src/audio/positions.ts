@@ -1,7 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { onSignOut } from '../session/store';
 import { slot, storedKeys } from '../storage/slot';
-import { createPositions, type Place, type PlaceStorage, placeSchema } from './engine/positions.ts';
+import { keepWhileUnsent } from '../storage/unsent';
+import { PLACE_UPGRADES, type Place, placeSchema } from './engine/place.ts';
+import { createPositions, type PlaceStorage } from './engine/positions.ts';
 import type { Clock } from './engine/types.ts';
 
 const PREFIX = 'position:';
@@ -14,7 +16,7 @@ export const clock: Clock = {
 const launchedAtMs = performance.now();
 
 // One key an episode, so that a tick writes a few bytes however large the Library is.
-const slotOf = (episodeId: string) => slot('account', PREFIX + episodeId, placeSchema);
+const slotOf = (episodeId: string) => slot('account', PREFIX + episodeId, placeSchema, PLACE_UPGRADES);
 const remembered = new Map<string, Place | undefined>();
 onSignOut(() => remembered.clear());
 
@@ -33,7 +35,12 @@ const storage: PlaceStorage = {
       .map((key) => key.slice(PREFIX.length)),
 };
 
-export const positions = createPositions(storage, clock, Math.random().toString(36));
+export const positions = createPositions(storage);
+
+keepWhileUnsent({
+  keys: () => storage.ids().flatMap((episodeId) => (slotOf(episodeId).get()?.unsent ? PREFIX + episodeId : [])),
+  onReturn: () => remembered.clear(),
+});
 
 /** Redraws only when what `select` picks has changed, so a row need not follow every tick. */
 export function usePlace<Picked extends string | number | boolean>(

@@ -31,3 +31,14 @@ export function withoutDeleted(known: ListedEpisode[], newest: ListedEpisode[], 
   const kept = known.filter((episode) => ids.has(episode.id) || (oldest && newestFirst(episode, oldest) > 0));
   return kept.length === known.length ? known : kept;
 }
+
+/** The ready episode to follow one that has ended: the next in time, or else the newest that was passed over. */
+export function nextUnplayed(
+  episodes: Pick<ListedEpisode, 'id' | 'status'>[],
+  endedId: string,
+  isWanted: (episodeId: string) => boolean,
+): string | undefined {
+  const at = episodes.findIndex(({ id }) => id === endedId);
+  const inTurn = [...episodes.slice(0, Math.max(0, at)).reverse(), ...episodes.slice(at + 1)];
+  return inTurn.find(({ id, status }) => status === 'ready' && isWanted(id))?.id;
+}

@@ -1,5 +1,6 @@
 import type { Episode, PlaybackState } from '@daybrief/contract';
 import { z } from 'zod';
+import { ApiError } from '../api/error';
 import { storedState } from '../storage/storedState';
 import { type ListedEpisode, listedEpisodeSchema, withEpisodes } from './merge';
 
@@ -31,4 +32,11 @@ export function storeEpisodes(fetched: Episode[]): void {
     fetched.map((episode) => listedEpisodeSchema.parse(episode)),
   );
   if (episodes !== known) useEpisodes.setState({ episodes });
+}
+
+export const isNotFound = (error: unknown) => error instanceof ApiError && error.code === 'not_found';
+
+/** For an episode that the server no longer has. */
+export function dropEpisode(episodeId: string): void {
+  useEpisodes.setState(({ episodes }) => ({ episodes: episodes.filter(({ id }) => id !== episodeId) }));
 }

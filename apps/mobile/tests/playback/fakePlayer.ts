@@ -7,16 +7,18 @@ export interface Surroundings {
   onEvent(): void;
   onPlayCommand(): void;
   onSoundStart(url: string, positionSec: number): void;
-  onSound(url: string, positionSec: number, reachedEnd: boolean): void;
+  onSound(url: string, positionSec: number): void;
 }
 
 /**
  * The native player, as track-player's sources have it. Commands are answered before they take effect. A load
  * fails later, by state. The wish to play outlasts a load, an end and an error. Events come late. During a seek,
  * Android reports the target and iOS the old position, and iOS carries a seek made too early into the next load.
+ * Android takes a play command for which it is refused the audio focus, and stays paused without an error or event.
  */
 export class FakePlayer implements Player {
   dropsSeeks = false;
+  refusesFocus = false;
   isDead = false;
   isSounding = false;
   silentSinceMs = Number.NEGATIVE_INFINITY;
@@ -49,7 +51,7 @@ export class FakePlayer implements Player {
 
   play() {
     this.around.onPlayCommand();
-    return this.command(() => this.setPlayWhenReady(true));
+    return this.command(() => this.setPlayWhenReady(this.platform === 'ios' || !this.refusesFocus));
   }
 
   async read(): Promise<Reading> {
@@ -122,7 +124,7 @@ export class FakePlayer implements Player {
     this.silentSinceMs = this.time.nowMs;
     this.positionSec = Math.min(this.durationSec, this.positionSec + elapsedSec * this.rate);
     const reachedEnd = this.positionSec === this.durationSec;
-    this.around.onSound(this.url, this.positionSec, reachedEnd);
+    this.around.onSound(this.url, this.positionSec);
     if (reachedEnd) Object.assign(this, { phase: 'ended', isSounding: false });
   }
 

@@ -1,10 +1,10 @@
 import type { PlaybackState } from '@daybrief/contract';
-import type { PlaybackWrite } from '../../src/audio/engine/outbox.ts';
+import type { PlaybackWrite } from '../../src/audio/engine/sync.ts';
 import type { Time } from './time.ts';
 
 export const START_MS = Date.parse('2027-01-06T08:00:00Z');
 
-/** The contract's rule for positions: a write is dated by its age, on the server's clock, and the newer one stands. */
+/** The contract's rule for positions: a write is taken only if it is based on the state that stands. */
 export class FakeServer {
   readonly states = new Map<string, PlaybackState>();
   writes = 0;
@@ -16,14 +16,14 @@ export class FakeServer {
     this.time = time;
   }
 
-  save({ sentAt, updatedAt, ...place }: PlaybackWrite): PlaybackState {
+  save({ basedOn, tag, ...spot }: PlaybackWrite) {
     this.writes++;
-    const ageMs = sentAt && updatedAt ? Math.max(0, Date.parse(sentAt) - Date.parse(updatedAt)) : 0;
-    const write = { ...place, updatedAt: new Date(START_MS + this.time.nowMs - ageMs).toISOString() };
-    const held = this.states.get(place.episodeId);
-    const standing = held && held.updatedAt > write.updatedAt ? held : write;
-    this.states.set(place.episodeId, standing);
-    return standing;
+    const nowMs = START_MS + this.time.nowMs;
+    const held = this.states.get(spot.episodeId);
+    const updatedAt = new Date(Math.max(nowMs, held ? Date.parse(held.updatedAt) + 1 : 0)).toISOString();
+    const standing = held && held.updatedAt !== basedOn ? held : { ...spot, updatedAt, tag: tag ?? null };
+    this.states.set(spot.episodeId, standing);
+    return { ...standing, ageMs: Math.max(0, nowMs - Date.parse(standing.updatedAt)) };
   }
 
   positionOf = (episodeId: string) => this.states.get(episodeId)?.positionSec ?? 0;

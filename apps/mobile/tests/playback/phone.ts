@@ -1,12 +1,14 @@
 import { createEngine, type Engine, NOTHING_PLAYING } from '../../src/audio/engine/engine.ts';
-import type { PlaybackWrite } from '../../src/audio/engine/outbox.ts';
-import { createPositions, type Place } from '../../src/audio/engine/positions.ts';
+import type { Place } from '../../src/audio/engine/place.ts';
+import { createPositions } from '../../src/audio/engine/positions.ts';
 import { FakePlayer, type Surroundings } from './fakePlayer.ts';
 import { FakeServer, START_MS } from './fakeServer.ts';
 import { Time } from './time.ts';
 
 export const LENGTHS: Record<string, number> = { monday: 1200, tuesday: 300, brief: 20, sample: 5 };
 const DOWNLOADED = ['monday'];
+
+export const storyStarts = (episodeId: string) => [0, 0.1, 0.4, 0.9].map((share) => share * (LENGTHS[episodeId] ?? 0));
 
 export const episodeAt = (url: string) => url.split('/')[0] ?? '';
 
@@ -19,10 +21,15 @@ export class Phone {
   readonly places = new Map<string, Place>();
   /** Where each stretch of sound began. */
   readonly starts: number[] = [];
+  /** Each stretch of sound. */
+  readonly stretches: { fromSec: number; toSec: number }[] = [];
   /** Every position that was ever stored. */
   readonly stored: number[] = [];
   isOnline = true;
   losesReplies = false;
+  /** Added to each request, and to each answer. */
+  latencyMs = 0;
+  playsNext = false;
   failsLoads = false;
   clockErrorMs = 0;
   now = NOTHING_PLAYING;
@@ -31,18 +38,19 @@ export class Phone {
   player!: FakePlayer;
   private knownToken = 0;
   private lastEpisodeId: string | null = null;
-  private launches = 0;
   private readonly platform: 'ios' | 'android';
   private readonly ear: Ear | undefined;
 
-  constructor(platform: 'ios' | 'android' = 'ios', seed = 1, ear?: Ear) {
+  constructor(platform: 'ios' | 'android' = 'ios', seed = 1, ear?: Ear, sibling?: Phone) {
     this.platform = platform;
     this.ear = ear;
-    this.time = new Time(seed);
-    this.server = new FakeServer(this.time);
+    this.time = sibling?.time ?? new Time(seed);
+    this.server = sibling?.server ?? new FakeServer(this.time);
     this.launch();
   }
 
+  /** Another device of the same listener's. */
+  another = (platform?: 'ios' | 'android') => new Phone(platform, 0, undefined, this);
   wait = (seconds: number) => this.time.pass(seconds * 1000);
   positionOf = (episodeId: string) => this.places.get(episodeId)?.positionSec ?? 0;
 
@@ -72,9 +80,13 @@ export class Phone {
       lengthAt: (url) => this.lengthAt(url),
       onEvent: () => void this.engine.playerChanged(),
       onPlayCommand: () => this.ear?.onPlayCommand(),
-      onSound: (...heard) => this.ear?.onSound(...heard),
+      onSound: (url, toSec) => {
+        Object.assign(this.stretches.at(-1) ?? {}, { toSec });
+        this.ear?.onSound(url, toSec);
+      },
       onSoundStart: (url, positionSec) => {
         this.starts.push(positionSec);
+        this.stretches.push({ fromSec: positionSec, toSec: positionSec });
         this.ear?.onSoundStart(url, positionSec);
       },
     });
@@ -92,13 +104,13 @@ export class Phone {
         this.stored.push(place.positionSec);
       },
     };
-    const send = async (write: PlaybackWrite) => {
-      await time.sleep(time.upTo(120));
+    const exchange = async <Answer>(serve: () => Answer) => {
+      await time.sleep(this.latencyMs + time.upTo(120));
       if (!this.isOnline) await sleep(0).then(() => Promise.reject(new Error('Offline')));
-      const standing = this.server.save(write);
-      await sleep(time.upTo(120));
+      const answer = serve();
+      await sleep(this.latencyMs + time.upTo(120));
       if (this.losesReplies) throw new Error('No answer');
-      return standing;
+      return answer;
     };
 
     this.player = player;
@@ -106,8 +118,13 @@ export class Phone {
     this.engine = createEngine({
       player,
       clock,
-      send,
-      positions: createPositions(storage, clock, String(++this.launches)),
+      server: {
+        save: (write) => exchange(() => this.server.save(write)),
+        read: (episodeId) => exchange(() => this.server.states.get(episodeId) ?? null),
+      },
+      positions: createPositions(storage),
+      episodeAfter: (endedId) =>
+        this.playsNext ? ['tuesday', 'monday'].find((id) => id !== endedId && !places.get(id)?.completed) : undefined,
       lastEpisode: { get: () => this.lastEpisodeId, set: (id) => Object.assign(this, { lastEpisodeId: id }) },
       durationOf: (episodeId) => LENGTHS[episodeId],
       onChange: (now) => Object.assign(this, { now, changedAtMs: time.nowMs }),
@@ -119,4 +136,13 @@ export class Phone {
       },
     });
   }
+}
+
+/** Every device gets a good connection, and time to say and hear everything. */
+export async function syncAll(...devices: Phone[]): Promise<void> {
+  const slowestMs = Math.max(...devices.map(({ latencyMs }) => latencyMs));
+  await devices[0]?.time.pass(1000);
+  for (const device of devices) Object.assign(device, { isOnline: true, losesReplies: false, latencyMs: 0 });
+  await devices[0]?.time.pass(slowestMs && 10_000);
+  for (const device of [...devices, ...devices]) await device.sync();
 }

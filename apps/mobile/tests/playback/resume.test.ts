@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { START_MS } from './fakeServer.ts';
 import { Phone } from './phone.ts';
 
 const near = (actual: number | undefined, expected: number, within = 0.01) =>
@@ -100,12 +101,62 @@ for (const platform of ['ios', 'android'] as const) {
     });
 
     test('the last minute is not played until it ends; then it starts from zero and saves again', async () => {
-      const phone = await playingFrom(1190);
+      const phone = await playingFrom(1170);
       assert.equal(phone.places.get('monday')?.completed, false);
-      await phone.wait(10);
+      await phone.wait(30);
       assert.deepEqual([phone.now.status, phone.server.states.get('monday')?.completed], ['paused', true]);
       assert.equal(await resume(phone), 0);
       assert.ok(phone.positionOf('monday') > 0);
+    });
+
+    test('after the end, Back 15 goes 15 seconds back from it, and neither that nor a seek clears Played', async () => {
+      const phone = await playingFrom(1199);
+      phone.engine.skip(-15);
+      assert.equal(await resume(phone), 1185);
+      phone.engine.seek(60);
+      await phone.wait(7);
+      assert.equal(phone.server.states.get('monday')?.completed, true);
+    });
+
+    test('stopping 4 seconds short is played, and keeps its place', async () => {
+      const phone = await playingFrom(1193);
+      phone.engine.pause();
+      await phone.wait(1);
+      assert.partialDeepStrictEqual(phone.server.states.get('monday'), { positionSec: 1196, completed: true });
+    });
+
+    test('a skip past the end can be undone', async () => {
+      const phone = await playingFrom(1172);
+      phone.engine.skip(30);
+      await phone.wait(1);
+      assert.deepEqual([phone.now.status, phone.server.states.get('monday')?.completed], ['paused', true]);
+      phone.engine.takeWayBack();
+      await phone.wait(2);
+      near(phone.starts[1], 1175, 1);
+      assert.deepEqual([phone.now.status, phone.server.states.get('monday')?.completed], ['playing', false]);
+    });
+
+    test('the next unplayed episode follows at its own place, but not after a sleep timer set to the end', async () => {
+      for (const sleepAt of [null, 'end'] as const) {
+        const phone = await playingFrom(1190);
+        phone.playsNext = true;
+        phone.engine.seek(40, 'tuesday');
+        phone.engine.setSleepAt(sleepAt);
+        await phone.wait(12);
+        assert.deepEqual([phone.starts, phone.now.sleepAt], [sleepAt ? [1190] : [1190, 40], null]);
+      }
+    });
+
+    test('the sleep timer pauses and saves; one that ran out during a pause does not stop the next play', async () => {
+      const phone = await playingFrom(130);
+      phone.engine.setSleepAt(START_MS + phone.time.nowMs + 60_000);
+      await phone.wait(90);
+      assert.equal(phone.player.isSounding, false);
+      near(phone.server.positionOf('monday'), 193.5, 1.5);
+      phone.engine.setSleepAt(START_MS + phone.time.nowMs + 1000);
+      await phone.wait(5);
+      await resume(phone);
+      assert.equal(phone.player.isSounding, true);
     });
 
     test('a relaunch does not bring back a finished episode', async () => {
@@ -169,7 +220,7 @@ for (const platform of ['ios', 'android'] as const) {
       const phone = await pausedAt(130);
       phone.engine.playSample({ url: 'sample/file', title: '', subtitle: '', artworkUrl: undefined, durationSec: 0 });
       await phone.wait(8);
-      assert.deepEqual(phone.now, { episodeId: 'monday', sampleUrl: null, status: 'paused' });
+      assert.partialDeepStrictEqual(phone.now, { episodeId: 'monday', sampleUrl: null, status: 'paused' });
       assert.equal(await resume(phone), 130);
     });
 
@@ -183,3 +234,16 @@ for (const platform of ['ios', 'android'] as const) {
     });
   });
 }
+
+test('when Android refuses the audio focus, it shows paused and keeps the place, and the next play works', async () => {
+  const phone = new Phone('android');
+  phone.engine.seek(130, 'monday');
+  phone.player.refusesFocus = true;
+  phone.engine.play('monday');
+  await phone.wait(2);
+  assert.deepEqual([phone.now.status, phone.starts], ['paused', []]);
+  phone.player.refusesFocus = false;
+  phone.engine.play();
+  await phone.wait(2);
+  assert.deepEqual(phone.starts, [130]);
+});

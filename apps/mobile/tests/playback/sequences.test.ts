@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { LENGTHS, Phone } from './phone.ts';
+import { neighbourStory } from '../../src/audio/player/outline.ts';
+import { START_MS } from './fakeServer.ts';
+import { LENGTHS, Phone, storyStarts, syncAll } from './phone.ts';
 import { Witness } from './witness.ts';
 
 const SEQUENCES = Number(process.env.SEQUENCES ?? 5000);
@@ -72,15 +74,35 @@ const ACTIONS = {
     scene.phone.server.feedToken++;
     disturb(scene, () => scene.phone.player.checkSource());
   },
-  async secondDevice({ phone, witness, episodeId, amount }) {
-    await comeToRest({ phone });
-    const positionSec = Math.floor(amount * ((LENGTHS[episodeId] ?? 0) - 2));
-    phone.server.save({ episodeId, positionSec, completed: false });
-    witness.heardElsewhere(episodeId, positionSec);
-    await phone.wait(0.5);
-    if (!phone.isOnline || phone.losesReplies) return;
-    await phone.sync();
-    witness.dropRivals(episodeId);
+  refuseFocus: ({ phone, amount }) => Object.assign(phone.player, { refusesFocus: amount < 0.3 }),
+  slow: ({ phone, amount }) => Object.assign(phone, { latencyMs: amount < 0.5 ? amount * 8000 : 0 }),
+  story({ phone, witness, episodeId, amount }) {
+    const target = phone.now.episodeId ?? episodeId;
+    const toSec = neighbourStory(storyStarts(target), phone.positionOf(target), amount < 0.5 ? -1 : 1);
+    if (toSec === undefined) return;
+    phone.engine.skip(toSec - phone.positionOf(target), target);
+    witness.sought(target, toSec);
+  },
+  mark({ phone, witness, episodeId, amount }) {
+    phone.engine.markPlayed(episodeId, amount < 0.5);
+    witness.sought(episodeId, amount < 0.5 ? Number.POSITIVE_INFINITY : 0);
+  },
+  skipPastEndAndUndo({ phone, witness, episodeId }) {
+    const target = phone.now.episodeId ?? episodeId;
+    const before = phone.places.get(target);
+    if (before?.positionSec === LENGTHS[target]) return;
+    phone.engine.skip(5000, target);
+    phone.engine.takeWayBack();
+    witness.sought(target, before?.positionSec ?? 0);
+    assert.equal(phone.places.get(target)?.completed, before?.completed ?? false);
+  },
+  playNext: ({ phone }) => Object.assign(phone, { playsNext: true }),
+  async sleep({ phone, amount }) {
+    if (amount > 0.7) return phone.engine.setSleepAt('end');
+    phone.engine.setSleepAt(START_MS + phone.time.nowMs + phone.clockErrorMs + amount * 3000);
+    const wasPlaying = phone.player.isSounding && phone.now.sampleUrl === null;
+    await phone.wait(amount * 3 + 2);
+    if (wasPlaying && !phone.now.sleepAt) assert.equal(phone.player.isSounding, false, 'the timer must bring silence');
   },
 } satisfies Record<string, (scene: Scene) => unknown>;
 
@@ -114,15 +136,16 @@ test(`in ${SEQUENCES} random sequences, sound only ever starts where the listene
     }
 
     await comeToRest({ phone });
-    Object.assign(phone, { isOnline: true, losesReplies: false, failsLoads: false });
-    phone.player.dropsSeeks = false;
-    await phone.sync();
+    phone.failsLoads = false;
+    Object.assign(phone.player, { dropsSeeks: false, refusesFocus: false });
+    await syncAll(phone);
     for (const episodeId of EPISODES) {
       witness.expectAt(episodeId, phone.positionOf(episodeId), 'the stored position is');
       assert.equal(phone.server.positionOf(episodeId), Math.floor(phone.positionOf(episodeId)), 'both sides agree');
     }
 
     const startsBefore = phone.starts.length;
+    phone.engine.setSleepAt(null);
     phone.engine.play(phone.now.episodeId ?? 'monday');
     await phone.wait(1.5);
     assert.ok(phone.starts.length > startsBefore, 'after any history, play must bring sound');

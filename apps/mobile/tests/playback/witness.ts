@@ -10,55 +10,44 @@ interface Spot {
   slackSec: number;
 }
 
-/** Knows where the listener really is in each episode, from what was heard and asked for, and notes every fault. */
+/** Knows where the listener really is on one device, from what was heard and asked for, and notes every fault. */
 export class Witness {
   readonly faults: string[] = [];
   checkedStarts = 0;
   private readonly spots = new Map<string, Spot>();
-  /** Other places that are right too, while it is open which of two pieces of news the phone has. */
-  private readonly rivals = new Map<string, Spot[]>();
   /** The episode that is sounding, unless the listener has since asked for another place in it. */
   private following: string | undefined;
-  private startedAtSec = 0;
+  private isPlayPending = false;
   /** A seek cannot call back a play command that the player already has. */
-  private lastPlay: 'sent' | 'overtaken' | 'heard' = 'heard';
+  private readonly soughtSincePlay = new Set<string>();
 
   spotOf = (episodeId: string) => this.spots.get(episodeId) ?? { sec: 0, slackSec: EXACT_SEC };
 
   onPlayCommand = () => {
-    this.lastPlay = 'sent';
+    this.isPlayPending = true;
+    this.soughtSincePlay.clear();
   };
 
   onSoundStart = (url: string, positionSec: number) => {
     const episodeId = episodeAt(url);
-    this.following = episodeId === 'sample' || this.lastPlay === 'overtaken' ? undefined : episodeId;
-    this.lastPlay = 'heard';
+    this.following = episodeId === 'sample' || this.soughtSincePlay.has(episodeId) ? undefined : episodeId;
+    this.isPlayPending = false;
+    this.soughtSincePlay.clear();
     if (!this.following) return;
     this.checkedStarts++;
     this.expectAt(episodeId, positionSec, 'sound began');
-    this.startedAtSec = positionSec;
-    // Until something new is stored, another device's place may still be the newest.
-    const spot = this.spotOf(episodeId);
-    if (Math.abs(spot.sec - positionSec) > AFTER_KILL_SEC) this.addRival(episodeId, spot);
     this.spots.set(episodeId, { sec: positionSec, slackSec: EXACT_SEC });
   };
 
-  onSound = (url: string, positionSec: number, reachedEnd: boolean) => {
+  onSound = (url: string, positionSec: number) => {
     const episodeId = episodeAt(url);
-    if (episodeId !== this.following) return;
-    if (positionSec - this.startedAtSec > AFTER_KILL_SEC) this.dropRivals(episodeId);
-    this.spots.set(episodeId, { sec: positionSec, slackSec: this.spotOf(episodeId).slackSec });
-    if (reachedEnd || positionSec > (LENGTHS[episodeId] ?? 0) - EXACT_SEC) {
-      this.addRival(episodeId, { sec: 0, slackSec: 0 });
-    }
+    if (episodeId === this.following) this.spots.set(episodeId, { ...this.spotOf(episodeId), sec: positionSec });
   };
 
   sought(episodeId: string, sec: number) {
-    if (this.lastPlay === 'sent') this.lastPlay = 'overtaken';
+    if (this.isPlayPending) this.soughtSincePlay.add(episodeId);
     if (episodeId === this.following) this.following = undefined;
-    this.dropRivals(episodeId);
-    const lengthSec = LENGTHS[episodeId] ?? 0;
-    this.spots.set(episodeId, { sec: sec >= lengthSec ? 0 : Math.max(0, sec), slackSec: EXACT_SEC });
+    this.spots.set(episodeId, { sec: Math.min(LENGTHS[episodeId] ?? 0, Math.max(0, sec)), slackSec: EXACT_SEC });
   }
 
   /** The player went away without a last word. */
@@ -66,26 +55,12 @@ export class Witness {
     if (episodeId) this.spots.set(episodeId, { ...this.spotOf(episodeId), slackSec: AFTER_KILL_SEC });
   }
 
-  heardElsewhere(episodeId: string, sec: number) {
-    this.addRival(episodeId, this.spotOf(episodeId));
-    this.spots.set(episodeId, { sec, slackSec: EXACT_SEC });
-  }
-
-  /** The phone has had every chance to learn of the other device, so only the newest place is right. */
-  dropRivals(episodeId: string) {
-    this.rivals.delete(episodeId);
-  }
-
   expectAt(episodeId: string, sec: number, when: string) {
-    const spots = [this.spotOf(episodeId), ...(this.rivals.get(episodeId) ?? [])];
+    const spot = this.spotOf(episodeId);
+    const endSec = LENGTHS[episodeId] ?? 0;
+    const startsAgain = sec <= EXACT_SEC && spot.sec > endSec - EXACT_SEC;
     // The last half second is always played again.
-    const lastStartSec = (LENGTHS[episodeId] ?? 0) - 0.5;
-    const fits = (spot: Spot) => sec <= spot.sec + EXACT_SEC && sec >= Math.min(spot.sec, lastStartSec) - spot.slackSec;
-    if (spots.some(fits)) return;
-    this.faults.push(`${episodeId}: ${when} at ${sec}, but the listener was at ${JSON.stringify(spots)}`);
-  }
-
-  private addRival(episodeId: string, spot: Spot) {
-    this.rivals.set(episodeId, [...(this.rivals.get(episodeId) ?? []), spot]);
+    const fits = sec <= spot.sec + EXACT_SEC && sec >= Math.min(spot.sec, endSec - 0.5) - spot.slackSec;
+    if (!fits && !startsAgain) this.faults.push(`${episodeId}: ${when} at ${sec}, not ${JSON.stringify(spot)}`);
   }
 }

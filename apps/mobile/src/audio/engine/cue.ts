@@ -14,6 +14,8 @@ export interface Cue {
   track: Track;
   positionSec: number;
   rate: number;
+  /** Awaited once the track has loaded. It comes before the seek, so that the player is looked at last thing. */
+  settled(): Promise<unknown>;
   /** Once this is true, something else is wanted and the waiting stops. */
   isAbandoned(): boolean;
 }
@@ -66,6 +68,7 @@ export function createCuer(player: Player, clock: Clock) {
 
     // iOS keeps a seek made during a load that fails, and applies it to the next track. So load first.
     const loaded = await waitFor(cue, (reading) => reading.durationSec > 0);
+    if (loaded) await cue.settled();
     if (!loaded || cue.isAbandoned()) return null;
     const targetSec = Math.max(0, Math.min(cue.positionSec, loaded.durationSec - END_MARGIN_SEC));
     // In a browser, a rate set straight after a seek is lost.

@@ -77,8 +77,9 @@ export function createDeck(player: Player, clock: Clock, onStatus: (status: Stat
     // A request that the player has not been seen to obey is still owed, whatever stopped it meanwhile.
     const stoppedByItself = isWanted(current) && current.request === request;
     if (verdict === 'finished') {
-      if (isWanted(current)) giveUp('paused');
-      current.programme.finished();
+      const wasWanted = isWanted(current);
+      if (wasWanted) giveUp('paused');
+      current.programme.finished(wasWanted);
       request++;
       return;
     }
@@ -102,7 +103,8 @@ export function createDeck(player: Player, clock: Clock, onStatus: (status: Stat
     // controls. So that waits for the next sound.
     const track = !wantsSound && cued?.programme === wanted ? cued.track : await wanted.track(afresh);
     cued = { programme: wanted, track };
-    const reachedSec = await cueUp({ track, positionSec: wanted.positionSec(), rate, isAbandoned });
+    const settled = async () => wantsSound && wanted.settled?.();
+    const reachedSec = await cueUp({ track, positionSec: wanted.positionSec(), rate, settled, isAbandoned });
     if (reachedSec === null || isAbandoned() || !wantsSound) return;
     run = { programme: wanted, track, reachedSec, request: asOf, overruled: false };
     await player.play();
@@ -161,7 +163,7 @@ export function createDeck(player: Player, clock: Clock, onStatus: (status: Stat
       rate = next;
       void check();
     },
-    isInUse: (candidate: Programme) => run?.programme === candidate || (programme === candidate && wantsSound),
+    hasBegun: (candidate: Programme) => run?.programme === candidate,
     wantsSound: () => wantsSound,
     /** To be called on every event of the player. */
     check,

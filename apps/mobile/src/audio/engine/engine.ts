@@ -1,40 +1,69 @@
-import type { PlaybackState } from '@daybrief/contract';
 import { createDeck, type Status } from './deck.ts';
 import { createInterruptions } from './interruptions.ts';
-import { createOutbox, type SendPosition } from './outbox.ts';
+import type { Place, Spot } from './place.ts';
 import type { Positions } from './positions.ts';
+import { createSync, type PositionServer } from './sync.ts';
 import type { Clock, Player, Programme, Track } from './types.ts';
 
 const SEND_EVERY_MS = 5000;
+/** How long Play waits to hear of another device. A later answer is taken while playing. */
+export const ANSWER_WAIT_MS = 400;
+/** The sign-off need not be heard for an episode to count as played. */
+const SIGN_OFF_SEC = 15;
+const SIGN_OFF_SHARE = 0.1;
+/** A smaller move needs no way back. */
+const NOTICEABLE_SEC = 10;
 export const SKIP_BACK_SEC = 15;
 export const SKIP_FORWARD_SEC = 30;
+
+type Move = Pick<Place, 'positionSec'> & Partial<Pick<Place, 'completed' | 'chosenAtMs'>>;
+
+/** Where the listener was before a move that they may not have meant. */
+export interface WayBack extends Spot {
+  episodeId: string;
+  cause: 'otherDevice' | 'skippedToEnd';
+  wasPlaying: boolean;
+}
+
+/** When playing stops by itself: at a time on the device's clock, at the end of the episode, or not at all. */
+export type SleepAt = number | 'end' | null;
 
 export interface NowPlaying {
   episodeId: string | null;
   /** A voice sample that has borrowed the player. `status` is then the sample's. */
   sampleUrl: string | null;
   status: Status;
+  wayBack: WayBack | null;
+  sleepAt: SleepAt;
 }
 
-export const NOTHING_PLAYING: NowPlaying = { episodeId: null, sampleUrl: null, status: 'paused' };
+export const NOTHING_PLAYING: NowPlaying = {
+  episodeId: null,
+  sampleUrl: null,
+  status: 'paused',
+  wayBack: null,
+  sleepAt: null,
+};
 
 export interface EngineParts {
   player: Player;
   clock: Clock;
   positions: Positions;
-  send: SendPosition;
+  server: PositionServer;
   /** The episode that a relaunch comes back to. */
   lastEpisode: { get(): string | null; set(episodeId: string | null): void };
   trackFor(episodeId: string, afresh: boolean): Promise<Track>;
   /** Undefined for an episode that this device does not know. */
   durationOf(episodeId: string): number | undefined;
+  /** What plays by itself when this episode ends, if anything. */
+  episodeAfter(episodeId: string): string | undefined;
   onChange(now: NowPlaying): void;
 }
 
 /** Everything that a listener, the lock screen or the system can ask of playback, for one signed-in account. */
-export function createEngine({ player, clock, positions, send, lastEpisode, ...parts }: EngineParts) {
+export function createEngine({ player, clock, positions, server, lastEpisode, ...parts }: EngineParts) {
   const interruptions = createInterruptions(clock);
-  const outbox = createOutbox({ positions, clock, send, onOutdated: adopt });
+  const sync = createSync({ positions, clock, server, onMoved: followOtherDevice });
   const deck = createDeck(player, clock, (status, bySystem) => {
     if (bySystem && status === 'paused' && !now.sampleUrl) interruptions.systemPaused();
     publish({ status });
@@ -42,33 +71,60 @@ export function createEngine({ player, clock, positions, send, lastEpisode, ...p
   const programmes = new Map<string, Programme>();
   let now = NOTHING_PLAYING;
   let sentAtMs = clock.steadyMs();
+  let answered: Promise<unknown> = Promise.resolve();
+
+  const endOf = (episodeId: string) => parts.durationOf(episodeId) ?? Number.POSITIVE_INFINITY;
+  const isOver = (episodeId: string) => positions.get(episodeId).positionSec >= endOf(episodeId);
+  const isOn = (episodeId: string) => episodeId === now.episodeId && !now.sampleUrl && deck.wantsSound();
+  const isTimeToSleep = () => typeof now.sleepAt === 'number' && clock.wallMs() >= now.sleepAt;
 
   function publish(change: Partial<NowPlaying>) {
-    const next = { ...now, ...change };
-    if (next.episodeId === now.episodeId && next.sampleUrl === now.sampleUrl && next.status === now.status) return;
-    now = next;
+    if (Object.entries(change).every(([key, value]) => now[key as keyof NowPlaying] === value)) return;
+    now = { ...now, ...change };
     parts.onChange(now);
   }
 
-  function sendNow(episodeId: string) {
+  function sendNow(episodeId?: string) {
     sentAtMs = clock.steadyMs();
-    return outbox.flush(episodeId);
+    return sync.flush(episodeId);
+  }
+
+  function record(episodeId: string, change: Move) {
+    const { positionSec, advancedSec } = positions.get(episodeId);
+    const bySec = Math.max(0, change.positionSec - positionSec);
+    positions.update(episodeId, { ...change, advancedSec: advancedSec + bySec, unsent: true });
+  }
+
+  function heard(episodeId: string, positionSec: number, stopped: boolean) {
+    const place = positions.get(episodeId);
+    const endSec = endOf(episodeId);
+    const isSigningOff = positionSec >= endSec - Math.min(SIGN_OFF_SEC, endSec * SIGN_OFF_SHARE);
+    if (positionSec > place.positionSec) record(episodeId, { positionSec, completed: place.completed || isSigningOff });
+    if (stopped || clock.steadyMs() - sentAtMs >= SEND_EVERY_MS) void sendNow(episodeId);
+    // The player's ticks go on in the background, where a timer may not.
+    if (isTimeToSleep() && isOn(episodeId)) {
+      publish({ sleepAt: null });
+      choose(episodeId, false);
+    }
+  }
+
+  function finished(episodeId: string, wasWanted: boolean) {
+    interruptions.listenerActed();
+    record(episodeId, { positionSec: parts.durationOf(episodeId) ?? 0, completed: true });
+    void sendNow(episodeId);
+    if (!wasWanted) return;
+    if (now.sleepAt === 'end' || isTimeToSleep()) return publish({ sleepAt: null });
+    const next = parts.episodeAfter(episodeId);
+    if (next) play(next);
   }
 
   function programmeOf(episodeId: string): Programme {
     const programme = programmes.get(episodeId) ?? {
       track: (afresh) => parts.trackFor(episodeId, afresh),
       positionSec: () => positions.get(episodeId).positionSec,
-      heard(positionSec, stopped) {
-        // Standing still is not news, and must not outdate another device.
-        if (positionSec > positions.get(episodeId).positionSec) positions.record(episodeId, positionSec);
-        if (stopped || clock.steadyMs() - sentAtMs >= SEND_EVERY_MS) void sendNow(episodeId);
-      },
-      finished() {
-        interruptions.listenerActed();
-        positions.record(episodeId, 0, true);
-        void sendNow(episodeId);
-      },
+      settled: () => answered,
+      heard: (positionSec, stopped) => heard(episodeId, positionSec, stopped),
+      finished: (wasWanted) => finished(episodeId, wasWanted),
     };
     programmes.set(episodeId, programme);
     return programme;
@@ -85,44 +141,93 @@ export function createEngine({ player, clock, positions, send, lastEpisode, ...p
     select(episodeId, sound);
   }
 
-  function seek(positionSec: number, episodeId = now.episodeId) {
-    const durationSec = episodeId && parts.durationOf(episodeId);
-    if (!episodeId || !durationSec || !Number.isFinite(positionSec)) return;
-    const isPastEnd = positionSec >= durationSec;
-    positions.record(episodeId, isPastEnd ? 0 : Math.max(0, positionSec), isPastEnd);
-    if (isPastEnd && episodeId === now.episodeId) choose(episodeId, false);
+  function play(episodeId = now.episodeId ?? lastUnfinished()) {
+    if (isTimeToSleep()) publish({ sleepAt: null });
+    if (episodeId && !isOn(episodeId)) {
+      if (isOver(episodeId)) move(episodeId, { positionSec: 0 });
+      answered = Promise.race([sync.refresh(episodeId), clock.sleep(ANSWER_WAIT_MS)]);
+    }
+    choose(episodeId, true);
+  }
+
+  /** Brings the player to a position that it did not reach by playing. */
+  function cue(episodeId: string) {
+    if (isOver(episodeId) && isOn(episodeId)) choose(episodeId, false);
     deck.moved(programmeOf(episodeId));
+  }
+
+  function move(episodeId: string, change: Move) {
+    if (now.wayBack?.episodeId === episodeId) publish({ wayBack: null });
+    record(episodeId, change);
+    cue(episodeId);
     void sendNow(episodeId);
   }
 
-  /** Takes a state from the server, unless the listener is at that episode here and now. */
-  function adopt(state: PlaybackState) {
-    const programme = programmes.get(state.episodeId);
-    if (programme && deck.isInUse(programme)) return;
-    if (positions.adopt(state) && programme) deck.moved(programme);
+  function moveTo(episodeId: string | null, positionSec: number, change?: Partial<Move>) {
+    if (!episodeId || !parts.durationOf(episodeId) || !Number.isFinite(positionSec)) return;
+    if (positionSec < endOf(episodeId)) return move(episodeId, { ...change, positionSec: Math.max(0, positionSec) });
+    if (isOver(episodeId)) return;
+    const wayBack = wayBackTo(positions.get(episodeId), episodeId, 'skippedToEnd');
+    move(episodeId, { ...change, positionSec: endOf(episodeId), completed: true });
+    publish({ wayBack });
+  }
+
+  function wayBackTo({ positionSec, completed }: Spot, episodeId: string, cause: WayBack['cause']): WayBack {
+    return { episodeId, positionSec, completed, cause, wasPlaying: isOn(episodeId) };
+  }
+
+  function followOtherDevice(episodeId: string, before: Place) {
+    const isNoticeable = Math.abs(positions.get(episodeId).positionSec - before.positionSec) >= NOTICEABLE_SEC;
+    const wasInUse = before.unsent || deck.hasBegun(programmeOf(episodeId));
+    const isStopped = isOn(episodeId) && isOver(episodeId);
+    if (isStopped || (isNoticeable && wasInUse)) publish({ wayBack: wayBackTo(before, episodeId, 'otherDevice') });
+    cue(episodeId);
   }
 
   function lastUnfinished(): string | null {
     const episodeId = lastEpisode.get();
-    return episodeId && parts.durationOf(episodeId) && !positions.get(episodeId).completed ? episodeId : null;
+    if (!episodeId || !parts.durationOf(episodeId)) return null;
+    const { completed, positionSec } = positions.get(episodeId);
+    return completed && (positionSec === 0 || isOver(episodeId)) ? null : episodeId;
   }
 
-  const flush = () => (now.episodeId ? sendNow(now.episodeId) : outbox.flush());
+  const flush = () => sendNow(now.episodeId ?? undefined);
 
   return {
-    seek,
-    adopt,
+    play,
+    adopt: sync.adopt,
     /** Sends what the server has not heard of. */
     flush,
     setRate: deck.setRate,
     playerChanged: deck.check,
-    play: (episodeId = now.episodeId ?? lastUnfinished()) => choose(episodeId, true),
     pause: () => choose(now.episodeId ?? lastUnfinished(), false),
-    close: () => choose(null, false),
-
-    skip(bySec: number, episodeId = now.episodeId) {
-      if (episodeId) seek(positions.get(episodeId).positionSec + bySec, episodeId);
+    close() {
+      publish({ wayBack: null, sleepAt: null });
+      choose(null, false);
     },
+
+    /** A place picked outright, which wins over whatever another device saved before. */
+    seek: (positionSec: number, episodeId = now.episodeId) =>
+      moveTo(episodeId, positionSec, { chosenAtMs: clock.wallMs() }),
+    /** A step from the place that this device knows. If that was outdated, so is the step. */
+    skip(bySec: number, episodeId = now.episodeId) {
+      if (episodeId) moveTo(episodeId, positions.get(episodeId).positionSec + bySec);
+    },
+    markPlayed(episodeId: string, completed: boolean) {
+      if (isOn(episodeId)) choose(episodeId, false);
+      const positionSec = completed ? (parts.durationOf(episodeId) ?? 0) : 0;
+      move(episodeId, { positionSec, completed, chosenAtMs: clock.wallMs() });
+    },
+    takeWayBack() {
+      if (!now.wayBack) return;
+      const { episodeId, positionSec, completed, wasPlaying } = now.wayBack;
+      const wasStopped = wasPlaying && isOver(episodeId);
+      move(episodeId, { positionSec, completed, chosenAtMs: clock.wallMs() });
+      if (wasStopped) play(episodeId);
+    },
+    dismissWayBack: () => publish({ wayBack: null }),
+    setSleepAt: (sleepAt: SleepAt) => publish({ sleepAt }),
+
     /** Loads the last unfinished episode, paused at its position. */
     restore() {
       const episodeId = lastUnfinished();
@@ -148,7 +253,7 @@ export function createEngine({ player, clock, positions, send, lastEpisode, ...p
     },
     /** For sign-out: stops the sound and stores nothing more. */
     shutDown() {
-      outbox.close();
+      sync.close();
       deck.abandon();
       publish(NOTHING_PLAYING);
     },

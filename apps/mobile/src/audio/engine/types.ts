@@ -43,12 +43,15 @@ export interface Programme {
   /** With `afresh`, the first address has failed and another is wanted. */
   track(afresh: boolean): Promise<Track>;
   positionSec(): number;
+  /** Sound waits for this, since the position may be about to change. */
+  settled?(): Promise<unknown>;
   /** `stopped` marks the last position of a stretch of listening. */
   heard(positionSec: number, stopped: boolean): void;
-  finished(): void;
+  /** `wasWanted` is false if the listener had just asked for something else. */
+  finished(wasWanted: boolean): void;
 }
 
-/** The system's media controls. A phone's player runs them itself; in a browser the app has to. */
+/** The system's media controls. A phone's player answers their buttons itself; in a browser the app has to. */
 export interface MediaSession {
   describe(track: Track | null): void;
   isPlaying(): Promise<boolean>;

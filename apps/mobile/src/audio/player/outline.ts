@@ -7,6 +7,15 @@ const LEAD_SEC = 0.3;
 export const spokenAt = (startsSec: number[], positionSec: number) =>
   startsSec.findLastIndex((startSec) => startSec <= positionSec + LEAD_SEC);
 
+/** This far into a story, Previous goes to its start and not to the story before. */
+const RESTARTS_AFTER_SEC = 3;
+
+/** Where Previous or Next story leads, given when each story starts. Nowhere after the last one. */
+export function neighbourStory(startsSec: number[], positionSec: number, direction: -1 | 1): number | undefined {
+  if (direction === 1) return startsSec[spokenAt(startsSec, positionSec) + 1];
+  return startsSec.findLast((startSec) => startSec < positionSec - RESTARTS_AFTER_SEC) ?? 0;
+}
+
 interface Outline {
   showNotes: unknown[];
   chapters: Pick<Chapter, 'startSec' | 'endSec'>[];
