@@ -8,6 +8,7 @@ import { Disc, PlayButton, SkipBack, SkipForward } from './buttons';
 import { openPlayer } from './controls';
 import { playback, useNowPlaying } from './playback';
 import { usePlace } from './positions';
+import { WayBackBanner } from './WayBackBanner';
 
 export function MiniPlayer() {
   const styles = useStyles();
@@ -19,6 +20,7 @@ export function MiniPlayer() {
   const open = () => openPlayer(episode.id);
   return (
     <View role="region" aria-label="Now playing" style={styles.bar}>
+      <WayBackBanner episodeId={episode.id} />
       <View style={styles.row}>
         <Touchable label="Open the player" aria-hidden tabIndex={-1} onPress={open}>
           <Artwork date={episode.date} size={isTablet ? 80 : 72} radius={RADIUS.segment} />

@@ -17,14 +17,15 @@ interface DiscProps {
   label: string;
   size?: number;
   raised?: boolean;
+  disabled?: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
 /** A round control. However small it is drawn, a thumb's width of it can be tapped. */
-export function Disc({ label, size = TOUCH_TARGET, fill, raised, onPress, children }: DiscProps) {
+export function Disc({ label, size = TOUCH_TARGET, fill, raised, disabled, onPress, children }: DiscProps) {
   return (
-    <Touchable label={label} onPress={onPress} style={styles.target}>
+    <Touchable label={label} disabled={disabled} onPress={onPress} style={styles.target}>
       <View style={[styles.disc, raised && SHADOW, { width: size, height: size, backgroundColor: fill }]}>
         {children}
       </View>

@@ -25,13 +25,14 @@ let standIn: HTMLAudioElement | undefined;
 
 /**
  * A browser shows media controls only for a page that has played, so a reload would take them away.
- * An instant of the track at no volume brings them back, where the browser allows it.
+ * An instant of the track at no volume brings them back. Most browsers allow that only once the page is touched.
  */
 function regainControls(url: string) {
   const audio = Object.assign(new Audio(url), { volume: 0 });
   audio.play().then(
     () => audio.pause(),
-    () => {},
+    () =>
+      document.addEventListener('click', () => standIn === audio && regainControls(url), { once: true, capture: true }),
   );
   standIn = audio;
 }

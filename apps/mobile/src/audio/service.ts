@@ -1,5 +1,6 @@
 import TrackPlayer, { Event } from 'react-native-track-player';
 import { SKIP_BACK_SEC, SKIP_FORWARD_SEC } from './engine/engine.ts';
+import { followStories } from './lockScreen';
 import { playback } from './playback';
 
 const CHANGES = [
@@ -13,6 +14,7 @@ const CHANGES = [
 let isListening = false;
 
 function listen() {
+  followStories();
   const on = TrackPlayer.addEventListener;
   for (const change of CHANGES) on(change, () => playback()?.playerChanged());
   on(Event.RemotePlay, () => playback()?.play());

@@ -9,8 +9,9 @@ import TrackPlayer, {
   State,
 } from 'react-native-track-player';
 import { SKIP_BACK_SEC, SKIP_FORWARD_SEC } from './engine/engine.ts';
-import type { Player, Reading } from './engine/types.ts';
+import type { Player, Reading, Track } from './engine/types.ts';
 import { mediaSession } from './mediaSession';
+import { metadataOf } from './metadata';
 
 const PHASES: Partial<Record<State, Reading['phase']>> = {
   [State.None]: 'empty',
@@ -57,21 +58,33 @@ export function preparePlayer(): Promise<void> {
   return setup;
 }
 
+let loaded: Track | undefined;
+let story: string | undefined;
+
+/** While a story is told its title leads, and the episode's moves to the second line. */
+const captionOf = (track: Track): Track => (story ? { ...track, title: story, subtitle: track.title } : track);
+
+export function showStory(title: string | undefined): void {
+  if (title === story) return;
+  story = title;
+  if (loaded) mediaSession.describe(captionOf(loaded));
+}
+
 /** The engine's player, on react-native-track-player. Every stretch of work begins with `read`, which sets it up. */
 export const trackPlayer: Player = {
   async load(track) {
-    mediaSession.describe(track);
-    await TrackPlayer.load({
+    loaded = track;
+    const loading = TrackPlayer.load({
+      ...metadataOf(captionOf(track)),
       url: track.url,
       contentType: 'audio/mpeg',
-      title: track.title,
-      artist: track.subtitle,
-      artwork: track.artworkUrl,
-      duration: track.durationSec || undefined,
       pitchAlgorithm: PitchAlgorithm.Voice,
     });
+    mediaSession.describe(captionOf(track));
+    await loading;
   },
   async unload() {
+    loaded = undefined;
     mediaSession.describe(null);
     if (setup) await TrackPlayer.reset();
   },

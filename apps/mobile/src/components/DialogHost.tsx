@@ -1,4 +1,6 @@
-import { Modal, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Modal, Platform, ScrollView, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { CENTERED, RADIUS, SHADOW, SPACE, themedStyles } from '../theme';
 import { Button } from './Button';
 import { useQuestion } from './confirm';
@@ -11,13 +13,7 @@ export function DialogHost() {
   if (!question) return null;
   const { title, body, confirmLabel, cancelLabel = 'Cancel', harmless, answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Layer title={title} onClose={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.dialog}>
           <Text role="heading" variant="dialogTitle">
@@ -32,6 +28,18 @@ export function DialogHost() {
           </Row>
         </View>
       </ScrollView>
+    </Layer>
+  );
+}
+
+/** iOS does not show a Modal of the root's while a modal screen or a sheet is up. */
+function Layer({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
+  if (Platform.OS === 'ios') {
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>;
+  }
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      {children}
     </Modal>
   );
 }

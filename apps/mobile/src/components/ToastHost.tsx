@@ -1,4 +1,4 @@
-import { Fragment, type Ref } from 'react';
+import { Fragment, type Ref, useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,16 @@ import { Text } from './Text';
 /** The height of the tab bar with the mini player, which toasts stay above. */
 export const useDockHeight = create(() => 0);
 
+const useControlsHeight = create(() => 0);
+
+/** For a screen whose pinned controls are taller than one button. */
+export function useToastsAbove(height: number): void {
+  useEffect(() => {
+    useControlsHeight.setState(height);
+    return () => useControlsHeight.setState(0);
+  }, [height]);
+}
+
 const PINNED_BUTTON_HEIGHT = 80;
 const ICONS: Record<string, IconName> = { success: 'check-circle-outline', danger: 'error-outline' };
 
@@ -19,7 +29,8 @@ const Layer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
 export function ToastHost() {
   const styles = useStyles();
-  const bottom = Math.max(useDockHeight(), useSafeAreaInsets().bottom + PINNED_BUTTON_HEIGHT) + SPACE.md;
+  const bottom =
+    Math.max(useDockHeight(), useControlsHeight(), useSafeAreaInsets().bottom + PINNED_BUTTON_HEIGHT) + SPACE.md;
   return (
     <Layer>
       <View pointerEvents="none" style={[styles.anchor, { bottom }]}>

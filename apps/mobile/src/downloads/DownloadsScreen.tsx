@@ -57,7 +57,7 @@ export function DownloadsScreen() {
         <Card label="On this device">
           <Text color="inkSoft">
             {count === 0
-              ? 'Nothing is downloaded. Hold an episode in the Library to download it.'
+              ? 'Nothing is downloaded. Download an episode from its menu in the Library.'
               : `${count} ${count === 1 ? 'episode is' : 'episodes are'} ready to play offline.`}
           </Text>
           {count > 0 && <Button kind="destructive" label="Remove all downloads" onPress={removeAll} />}

@@ -1,24 +1,24 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Row, Text } from '../components';
-import { SPACE, themedStyles } from '../theme';
+import { IconButton, Row, Text } from '../components';
+import { SPACE, TOUCH_TARGET, themedStyles } from '../theme';
 import { EpisodeBody, useIsOutOfReach } from './EpisodeBody';
 import { shortDate } from './format';
-import type { ListedEpisode } from './merge';
+import { isBeingMade, type ListedEpisode } from './merge';
 import { EpisodeAction, EpisodeProgress, FailureReason, LengthAndMarks, StatusBadge } from './parts';
 
 interface Props {
   episode: ListedEpisode;
-  onHold: (episode: ListedEpisode) => void;
+  onMenu: (episode: ListedEpisode) => void;
 }
 
-export const EpisodeRow = memo(function EpisodeRow({ episode, onHold }: Props) {
+export const EpisodeRow = memo(function EpisodeRow({ episode, onMenu }: Props) {
   const styles = useStyles();
   const isOutOfReach = useIsOutOfReach(episode);
   return (
     <View style={styles.rule}>
-      <Row style={[styles.row, isOutOfReach && styles.dimmed]}>
-        <EpisodeBody episode={episode} onLongPress={() => onHold(episode)} style={styles.body}>
+      <Row style={isOutOfReach && styles.dimmed}>
+        <EpisodeBody episode={episode} onLongPress={() => onMenu(episode)} style={styles.body}>
           <Text variant="episodeTitle" numberOfLines={2}>
             {episode.title}
           </Text>
@@ -32,7 +32,14 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, onHold }: Props) {
             <LengthAndMarks episode={episode} />
           </Row>
         </EpisodeBody>
-        <EpisodeAction episode={episode} />
+        <View style={styles.actions}>
+          <EpisodeAction episode={episode} />
+          {isBeingMade(episode) ? (
+            <View style={styles.noMenu} />
+          ) : (
+            <IconButton icon="more-vert" label={`Options for ${episode.title}`} onPress={() => onMenu(episode)} />
+          )}
+        </View>
       </Row>
     </View>
   );
@@ -40,7 +47,8 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, onHold }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   rule: { borderBottomWidth: 1, borderColor: colors.rule },
-  row: { paddingRight: SPACE.lg },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  noMenu: { width: TOUCH_TARGET },
   dimmed: { opacity: 0.5 },
   body: { flex: 1, gap: SPACE.sm, paddingLeft: SPACE.lg, paddingVertical: SPACE.md },
   date: { flexGrow: 1 },

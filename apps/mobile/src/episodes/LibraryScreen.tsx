@@ -1,16 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { EmptyState, IconButton, Loaded, Screen, Sheet, SheetRow, useBusy } from '../components';
-import { useDownloadChoice } from '../downloads/choice';
+import { EmptyState, IconButton, Loaded, Screen, useBusy } from '../components';
 import { generateEpisode, loadOlderEpisodes, refreshEpisodes, useEpisodeList } from './actions';
+import { EpisodeMenu } from './EpisodeMenu';
 import { EpisodeRow } from './EpisodeRow';
+import { useListening } from './listening';
 import { isBeingMade, type ListedEpisode } from './merge';
+import { useUnhidden } from './useUnhidden';
 
 const refresh = () => refreshEpisodes({ quiet: false });
 
 export function LibraryScreen() {
   const list = useEpisodeList();
+  const hidePlayed = useListening((settings) => settings.hidePlayed);
+  const shown = useUnhidden(list.data);
   const [held, setHeld] = useState<ListedEpisode | null>(null);
   const [isRefreshing, run] = useBusy();
   useFocusEffect(useCallback(() => void refresh(), []));
@@ -20,7 +24,17 @@ export function LibraryScreen() {
     <Screen
       title="Library"
       actions={
-        canGenerate && <IconButton icon="add" color="ink" label="Generate an episode" onPress={generateEpisode} />
+        <>
+          {!!list.data?.length && (
+            <IconButton
+              icon={hidePlayed ? 'visibility-off' : 'visibility'}
+              color={hidePlayed ? 'accent' : 'ink'}
+              label={hidePlayed ? 'Show played episodes' : 'Hide played episodes'}
+              onPress={() => useListening.setState({ hidePlayed: !hidePlayed })}
+            />
+          )}
+          {canGenerate && <IconButton icon="add" color="ink" label="Generate an episode" onPress={generateEpisode} />}
+        </>
       }
     >
       <Loaded from={list}>
@@ -35,9 +49,10 @@ export function LibraryScreen() {
           ) : (
             <FlashList
               testID="library"
-              data={episodes}
+              data={shown}
+              ListEmptyComponent={AllPlayed}
               keyExtractor={({ id }) => id}
-              renderItem={({ item }) => <EpisodeRow episode={item} onHold={setHeld} />}
+              renderItem={({ item }) => <EpisodeRow episode={item} onMenu={setHeld} />}
               // Otherwise a new episode is added above the top of the screen, out of sight.
               maintainVisibleContentPosition={{ disabled: true }}
               refreshing={isRefreshing}
@@ -48,23 +63,18 @@ export function LibraryScreen() {
           )
         }
       </Loaded>
-      {held && <DownloadSheet episode={held} onClose={() => setHeld(null)} />}
+      {held && <EpisodeMenu episode={held} onClose={() => setHeld(null)} />}
     </Screen>
   );
 }
 
-function DownloadSheet({ episode, onClose }: { episode: ListedEpisode; onClose: () => void }) {
-  const { icon, label, onPress } = useDownloadChoice(episode.id);
+function AllPlayed() {
   return (
-    <Sheet visible title={episode.title} onClose={onClose}>
-      <SheetRow
-        icon={icon}
-        label={label}
-        onPress={() => {
-          onPress();
-          onClose();
-        }}
-      />
-    </Sheet>
+    <EmptyState
+      icon="done-all"
+      title="You're all caught up"
+      body="Played episodes are hidden."
+      action={{ label: 'Show them', onPress: () => useListening.setState({ hidePlayed: false }) }}
+    />
   );
 }

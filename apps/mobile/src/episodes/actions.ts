@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { type CallOptions, call } from '../api/call';
 import { ignoreApiError } from '../api/error';
 import { withoutDeleted } from './merge';
-import { findEpisode, storeEpisodes, useEpisodes } from './store';
+import { dropEpisode, findEpisode, isNotFound, storeEpisodes, useEpisodes } from './store';
 
 const NEWEST_PAGE = 30;
 const OLDER_PAGE = 200;
@@ -69,6 +69,19 @@ async function follow(run: Promise<Episode>): Promise<void> {
 export const generateEpisode = () => follow(call('generateEpisode', {}));
 
 export const retryEpisode = (id: string) => follow(call('retryEpisode', { params: { id } }));
+
+/** Says whether it is gone. If not, the listener has been told why. */
+export async function deleteEpisode(id: string): Promise<boolean> {
+  try {
+    await call('deleteEpisode', { params: { id } });
+  } catch (error) {
+    ignoreApiError(error);
+    if (!isNotFound(error)) return false;
+  }
+  newestApplied = ++requests;
+  dropEpisode(id);
+  return true;
+}
 
 /** The list in the shape that `Loaded` takes. */
 export function useEpisodeList() {

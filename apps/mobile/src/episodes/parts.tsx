@@ -27,15 +27,12 @@ export function StatusBadge({ episode: { status } }: Props) {
   return <Badge label={STATUS_LABELS[status]} kind={isSettled ? settledKind : 'tint'} />;
 }
 
-/** In lists the position moves in steps of this much, so that they do not redraw on every tick. */
-const STEP_SEC = 30;
-
+/** Only the row whose position moves is redrawn. */
 function useProgress({ id, durationSec }: ListedEpisode) {
-  const heardSec = usePlace(id, ({ positionSec }) => {
-    return positionSec < 1 ? 0 : (Math.floor(positionSec / STEP_SEC) + 0.5) * STEP_SEC;
-  });
+  const heardSec = usePlace(id, ({ positionSec }) => Math.floor(positionSec));
   const isPlayed = usePlace(id, (place) => place.completed);
-  return { isPlayed, isStarted: heardSec > 0, fraction: heardSec / durationSec, leftSec: durationSec - heardSec };
+  const isStarted = heardSec > 0 && heardSec < durationSec;
+  return { isPlayed, isStarted, fraction: heardSec / durationSec, leftSec: durationSec - heardSec };
 }
 
 export function EpisodeProgress({ episode }: Props) {

@@ -5,6 +5,7 @@ import { longDate, minutes } from '../../episodes/format';
 import type { ListedEpisode } from '../../episodes/merge';
 import { useScript } from '../../episodes/scripts';
 import { COLUMN, RADIUS, SHADOW, SPACE, TABLET_WIDTH } from '../../theme';
+import { usePlace } from '../positions';
 import { ShowNotes } from './ShowNotes';
 import { Transcript } from './Transcript';
 
@@ -12,7 +13,7 @@ const TABS = { notes: 'Show notes', transcript: 'Transcript' };
 const SMALLEST_ARTWORK = 140;
 const TABS_HEIGHT = 49;
 /** The bar, title, tabs, first note and controls, which the artwork shrinks to keep in view. */
-const OTHER_HEIGHT = 590;
+const OTHER_HEIGHT = 638;
 /** Where the line being spoken sits under the tabs, so that the one before it shows too. */
 const READING_OFFSET = 96;
 
@@ -27,6 +28,7 @@ function useArtworkSize(): number {
 export function EpisodePage({ episode, ink, page }: { episode: ListedEpisode; ink: string; page: string }) {
   const [tab, setTab] = useState<keyof typeof TABS>('notes');
   const script = useScript(episode.id);
+  const isPlayed = usePlace(episode.id, (place) => place.completed);
   const artworkSize = useArtworkSize();
   const scroller = useRef<ScrollView>(null);
   const view = useRef({ coverHeight: 0, top: 0, height: 0 }).current;
@@ -60,6 +62,7 @@ export function EpisodePage({ episode, ink, page }: { episode: ListedEpisode; in
         </Text>
         <Text variant="supporting" color="inkSoft" center>
           {longDate(episode.date)} · {minutes(episode.durationSec)}
+          {isPlayed && ' · Played'}
         </Text>
       </View>
       <View style={{ backgroundColor: page }}>

@@ -1,38 +1,66 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState, IconButton, Loaded, OfflineBanner, Row, Screen, Text } from '../../components';
+import { useToastsAbove } from '../../components/ToastHost';
 import { useEpisodeList } from '../../episodes/actions';
+import { EpisodeMenu } from '../../episodes/EpisodeMenu';
+import type { ListedEpisode } from '../../episodes/merge';
 import { useEpisode } from '../../episodes/store';
 import { goBack } from '../../navigation/moves';
 import { COLUMN, episodeColors, SPACE, TOUCH_TARGET, useTheme } from '../../theme';
 import { useNowPlaying } from '../playback';
+import { WayBackBanner } from '../WayBackBanner';
 import { Controls } from './Controls';
 import { EpisodePage } from './EpisodePage';
 import { SeekBar } from './SeekBar';
+import { SleepTimer } from './SleepTimer';
+import { StoryBar } from './StoryBar';
 
 /** Shows the episode that the route names, or else the one in the player. */
 export function PlayerScreen() {
-  const { scheme } = useTheme();
   const loadedId = useNowPlaying((now) => now.episodeId);
-  const episode = useEpisode(useLocalSearchParams<{ id?: string }>().id ?? loadedId);
-  if (episode?.status !== 'ready') return <NoEpisode />;
+  const shownId = useLocalSearchParams<{ id?: string }>().id ?? loadedId;
+  const episode = useEpisode(shownId);
+  // When the episode on show gives way to the next one, the page goes with it.
+  useEffect(
+    () =>
+      useNowPlaying.subscribe(({ episodeId }, before) => {
+        if (episodeId && episodeId !== shownId && before.episodeId === shownId) router.setParams({ id: episodeId });
+      }),
+    [shownId],
+  );
+  return episode?.status === 'ready' ? <Player episode={episode} /> : <NoEpisode />;
+}
 
-  const palette = episodeColors(episode.date, scheme);
+function Player({ episode }: { episode: ListedEpisode }) {
+  const palette = episodeColors(episode.date, useTheme().scheme);
+  const [hasMenu, setMenu] = useState(false);
+  const [deckHeight, setDeckHeight] = useState(0);
+  useToastsAbove(deckHeight + useSafeAreaInsets().bottom);
   return (
     <SafeAreaView style={[styles.page, { backgroundColor: palette.page }]}>
       <Row gap="xs" style={styles.bar}>
         <IconButton icon="arrow-back" label="Back" color="ink" onPress={goBack} />
-        <Text variant="dialogTitle" weight={600} center grow>
+        <Text variant="dialogTitle" weight={600} numberOfLines={1} center grow style={styles.name}>
           Daybrief
         </Text>
+        <SleepTimer />
+        <IconButton icon="more-vert" label="Episode options" color="ink" onPress={() => setMenu(true)} />
       </Row>
       <OfflineBanner />
+      <WayBackBanner episodeId={episode.id} />
       <EpisodePage key={episode.id} episode={episode} ink={palette.control} page={palette.page} />
-      <View style={[styles.deck, { borderColor: `${palette.control}33` }]}>
+      <View
+        onLayout={({ nativeEvent }) => setDeckHeight(nativeEvent.layout.height)}
+        style={[styles.deck, { borderColor: `${palette.control}33` }]}
+      >
+        <StoryBar episodeId={episode.id} ink={palette.control} />
         <SeekBar episode={episode} ink={palette.control} />
         <Controls episode={episode} fill={palette.control} ink={palette.controlInk} />
       </View>
+      {hasMenu && <EpisodeMenu episode={episode} onClose={() => setMenu(false)} onDeleted={goBack} />}
     </SafeAreaView>
   );
 }
@@ -57,10 +85,11 @@ function NoEpisode() {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  bar: { ...COLUMN, minHeight: 56, paddingLeft: SPACE.xs, paddingRight: TOUCH_TARGET + SPACE.sm },
+  bar: { ...COLUMN, minHeight: 56, paddingHorizontal: SPACE.xs },
+  name: { marginLeft: TOUCH_TARGET + SPACE.xs },
   deck: {
     alignItems: 'center',
-    gap: SPACE.sm,
+    paddingTop: SPACE.xs,
     paddingHorizontal: SPACE.xxl,
     paddingBottom: SPACE.lg,
     borderTopWidth: 1,

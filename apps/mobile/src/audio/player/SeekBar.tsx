@@ -34,6 +34,6 @@ export function SeekBar({ episode: { id, durationSec }, ink }: { episode: Listed
 }
 
 const styles = StyleSheet.create({
-  bar: { width: '100%', maxWidth: 520 },
+  bar: { width: '100%', maxWidth: 520, marginBottom: SPACE.sm },
   times: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -SPACE.md },
 });
