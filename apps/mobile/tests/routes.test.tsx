@@ -60,7 +60,7 @@ describe('signing in', () => {
     await press('Connect');
     await see('Step 1 of 3');
     expect(NetInfo.configure).toHaveBeenLastCalledWith(
-      expect.objectContaining({ reachabilityUrl: `${SERVER_URL}/health` }),
+      expect.objectContaining({ reachabilityUrl: `${SERVER_URL}/health/api` }),
     );
   });
 

@@ -37,7 +37,7 @@ export async function openContext(config: Config, overrides: Overrides = {}): Pr
   // Closed in the opposite order: jobs end first, while all that they use is still there.
   const connection = closeLater(await connect(config, log));
   const reader = closeLater(openReader(config.fetchAllow));
-  const studio = closeLater(overrides.studio ?? openStudioProcess(studioSettings(config)));
+  const studio = closeLater(overrides.studio ?? openStudioProcess(studioSettings(config), log));
   const queue = closeLater(await Queue.open(connection, log));
 
   const parts = opened.move();

@@ -25,7 +25,7 @@ function watch(): void {
   const server = serverUrl();
   // By default the library probes a third party. Configuring it also drops its listeners.
   NetInfo.configure({
-    reachabilityUrl: `${server}/health`,
+    reachabilityUrl: `${server}/health/api`,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
     reachabilityShouldRun: () => server !== null,

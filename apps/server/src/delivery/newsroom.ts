@@ -1,10 +1,10 @@
 import type { Item } from '@daybrief/studio';
-import { outletName } from '@daybrief/studio/read';
+import { FetchBudget, outletName } from '@daybrief/studio/read';
 import { and, desc, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { before, WEEK } from '../clock.ts';
+import { before, MINUTE, WEEK } from '../clock.ts';
 import type { Context } from '../context.ts';
-import { FeedRefresher } from '../sources/refresh.ts';
+import { FeedRefresher, type FeedRow } from '../sources/refresh.ts';
 import { dateOf } from '../sources/refresh-items.ts';
 import { feedItems, feeds, sources } from '../sources/tables.ts';
 import { feedScope } from './scopes.ts';
@@ -13,7 +13,14 @@ export type FollowedFeed = { source: typeof sources.$inferSelect; feed: typeof f
 type StoredItem = typeof feedItems.$inferSelect;
 
 const CACHED_CHARACTERS = 64_000_000;
-const CACHED_MS = 60 * 60_000;
+const CACHED_MS = 60 * MINUTE;
+/** How long a run waits for its feeds. After that it tells what they held before. */
+const BUDGET_MS = 3 * MINUTE;
+const ON_DEAD_HOST = {
+  errorState: 'unreachable',
+  errorMessage: 'The site did not answer.',
+  errorIsPassing: true,
+} satisfies Partial<FeedRow>;
 
 /** One process's view of the feeds: it fetches and loads each once for all the listeners it serves. */
 export class Newsroom {
@@ -44,8 +51,22 @@ export class Newsroom {
     const followed = await this.#followedBy(userId);
     const due = followed.filter(({ feed }) => this.#refresher.isDue(feed, freshAfter));
     if (due.length === 0) return followed;
-    await Promise.all(due.map(({ feed }) => this.#refresher.refresh(feed)));
-    return this.#followedBy(userId);
+    const budget = new FetchBudget({ totalMs: BUDGET_MS });
+    const unasked = new Set<string>();
+    await Promise.all(
+      due.map(async ({ feed }) => {
+        const outcome = await budget.spend(
+          feed.url,
+          () => this.#refresher.refresh(feed),
+          (wasRead) => !wasRead,
+        );
+        if (outcome === 'dead host') unasked.add(feed.id);
+      }),
+    );
+    return (await this.#followedBy(userId)).map(({ source, feed }) => ({
+      source,
+      feed: unasked.has(feed.id) ? { ...feed, ...ON_DEAD_HOST } : feed,
+    }));
   }
 
   /** The past week's items, up to the revision in `feed`. Later ones are left for the next episode. */

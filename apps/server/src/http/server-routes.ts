@@ -2,10 +2,12 @@ import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { appleWebFlow } from '../accounts/apple/settings.ts';
 import type { Context } from '../context.ts';
+import { deliveryTrouble } from '../delivery/health.ts';
 import { Refusal } from './refusal.ts';
 import { addRoute } from './route.ts';
 
-export function serverRoutes(app: FastifyInstance, { config, db, log }: Context): void {
+export function serverRoutes(app: FastifyInstance, context: Context): void {
+  const { config, db, log } = context;
   addRoute(app, 'serverInfo', { perMinute: 600 }, async ({ origin }) => ({
     appleSignIn: config.apple !== undefined,
     appleWeb: appleWebFlow(config.apple, origin),
@@ -14,13 +16,20 @@ export function serverRoutes(app: FastifyInstance, { config, db, log }: Context)
     privacyUrl: `${origin}/privacy`,
   }));
 
-  app.get('/health', async () => {
-    try {
-      await db.execute(sql`select 1`);
-      return { status: 'ok' };
-    } catch (err) {
+  const answerIfWell = (findTrouble: () => Promise<string | undefined>) => async () => {
+    const trouble = await findTrouble().catch((err) => {
       log.error({ err }, 'health check failed');
-      throw new Refusal(503, 'unavailable', 'The database does not answer.');
-    }
-  });
+      return 'The database does not answer.';
+    });
+    if (trouble) throw new Refusal(503, 'unavailable', trouble);
+    return { status: 'ok' };
+  };
+  app.get(
+    '/health',
+    answerIfWell(() => deliveryTrouble(context)),
+  );
+  app.get(
+    '/health/api',
+    answerIfWell(() => db.execute(sql`select 1`).then(() => undefined)),
+  );
 }

@@ -15,7 +15,7 @@ const LONGEST_RETRY_AFTER_MS = DAY;
 /** Brings feeds up to date, each with one request however many runs and workers want it. */
 export class FeedRefresher {
   readonly #context: Context;
-  readonly #inHand = new Map<string, Promise<void>>();
+  readonly #inHand = new Map<string, Promise<boolean>>();
 
   constructor(context: Context) {
     this.#context = context;
@@ -27,15 +27,15 @@ export class FeedRefresher {
     return !isFresh && (notBefore === null || notBefore <= this.#context.clock.now());
   }
 
-  /** A site's fault is recorded on the feed, not thrown. */
-  async refresh(feed: FeedRow): Promise<void> {
+  /** Says whether the feed could be read. A site's fault is recorded on the feed, not thrown. */
+  refresh(feed: FeedRow): Promise<boolean> {
     const refreshing = this.#inHand.get(feed.id) ?? this.#fetchOrWait(feed).finally(() => this.#inHand.delete(feed.id));
     this.#inHand.set(feed.id, refreshing);
-    await refreshing;
+    return refreshing;
   }
 
   /** Ends when the feed has been checked once more than in `seen`, here or by another worker, or is deleted. */
-  async #fetchOrWait(seen: FeedRow): Promise<void> {
+  async #fetchOrWait(seen: FeedRow): Promise<boolean> {
     const { db } = this.#context;
     const isUnchecked = and(eq(feeds.id, seen.id), eq(feeds.checks, seen.checks));
     while ((await db.$count(feeds, isUnchecked)) > 0) {
@@ -44,9 +44,9 @@ export class FeedRefresher {
         .set({ leasedUntil: sql`now() + ${LEASE}` })
         .where(and(isUnchecked, or(isNull(feeds.leasedUntil), lt(feeds.leasedUntil, sql`now()`))))
         .returning();
-      if (leased) return this.#fetch(leased);
-      await sleep(LEASE_POLL_MS);
+      await (leased ? this.#fetch(leased) : sleep(LEASE_POLL_MS));
     }
+    return (await db.$count(feeds, and(eq(feeds.id, seen.id), eq(feeds.errorState, 'none')))) > 0;
   }
 
   async #fetch(feed: FeedRow): Promise<void> {
@@ -68,6 +68,7 @@ export class FeedRefresher {
         result instanceof ReadError
           ? failure(result, now)
           : {
+              landsAt: result.url,
               etag: result.etag,
               lastModified: result.lastModified,
               revision: result.feed ? await storeItems(tx, current, result.feed.items, now) : current.revision,

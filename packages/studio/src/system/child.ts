@@ -60,6 +60,10 @@ export class Child<Open extends Entry> {
     return this.#life !== undefined;
   }
 
+  get isResponsive(): boolean {
+    return this.#life?.process.watchdog.isResponsive ?? true;
+  }
+
   /** Resolves once the entry is loaded and opened. */
   start(signal?: AbortSignal): Promise<void> {
     return this.#use({ signal }, async () => {});

@@ -19,6 +19,7 @@ export class WatchedProcess {
   readonly port: ChildProcess;
   /** Says how it ended, and never rejects. */
   readonly ended: Promise<{ how: string; lastWords: string }>;
+  readonly watchdog: Watchdog;
   readonly #pipes: Socket[];
   #verdict?: string;
 
@@ -40,6 +41,7 @@ export class WatchedProcess {
     });
 
     const watchdog = new Watchdog({ silentSec, busySec });
+    this.watchdog = watchdog;
     if (pulse)
       createInterface(pulse)
         .on('line', (line) => watchdog.hear(line))

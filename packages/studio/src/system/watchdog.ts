@@ -28,6 +28,13 @@ export class Watchdog {
     else this.#step = { turns, startCpuMs: cpuMs, cpuMs, sec: 0 };
   }
 
+  /** False well before the verdict, so that a health check can tell. */
+  get isResponsive(): boolean {
+    const step = this.#step;
+    const { silentSec, busySec } = this.#patience;
+    return !step || (this.#silentSec <= silentSec / 4 && step.cpuMs - step.startCpuMs <= (busySec * 1000) / 2);
+  }
+
   /** Notes that a second has passed, and says what is wrong with the child, if anything. */
   tick(): string | undefined {
     const { silentSec, busySec } = this.#patience;

@@ -77,7 +77,7 @@ test('an unchanged feed is not read again', async (t) => {
   });
   const first = await fetchFeed(fetcher, origin);
   assert.equal(first.feed?.title, 'Quay News');
-  assert.deepEqual(await fetchFeed(fetcher, origin, first), { feed: null, ...validators });
+  assert.deepEqual(await fetchFeed(fetcher, origin, first), { feed: null, url: `${origin}/`, ...validators });
 });
 
 test('a compressed page is read', async (t) => {

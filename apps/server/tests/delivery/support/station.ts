@@ -27,6 +27,7 @@ export async function openStation(overrides: Record<string, string> = {}) {
   };
   const studio: ServerStudio = {
     ...writer,
+    trouble: () => undefined,
     async record(request, options) {
       hooks.recorded.push(request);
       await hooks.beforeRecording(request);

@@ -1,3 +1,5 @@
+import { performance } from 'node:perf_hooks';
+
 const CHECK_MS = 100;
 /** A thread that is never free must still give up on a site at last. */
 const LONGEST_FACTOR = 12;
