@@ -7,6 +7,8 @@ export const MAX_FEEDBACK_LENGTH = 2000;
 export const accountSchema = z.object({
   id,
   email: z.string().nullable(),
+  /** The server's owner signs in by link, not with Apple. */
+  isOwner: z.boolean().default(false),
   timezone: z.string(),
   plan: planSchema,
   firstEpisodeAt: instant.nullable(),
@@ -39,6 +41,8 @@ export const noticeSchema = z.object({
   kind: z.enum(['episode_ready', 'episode_failed', 'code_received', 'plan_lapsed', 'item_dropped']),
   message: z.string(),
   episodeId: id.nullable(),
+  /** On any of the listener's devices, or by events. */
+  dismissed: z.boolean().default(false),
   createdAt: instant,
 });
 export type Notice = z.infer<typeof noticeSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountSchema, MAX_FEEDBACK_LENGTH, noticeSchema, serverInfoSchema, sessionSchema } from './account.ts';
+import { outlookSchema } from './deliveries.ts';
 import {
   episodeDetailSchema,
   episodeSchema,
@@ -7,7 +8,7 @@ import {
   playbackStateSchema,
   playbackWriteSchema,
 } from './episodes.ts';
-import { id, instant, timeZone, typedText } from './fields.ts';
+import { clockTime, id, instant, timeZone, typedText, weekday } from './fields.ts';
 import { blockedSenderSchema, messageDetailSchema, messageSchema } from './mail.ts';
 import {
   foundFeedSchema,
@@ -17,7 +18,7 @@ import {
   MAX_ADDRESS_LENGTH,
 } from './moving-in.ts';
 import { entitlementSchema, productIdSchema } from './plans.ts';
-import { showSettingsSchema } from './show.ts';
+import { showSaveSchema, showSettingsSchema } from './show.ts';
 import { catalogSchema, inboundCodeSchema, sharedItemSchema, sourceSchema } from './sources.ts';
 import { voiceSchema } from './voices.ts';
 
@@ -59,6 +60,13 @@ export const API = {
     reply: sessionSchema,
   },
   signOut: { method: 'DELETE', path: '/auth/session' },
+  /** Ends the session whose token has this SHA-256, in hex, so that a device can sign out after it has erased the token. */
+  revokeSession: {
+    method: 'POST',
+    path: '/auth/revoke',
+    open: true,
+    body: z.object({ tokenHash: z.hash('sha256') }),
+  },
 
   getAccount: { method: 'GET', path: '/account', reply: accountSchema },
   updateAccount: { method: 'PATCH', path: '/account', body: z.object({ timezone: timeZone }), reply: accountSchema },
@@ -72,11 +80,22 @@ export const API = {
     body: z.object({ productId: productIdSchema }),
     reply: entitlementSchema,
   },
+  /** The plan runs to the end of its period. Buying it again before then resumes it. */
+  cancelRenewal: { method: 'POST', path: '/entitlements/cancel', reply: z.array(entitlementSchema) },
 
   listVoices: { method: 'GET', path: '/voices', reply: z.array(voiceSchema) },
   /** Null before onboarding. */
   getShowSettings: { method: 'GET', path: '/show-settings', reply: showSettingsSchema.nullable() },
-  saveShowSettings: { method: 'PUT', path: '/show-settings', body: showSettingsSchema, reply: showSettingsSchema },
+  saveShowSettings: { method: 'PUT', path: '/show-settings', body: showSaveSchema, reply: showSettingsSchema },
+  listTimeZones: { method: 'GET', path: '/time-zones', reply: z.array(z.string()) },
+  getOutlook: { method: 'GET', path: '/deliveries', reply: outlookSchema },
+  /** What would come if this schedule were saved now. */
+  previewOutlook: {
+    method: 'POST',
+    path: '/deliveries/preview',
+    body: z.object({ days: z.array(weekday).max(7), deliveryTime: clockTime, timezone: timeZone.optional() }),
+    reply: outlookSchema,
+  },
 
   getCatalog: { method: 'GET', path: '/catalog', reply: catalogSchema },
   listSources: { method: 'GET', path: '/sources', reply: z.array(sourceSchema) },
@@ -193,6 +212,7 @@ export const API = {
     }),
     reply: z.array(noticeSchema),
   },
+  dismissNotices: { method: 'POST', path: '/notices/dismiss', body: z.object({ ids: z.array(z.int()).max(1000) }) },
   /** With an `id` of the device's choosing, it is stored once however often it is sent. */
   sendFeedback: {
     method: 'POST',

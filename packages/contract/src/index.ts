@@ -1,6 +1,7 @@
 export * from './account.ts';
 export * from './address.ts';
 export * from './api.ts';
+export * from './deliveries.ts';
 export * from './episodes.ts';
 export * from './errors.ts';
 export * from './fields.ts';

@@ -63,7 +63,9 @@ export const entitlementSchema = z.object({
   productId: productIdSchema,
   period: periodSchema,
   active: z.boolean(),
+  /** The end of the period that is running, or of the last one. */
   expiresAt: instant,
+  renews: z.boolean().default(true),
   premiumPerWeek: z.int(),
   defaultPerWeek: z.int(),
 });

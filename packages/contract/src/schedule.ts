@@ -47,6 +47,16 @@ export function localDate(zone: string, at: Date): string {
   return dayIn(zone, at).toString();
 }
 
+/** What a clock in `zone` says at an instant. */
+export function wallClock(zone: string, at: Date): { localDate: string; localTime: string; utcOffsetMin: number } {
+  const there = timeIn(zone, at);
+  return {
+    localDate: there.toPlainDate().toString(),
+    localTime: there.toPlainTime().toString({ smallestUnit: 'minute' }),
+    utcOffsetMin: there.offsetNanoseconds / 60e9,
+  };
+}
+
 /** The Monday and the Sunday of the week that holds `date`. */
 export function weekOf(date: string): { first: string; last: string } {
   const day = Temporal.PlainDate.from(date);
@@ -54,6 +64,7 @@ export function weekOf(date: string): { first: string; last: string } {
   return { first: monday.toString(), last: monday.add({ days: 6 }).toString() };
 }
 
-function dayIn(zone: string, at: Date): Temporal.PlainDate {
-  return Temporal.Instant.fromEpochMilliseconds(at.getTime()).toZonedDateTimeISO(zone).toPlainDate();
-}
+const timeIn = (zone: string, at: Date) =>
+  Temporal.Instant.fromEpochMilliseconds(at.getTime()).toZonedDateTimeISO(zone);
+
+const dayIn = (zone: string, at: Date) => timeIn(zone, at).toPlainDate();

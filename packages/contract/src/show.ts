@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { PlanLimitCode } from './errors.ts';
-import { clockTime, weekday } from './fields.ts';
+import { clockTime, timeZone, weekday } from './fields.ts';
 import { MIN_LENGTH_MIN, PLAN_LIMITS, type Plan } from './plans.ts';
 import { VOICES, type VoiceId, voiceIdSchema } from './voices.ts';
 
@@ -31,6 +31,17 @@ export const showSettingsSchema = z
     },
   );
 export type ShowSettings = z.infer<typeof showSettingsSchema>;
+
+/** The settings, and the zone if the listener has chosen another. */
+export const showDraftSchema = showSettingsSchema.safeExtend({ timezone: timeZone.optional() });
+export type ShowDraft = z.infer<typeof showDraftSchema>;
+
+export const showSaveSchema = showDraftSchema.safeExtend({
+  /** Rises with each save from one session. A save that arrives after a later one is refused. */
+  sequence: z.int().positive().optional(),
+  /** Puts the settings back, but only if this session's save with this sequence, or a later one, is what stands. */
+  undoes: z.int().positive().optional(),
+});
 
 /** The voices that the show's format puts on air. */
 export function voicesOnAir(show: ShowSettings): VoiceId[] {

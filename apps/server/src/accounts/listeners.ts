@@ -60,6 +60,7 @@ export async function describeAccount(
   return {
     id: user.id,
     email: user.email,
+    isOwner: user.isOwner,
     timezone: user.timezone,
     plan: await planOf(db, userId, now),
     firstEpisodeAt: user.firstEpisodeAt?.toISOString() ?? null,

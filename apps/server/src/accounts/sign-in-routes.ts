@@ -36,6 +36,8 @@ export function signInRoutes(app: FastifyInstance, context: Context): void {
 
   addRoute(app, 'signOut', { perMinute: 30 }, ({ sessionHash }) => endSession(db, sessionHash));
 
+  addRoute(app, 'revokeSession', { perMinute: 30 }, ({ body }) => endSession(db, body.tokenHash));
+
   // In a scope of its own, so that no other route accepts a form.
   app.register((scope) => appleCallbackRoute(scope, context, apple));
 }

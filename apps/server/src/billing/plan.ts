@@ -1,10 +1,21 @@
 import type { Plan } from '@daybrief/contract';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Database } from '../database/database.ts';
 import { entitlements } from './tables.ts';
 
-/** A paid plan lapses at the instant its entitlement expires; nothing has to run for that. */
+export async function entitlementOf(db: Database, userId: string) {
+  const [entitlement] = await db.select().from(entitlements).where(eq(entitlements.userId, userId));
+  return entitlement;
+}
+
+/** When the listener's paid plan ends, or ended. Null while it renews, and if there never was one. */
+export async function planEndOf(db: Database, userId: string): Promise<Date | null> {
+  const entitlement = await entitlementOf(db, userId);
+  return entitlement && !entitlement.renews ? entitlement.expiresAt : null;
+}
+
+/** A paid plan renews, or lapses, at the instant its period ends; nothing has to run for that. */
 export async function planOf(db: Database, userId: string, now: Date): Promise<Plan> {
-  const active = await db.$count(entitlements, and(eq(entitlements.userId, userId), gt(entitlements.expiresAt, now)));
-  return active > 0 ? 'paid' : 'free';
+  const entitlement = await entitlementOf(db, userId);
+  return entitlement && (entitlement.renews || entitlement.expiresAt > now) ? 'paid' : 'free';
 }

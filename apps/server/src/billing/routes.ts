@@ -1,46 +1,67 @@
 import { type Entitlement, PRODUCTS } from '@daybrief/contract';
-import { eq, lt } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { changeListener } from '../accounts/change.ts';
 import type { Context } from '../context.ts';
 import { onlyRow } from '../database/rows.ts';
 import { Refusal } from '../http/refusal.ts';
 import { addRoute } from '../http/route.ts';
+import { dismissNotices } from '../notices/notices.ts';
+import { notices } from '../notices/tables.ts';
+import { periodEnd, periodsAfter } from './periods.ts';
+import { entitlementOf } from './plan.ts';
 import { entitlements } from './tables.ts';
 
-const MONTHS_IN = { monthly: 1, yearly: 12 };
+export function billingRoutes(app: FastifyInstance, context: Context): void {
+  const { config, db, clock } = context;
 
-export function billingRoutes(app: FastifyInstance, { config, db, clock }: Context): void {
-  async function entitlementsOf(userId: string): Promise<Entitlement[]> {
-    const rows = await db.select().from(entitlements).where(eq(entitlements.userId, userId));
-    return rows.map(({ productId, expiresAt }) => {
-      const { period, premiumPerWeek, defaultPerWeek } = PRODUCTS[productId];
-      const active = expiresAt > clock.now();
-      return { productId, period, active, expiresAt: expiresAt.toISOString(), premiumPerWeek, defaultPerWeek };
+  async function describeEntitlements(userId: string): Promise<Entitlement[]> {
+    const entitlement = await entitlementOf(db, userId);
+    if (!entitlement) return [];
+    const { productId, renews } = entitlement;
+    const { period, premiumPerWeek, defaultPerWeek } = PRODUCTS[productId];
+    const end = periodEnd(entitlement, clock.now());
+    const active = end > clock.now();
+    return [{ productId, period, active, renews, expiresAt: end.toISOString(), premiumPerWeek, defaultPerWeek }];
+  }
+
+  function stopRenewals(whose?: SQL): Promise<void> {
+    return db.transaction(async (tx) => {
+      const isRenewing = and(eq(entitlements.renews, true), whose);
+      for (const entitlement of await tx.select().from(entitlements).where(isRenewing).for('update')) {
+        await tx
+          .update(entitlements)
+          .set({ renews: false, expiresAt: periodEnd(entitlement, clock.now()) })
+          .where(eq(entitlements.userId, entitlement.userId));
+      }
     });
   }
 
-  addRoute(app, 'listEntitlements', { perMinute: 120 }, ({ userId }) => entitlementsOf(userId));
+  // A renewal is a purchase too.
+  if (!config.purchases) app.addHook('onReady', () => stopRenewals());
+
+  addRoute(app, 'listEntitlements', { perMinute: 120 }, ({ userId }) => describeEntitlements(userId));
 
   addRoute(app, 'recordPurchase', { perMinute: 20 }, async ({ userId, body: { productId } }) => {
     if (!config.purchases) throw new Refusal(409, 'purchases_unavailable', 'Purchases are unavailable on this server.');
-    const expiresAt = monthsAfter(clock.now(), MONTHS_IN[PRODUCTS[productId].period]);
-    // A purchase that is sent twice adds nothing, and a shorter one takes nothing away.
-    await db
-      .insert(entitlements)
-      .values({ userId, productId, expiresAt })
-      .onConflictDoUpdate({
-        target: entitlements.userId,
-        set: { productId, expiresAt },
-        setWhere: lt(entitlements.expiresAt, expiresAt),
-      });
-    return onlyRow(await entitlementsOf(userId));
+    await changeListener(context, userId, async (tx, plan) => {
+      const now = clock.now();
+      const running = plan === 'paid' ? await entitlementOf(tx, userId) : undefined;
+      const bought = { productId, expiresAt: periodsAfter(now, productId, 1) };
+      // Buying the running plan again only resumes it, and a shorter one takes nothing away.
+      const isCovered = running && (running.productId === productId || periodEnd(running, now) >= bought.expiresAt);
+      const entitlement = { ...(isCovered ? running : bought), userId, renews: true, isLapseTold: false };
+      await tx
+        .insert(entitlements)
+        .values(entitlement)
+        .onConflictDoUpdate({ target: entitlements.userId, set: entitlement });
+      await dismissNotices(tx, userId, eq(notices.kind, 'plan_lapsed'));
+    });
+    return onlyRow(await describeEntitlements(userId));
   });
-}
 
-/** A month after 31 January is the last day of February. */
-function monthsAfter(start: Date, months: number): Date {
-  const end = new Date(start);
-  end.setUTCMonth(end.getUTCMonth() + months);
-  if (end.getUTCDate() !== start.getUTCDate()) end.setUTCDate(0);
-  return end;
+  addRoute(app, 'cancelRenewal', { perMinute: 20 }, async ({ userId }) => {
+    await stopRenewals(eq(entitlements.userId, userId));
+    return describeEntitlements(userId);
+  });
 }

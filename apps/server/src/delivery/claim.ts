@@ -32,7 +32,7 @@ export function claimEpisode(context: Context, jobId: string): Promise<Claim | u
     if (!found || (await yieldToOtherRun(context, tx, found))) return undefined;
 
     const plan = await planOf(tx, userId, context.clock.now());
-    if (plan === 'free') await clampToFreePlan(context, tx, userId, found.localDate);
+    if (plan === 'free') await clampToFreePlan(context, tx, userId);
     // A premium episode that was interrupted gives its credit back before the credits are counted.
     if (found.voiceTier === 'premium') await tx.update(episodes).set({ voiceTier: 'default' }).where(isWaiting);
     const brief = await briefFor(tx, userId, plan, found.localDate, found.piece !== null);

@@ -38,7 +38,9 @@ export function feedDocument(episodes: FeedEpisode[], audience: Audience): strin
     items: episodes.map((episode) => feedItem(episode, audience)),
   });
   // This keeps the feed out of Apple's directory, and Apple documents only "Yes". The channel's tag has this indent.
-  return xml.replace('\n    <itunes:block>yes<', '\n    <itunes:block>Yes<');
+  const blocked = xml.replace('\n    <itunes:block>yes<', '\n    <itunes:block>Yes<');
+  // Podlove's format requires the version, which the library leaves out. In text, "<" is always escaped.
+  return blocked.replaceAll('<psc:chapters>', '<psc:chapters version="1.2">');
 }
 
 function feedItem(episode: FeedEpisode, audience: Audience) {

@@ -1,5 +1,5 @@
 import type { Notice } from '@daybrief/contract';
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/database.ts';
 import { lockListener } from '../delivery/listener.ts';
 import { notices } from './tables.ts';
@@ -12,6 +12,13 @@ export async function addNotice(db: Database, notice: typeof notices.$inferInser
     // Under the lock a listener's notices commit in the order of their ids, so "after" never skips one.
     if (await lockListener(tx, notice.userId)) await tx.insert(notices).values(notice);
   });
+}
+
+export async function dismissNotices(db: Database, userId: string, which: SQL): Promise<void> {
+  await db
+    .update(notices)
+    .set({ dismissed: true })
+    .where(and(eq(notices.userId, userId), which));
 }
 
 /** The latest notices after an id, oldest first. */

@@ -14,7 +14,7 @@ const TERMS: Section[] = [
   ],
   [
     'The paid plan',
-    'The plan runs for the period shown when you buy it. This server is connected to no store, so it charges nothing and does not renew the plan for you. When the period ends, your show is fitted to the free plan and you are told. Your episodes stay.',
+    'The plan renews automatically at the end of each period until you cancel it under Account, or the operator stops offering it. This server is connected to no store, so it charges nothing. A cancelled plan runs to the end of its period; then your show is fitted to the free plan and you are told. Your episodes stay.',
   ],
   [
     'Leaving',

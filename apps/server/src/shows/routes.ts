@@ -1,34 +1,30 @@
-import { exceededLimit, VOICE_IDS, VOICES } from '@daybrief/contract';
-import { eq } from 'drizzle-orm';
+import { VOICE_IDS, VOICES } from '@daybrief/contract';
 import type { FastifyInstance } from 'fastify';
-import { changeListener } from '../accounts/change.ts';
 import type { Context } from '../context.ts';
-import { reschedule } from '../delivery/index.ts';
-import { Refusal } from '../http/refusal.ts';
+import { showInForce } from '../delivery/lapse.ts';
 import { addRoute } from '../http/route.ts';
-import { shows } from './tables.ts';
+import { outlookFor } from './outlook.ts';
+import { showOf } from './queries.ts';
+import { saveShow } from './save.ts';
+
+const NO_SHOW = { days: [], deliveryTime: '00:00' };
 
 export function showRoutes(app: FastifyInstance, context: Context): void {
+  const { db, clock } = context;
+
   addRoute(app, 'listVoices', { perMinute: 120 }, async ({ origin }) =>
     VOICE_IDS.map((id) => ({ id, ...VOICES[id], sampleUrl: `${origin}/voices/${id}.mp3` })),
   );
 
-  addRoute(app, 'getShowSettings', { perMinute: 120 }, async ({ userId }) => {
-    const [show] = await context.db.select().from(shows).where(eq(shows.userId, userId));
-    return show ?? null;
-  });
+  addRoute(app, 'listTimeZones', { perMinute: 120 }, async () => Intl.supportedValuesOf('timeZone'));
 
-  addRoute(app, 'saveShowSettings', { perMinute: 120 }, ({ userId, body }) =>
-    changeListener(context, userId, async (tx, plan) => {
-      const limit = exceededLimit(body, plan);
-      if (limit) throw new Refusal(403, limit.code, limit.message);
-      const show = { ...body, days: body.days.toSorted() };
-      await tx
-        .insert(shows)
-        .values({ userId, ...show })
-        .onConflictDoUpdate({ target: shows.userId, set: show });
-      await reschedule(context, tx, userId);
-      return show;
-    }),
+  addRoute(app, 'getShowSettings', { perMinute: 120 }, ({ userId }) => showInForce(db, userId, clock.now()));
+
+  addRoute(app, 'saveShowSettings', { perMinute: 120 }, (call) => saveShow(context, call, call.body));
+
+  addRoute(app, 'getOutlook', { perMinute: 300 }, async ({ userId }) =>
+    outlookFor(context, userId, (await showOf(db, userId))?.show ?? NO_SHOW),
   );
+
+  addRoute(app, 'previewOutlook', { perMinute: 300 }, ({ userId, body }) => outlookFor(context, userId, body));
 }

@@ -6,6 +6,7 @@ import { library } from './cases/library.ts';
 import { media } from './cases/media.ts';
 import { movingIn } from './cases/moving-in.ts';
 import { notices } from './cases/notices.ts';
+import { outlook } from './cases/outlook.ts';
 import { plans } from './cases/plans.ts';
 import { playback } from './cases/playback.ts';
 import { privacy } from './cases/privacy.ts';
@@ -24,6 +25,7 @@ const SUBJECTS = {
   'Apple sign-in': appleSignIn,
   "Apple's web flow": appleWebFlow,
   'show settings and plans': plans,
+  'coming deliveries and slow saves': outlook,
   sources,
   'moving in': movingIn,
   'shared items': sharedItems,

@@ -51,3 +51,9 @@ test('a title with markup in it reads back as it was written', needsPodcastClien
     titles,
   );
 });
+
+test("chapters name the version of Podlove's format, which it requires", () => {
+  const chapters = [{ title: '<psc:chapters>', url: null, startSec: 0, endSec: 5 }];
+  const feed = feedDocument([{ ...EPISODE, title: 'Tuesday', showNotes: [], chapters }], AUDIENCE);
+  assert.deepEqual(feed.match(/<psc:chapters[^>]*>/g), ['<psc:chapters version="1.2">']);
+});

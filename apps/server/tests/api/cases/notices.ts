@@ -35,6 +35,17 @@ export function notices({ context, signIn }: TestServer): void {
     );
   });
 
+  test("a listener can dismiss their own notices, and nobody else's", async () => {
+    const [ann, bob] = [await signIn(), await signIn()];
+    for (const { id } of [ann, bob]) await tell(id, 'A code');
+    const both = async () => [...(await ann.api.listNotices()), ...(await bob.api.listNotices())];
+    await ann.api.dismissNotices({ body: { ids: (await both()).map(({ id }) => id) } });
+    assert.deepEqual(
+      (await both()).map(({ dismissed }) => dismissed),
+      [true, false],
+    );
+  });
+
   test("a device's token is replaced by its next and goes when it signs out", async () => {
     const { api } = await signIn();
     for (const pushToken of ['first-device-token', 'second-device-token']) {

@@ -33,18 +33,48 @@ export function plans({ signIn }: TestServer, clock: TestClock): void {
     });
   }
 
-  test('a monthly plan lapses after a calendar month', async () => {
+  test('a plan renews until it is cancelled, and then runs to the end of its period', async () => {
     clock.set('2027-01-31T10:00:00Z');
     const { api } = await signIn({ paid: true });
-    const entitlement = { productId: 'daybrief.monthly', period: 'monthly', premiumPerWeek: 3, defaultPerWeek: 4 };
-    const expiresAt = '2027-02-28T10:00:00.000Z';
-    assert.deepEqual(await api.listEntitlements(), [{ ...entitlement, expiresAt, active: true }]);
-    assert.equal((await api.getAccount()).plan, 'paid');
+    const standing = async () => {
+      const [{ expiresAt, active, renews } = assert.fail()] = await api.listEntitlements();
+      return [expiresAt.slice(0, 10), active, renews, (await api.getAccount()).plan];
+    };
+    assert.deepEqual(await standing(), ['2027-02-28', true, true, 'paid']);
+    clock.set('2027-06-01T00:00:00Z');
+    assert.deepEqual(await standing(), ['2027-06-28', true, true, 'paid']);
 
-    clock.set(expiresAt);
-    assert.deepEqual(await api.listEntitlements(), [{ ...entitlement, expiresAt, active: false }]);
-    assert.equal((await api.getAccount()).plan, 'free');
+    await api.cancelRenewal();
+    await api.recordPurchase({ body: { productId: 'daybrief.monthly' } });
+    assert.deepEqual(await standing(), ['2027-06-28', true, true, 'paid']);
+    await api.cancelRenewal();
+    assert.deepEqual(await standing(), ['2027-06-28', true, false, 'paid']);
+
+    clock.set('2027-06-28T10:00:00Z');
+    assert.deepEqual(await standing(), ['2027-06-28', false, false, 'free']);
     await assert.rejects(api.saveShowSettings({ body: { ...SHOW, lengthMin: 20 } }), { status: 403 });
+  });
+
+  test('a lapse is told at once, the show reads as it will be made, and renewing before a run loses nothing', async () => {
+    const show = { lengthMin: 20, days: [0, 1, 2, 3, 4, 5, 6] };
+    const { api } = await signIn({ paid: true, show });
+    await api.cancelRenewal();
+    // The plan ends on Friday 2 April at 08:00.
+    clock.set('2027-03-31T12:00:00Z');
+    const promised = (await api.getOutlook()).deliveries.slice(0, 6).map(({ localDate }) => localDate.slice(5));
+    assert.deepEqual(promised, ['04-01', '04-02', '04-03', '04-05', '04-07', '04-10']);
+    assert.deepEqual(await api.listNotices(), []);
+
+    clock.set('2027-04-02T08:00:00Z');
+    await Promise.all([api.listNotices(), api.listNotices()]);
+    const message = 'Your paid plan has ended, so episodes last 10 minutes and your show comes on 3 days a week.';
+    const told = async () => (await api.listNotices()).map((notice) => [notice.message, notice.dismissed]);
+    assert.deepEqual(await told(), [[message, false]]);
+    assert.deepEqual(await api.getShowSettings(), { ...SHOW, lengthMin: 10, days: [1, 3, 6] });
+
+    await api.recordPurchase({ body: { productId: 'daybrief.monthly' } });
+    assert.deepEqual(await api.getShowSettings(), { ...SHOW, ...show });
+    assert.deepEqual(await told(), [[message, true]]);
   });
 
   test('a repeated purchase adds nothing, and a shorter one takes nothing away', async () => {
