@@ -20,6 +20,7 @@ import {
 import { entitlementSchema, productIdSchema } from './plans.ts';
 import { showSaveSchema, showSettingsSchema } from './show.ts';
 import { catalogSchema, inboundCodeSchema, sharedItemSchema, sourceSchema } from './sources.ts';
+import { offersSchema, STEERING_API } from './steering.ts';
 import { voiceSchema } from './voices.ts';
 
 /** One call of the API. Without `reply` it answers 204; unless `open`, it needs a bearer session. */
@@ -222,8 +223,9 @@ export const API = {
       text: typedText(MAX_FEEDBACK_LENGTH).min(1),
       viaDictation: z.boolean().default(false),
     }),
-    reply: z.object({ id, createdAt: instant }),
+    reply: z.object({ id, createdAt: instant, offers: offersSchema.default([]) }),
   },
+  ...STEERING_API,
 } as const satisfies Record<string, Endpoint>;
 
 export type Api = typeof API;

@@ -20,8 +20,10 @@ export function deleteEpisode({ config, db }: Context, userId: string, episodeId
       throw new Refusal(409, 'already_generating', 'This episode is still being made.');
     }
     await tx.delete(playbackStates).where(eq(playbackStates.episodeId, episodeId));
-    await tx.update(scripts).set({ showNotes: [], chapters: [], lines: [] }).where(eq(scripts.episodeId, episodeId));
-    await tx.update(episodes).set({ status: 'deleted', title: '', audioFile: null }).where(isTheEpisode);
+    // Deleted and not updated, so that what refers to its words goes too: search entries, and saved stories' places.
+    const [script] = await tx.delete(scripts).where(eq(scripts.episodeId, episodeId)).returning();
+    if (script) await tx.insert(scripts).values({ ...script, showNotes: [], chapters: [], lines: [] });
+    await tx.update(episodes).set({ status: 'deleted', title: '', piece: null, audioFile: null }).where(isTheEpisode);
     // Before the commit, so that no crash leaves a file that nothing names.
     if (episode.audioFile) await rm(audioPath(config, episode.audioFile), { force: true });
   });

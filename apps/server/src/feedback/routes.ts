@@ -6,7 +6,7 @@ import { Refusal } from '../http/refusal.ts';
 import { addRoute } from '../http/route.ts';
 import { feedback } from './tables.ts';
 
-export function feedbackRoutes(app: FastifyInstance, { db, clock }: Context): void {
+export function feedbackRoutes(app: FastifyInstance, { db, clock, log, reader }: Context): void {
   addRoute(app, 'sendFeedback', { perMinute: 10 }, async ({ userId, body }) => {
     const { id = randomUUID() } = body;
     await db
@@ -18,6 +18,8 @@ export function feedbackRoutes(app: FastifyInstance, { db, clock }: Context): vo
       .from(feedback)
       .where(and(eq(feedback.id, id), eq(feedback.userId, userId)));
     if (!stored) throw new Refusal(409, 'id_taken', 'Choose another id for this feedback.', 'id');
-    return { id, createdAt: stored.createdAt.toISOString() };
+    // The feedback is stored, so a fault here must not look like a failure to send it.
+    const offers = await reader.wishesIn(stored.text).catch((err) => log.warn({ err }, 'feedback gave no offers'));
+    return { id, createdAt: stored.createdAt.toISOString(), offers: offers ?? [] };
   });
 }

@@ -16,10 +16,14 @@ import { mailRoutes } from '../mail/routes.ts';
 import { noticeRoutes } from '../notices/routes.ts';
 import { legalRoutes } from '../pages/legal.ts';
 import { webAppRoutes } from '../pages/web-app.ts';
+import { readingRoutes } from '../readings/routes.ts';
+import { savedStoryRoutes } from '../saved/routes.ts';
+import { searchRoutes } from '../search/routes.ts';
 import { assetRoutes } from '../shows/asset-routes.ts';
 import { showRoutes } from '../shows/routes.ts';
 import { sourceRoutes } from '../sources/routes.ts';
 import { sharedItemRoutes } from '../sources/shared-item-routes.ts';
+import { steeringRoutes } from '../steering/routes.ts';
 import { errorHandler } from './errors.ts';
 import { addHooks } from './hooks.ts';
 import { addOpenApi } from './openapi.ts';
@@ -42,6 +46,10 @@ const SUBJECTS = [
   feedRoutes,
   noticeRoutes,
   feedbackRoutes,
+  steeringRoutes,
+  readingRoutes,
+  savedStoryRoutes,
+  searchRoutes,
   legalRoutes,
   webAppRoutes,
 ];

@@ -19,11 +19,11 @@ export async function requirePiece(
     return { piece: { kind, id, url: item.url }, title: item.title };
   }
   const [mail] = await db
-    .select({ subject: inboundEmails.subject, text: inboundEmails.bodyText, expiresAt: inboundEmails.expiresAt })
+    .select({ subject: inboundEmails.subject, text: inboundEmails.bodyText, status: inboundEmails.status })
     .from(inboundEmails)
     .where(and(eq(inboundEmails.id, id), eq(inboundEmails.userId, userId)));
   if (!mail) throw notFound('message');
-  if (mail.expiresAt || !mail.text.trim()) {
+  if (mail.status === 'code' || !mail.text.trim()) {
     throw new Refusal(422, 'nothing_to_read', 'This message has nothing to read aloud.');
   }
   return { piece: { kind, id }, title: mail.subject };

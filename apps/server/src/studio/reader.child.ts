@@ -1,6 +1,8 @@
 import { createFetcher, fetchArticle, fetchFeed, readMail } from '@daybrief/studio/read';
 import { feedAt, findFeeds, readOpml, summarize } from '@daybrief/studio/read/subscribe';
 
+const wishes = () => import('@daybrief/studio/wishes');
+
 export default function openReader(allow: string[]) {
   const fetcher = createFetcher({ allow });
   return {
@@ -11,5 +13,7 @@ export default function openReader(allow: string[]) {
     readOpml,
     fetchArticle: (url: string) => fetchArticle(fetcher, url),
     readMail: (bytes: Uint8Array) => readMail(bytes),
+    wishesIn: async (feedback: string) => (await wishes()).wishesIn(feedback),
+    subjectsOf: async ({ title, text }: { title: string; text: string }) => (await wishes()).subjectsOf(title, text),
   };
 }

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import type { SubjectChoice } from '@daybrief/contract';
 import { type Article, type FetchedFeed, type Mail, ReadError } from '@daybrief/studio/read';
 import type { FeedSummary, ListedFeed } from '@daybrief/studio/read/subscribe';
 import { Child, ChildEndedError } from '@daybrief/studio/system';
@@ -15,6 +16,8 @@ export interface Reader {
   readOpml(bytes: Uint8Array): Promise<ListedFeed[]>;
   fetchArticle(url: string): Promise<Article>;
   readMail(bytes: Uint8Array): Promise<Mail>;
+  wishesIn(feedback: string): Promise<SubjectChoice[]>;
+  subjectsOf(story: { title: string; text: string }): Promise<string[]>;
 }
 
 type ReaderChild = Child<typeof openReaderCalls>;
@@ -59,6 +62,8 @@ export function openReader(allow: string[]): Reader & { close(): Promise<void> }
     readOpml: (bytes) => read(bytes, (child) => child.call('readOpml', bytes)),
     fetchArticle: (url) => read(url, (child) => child.call('fetchArticle', url)),
     readMail: (bytes) => read(bytes, (child) => child.call('readMail', bytes)),
+    wishesIn: (feedback) => read(feedback, (child) => child.call('wishesIn', feedback)),
+    subjectsOf: (story) => read(story.title, (child) => child.call('subjectsOf', story)),
     async close() {
       await Promise.all([shared.close(), solitary.close()]);
     },
