@@ -55,6 +55,10 @@ export const playbackAnswerSchema = playbackStateSchema.extend({
   ageMs: z.int(),
 });
 
+/** How far a run has come. Both are estimates, renewed every few seconds. */
+export const runProgressSchema = z.object({ share: z.number().min(0).max(1), secondsLeft: z.int().min(0) });
+export type RunProgress = z.infer<typeof runProgressSchema>;
+
 export const episodeSchema = z.object({
   id,
   title: z.string(),
@@ -69,6 +73,10 @@ export const episodeSchema = z.object({
   durationSec: z.int(),
   failureReason: z.string().nullable(),
   retriesLeft: z.int(),
+  /** Of a failed episode whose sources asked us to wait: until when. An earlier Retry is refused and costs no try. */
+  retryAt: instant.nullable().default(null),
+  /** While it is being made, once its feeds are read. */
+  progress: runProgressSchema.nullable().default(null),
   createdAt: instant,
   playback: playbackStateSchema.nullable(),
 });

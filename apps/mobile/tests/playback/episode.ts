@@ -17,6 +17,8 @@ export function episodeOn(day: number, changes: Partial<ListedEpisode> = {}): Li
     durationSec: 300,
     failureReason: null,
     retriesLeft: 3,
+    retryAt: null,
+    progress: null,
     ...changes,
   };
 }

@@ -16,6 +16,8 @@ export const timetables = pgTable(
     nextAt: instant().notNull(),
     /** When its stories are next prepared. Null once there is no time left for that. */
     prepareAt: instant(),
+    /** The latest delivery whose stories have been voiced ahead. */
+    preparedFor: instant(),
     lastGuest: text().$type<VoiceId>(),
   },
   (table) => [index().on(table.nextAt), index().on(table.prepareAt)],

@@ -20,6 +20,8 @@ export function describeEpisode({ episode, playback }: ListedEpisode, audience: 
     audioUrl: status === 'ready' ? mediaAddress(audience, id, 'mp3') : null,
     artworkUrl: artworkAddress(audience.origin, localDate),
     retriesLeft: MAX_RETRIES - episode.retries,
+    retryAt: episode.retryAt?.toISOString() ?? null,
+    progress: episode.progress,
     playback: playback && describePlayback(playback),
   };
 }

@@ -10,14 +10,16 @@ interface PageRequest {
   limit: number;
 }
 
-type AsJson<Row> = { [Key in keyof Row]: Row[Key] extends Date ? string : Row[Key] };
+type Json<Value> = Value extends Date ? string : Value;
+type AsJson<Row> = { [Key in keyof Row]: Json<Row[Key]> };
 type Entry = AsJson<ListedEpisode['episode']> &
   ({ playedAt: string; positionSec: number; completed: boolean; tag: string | null } | { playedAt: null });
 
 /** Each page comes back as one JSON value, which both drivers read far faster than hundreds of fields. */
 const PAGE = sql<Entry[] | null>`(
   select json_agg(page order by "scheduledFor" desc, id desc) from (
-    select id, title, status, retries, scheduled_for as "scheduledFor", local_date as "localDate",
+    select id, title, status, retries, progress, retry_at as "retryAt",
+      scheduled_for as "scheduledFor", local_date as "localDate",
       voice_tier as "voiceTier", duration_sec as "durationSec", failure_reason as "failureReason",
       created_at as "createdAt", position_sec as "positionSec", completed, tag, updated_at as "playedAt"
     from episodes left join playback_states on episode_id = id
@@ -51,7 +53,12 @@ export function libraryReader(db: Database): (request: PageRequest) => Promise<L
 }
 
 function fromJson(entry: Entry): ListedEpisode {
-  const episode = { ...entry, scheduledFor: new Date(entry.scheduledFor), createdAt: new Date(entry.createdAt) };
+  const episode = {
+    ...entry,
+    scheduledFor: new Date(entry.scheduledFor),
+    createdAt: new Date(entry.createdAt),
+    retryAt: entry.retryAt === null ? null : new Date(entry.retryAt),
+  };
   if (entry.playedAt === null) return { episode, playback: null };
   const { id: episodeId, positionSec, completed, tag, playedAt } = entry;
   return { episode, playback: { episodeId, positionSec, completed, tag, updatedAt: new Date(playedAt) } };

@@ -13,6 +13,8 @@ const listedColumns = {
   durationSec: episodes.durationSec,
   failureReason: episodes.failureReason,
   retries: episodes.retries,
+  retryAt: episodes.retryAt,
+  progress: episodes.progress,
   createdAt: episodes.createdAt,
 };
 

@@ -1,4 +1,4 @@
-import type { Chapter, EpisodeStatus, NoteItem, TranscriptLine, VoiceTier } from '@daybrief/contract';
+import type { Chapter, EpisodeStatus, NoteItem, RunProgress, TranscriptLine, VoiceTier } from '@daybrief/contract';
 import type { ToldStory } from '@daybrief/studio';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
@@ -28,6 +28,9 @@ export const episodes = pgTable(
     audioBytes: integer(),
     failureReason: text(),
     retries: integer().notNull().default(0),
+    /** When the sources that asked us to wait may be asked again. */
+    retryAt: instant(),
+    progress: jsonb().$type<RunProgress>(),
     /** The job that may work on it. */
     jobId: uuid().unique(),
     /** Rises each time a worker takes the episode. Only the holder of the latest number may change it. */
