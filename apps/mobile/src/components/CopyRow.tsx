@@ -5,12 +5,21 @@ import { IconButton } from './Button';
 import { Text } from './Text';
 import { toast } from './toast';
 
+export async function copyText(text: string): Promise<void> {
+  if (await setStringAsync(text)) toast('Copied');
+  else toast("Couldn't copy. Select the text instead.", 'error');
+}
+
 export function CopyButton({ name, value }: { name: string; value: string }) {
-  async function copy() {
-    if (await setStringAsync(value)) toast('Copied');
-    else toast("Couldn't copy. Select the text instead.", 'error');
-  }
-  return <IconButton icon="content-copy" size={20} color="accent" label={`Copy ${name}`} onPress={() => void copy()} />;
+  return (
+    <IconButton
+      icon="content-copy"
+      size={20}
+      color="accent"
+      label={`Copy ${name}`}
+      onPress={() => void copyText(value)}
+    />
+  );
 }
 
 export function CopyRow({ name, value }: { name: string; value: string }) {

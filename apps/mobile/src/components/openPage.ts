@@ -1,9 +1,12 @@
 import { Linking } from 'react-native';
 import { toast } from './toast';
 
-/** Opens a web page outside the app. Addresses come from feeds and mail, so no other scheme is followed. */
+/** Addresses come from feeds and mail, so no other scheme is followed. */
+export const isWebAddress = (url: string | null): url is string => /^https?:\/\//i.test(url ?? '');
+
+/** Opens a web page outside the app. */
 export function openPage(url: string): void {
   const refuse = () => toast("This link can't be opened.", 'error');
-  if (/^https?:\/\//i.test(url)) Linking.openURL(url).catch(refuse);
+  if (isWebAddress(url)) Linking.openURL(url).catch(refuse);
   else refuse();
 }

@@ -5,6 +5,7 @@ import { EmptyState, IconButton, Loaded, Screen, useBusy } from '../components';
 import { generateEpisode, loadOlderEpisodes, refreshEpisodes, useEpisodeList } from './actions';
 import { EpisodeMenu } from './EpisodeMenu';
 import { EpisodeRow } from './EpisodeRow';
+import { LibraryLinks } from './LibraryLinks';
 import { useListening } from './listening';
 import { isBeingMade, type ListedEpisode } from './merge';
 import { useUnhidden } from './useUnhidden';
@@ -37,6 +38,7 @@ export function LibraryScreen() {
         </>
       }
     >
+      <LibraryLinks />
       <Loaded from={list}>
         {(episodes) =>
           episodes.length === 0 ? (

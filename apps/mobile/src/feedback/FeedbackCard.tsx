@@ -1,5 +1,6 @@
 import { MAX_FEEDBACK_LENGTH } from '@daybrief/contract';
 import { Button, Card, Field, IconButton, Row, Text } from '../components';
+import { OfferButtons } from '../steering/OfferButtons';
 import { themedStyles } from '../theme';
 import { dictateAfter, sendFeedback, typeFeedback, useFeedbackDraft } from './draft';
 import { useDictation } from './useDictation';
@@ -45,6 +46,7 @@ export function FeedbackCard() {
         )}
         <Button kind="secondary" label="Send" disabled={!text.trim()} onPress={send} />
       </Row>
+      <OfferButtons />
     </Card>
   );
 }

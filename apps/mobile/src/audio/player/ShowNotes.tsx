@@ -1,16 +1,12 @@
-import { Linking, StyleSheet, View } from 'react-native';
-import { Icon, Row, Text, Touchable, toast } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Icon, isWebAddress, openPage, Row, Text, Touchable } from '../../components';
 import { clockTime } from '../../episodes/format';
 import type { Script } from '../../episodes/scripts';
+import { StoryMenuButton } from '../../steering/StoryMenu';
 import { CENTERED, RADIUS, SPACE, TOUCH_TARGET } from '../../theme';
 import { playFrom } from '../controls';
 import { usePlace } from '../positions';
 import { noteStarts, spokenAt } from './outline';
-
-/** A note's link comes from a feed, so nothing but a web page is opened. */
-const isWebAddress = (url: string | null): url is string => /^https?:\/\//i.test(url ?? '');
-
-const openArticle = (url: string) => Linking.openURL(url).catch(() => toast("That link didn't open.", 'error'));
 
 export function ShowNotes({ episodeId, script, ink }: { episodeId: string; script: Script; ink: string }) {
   const starts = noteStarts(script);
@@ -50,12 +46,13 @@ export function ShowNotes({ episodeId, script, ink }: { episodeId: string; scrip
               <Touchable
                 role="link"
                 label={`Read at ${sourceTitle}: ${title}`}
-                onPress={() => openArticle(url)}
+                onPress={() => openPage(url)}
                 style={styles.link}
               >
                 <Icon name="open-in-new" size={20} ink={ink} />
               </Touchable>
             )}
+            <StoryMenuButton story={{ title, url, sourceTitle, episodeId, note: index, startSec }} ink={ink} />
           </Row>
         );
       })}
