@@ -65,7 +65,7 @@ export function openStudio(settings: StudioSettings): Studio {
     async prepare(request, options = {}) {
       await writeAndVoice(request, options);
     },
-    read: (request, options) => recordReading(speech, request, options?.signal),
+    read: (request, options) => recordReading(speech, request, options),
     remake: (request, options) => remake(speech, request, options),
     async downloadModels() {
       await embedder.load();

@@ -38,9 +38,12 @@ export function claimEpisode(context: Context, jobId: string): Promise<Claim | u
     const brief = await briefFor(tx, userId, plan, found.localDate, found.piece !== null);
     if (!brief) throw new Error('An episode was queued for a listener without a show.');
 
+    const tier = isPremium(brief.cast) ? 'premium' : 'default';
     const changes = {
       status: 'fetching',
-      voiceTier: isPremium(brief.cast) ? 'premium' : 'default',
+      // One that was ready before keeps the voices that it had.
+      voiceTier: found.readyAt ? found.voiceTier : tier,
+      progress: null,
       attempt: found.attempt + 1,
       // An episode that is still running was left by a worker that died.
       deaths: found.deaths + (found.status === 'queued' ? 0 : 1),

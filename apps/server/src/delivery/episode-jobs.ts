@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { EpisodeStatus } from '@daybrief/contract';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { before, MINUTE } from '../clock.ts';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../database/database.ts';
@@ -40,6 +41,24 @@ export async function queueEpisodes(context: Context, tx: Transaction, orders: O
   return queued;
 }
 
+/** Gives a failed episode a new job and a fresh start. */
+export async function queueAgain(context: Context, tx: Transaction, episode: EpisodeRow): Promise<EpisodeRow> {
+  const changes = {
+    status: 'queued' as const,
+    failureReason: null,
+    retryAt: null,
+    retries: episode.retries,
+    faults: 0,
+    deaths: 0,
+    jobId: randomUUID(),
+    freshAfter: context.clock.now(),
+  };
+  const queued = { ...episode, ...changes };
+  await tx.update(episodes).set(changes).where(eq(episodes.id, episode.id));
+  await context.queue.add(tx, 'run', [jobFor(queued)]);
+  return queued;
+}
+
 /** Earliest deadline first, and every scheduled run before any that a listener asked for. */
 export function jobFor(episode: EpisodeRow): NewJob<'run'> {
   return {
@@ -51,4 +70,14 @@ export function jobFor(episode: EpisodeRow): NewJob<'run'> {
 
 export const priorityByDeadline = (dueAt: Date) => -Math.floor(dueAt.getTime() / MINUTE);
 
-export const isOnDemand = (episode: EpisodeRow) => episode.trigger === 'listener' || episode.retries > 0;
+/** It has no delivery time to keep: the listener asked for it, or it was delivered and has lost its audio. */
+export const isOnDemand = (episode: Pick<EpisodeRow, 'trigger' | 'retries' | 'readyAt'>) =>
+  episode.trigger === 'listener' || episode.retries > 0 || episode.readyAt !== null;
+
+/** Matches the unfinished episodes that do have a delivery time. */
+export const isOwed = and(
+  inArray(episodes.status, UNFINISHED),
+  eq(episodes.trigger, 'schedule'),
+  eq(episodes.retries, 0),
+  isNull(episodes.readyAt),
+);

@@ -1,8 +1,8 @@
-import { and, between, eq, gt, inArray, isNull, lt } from 'drizzle-orm';
+import { and, between, gt, lt } from 'drizzle-orm';
 import { after, before, DAY, MINUTE } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { episodes } from '../episodes/tables.ts';
-import { UNFINISHED } from './episode-jobs.ts';
+import { isOwed } from './episode-jobs.ts';
 import { timetables } from './tables.ts';
 import { LEAD_MS } from './timetable.ts';
 
@@ -16,16 +16,8 @@ export async function deliveryTrouble({ db, clock, studio }: Context): Promise<s
   if ((await db.$count(timetables, lt(timetables.nextAt, after(now, LEAD_MS - SLACK_MS)))) > 0) {
     return 'Runs that are due have not been started. Check that a worker is running.';
   }
-  const isRecent = between(episodes.scheduledFor, before(now, DAY), before(now, SLACK_MS));
-  const isOverdue = and(
-    isRecent,
-    inArray(episodes.status, UNFINISHED),
-    eq(episodes.trigger, 'schedule'),
-    // Neither a listener's retry nor audio that is made again has a deadline.
-    eq(episodes.retries, 0),
-    isNull(episodes.readyAt),
-  );
-  if ((await db.$count(episodes, isOverdue)) > 0) {
+  const isPastItsTime = between(episodes.scheduledFor, before(now, DAY), before(now, SLACK_MS));
+  if ((await db.$count(episodes, and(isPastItsTime, isOwed))) > 0) {
     const isJustMade = and(gt(episodes.scheduledFor, before(now, DAY)), gt(episodes.readyAt, before(now, STALL_MS)));
     if ((await db.$count(episodes, isJustMade)) === 0) return 'Deliveries are overdue, and none is being finished.';
   }

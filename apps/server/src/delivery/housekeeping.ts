@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { opendir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { and, eq, inArray, isNotNull, lt, notInArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, lt, notInArray } from 'drizzle-orm';
 import { before, DAY, WEEK } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { chunksOf, inBatches } from '../database/batches.ts';
@@ -11,6 +11,7 @@ import { notices } from '../notices/tables.ts';
 import { feedItems, sharedItems } from '../sources/tables.ts';
 import { audioPath, episodeIdIn } from './audio.ts';
 import { UNFINISHED } from './episode-jobs.ts';
+import { checkStoredAudio, REMADE_UNASKED_MS } from './lost-audio.ts';
 import { setOverdueItemsAside } from './waiting-items.ts';
 
 /** How long notices, and shared articles that were told, are kept. */
@@ -28,6 +29,7 @@ export async function tidy(context: Context): Promise<void> {
     .where(and(isNotNull(sharedItems.consumedByEpisodeId), lt(sharedItems.sharedAt, longAgo)));
   await db.delete(notices).where(lt(notices.createdAt, longAgo));
   await db.delete(feedItems).where(lt(feedItems.publishedAt, before(now, WEEK)));
+  await checkStoredAudio(context, gt(episodes.scheduledFor, before(now, REMADE_UNASKED_MS)));
   await context.vacuum();
 }
 
@@ -35,6 +37,7 @@ export async function tidy(context: Context): Promise<void> {
 export async function sweep(context: Context): Promise<void> {
   await deleteExpiredEpisodes(context);
   await deleteStrayAudio(context);
+  await checkStoredAudio(context);
   // The files' own times are the system's, whatever the context's clock says.
   if (existsSync(context.config.cacheDir)) await context.studio.sweep(before(new Date(), WEEK));
 }

@@ -9,7 +9,8 @@ import { type EpisodeRow, isOnDemand } from './episode-jobs.ts';
 import { Fault, feedsFault } from './faults.ts';
 import type { FollowedFeed, Newsroom } from './newsroom.ts';
 import { publish } from './outcome.ts';
-import { trackStages } from './stages.ts';
+import { voicingMs } from './pace.ts';
+import { inStages } from './stages.ts';
 import { LEAD_MS } from './timetable.ts';
 import { getsNewsletters } from './waiting-items.ts';
 
@@ -35,7 +36,7 @@ export async function makeEpisode(
     throw new Fault('You have no sources switched on. Add one in Sources.', { passing: false });
   }
   // When every feed fails, only the listener's own articles and mail can carry the episode.
-  const fault = feedsFault(followed);
+  const fault = feedsFault(followed, clock.now(), brief.timeZone);
   if (fault && request.items.every((item) => item.kind === 'feed')) throw fault;
   const { episode: made, audio } = await record(context, episode, request, signal);
   if (fault && made.quietDay) throw fault;
@@ -55,7 +56,8 @@ async function record(
   // Every scheduled run that has begun is due within the lead, so those keep the voices first.
   const dueAt = isOnDemand(episode) ? after(request.airsAt, LEAD_MS) : request.airsAt;
   const hurry = isOnDemand(episode) || (await isCrowded(context, dueAt));
-  const stages = trackStages(context.db, episode);
-  const options = { onProgress: stages.onProgress, signal: AbortSignal.any([signal, stages.signal]) };
-  return context.studio.record({ ...request, dueAt, hurry }, options).finally(stages.written);
+  const expected = { writingMs: 0, voicingMs: voicingMs(context.config, request.minutes) };
+  return inStages(context.db, { episode, expected, signal }, (options) =>
+    context.studio.record({ ...request, dueAt, hurry }, options),
+  );
 }

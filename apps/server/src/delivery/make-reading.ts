@@ -9,9 +9,12 @@ import { audioFileOf, storeAudio } from './audio.ts';
 import type { Claim } from './claim.ts';
 import { Fault } from './faults.ts';
 import { publish } from './outcome.ts';
+import { voicingMs } from './pace.ts';
 import { listenerScope } from './scopes.ts';
-import { trackStages } from './stages.ts';
+import { inStages } from './stages.ts';
 import { LEAD_MS } from './timetable.ts';
+
+const CHARACTERS_A_MINUTE = 900;
 
 /** From one article or newsletter to a ready episode. It uses up that piece, and none of the feeds' news. */
 export async function makeReading(context: Context, claim: Claim, piece: Piece, signal: AbortSignal): Promise<void> {
@@ -24,11 +27,9 @@ export async function makeReading(context: Context, claim: Claim, piece: Piece, 
   // Every scheduled run that has begun is due within the lead, so those keep the voices first.
   const dueAt = after(clock.now(), LEAD_MS);
   const request = { item, voice: brief.cast.host, maxMinutes: brief.minutes, date: episode.localDate, dueAt };
-  const stages = trackStages(db, episode);
-  stages.onProgress({ stage: 'rendering', done: 0, total: 1 });
-  const reading = await studio
-    .read(request, { signal: AbortSignal.any([signal, stages.signal]) })
-    .finally(stages.written);
+  const minutes = Math.min(brief.minutes, item.text.length / CHARACTERS_A_MINUTE);
+  const expected = { writingMs: 0, voicingMs: voicingMs(config, minutes) };
+  const reading = await inStages(db, { episode, expected, signal }, (options) => studio.read(request, options));
   if ('refusal' in reading) throw new Fault(reading.refusal, { passing: false });
 
   const made: Episode = {

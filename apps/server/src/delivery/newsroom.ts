@@ -4,6 +4,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { before, MINUTE, WEEK } from '../clock.ts';
 import type { Context } from '../context.ts';
+import type { Database } from '../database/database.ts';
 import { FeedRefresher, type FeedRow } from '../sources/refresh.ts';
 import { dateOf } from '../sources/refresh-items.ts';
 import { feedItems, feeds, sources } from '../sources/tables.ts';
@@ -48,7 +49,7 @@ export class Newsroom {
 
   /** The listener's feeds that are switched on, each checked after `freshAfter` unless its site asked us to wait. */
   async refresh(userId: string, freshAfter: Date): Promise<FollowedFeed[]> {
-    const followed = await this.#followedBy(userId);
+    const followed = await followedBy(this.#context.db, userId);
     const due = followed.filter(({ feed }) => this.#refresher.isDue(feed, freshAfter));
     if (due.length === 0) return followed;
     const budget = new FetchBudget({ totalMs: BUDGET_MS });
@@ -63,7 +64,7 @@ export class Newsroom {
         if (outcome === 'dead host') unasked.add(feed.id);
       }),
     );
-    return (await this.#followedBy(userId)).map(({ source, feed }) => ({
+    return (await followedBy(this.#context.db, userId)).map(({ source, feed }) => ({
       source,
       feed: unasked.has(feed.id) ? { ...feed, ...ON_DEAD_HOST } : feed,
     }));
@@ -95,14 +96,14 @@ export class Newsroom {
         offeredBefore: item.revision <= source.offeredRevision,
       }));
   }
+}
 
-  /** In the feeds' order, not the listener's, so that the same sources give the same stories and share their clips. */
-  #followedBy(userId: string): Promise<FollowedFeed[]> {
-    return this.#context.db
-      .select({ source: sources, feed: feeds })
-      .from(sources)
-      .innerJoin(feeds, eq(feeds.id, sources.feedId))
-      .where(and(eq(sources.userId, userId), eq(sources.enabled, true)))
-      .orderBy(feeds.url);
-  }
+/** In the feeds' order, not the listener's, so that the same sources give the same stories and share their clips. */
+export function followedBy(db: Database, userId: string): Promise<FollowedFeed[]> {
+  return db
+    .select({ source: sources, feed: feeds })
+    .from(sources)
+    .innerJoin(feeds, eq(feeds.id, sources.feedId))
+    .where(and(eq(sources.userId, userId), eq(sources.enabled, true)))
+    .orderBy(feeds.url);
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { MAX_RETRIES, PLAN_LIMITS } from '@daybrief/contract';
 import { localDate, weekOf } from '@daybrief/contract/schedule';
 import { and, eq, inArray } from 'drizzle-orm';
@@ -9,8 +8,11 @@ import { episodes } from '../episodes/tables.ts';
 import { Refusal } from '../http/refusal.ts';
 import { shows } from '../shows/tables.ts';
 import { countEpisodes } from './allowance.ts';
-import { type EpisodeRow, jobFor, type Order, queueEpisodes, UNFINISHED } from './episode-jobs.ts';
+import { type EpisodeRow, type Order, queueAgain, queueEpisodes, UNFINISHED } from './episode-jobs.ts';
+import { askedToWait, waitingUntil } from './faults.ts';
 import { lockListener } from './listener.ts';
+import { followedBy } from './newsroom.ts';
+import { waitingItems } from './waiting-items.ts';
 
 /** Queues a show, or with `reading` one piece to be read in full. The two share one allowance. */
 export function generateNow(
@@ -36,10 +38,10 @@ export function generateNow(
 
 export function retryEpisode(context: Context, userId: string, episodeId: string): Promise<EpisodeRow> {
   return context.db.transaction(async (tx) => {
-    await lockListener(tx, userId);
+    const listener = await lockListener(tx, userId);
     const isTheEpisode = and(eq(episodes.id, episodeId), eq(episodes.userId, userId));
     const [episode] = await tx.select().from(episodes).where(isTheEpisode);
-    if (!episode) throw new Refusal(404, 'not_found', 'There is no such episode.');
+    if (!listener || !episode) throw new Refusal(404, 'not_found', 'There is no such episode.');
     if (episode.status !== 'failed') throw new Refusal(409, 'not_failed', 'Only a failed episode can be retried.');
     if (episode.retries >= MAX_RETRIES) {
       throw new Refusal(
@@ -51,21 +53,16 @@ export function retryEpisode(context: Context, userId: string, episodeId: string
     const now = context.clock.now();
     await refuseIfBusy(tx, userId);
     if (episode.trigger === 'listener') await refuseIfUsedUp(tx, userId, episode.localDate, now);
-
-    const changes = {
-      status: 'queued' as const,
-      failureReason: null,
-      retries: episode.retries + 1,
-      faults: 0,
-      deaths: 0,
-      jobId: randomUUID(),
-      freshAfter: now,
-    };
-    const queued = { ...episode, ...changes };
-    await tx.update(episodes).set(changes).where(isTheEpisode);
-    await context.queue.add(tx, 'run', [jobFor(queued)]);
-    return queued;
+    if (!episode.piece && !episode.readyAt) await refuseIfAskedToWait(tx, userId, listener.timezone, now);
+    return queueAgain(context, tx, { ...episode, retries: episode.retries + 1 });
   });
+}
+
+/** Such a run could ask no source and would have nothing to tell, so it must not cost a try. */
+async function refuseIfAskedToWait(tx: Transaction, userId: string, timeZone: string, now: Date): Promise<void> {
+  const until = waitingUntil(await followedBy(tx, userId), now);
+  if (!until || (await waitingItems(tx, userId)).length > 0) return;
+  throw new Refusal(409, 'retry_later', `${askedToWait(until, now, timeZone)} No retry was used.`);
 }
 
 async function refuseIfBusy(tx: Transaction, userId: string): Promise<void> {

@@ -9,6 +9,7 @@ import { sources } from '../sources/tables.ts';
 import { audioFileOf } from './audio.ts';
 import { type Claim, ClaimLost, isClaimed } from './claim.ts';
 import type { EpisodeRow } from './episode-jobs.ts';
+import type { Fault } from './faults.ts';
 import { lockListener } from './listener.ts';
 import type { FollowedFeed } from './newsroom.ts';
 import { timetables } from './tables.ts';
@@ -58,9 +59,15 @@ export function publish(context: Context, { episode, brief }: Claim, result: Res
   });
 }
 
-export function fail(context: Context, episode: EpisodeRow, reason: string): Promise<void> {
+/** Puts an episode back in the library, with the audio that was made again. */
+export function republish(context: Context, episode: EpisodeRow, audioBytes: number): Promise<unknown> {
+  const changes = { status: 'ready', audioFile: audioFileOf(episode), audioBytes } as const;
+  return context.db.transaction((tx) => changeClaimed(tx, episode, changes));
+}
+
+export function fail(context: Context, episode: EpisodeRow, { message: reason, retryAt }: Fault): Promise<void> {
   return context.db.transaction(async (tx) => {
-    await changeClaimed(tx, episode, { status: 'failed', failureReason: reason, voiceTier: 'default' });
+    await changeClaimed(tx, episode, { status: 'failed', failureReason: reason, retryAt, voiceTier: 'default' });
     await addNotice(tx, {
       userId: episode.userId,
       kind: 'episode_failed',
@@ -80,7 +87,11 @@ export function putBack(context: Context, episode: EpisodeRow, changes: Partial<
 
 async function changeClaimed(tx: Transaction, episode: EpisodeRow, changes: Partial<EpisodeRow>) {
   const listener = await lockListener(tx, episode.userId);
-  const changed = await tx.update(episodes).set(changes).where(isClaimed(episode)).returning({ id: episodes.id });
+  const changed = await tx
+    .update(episodes)
+    .set({ ...changes, progress: null })
+    .where(isClaimed(episode))
+    .returning({ id: episodes.id });
   if (!listener || changed.length === 0) throw new ClaimLost();
   return listener;
 }

@@ -9,6 +9,7 @@ import { isShortOfRoom } from './disk-room.ts';
 import { type EpisodeRow, isOnDemand } from './episode-jobs.ts';
 import { forgetDeparted } from './erase.ts';
 import { diskFull, Fault, faultOf } from './faults.ts';
+import { remakeAudio } from './lost-audio.ts';
 import { makeEpisode } from './make-episode.ts';
 import { makeReading } from './make-reading.ts';
 import type { FollowedFeed, Newsroom } from './newsroom.ts';
@@ -17,6 +18,8 @@ import { LATE_LIMIT_MS, LEAD_MS } from './timetable.ts';
 
 /** A passing fault is retried until the episode is due, and at least this often. */
 const PATIENCE = 3;
+/** Those tries are over within seconds, so they cannot outlast a longer Retry-After. */
+const SHORT_WAIT_MS = 5000;
 /** An episode whose worker has died this often may be what kills it. */
 const MAX_DEATHS = 5;
 
@@ -33,9 +36,10 @@ export async function runEpisode(context: Context, newsroom: Newsroom, job: RunJ
   context.log.debug({ episodeId: episode.id, attempt: episode.attempt }, 'run started');
   let followed: FollowedFeed[] = [];
   try {
-    await discardAttempts(context.config, { ...episode, attempt: episode.attempt - 1 }, null);
+    await discardAttempts(context.config, { ...episode, attempt: episode.attempt - 1 }, episode.audioFile);
     refuseIfHopeless(episode, context.clock.now());
     if (await isShortOfRoom(context)) throw diskFull();
+    if (episode.readyAt) return await remakeAudio(context, claim, job.signal);
     if (episode.piece) return await makeReading(context, claim, episode.piece, job.signal);
     const freshAfter = laterOf(episode.freshAfter ?? episode.createdAt, before(context.clock.now(), 2 * LEAD_MS));
     followed = await newsroom.refresh(episode.userId, freshAfter);
@@ -68,9 +72,10 @@ async function recover(context: Context, episode: EpisodeRow, error: unknown, si
   }
   const fault = faultOf(error);
   const hasTime = !isOnDemand(episode) && now < episode.scheduledFor;
-  const isRetried = fault.passing && (hasTime || episode.faults < PATIENCE);
+  const isLongWait = fault.retryAt !== undefined && fault.retryAt > after(now, SHORT_WAIT_MS);
+  const isRetried = fault.passing && (hasTime || (episode.faults < PATIENCE && !isLongWait));
   if (isRetried) await putBack(context, episode, { faults: episode.faults + 1, freshAfter: now });
-  else await fail(context, episode, fault.message);
+  else await fail(context, episode, fault);
 
   // A fault's own words may name a listener's source, so they stay out of the log.
   const cause = error instanceof Fault ? {} : { err: error };

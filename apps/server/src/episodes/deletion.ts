@@ -15,8 +15,8 @@ export function deleteEpisode({ config, db }: Context, userId: string, episodeId
     const isTheEpisode = and(eq(episodes.id, episodeId), isInLibraryOf(userId));
     const [episode] = await tx.select().from(episodes).where(isTheEpisode).for('update');
     if (!episode) throw notFound('episode');
-    if (episode.status === 'failed') return void (await tx.delete(episodes).where(isTheEpisode));
-    if (episode.status !== 'ready') {
+    if (episode.status === 'failed' && !episode.readyAt) return void (await tx.delete(episodes).where(isTheEpisode));
+    if (episode.status !== 'ready' && episode.status !== 'failed') {
       throw new Refusal(409, 'already_generating', 'This episode is still being made.');
     }
     await tx.delete(playbackStates).where(eq(playbackStates.episodeId, episodeId));

@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { isSameSecret } from '../accounts/secrets.ts';
 import type { Context } from '../context.ts';
+import { checkAudio } from '../delivery/index.ts';
 import { notFound } from '../http/refusal.ts';
 import { limitedTo } from '../http/route.ts';
 import { mediaKey } from './addresses.ts';
@@ -15,7 +16,9 @@ const PLAYER_LIMIT = limitedTo(3000);
 const mediaParams = z.object({ key: z.string(), id });
 
 /** An episode's files. Players send no session, so the secret is in the address. */
-export function mediaRoutes(app: FastifyInstance, { config, db }: Context): void {
+export function mediaRoutes(app: FastifyInstance, context: Context): void {
+  const { config, db } = context;
+
   async function unlock(request: FastifyRequest) {
     const { data: params } = mediaParams.safeParse(request.params);
     if (!params) throw notFound('episode');
@@ -38,8 +41,9 @@ export function mediaRoutes(app: FastifyInstance, { config, db }: Context): void
     url: '/media/:key/:id.mp3',
     ...PLAYER_LIMIT,
     async handler(request, reply) {
-      const { audioFile } = await unlock(request);
-      return reply.header('cache-control', 'private, max-age=3600').sendFile(audioFile, config.mediaDir);
+      const episode = await unlock(request);
+      if (!(await checkAudio(context, { ...episode, status: 'ready' }))) throw notFound('episode');
+      return reply.header('cache-control', 'private, max-age=3600').sendFile(episode.audioFile, config.mediaDir);
     },
   });
 

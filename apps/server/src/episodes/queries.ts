@@ -39,7 +39,13 @@ export async function findEpisode(db: Database, userId: string, episodeId: strin
 
 export async function findReadyEpisode(db: Database, episodeId: string) {
   const [found] = await db
-    .select({ id: episodes.id, userId: episodes.userId, audioFile: episodes.audioFile, feedToken: users.feedToken })
+    .select({
+      id: episodes.id,
+      userId: episodes.userId,
+      audioFile: episodes.audioFile,
+      audioBytes: episodes.audioBytes,
+      feedToken: users.feedToken,
+    })
     .from(episodes)
     .innerJoin(users, eq(users.id, episodes.userId))
     .where(and(eq(episodes.id, episodeId), eq(episodes.status, 'ready')));

@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { audioFileOf } from '../../src/delivery/audio.ts';
+import { deliveryTrouble } from '../../src/delivery/health.ts';
 import { sweep } from '../../src/delivery/housekeeping.ts';
 import { audioPath, generateNow, retryEpisode } from '../../src/delivery/index.ts';
 import { Newsroom } from '../../src/delivery/newsroom.ts';
@@ -55,6 +56,58 @@ test("a retry asks the sources again, and only the episode's listener can make o
     told: [ferry.title],
   });
   await assert.rejects(retryEpisode(context, ann.id, id), { code: 'not_failed' });
+});
+
+test('under Retry-After the failure says until when, and an earlier Retry costs no try', async () => {
+  const feed = Object.assign(answering(503), { headers: { 'retry-after': '1230' } });
+  const ann = await listener({ feeds: [feed, answering(404)], zone: 'Asia/Tokyo', show: { days: [0] } });
+  const { id, failureReason, retryAt } = await ann.generate();
+  assert.match(failureReason ?? '', /wait until 15:21\.$/);
+  assert.deepEqual(retryAt, new Date('2027-02-01T06:20:30Z'));
+
+  feed.status = 200;
+  for (let count = 0; count < 5; count++) {
+    await assert.rejects(retryEpisode(context, ann.id, id), { code: 'retry_later', message: /until 15:21/ });
+  }
+  await goTo('2027-02-01T06:21Z');
+  await retryEpisode(context, ann.id, id);
+  assert.partialDeepStrictEqual(await ann.finished(), { status: 'ready', retries: 1, retryAt: null });
+  assert.equal(feed.requests.length, 2);
+});
+
+test('a run shows its progress and time left, and a stalled one shows in the health check', async () => {
+  const ann = await listener({ feeds: [site.page().publish(ferry)] });
+  const release = holdNextRecording();
+  await goTo('2027-02-01T06:30Z');
+  const { secondsLeft } = await until('progress', async () => (await ann.episodes())[0]?.progress);
+  assert.ok(secondsLeft > 0);
+  assert.equal(await deliveryTrouble(context), undefined);
+  await goTo('2027-02-01T07:10Z');
+  assert.match((await deliveryTrouble(context)) ?? '', /overdue/);
+  release();
+  assert.equal((await ann.finished()).progress, null);
+  assert.equal(await deliveryTrouble(context), undefined);
+  const withNoScheduler = { ...context, clock: { now: () => new Date('2027-02-03T06:40Z') } };
+  assert.match((await deliveryTrouble(withNoScheduler)) ?? '', /not been started/);
+});
+
+test('an old episode whose file is cut short fails, and is ready again when the file is put back', async () => {
+  const ann = await listener({ feeds: [site.page().publish(ferry)] });
+  const { id, audioFile } = await ann.generate();
+  await context.db
+    .update(episodes)
+    .set({ scheduledFor: new Date('2027-01-20') })
+    .where(eq(episodes.id, id));
+  const path = audioPath(config, audioFile ?? '');
+  const audio = readFileSync(path);
+  writeFileSync(path, audio.subarray(0, 10));
+  await sweep(context);
+  assert.partialDeepStrictEqual(await ann.episodes(), [
+    { status: 'failed', failureReason: 'Its audio is missing from the server.' },
+  ]);
+  writeFileSync(path, audio);
+  await sweep(context);
+  assert.partialDeepStrictEqual(await ann.episodes(), [{ status: 'ready', failureReason: null }]);
 });
 
 test('one working source is enough, and none at all is a failure that says what to do', async () => {

@@ -1,5 +1,6 @@
 import type { Chapter, NoteItem, TranscriptLine, VoiceId } from '@daybrief/contract';
 import { isEnglish, splitSentences } from '../english/index.ts';
+import type { EpisodeOptions } from '../episode/types.ts';
 import { layOut, mixEpisode } from '../mix/index.ts';
 import { type Clip, estimateSec, type Speech } from '../speech/index.ts';
 import type { Item, Line, Segment } from '../types.ts';
@@ -30,7 +31,11 @@ export type Reading = { script: Script; audio: Uint8Array } | { refusal: string 
 /** Sentences are voiced about this much at a time, so that little is voiced beyond the limit. */
 const BATCH_SEC = 60;
 
-export async function recordReading(speech: Speech, request: ReadingRequest, signal?: AbortSignal): Promise<Reading> {
+export async function recordReading(
+  speech: Speech,
+  request: ReadingRequest,
+  { signal, onProgress }: EpisodeOptions = {},
+): Promise<Reading> {
   const { item, voice, maxMinutes, date, dueAt } = request;
   const { title, url, sourceTitle, text, scope } = item;
   const sentences = sentencesOf(item, voice);
@@ -56,6 +61,8 @@ export async function recordReading(speech: Speech, request: ReadingRequest, sig
   let count = 0;
   await voiceAll([...introduction, end, cut]);
   while (count < sentences.length && !overruns(count)) {
+    const doneSec = layOut(segmentsOf(count), durationOf).durationSec;
+    onProgress?.({ stage: 'rendering', done: Math.max(count / sentences.length, doneSec / 60 / maxMinutes), total: 1 });
     const batch = nextBatch(sentences.slice(count));
     await voiceAll(batch);
     count += batch.length;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { rm } from 'node:fs/promises';
 import { test } from 'node:test';
 import { audioFileOf, audioPath } from '../../../src/delivery/audio.ts';
+import { findReadyEpisode } from '../../../src/episodes/queries.ts';
 import { seedEpisode, silence, type TestServer } from '../../support/index.ts';
 
 const fetchRange = (url: string, range: string) => fetch(url, { headers: { range } });
@@ -36,11 +37,12 @@ export function media({ context, signIn, url }: TestServer): void {
     assert.deepEqual([beyond.status, beyond.headers.get('content-range')], [416, `bytes */${audio.length}`]);
   });
 
-  test('audio whose file is lost is a 404 that nothing caches', async () => {
+  test('audio whose file is lost is a 404 that nothing caches, and its episode is no longer ready', async () => {
     const episode = await readyEpisode();
     await rm(audioPath(context.config, audioFileOf({ ...episode, attempt: 1 })));
     const { status, headers } = await fetch(episode.audioUrl);
     assert.deepEqual([status, headers.get('cache-control')], [404, 'no-store']);
+    assert.equal(await findReadyEpisode(context.db, episode.id), undefined);
   });
 
   test('the transcript is WebVTT in which markup stays text', async () => {
