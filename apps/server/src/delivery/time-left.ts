@@ -4,7 +4,7 @@ import type { Progress } from '@daybrief/studio';
 /** Clips that come this soon were in the cache, and say nothing of the voices' pace. */
 const CACHED_WITHIN_MS = 1000;
 /** The first guess at the pace weighs as much as this share of the show, voiced. */
-const WEIGHT_OF_GUESS = 0.1;
+const WEIGHT_OF_GUESS = 0.03;
 
 export interface Expectation {
   /** The longest that the language model may write. */

@@ -63,7 +63,7 @@ test('with a hanging site, a hostile newsletter, a stopped studio and a damaged 
   for (const feeds of [[teasers, ...deadFeeds], [teasers], [teasers], [teasers]]) {
     onHangingSite.push(await Listener.add(context, { feeds, show: inMinutes(15) }));
   }
-  const healthy = [];
+  const healthy: Listener[] = [];
   for (let count = 0; count < 6; count++) {
     healthy.push(await Listener.add(context, { feeds: [healthyFeed], show: inMinutes(20) }));
   }
