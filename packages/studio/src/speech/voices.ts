@@ -14,7 +14,7 @@ export const VOICE_SPEEDS: Record<VoiceId, number> = {
 
 export const isBritish = (voice: VoiceId): boolean => voice.startsWith('b');
 
-/** A voice's style vectors, which come with the kokoro-js package. */
+/** A voice's style vectors. */
 export function voiceFile(voice: VoiceId): URL {
-  return new URL(`../voices/${voice}.bin`, import.meta.resolve('kokoro-js'));
+  return new URL(`../../assets/kokoro/${voice}.bin`, import.meta.url);
 }

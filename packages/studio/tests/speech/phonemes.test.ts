@@ -25,6 +25,36 @@ test('a heading ends like a sentence, an aside is set off, and initials are no s
   assert.match(await phonemesOf('The F.A.A agreed.', false), /^[^.]+\.$/);
 });
 
+const HETERONYMS = {
+  'Libraries close as the snow falls.': 'klˈOz',
+  'The yard will close two docks.': 'klˈOz',
+  'Sources close to the talks agree.': 'klˈOs',
+  'Skippers use the chart daily.': 'jˈuz',
+  'Water use fell.': 'jˈus',
+  'Ports across the state record the tides.': 'ɹəkˈɔɹd',
+  'It was broadcast live on Monday.': 'lˈIv',
+  'The mayor lives near the river.': 'lˈɪvz',
+  'It was the first of many live events.': 'lˈIv',
+  'Volkswagen estimates that sales will rise.': 'ˈɛstəmˌAts',
+  'They left at the close of play.': 'klˈOz',
+  'She was content with it.': 'kəntˈɛnt',
+  'She is a content creator.': 'kˈɑntɛnt',
+  'The clerk read the verdict.': 'ɹˈɛd',
+  'You can read it online.': 'ɹˈid',
+  'He has a gunshot wound.': 'wˈund',
+  'The firm wound down its fund.': 'wˈWnd',
+  'They found lead paint.': 'lˈɛd',
+  'Berg took the lead in the race.': 'lˈid',
+  'She quit in a bitter row.': 'ɹˈW',
+  'It won three in a row with ease.': 'ɹˈO',
+  'He took a bow.': 'bˈW',
+  'It raised Series A money.': ' ˈA ',
+  'The object is a record-breaking import.': 'ðɪ ˈɑbʤəkt',
+};
+for (const [sentence, sound] of Object.entries(HETERONYMS)) {
+  test(`"${sentence}" has ${sound}`, async () => assert.match(await phonemesOf(sentence, false), new RegExp(sound)));
+}
+
 test('a line with no words has nothing to say', async () => {
   assert.deepEqual(splitPhonemes(await phonemesOf(' … !', false)), []);
 });

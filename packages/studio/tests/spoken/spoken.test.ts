@@ -34,7 +34,34 @@ const SAYINGS: Record<string, Record<string, string>> = {
     'a 2-1 win': 'a two-one win',
     'Call 555-0199': 'Call five five five, zero one nine nine',
   },
+  sport: {
+    'a 1-0 football win, a 0-0 draw': 'a one-nil football win, a nil-nil draw',
+    'She won 6-0, 6-3.': 'She won six-love, six-three.',
+    'They led 3-0 in the ninth inning.': 'They led three-nothing in the ninth inning.',
+    'a 4-2-3-1 formation': 'a four-two-three-one formation',
+    'The Otters (11-3) improved to 5-0.': 'The Otters (eleven and three) improved to five and oh.',
+    'Kent were 245-6, then 301/9.': 'Kent were two hundred forty-five for six, then three hundred one for nine.',
+    'Lund took 5-32 in ten overs.': 'Lund took five for thirty-two in ten overs.',
+    'The House voted 420-1.': 'The House voted four hundred twenty to one.',
+    'a 9-0 ruling': 'a nine to nothing ruling',
+    'Rain fell to 2-3 inches, for ages 0-5.': 'Rain fell to two to three inches, for ages zero to five.',
+  },
+  labels: {
+    'a Radeon Pro 5300M or GTX 960M': 'a Radeon Pro fifty-three hundred M or G.T.X nine sixty M',
+    'a 787-9 jet': 'a seven eighty-seven dash nine jet',
+    'It gave Netflix 300M users.': 'It gave Netflix three hundred million users.',
+    'GTA VI, GTA V and USA V Wales': 'G.T.A six, G.T.A five and U.S.A V Wales',
+    'The 911 system took 911 reports.': 'The nine one one system took nine hundred eleven reports.',
+    '2 × 10⁻⁶': 'two times ten to the power of minus six',
+    [`The key is ${'7'.repeat(617)}.`]: 'The key is a six hundred seventeen-digit number.',
+    [`It is 3.${'1'.repeat(99)}.`]: `It is three point ${'one '.repeat(10)}and so on.`,
+    [`It is ${'AB12'.repeat(99)}.`]: 'It is a long code.',
+    'It costs ~~$2~~ $3.': 'It costs three dollars.',
+  },
   'dates and times': {
+    'open Mon-Fri, and Sat. & Sun.': 'open Monday to Friday, and Saturday and Sunday.',
+    'Jan–Mar 2026': 'January to March twenty twenty-six',
+    'Dec. 30-Jan. 2': 'December thirtieth to January second',
     'Jan. 5': 'January fifth',
     '2026-03-04': 'March fourth, twenty twenty-six',
     'on 7 October': 'on the seventh of October',
@@ -115,6 +142,11 @@ function listWith(content: string | Uint8Array) {
 test("the operator's list adds to the built-in one and overrules it, however the file was saved", () => {
   const list = listWith('\ufeff# Names\r\nSiobhan = shiv-awn\r\n\r\nKyiv = Kee-yiv\r\n');
   assert.equal(spokenForm("Siobhan's trip to Kyiv and Lviv", list), "shiv-awn's trip to Kee-yiv and Luh-veev");
+});
+
+test('an entry matches whatever spaces, quotes and comments an editor gave it', () => {
+  const list = listWith('Ola\u00a0 Berg\u00a0=\u00a0Oola Barg # the skipper\n\u200b“quay.example” = “the key”\n');
+  assert.equal(spokenForm('Ola Berg of quay.example', list), 'Oola Barg of the key');
 });
 
 test('a list that cannot be used is named, with the cause', () => {

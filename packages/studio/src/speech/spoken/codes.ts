@@ -11,8 +11,8 @@ const PHONE = pattern(
     String.raw`|0\d{2,4} \d{3,6}(?: \d{3,4})?|555-\d{4})${END}`,
 );
 const DIALLED = pattern(
-  String.raw`(?<=\b(?:call(?:s|ed|ing)?|dial(?:l?ed|l?ing)?|text(?:ing)?|code(?: is)?|zip|PIN|extension):? )\d{3,10}(?:-\d{4})?(?![\p{L}\d]|[.,]\d| (?:people|times))` +
-    `|${START}(?:911|999|988)(?= (?:call|dispatch|operator|emergency|hotline|lifeline))`,
+  String.raw`(?<=\b(?:call(?:s|ed|ing)?|calls? to|rang|phoned|dial(?:l?ed|l?ing)?|text(?:ing)?|code(?: is)?|zip|PIN|extension):? )\d{3,10}(?:-\d{4})?(?![\p{L}\d]|[.,]\d| (?:people|times))` +
+    `|${START}(?:911|999|988|11[12]|[2-4]11)(?= (?:call|dispatch|operator|emergency|hotline|lifeline|helpline|system|service\\b|cent(?:er|re)|outage|line\\b|number|tape|audio|recording|network))`,
   'i',
 );
 const DOTTED = pattern(
@@ -21,6 +21,11 @@ const DOTTED = pattern(
 const MODEL = pattern(
   String.raw`(?<=\b(?:Boeing|Airbus|Flight|flight|Room|room|Route|Highway|Interstate|Porsche|RTX|GTX|RX|Xbox|Microsoft|Office|Section|Form) )(?<figure>[1-9]\d{2,3})(?![\d]|[.,]\d|%)`,
 );
+/** "Radeon Pro 5300M": a count of millions would have fewer digits, or say what it counts. */
+const MODEL_WITH_LETTER = pattern(
+  String.raw`${START}(?:[1-9]\d{3,4}[MKBFC]|(?<=\S \p{Lu}[\p{L}\d]{0,20} |\b\p{Lu}{2,5} )[1-9]\d\d[MKB])${END}(?! (?:[Pp]eople|\p{L}{2,20}(?<!graphic|ha|wa)s\b|in |of ))`,
+);
+const AIRLINER = pattern(String.raw`${START}(?<figure>7[0-8]7)-(?=\d)`);
 const QUARTER = pattern(
   String.raw`(?<=\b(?:in|for|by|since|during|until|from|to) )Q(?<quarter>[1-4]) (?=20\d\d${END})`,
 );
@@ -44,11 +49,14 @@ export function sayLabels(text: string): string {
     if (parts && /^\d{1,3}(?:\.\d{3})+(?:,\d\d)?$/.test(parts)) return undefined;
     return (v || short ? 'version ' : '') + sayVersion(parts ?? short ?? '');
   });
+  said = rewrite(said, AIRLINER, ({ figure = '' }) => `${inPairs(figure)} dash `);
+  said = rewrite(said, MODEL_WITH_LETTER, (_, __, written) => sayCodes(written));
   return rewrite(said, MODEL, ({ figure = '' }) => inPairs(figure));
 }
 
 function sayPiece(piece: string): string {
   if (/^[1-9]\d{2,3}$/.test(piece)) return inPairs(piece);
+  if (/^1\d[1-9]00$/.test(piece)) return `${quantity(piece.slice(0, 2))} ${quantity(piece.slice(2))}`;
   if (/\d/.test(piece))
     return piece
       .split(/,(?!\d{3})/)

@@ -11,10 +11,20 @@ const DAYS = `${day('first')}(?:(?<link> ?[-–] ?| and | to | through )${day('l
 const YEAR = String.raw`(?<year>(?:1\d|20)\d\d)`;
 const NOT_A_COUNT = String.raw`(?![\p{L}\d%]|[.,:]\d| (?:percent|million|billion|people|[ap]\.?m\b))`;
 
-const WEEKDAY = pattern(String.raw`\b(?<name>${anyOf(WEEKDAYS.keys())})\b\.?(?=,? (?:\d{1,2} )?${MONTH}${END})`);
+const WEEKDAY = pattern(
+  String.raw`\b(?<name>${anyOf(WEEKDAYS.keys())})\b\.?(?=,? (?:\d{1,2} )?${MONTH}${END}|,? \d\d?(?::\d\d| ?[ap]\.?m\b))`,
+);
+const DAY_NAME = String.raw`(?:${anyOf(WEEKDAYS.values())}|${anyOf(WEEKDAYS.keys())}\b\.?)`;
+const MONTH_NAME = MONTH.replace('?<month>', '?:');
+const spanOf = (name: string) =>
+  pattern(String.raw`\b(?<from>${name})(?<link> ?[-–—] ?|/| (?:to|through|thru|and|&) )(?<to>${name})${END}`);
+const NAME_SPANS = [spanOf(DAY_NAME), spanOf(MONTH_NAME)];
 const ISO = pattern(String.raw`${START}${YEAR}[-/](?<month>0[1-9]|1[0-2])[-/]${day('first')}(?:T(?=\d)|${END})`);
 const NUMERIC = pattern(
   String.raw`${START}(?<a>\d\d?)(?:/(?<b>\d\d?)/|[.-](?<c>\d\d?)[.-](?=\d{4}))(?<year>\d{4}|\d\d)${END}`,
+);
+const DATE_SPAN = pattern(
+  String.raw`(?<=\b${MONTH_NAME} \d\d?) ?[-–] ?(?=${MONTH_NAME} \d)|(?<=\d ${MONTH_NAME}) ?[-–] ?(?=\d\d? ${MONTH_NAME})`,
 );
 const MONTH_FIRST = pattern(String.raw`\b${MONTH} ${DAYS}${NOT_A_COUNT}(?:,? ${YEAR}${NOT_A_COUNT})?`);
 const DAY_FIRST = pattern(String.raw`${START}(?:[Tt]he )?${DAYS} (?:of )?${MONTH}${END}(?! \d\d?\b)`);
@@ -25,7 +35,9 @@ const YEAR_SPAN = pattern(
 const DECADE = pattern(String.raw`${START}'?(?<decade>(?:1\d|20)?\d0)'?s${END}`);
 
 const monthName = (written: string) => MONTHS.find((name) => name.startsWith(written.slice(0, 3))) ?? written;
-const linkWord = (link: string) => (/[-–]/.test(link) ? 'to' : link.trim());
+const fullName = (written: string) => WEEKDAYS.get(written.replace('.', '')) ?? monthName(written);
+const linkWord = (link: string) =>
+  /[-–—]/.test(link) ? 'to' : link.replace('/', 'and').replace('thru', 'through').trim();
 const sayYear = (year: string) => (year.length === 4 ? inPairs(year) : pair(Number(year)));
 
 function sayDate(month: number, dayOfMonth: number, year: string): string | undefined {
@@ -44,7 +56,13 @@ function sayNumericDate(a: number, b: number, year: string): string | undefined 
 const article = ({ before }: Around) => (/\b(?:an?|its|his|her|their|\w+'s) $/i.test(before) ? '' : 'the ');
 
 export function sayDates(text: string): string {
-  let said = rewrite(text, WEEKDAY, ({ name = '' }) => WEEKDAYS.get(name));
+  let said = text.replace(DATE_SPAN, ' to ');
+  for (const span of NAME_SPANS) {
+    said = rewrite(said, span, ({ from = '', link = '', to = '' }, around, written) => {
+      return `${fullName(from)} ${linkWord(link)} ${fullName(to)}${stopIfLast(written, around)}`;
+    });
+  }
+  said = rewrite(said, WEEKDAY, ({ name = '' }) => WEEKDAYS.get(name));
   said = rewrite(said, ISO, ({ year = '', month, first }, _, written) => {
     return sayDate(Number(month), Number(first), year) + (written.endsWith('T') ? ' at ' : '');
   });

@@ -1,13 +1,13 @@
 import { sayAbbreviations } from './abbreviations.ts';
-import { sayAddresses } from './addresses.ts';
 import { calmShouting, sayCapitals } from './capitals.ts';
 import { sayCodes, sayLabels } from './codes.ts';
 import { sayDates } from './dates.ts';
-import { stripMarkup } from './markup.ts';
 import { sayMoney } from './money.ts';
 import { sayArithmetic, sayNumbers } from './numbers.ts';
+import { plainWords } from './plain.ts';
 import { loadPronunciations, type Pronunciations, pronounce } from './pronunciations.ts';
 import { sayRomanNumerals } from './roman.ts';
+import { sayScores } from './scores.ts';
 import { sayComparisons, saySymbols } from './symbols.ts';
 import { sayTimes } from './times.ts';
 import { sayUnits } from './units.ts';
@@ -27,6 +27,7 @@ const STEPS = [
   sayTimes,
   sayLabels,
   sayUnits,
+  sayScores,
   sayArithmetic,
   sayCodes,
   sayNumbers,
@@ -36,6 +37,6 @@ const STEPS = [
 
 /** The words of a text as a newsreader says them, with the punctuation that guides the voice. */
 export function spokenForm(text: string, pronunciations: Pronunciations = builtIn): string {
-  const plain = pronounce(sayAddresses(stripMarkup(text)), pronunciations);
+  const plain = pronounce(plainWords(text), pronunciations);
   return STEPS.reduce((said, step) => step(said), plain);
 }

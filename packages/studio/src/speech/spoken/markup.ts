@@ -2,6 +2,7 @@ import { decodeHTMLStrict } from 'entities';
 
 const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]|\u20e3|\p{Variation_Selector}/gu;
 const BLOCK_TAG = /<\/?(?:p|br|div|li|h[1-6]|tr|blockquote|break)\b[^<>]{0,500}>/gi;
+const STRUCK = /<(s|strike|del)>[^<]{0,300}<\/\1>/gi;
 const TAG = /<\/?[a-z][\w:-]{0,30}(?:\s[^<>]{0,500})?\/?>|<!--[^<>]{0,500}-->/gi;
 const SPEAKER_LABEL = /^(?:(?:co-?)?host|guest|narrator|speaker|anchor)(?: ?[\dAB])?: /i;
 const STAGE_DIRECTION =
@@ -28,7 +29,7 @@ function withoutMarkdown(line: string): string {
     .replace(/!\[[^[\]]{0,300}\]\([^()]{0,2000}\)/g, '')
     .replace(/\[([^[\]]{0,300})\]\([^()]{0,2000}\)/g, '$1')
     .replace(/(?<=\d) ?\* ?(?=\d)/g, ' times ')
-    .replace(/\*+|`+|~~/g, '')
+    .replace(/~~[^~]{1,300}~~|\*+|`+|~~/g, '')
     .replace(/(?<![\p{L}\d])_+|(?<!_)_+(?![\p{L}\d_])/gu, '')
     .replace(SPEAKER_LABEL, '')
     .replace(STAGE_DIRECTION, '')
@@ -47,7 +48,7 @@ function joinLines(lines: string[]): string {
 
 /** One line of plain text, without tags, Markdown, emoji or invisible characters. */
 export function stripMarkup(text: string): string {
-  const untagged = decodeHTMLStrict(text).replace(BLOCK_TAG, '\n').replace(TAG, '');
+  const untagged = decodeHTMLStrict(text).replace(STRUCK, '').replace(BLOCK_TAG, '\n').replace(TAG, '');
   const lines = plainCharacters(untagged).split('\n');
   return joinLines(lines.map((line) => withoutMarkdown(line.trim())).filter(Boolean)).replace(/ {2,}/g, ' ');
 }

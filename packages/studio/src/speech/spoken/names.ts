@@ -14,8 +14,8 @@ export const BUILT_IN = table(`
   El País, EL PAÍS, El Pais = El Pah-eece; Stratechery = Struh-teckery; Nikkei = Nee-kay; NVIDIA = Nvidia
   COVID, Covid = Kohvid; OPEC, Opec = Oh-peck; UNESCO, Unesco = Yoo-nesko; UNICEF, Unicef = Yoo-nee-seff
   UNRWA, Unrwa = Unrah; ASEAN, Asean = Ah-see-ahn; FEMA = Feema; NOAA = Noah; ISIS = Eye-sis; UEFA, Uefa = Yoo-eigh-fa
-  USAID = U.S.A.I.D; NASDAQ = Nasdaq; FTSE = Footsie; S&P = S and P; AT&T = A.T and T; NAACP = N double-A-C.P
-  NCAA = N.C double-A; IEEE = I triple E; JPEG = Jay-peg; OLED = Oh-led; JSON = Jayson; CAPTCHA = Cap-cha; ASCII = Asky
+  USAID = U.S.A.I.D; NASDAQ = Nasdaq; FTSE = Footsie; S&P = S and P; AT&T = A.T and T; NAACP = N double A C.P
+  NCAA = N.C double A; AAA = triple A; IEEE = I triple E; JPEG = Jay-peg; OLED = Oh-led; JSON = Jayson; CAPTCHA = Cap-cha; ASCII = Asky
   LiDAR, LIDAR, lidar = Lie-dar; SaaS = sass; iOS = eye O.S; xAI = X.A.I; mRNA = M.R.N.A; WiFi = Wi-Fi; OK = okay
   CRISPR = Crisper; GCHQ = G.C.H.Q; AfD = A.F.D; DoJ = D.O.J; DoD = D.O.D; MoD = M.O.D; MoU = M.O.U; IoT = I.O.T
   .NET = dot net; Node.js = Node J.S; Yahoo! = Yahoo`);

@@ -14,9 +14,6 @@ const POWER = pattern(String.raw`(?<=\d)(?:\^(?<plain>-?\d+)|(?<raised>⁻?[⁰�
 const DOTTED_THOUSANDS = pattern(String.raw`${START}\d{1,3}(?:\.\d{3}){2,5}(?!\d)`);
 const ANY_NUMBER = pattern(NUMBER);
 
-const SCORE_AFTER = /^\d+ (?:win|victory|defeat|loss|lead|draw|tie|record|vote|ruling|decision|series)\b/;
-/** A result goes on through its later sets: "won 6-4, 7-6 (7-3)". */
-const SCORE_BEFORE = /\b(?:won|lost|drew|led|trailed|beat(?: \p{Lu}\p{L}+){1,3})(?: ?\(?\d+-\d+\)?,?){0,8} ?\(?\d$/u;
 const YEAR_CUE =
   /\b(?:in|since|until|by|from|of|the|early|late|mid|year|before|after|during|its|his|her|their|an?)[ -]$/i;
 const COUNTED =
@@ -38,14 +35,13 @@ function isYear(figure: string, { before, after }: Around): boolean {
   return isRecent || YEAR_CUE.test(before) || !COUNTED.test(after);
 }
 
-/** What stands between figures: fractions, ranges, scores, ratios, signs and ordinal endings. */
+/** What stands between figures: fractions, ranges, ratios, signs and ordinal endings. */
 export function sayArithmetic(text: string): string {
   let said = rewrite(text, VULGAR, (_, { before }, sign) => (/\d$/.test(before) ? ' ' : '') + sign.normalize('NFKC'));
   said = rewrite(said, FRACTION, ({ whole, top, bottom }) => sayFraction(whole, Number(top), Number(bottom)));
   said = rewrite(said, ORDINAL, ({ figure = '' }) => ordinal(figure));
   said = rewrite(said, POWER, ({ plain, raised = '' }) => ` to the power of ${plain ?? raised.normalize('NFKC')}`);
-  said = rewrite(said, RANGE, (_, { before, after }) => {
-    if (SCORE_AFTER.test(after) || SCORE_BEFORE.test(before)) return '\u2013';
+  said = rewrite(said, RANGE, (_, { before }) => {
     if (/\p{L}-?[\d.]+$/u.test(before)) return ' ';
     return /between [\d.,]+$/i.test(before) ? ' and ' : ' to ';
   });
@@ -54,6 +50,7 @@ export function sayArithmetic(text: string): string {
     .replace(MINUS, 'minus ')
     .replace(DOTTED_THOUSANDS, (figure) => figure.replaceAll('.', ','))
     .replace(/(?<=\d):(?=\d)/g, ' to ')
+    .replace(/(?<=\d) ?[x×] ?(?=10 to the power)/g, ' times ')
     .replace(/(?<=\d) ?[x×] ?(?=\d)/g, ' by ')
     .replace(/#(?=\d)/g, 'number ');
 }

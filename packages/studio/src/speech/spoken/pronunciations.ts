@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { BUILT_IN } from './names.ts';
+import { plainWords } from './plain.ts';
 import { anyOf, END, pattern } from './words.ts';
 
 /** Written forms and how to say them, ready to apply. */
@@ -14,9 +15,9 @@ function compile(sayings: Map<string, string>): Pronunciations {
 
 function parse(text: string, file: string): [string, string][] {
   return text.split(/\r\n?|\n/).flatMap((raw, index): [string, string][] => {
-    const line = raw.trim().normalize('NFC').replaceAll('’', "'");
+    const line = raw.replace(/\p{Cf}|\s#\s.*/gu, '').trim();
     if (line === '' || line.startsWith('#')) return [];
-    const [written, said, ...extra] = line.split('=').map((part) => part.trim());
+    const [written, said, ...extra] = line.split(/[=＝]/).map((part) => plainWords(part).replace(/^"(.*)"$/, '$1'));
     if (!written || !said || extra.length > 0) {
       throw new Error(`${file}, line ${index + 1}: expected "written = spoken", such as "Siobhan = shivawn".`);
     }

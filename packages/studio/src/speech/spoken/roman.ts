@@ -31,7 +31,10 @@ export function sayRomanNumerals(text: string): string {
     if (NUMBERED.has(word.toLowerCase())) return quantity(String(value));
     const isMiddleInitial = numeral.length === 1 && /^ \p{Lu}/u.test(after);
     if (RULERS.has(word) && !isMiddleInitial) return `the ${ordinal(value)}`;
-    if (!isName || numeral.length === 1 || /^(?:XL|LI|XI|LV|XXX?)$/.test(numeral)) return undefined;
+    // "GTA V" is a title, and "USA V England" a match.
+    const isTitle = /^\p{Lu}{2,5}$/u.test(word) && !before.endsWith(', ');
+    if (isTitle && numeral === 'V' && !isMiddleInitial) return quantity('5');
+    if (!(isName || isTitle) || numeral.length === 1 || /^(?:XL|LI|XI|LV|XXX?)$/.test(numeral)) return undefined;
     const isHeir = value <= 4 && /\p{Lu}\p{Ll}+ \p{Lu}\.? \p{Lu}\p{Ll}+,? $/u.test(before);
     return isHeir ? `the ${ordinal(value)}` : quantity(String(value));
   });

@@ -4,7 +4,7 @@ import { loadOnnxRuntime } from '../../models/index.ts';
 import { VOICE_SPEEDS, voiceFile } from '../voices.ts';
 import { tokensOf } from './tokens.ts';
 
-const STYLE_SIZE = 256;
+export const STYLE_SIZE = 256;
 
 /** The rows of features to turn into sound, 80 to a second. A negative end counts from the back. */
 export interface Crop {

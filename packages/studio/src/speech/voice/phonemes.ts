@@ -1,4 +1,5 @@
 import { phonemize } from 'phonemizer';
+import { type Reading, readingsIn } from './heteronyms.ts';
 
 type Respelling = [RegExp, string];
 
@@ -41,14 +42,32 @@ const LONE_VOWELS: Respelling[] = [
   [/o/g, 'ɔ'],
 ];
 
+/** eSpeak is given a made-up word in a heteronym's place, with or without a first consonant so that "the" fits it. */
+const STAND_IN = { consonant: 'zoozook', vowel: 'oozook', said: /z?[ˈˌ]?uː?z[ˈˌ]?[uʊ]ː?k/g };
+
+function withStandIns(text: string, readings: Reading[]): string {
+  const pieces = readings.map(({ start, phonemes }, index) => {
+    const standIn = /^[ˈˌAIOQWYaiuæɑɒɔəɛɜɪʊʌᵻ]/.test(phonemes) ? STAND_IN.vowel : STAND_IN.consonant;
+    return text.slice(readings[index - 1]?.end, start) + standIn;
+  });
+  return pieces.join('') + text.slice(readings.at(-1)?.end);
+}
+
 /** Spoken words in Kokoro's phonemes, with their punctuation. */
 export async function phonemesOf(spoken: string, british: boolean): Promise<string> {
-  const respellings = [...SHARED, ...(british ? BRITISH : AMERICAN), ...LONE_VOWELS];
   const plain = spoken
     .replace(/[‘’]/g, "'")
     .replace(/["“”]/g, '')
-    .replace(/\s*\(|\s+[-–](?=\s)/g, ', ')
+    .replace(/ ?\(| [-–](?= )/g, ', ')
     .replaceAll(')', ',');
+  const readings = readingsIn(plain, british);
+  const sounded = await soundOut(withStandIns(plain, readings), british);
+  if ((sounded.match(STAND_IN.said)?.length ?? 0) !== readings.length) return soundOut(plain, british);
+  return sounded.replace(STAND_IN.said, () => readings.shift()?.phonemes ?? '');
+}
+
+async function soundOut(plain: string, british: boolean): Promise<string> {
+  const respellings = [...SHARED, ...(british ? BRITISH : AMERICAN), ...LONE_VOWELS];
   let phonemes = '';
   for (const [index, part] of plain.split(PUNCTUATION).entries()) {
     const isMark = index % 2 === 1;
