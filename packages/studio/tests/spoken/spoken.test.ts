@@ -43,6 +43,7 @@ const SAYINGS: Record<string, Record<string, string>> = {
     'Kent were 245-6, then 301/9.': 'Kent were two hundred forty-five for six, then three hundred one for nine.',
     'Lund took 5-32 in ten overs.': 'Lund took five for thirty-two in ten overs.',
     'The House voted 420-1.': 'The House voted four hundred twenty to one.',
+    'The Otters (11-3) won. Kent lost a wicket.': 'The Otters (eleven and three) won. Kent lost a wicket.',
     'a 9-0 ruling': 'a nine to nothing ruling',
     'Rain fell to 2-3 inches, for ages 0-5.': 'Rain fell to two to three inches, for ages zero to five.',
   },

@@ -1,3 +1,4 @@
+import { splitSentences } from '../../english/sentences.ts';
 import { type Around, rewrite } from './context.ts';
 import { pattern, quantity } from './words.ts';
 
@@ -52,8 +53,10 @@ function sayScore(
   return isResult || b === 0 || a === b ? said(text.zero).join('–') : undefined;
 }
 
-/** Results, records and formations, which are written like ranges and said otherwise. */
-export function sayScores(text: string): string {
+/** Results, records and formations, which are written like ranges and said otherwise. Each sentence has its own sport. */
+export const sayScores = (text: string) => splitSentences(text).map(sayScoresIn).join(' ');
+
+function sayScoresIn(text: string): string {
   const zero = TENNIS.test(text) ? 'love' : AMERICAN_SPORT.test(text) ? 'nothing' : 'nil';
   const sport = { isCricket: CRICKET.test(text), zero };
   return rewrite(text, FIGURES, ({ link = '' }, around, written) =>
