@@ -2,9 +2,6 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
 import { join, relative } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { VOICE_IDS } from '@daybrief/contract';
-import { voiceFile } from '../../packages/studio/src/speech/voices.ts';
 import { carry } from './carry.ts';
 import { compile } from './compile.ts';
 
@@ -16,17 +13,11 @@ const DATA = [
   'apps/server/migrations',
   'apps/server/src/sources/catalog.json',
   'apps/mobile/dist',
+  'packages/studio/assets/kokoro',
   'packages/studio/assets/voices',
 ];
 /** Installed in the usual way, these would also fetch most of a gigabyte of GPU libraries. */
 const CARRIED = ['onnxruntime-node', 'node-llama-cpp'];
-
-/** Of kokoro-js only the voices are used, and the entry that they are found beside. */
-const voiceFiles = [
-  new URL('../package.json', import.meta.resolve('kokoro-js')),
-  import.meta.resolve('kokoro-js'),
-  ...VOICE_IDS.map(voiceFile),
-];
 
 // npm also runs `prepare` after installing a checkout's own dependencies, where nothing is being packed.
 const { npm_command: command, INIT_CWD: startedIn = root } = process.env;
@@ -35,7 +26,7 @@ if ((command === 'ci' || command === 'install') && !relative(root, startedIn).st
 execFileSync(process.execPath, [join(root, 'scripts/build-web.ts')], { stdio: 'inherit' });
 rmSync(dist, { recursive: true, force: true });
 const imported = await compile(root, dist);
-for (const path of [...DATA, ...voiceFiles.map((file) => relative(root, fileURLToPath(file)))]) {
+for (const path of DATA) {
   cpSync(join(root, path), join(dist, path), { recursive: true });
 }
 for (const name of CARRIED) carry(name, root, dist);

@@ -11,7 +11,7 @@ export { estimateSec } from './estimate.ts';
 export type { Clip, ClipLine, Speech, SpeechSettings } from './types.ts';
 
 /** Raise it when the same words would sound different: phonemes, trimming, level or encoding. */
-const CLIP_VERSION = 2;
+const CLIP_VERSION = 3;
 
 const clipOf = (frames: Uint8Array): Clip => ({ frames, durationSec: (frames.length / FRAME_BYTES) * FRAME_SEC });
 
