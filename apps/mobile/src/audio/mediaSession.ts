@@ -5,7 +5,7 @@ import { metadataOf } from './metadata';
 export const mediaSession: MediaSession = {
   describe(track) {
     // Refused while the player is empty, and then the next load says the same.
-    if (track) TrackPlayer.updateNowPlayingMetadata(metadataOf(track)).catch(() => {});
+    if (track) TrackPlayer.updateMetadataForTrack(0, metadataOf(track)).catch(() => {});
   },
   isPlaying: () => TrackPlayer.getPlayWhenReady(),
 };

@@ -27,7 +27,7 @@ export function DownloadsScreen() {
           <SwitchRow
             icon="file-download"
             title="Newest episode"
-            detail="Ready to play offline"
+            detail="And the one you play, for offline"
             value={settings.automatic}
             onChange={(automatic) => change({ automatic })}
           />

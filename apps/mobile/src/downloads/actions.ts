@@ -6,7 +6,7 @@ import { onSignOut, useSession } from '../session/store';
 import { audioFiles } from './files';
 import { isDownloaded, markDownload, useDownloads } from './store';
 
-const GIVE_UP_AFTER_MS = 10 * 60_000;
+const GIVE_UP_AFTER_MIN = 10;
 
 const running = new Map<string, { control: AbortController; finished: Promise<void> }>();
 
@@ -14,7 +14,9 @@ async function transfer(episodeId: string, byHand: boolean, control: AbortContro
   const { token } = useSession.getState();
   const isCurrent = () => running.get(episodeId)?.control === control;
   const isCancelled = () => !isCurrent() || token !== useSession.getState().token;
-  const deadline = setTimeout(() => control.abort(), GIVE_UP_AFTER_MS);
+  // Counted in minutes awake. One long timer would fire as a suspended app came back, on a download that had finished.
+  let minutes = 0;
+  const deadline = setInterval(() => ++minutes === GIVE_UP_AFTER_MIN && control.abort(), 60_000);
   markDownload(episodeId, 'downloading', byHand);
   try {
     // Asked for afresh, since a stored address dies when the private feed is regenerated.
@@ -29,7 +31,7 @@ async function transfer(episodeId: string, byHand: boolean, control: AbortContro
     markDownload(episodeId, 'failed', byHand);
     if (byHand) toast('The download failed. You can still stream this episode.', 'error');
   } finally {
-    clearTimeout(deadline);
+    clearInterval(deadline);
     if (isCurrent()) running.delete(episodeId);
   }
 }

@@ -3,7 +3,7 @@ import { useNowPlaying } from '../audio/playback';
 import { positions } from '../audio/positions';
 import { findEpisode, useEpisodes } from '../episodes/store';
 import { download, removeDownload } from './actions';
-import { nextDownload, type Situation, surplusDownloads } from './policy';
+import { type Situation, surplusDownloads, wantedDownloads } from './policy';
 import { downloadedIds, useDownloadSettings, useDownloads } from './store';
 
 function situation(): Situation {
@@ -21,10 +21,9 @@ function situation(): Situation {
   };
 }
 
-/** Fetches the newest episode if the settings say so, and deletes what is no longer wanted. */
+/** Fetches what the settings ask for, and deletes what is no longer wanted. */
 export async function tendDownloads(): Promise<void> {
-  const wanted = nextDownload(situation());
-  if (wanted) await download(wanted, false);
+  await Promise.all(wantedDownloads(situation()).map((id) => download(id, false)));
   const orphans = downloadedIds(useDownloads.getState()).filter(
     (id) => useEpisodes.getState().loaded && !findEpisode(id),
   );

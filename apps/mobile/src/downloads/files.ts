@@ -14,12 +14,13 @@ export const audioFiles: AudioFiles = {
     folder().create({ idempotent: true, intermediates: true });
     const partial = new File(folder(), `${episodeId}.part`);
     try {
-      await File.downloadFileAsync(url, partial, { idempotent: true, signal });
-      // A Wi-Fi sign-in page answers any address with 200. Every episode opens with an ID3 tag.
+      // On iOS this goes on while the app is suspended, which it is seconds after a wake or a glance.
+      await File.createDownloadTask(url, partial, { sessionType: 'background', signal }).downloadAsync();
+      // A Wi-Fi sign-in page answers any address with 200. An MP3 opens with an ID3 tag or a frame.
       const handle = partial.open();
       const opening = String.fromCharCode(...handle.readBytes(3));
       handle.close();
-      if (opening !== 'ID3') throw new Error('The download is not an episode');
+      if (opening !== 'ID3' && !opening.startsWith('\xff')) throw new Error('The download is not an episode');
       discard(fileOf(episodeId));
       partial.moveSync(fileOf(episodeId));
     } catch (error) {

@@ -31,12 +31,13 @@ export interface Situation {
   loadedId: string | null;
 }
 
-/** The episode that should be downloading by itself now, if any. */
-export function nextDownload({ episodes: [newest], downloads, settings, connection }: Situation): string | undefined {
-  if (!settings.automatic || !newest || newest.played) return undefined;
-  if (connection === 'none' || (connection === 'metered' && settings.wifiOnly)) return undefined;
-  const state = downloads[newest.id]?.state;
-  return state === 'done' || state === 'removed' ? undefined : newest.id;
+/** What should be downloading by itself now: the newest episode, and the one in the player. */
+export function wantedDownloads({ episodes, downloads, settings, connection, loadedId }: Situation): string[] {
+  if (!settings.automatic || connection === 'none' || (connection === 'metered' && settings.wifiOnly)) return [];
+  return episodes
+    .filter(({ id, played }, newerCount) => !played && (newerCount === 0 || id === loadedId))
+    .map(({ id }) => id)
+    .filter((id) => downloads[id]?.state !== 'done' && downloads[id]?.state !== 'removed');
 }
 
 /** Downloads to delete. One that the listener asked for, or that is in the player, stays. */

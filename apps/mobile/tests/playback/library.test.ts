@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { noteStarts, spokenAt } from '../../src/audio/player/outline.ts';
-import { DEFAULT_SETTINGS, nextDownload, type Situation, surplusDownloads } from '../../src/downloads/policy.ts';
-import { withEpisodes, withoutDeleted } from '../../src/episodes/merge.ts';
+import { neighbourStory, noteStarts, spokenAt } from '../../src/audio/player/outline.ts';
+import { DEFAULT_SETTINGS, type Situation, surplusDownloads, wantedDownloads } from '../../src/downloads/policy.ts';
+import { nextUnplayed, withEpisodes, withoutDeleted } from '../../src/episodes/merge.ts';
 import { episodeOn } from './episode.ts';
 
 const days = (...numbers: number[]) => numbers.map((day) => episodeOn(day));
@@ -20,6 +20,14 @@ describe('the stored list', () => {
     assert.deepEqual(withoutDeleted(days(5, 4, 3, 2), days(5, 3), false), days(5, 3, 2));
     assert.deepEqual(withoutDeleted(days(5, 4, 3, 2), days(5, 3), true), days(5, 3));
   });
+
+  test('what follows an episode is the next unplayed in time, then the newest that was passed over', () => {
+    const episodes = [episodeOn(6, { status: 'rendering' }), ...days(5, 4, 3, 2, 1)];
+    const after = (day: number, ...played: number[]) =>
+      nextUnplayed(episodes, episodeOn(day).id, (id) => !days(...played).some((episode) => episode.id === id));
+    assert.deepEqual([after(3), after(3, 4), after(3, 4, 5)], days(4, 5, 2).map(({ id }) => id));
+    assert.equal(after(5, 1, 2, 3, 4), undefined);
+  });
 });
 
 describe('downloads', () => {
@@ -34,15 +42,20 @@ describe('downloads', () => {
   });
 
   test('the newest episode downloads by itself on Wi-Fi, and on mobile data only if allowed', () => {
-    assert.equal(nextDownload(situation({})), 'd');
-    assert.equal(nextDownload(situation({ connection: 'metered' })), undefined);
+    assert.deepEqual(wantedDownloads(situation({})), ['d']);
+    assert.deepEqual(wantedDownloads(situation({ connection: 'metered' })), []);
     const settings = { ...DEFAULT_SETTINGS, wifiOnly: false };
-    assert.equal(nextDownload(situation({ connection: 'metered', settings })), 'd');
+    assert.deepEqual(wantedDownloads(situation({ connection: 'metered', settings })), ['d']);
+  });
+
+  test('an older episode downloads as soon as it is in the player, unless it was played', () => {
+    assert.deepEqual(wantedDownloads(situation({ loadedId: 'a' })), ['d', 'a']);
+    assert.deepEqual(wantedDownloads(situation({ loadedId: 'b' })), ['d']);
   });
 
   test('a failed download is tried again, and one that the listener removed is not', () => {
-    assert.equal(nextDownload(situation({ downloads: { d: { ...done, state: 'failed' } } })), 'd');
-    assert.equal(nextDownload(situation({ downloads: { d: { ...done, state: 'removed' } } })), undefined);
+    assert.deepEqual(wantedDownloads(situation({ downloads: { d: { ...done, state: 'failed' } } })), ['d']);
+    assert.deepEqual(wantedDownloads(situation({ downloads: { d: { ...done, state: 'removed' } } })), []);
   });
 
   test('the oldest go first, but never one in the player or one that was asked for', () => {
@@ -73,6 +86,12 @@ describe('the outline of an episode', () => {
       { startSec: 40, endSec: 90 },
     ];
     assert.deepEqual(noteStarts({ showNotes: [{}, {}, {}, {}], chapters, lines }), [10, 10, 40, 40]);
+  });
+
+  test('Previous restarts a story that is under way, and Next has nowhere to go from the last', () => {
+    const from = (direction: -1 | 1) => [0, 10, 12, 25, 50].map((sec) => neighbourStory([0, 10, 40], sec, direction));
+    assert.deepEqual(from(-1), [0, 0, 0, 10, 40]);
+    assert.deepEqual(from(1), [10, 40, 40, 40, undefined]);
   });
 
   test('a seek that lands a hair early marks the line that was asked for', () => {
