@@ -56,5 +56,5 @@ async function bringForward(destination) {
 
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();
-  event.waitUntil(bringForward(event.notification.data));
+  event.waitUntil(bringForward({ ...event.notification.data, action: event.action }));
 });

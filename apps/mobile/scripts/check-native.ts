@@ -31,6 +31,7 @@ test('the track-player patch is applied', () => {
   assert.equal(bridge.match(/originalItem \?: Bundle\(\)/g)?.length, 2);
   const service = text(player, 'android/src/**/MusicService.kt');
   assert.doesNotMatch(service, /reactNativeHost/);
+  assert.match(service, /enterForeground\(\)\s+player\.play\(\)/, 'play asks for the audio focus from the background');
   assert.match(service, /try \{\s+startForeground\(EMPTY_NOTIFICATION_ID/);
   assert.match(text(player, 'ios/**/RNTrackPlayer.swift'), /player\.playWhenReady == false/);
 });

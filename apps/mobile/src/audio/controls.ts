@@ -22,6 +22,10 @@ export function checkPlayable(episodeId: string): boolean {
   return isPlayable;
 }
 
+export function playIfPossible(episodeId: string): void {
+  if (checkPlayable(episodeId)) playback()?.play(episodeId);
+}
+
 export function playFrom(episodeId: string, positionSec: number): void {
   if (!checkPlayable(episodeId)) return;
   playback()?.seek(positionSec, episodeId);
@@ -41,7 +45,7 @@ export function usePlayToggle(episodeId: string) {
 
   function toggle() {
     if (isOn) playback()?.pause();
-    else if (checkPlayable(episodeId)) playback()?.play(episodeId);
+    else playIfPossible(episodeId);
   }
 
   return { isOn, isWaiting, toggle };

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import { openPlayer } from '../audio/controls';
+import { openPlayer, playIfPossible } from '../audio/controls';
 import { refreshEpisodes } from '../episodes/actions';
 import { findEpisode, useEpisodes } from '../episodes/store';
 import { episodeDueAt } from './messages.ts';
-import type { Destination } from './types.ts';
+import { type Destination, leadsToEpisode } from './types.ts';
 
 const ROUTES = { home: '/', library: '/library', codes: '/sources?tab=newsletters' } as const;
 
 /** Follows a tap on a notification. An episode that is not ready is shown in the Library, with its status. */
-export async function openDestination(destination: Destination): Promise<void> {
-  if (destination.to !== 'episode' && destination.to !== 'delivery') return router.navigate(ROUTES[destination.to]);
+export async function openDestination(destination: Destination, plays = false): Promise<void> {
+  if (!leadsToEpisode(destination)) return router.navigate(ROUTES[destination.to]);
   const find = () =>
     destination.to === 'episode'
       ? findEpisode(destination.episodeId)
@@ -20,5 +20,7 @@ export async function openDestination(destination: Destination): Promise<void> {
     await refreshEpisodes();
   }
   const episode = find();
-  if (episode?.status === 'ready') openPlayer(episode.id);
+  if (episode?.status !== 'ready') return;
+  openPlayer(episode.id);
+  if (plays) playIfPossible(episode.id);
 }

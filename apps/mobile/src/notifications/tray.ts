@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { destinationSchema, type Message, type Tray } from './types.ts';
+import { destinationSchema, leadsToEpisode, type Message, PLAY_ACTION, type Tray } from './types.ts';
 
 const CHANNEL = 'daybrief';
+const EPISODE_CATEGORY = 'episode';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -20,11 +21,24 @@ async function openChannel() {
   await Notifications.setNotificationChannelAsync(CHANNEL, { name: 'Episodes and notices', importance });
 }
 
+/** Play opens the app, since Android sets up no player in the background. */
+async function offerPlay(): Promise<string> {
+  await Notifications.setNotificationCategoryAsync(EPISODE_CATEGORY, [
+    { identifier: PLAY_ACTION.id, buttonTitle: PLAY_ACTION.title, options: { opensAppToForeground: true } },
+  ]);
+  return EPISODE_CATEGORY;
+}
+
 async function post({ id, title, body, destination }: Message, trigger: Notifications.NotificationTriggerInput) {
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: destination },
+    content: {
+      title,
+      body,
+      data: destination,
+      ...(leadsToEpisode(destination) && { categoryIdentifier: await offerPlay() }),
+    },
     trigger,
   });
 }
@@ -56,8 +70,12 @@ export const tray: Tray = {
     function answer(response: Notifications.NotificationResponse | null) {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      const destination = destinationSchema.safeParse(response.notification.request.content.data);
-      if (destination.success) handler(destination.data);
+      const { identifier, content } = response.notification.request;
+      const plays = response.actionIdentifier === PLAY_ACTION.id;
+      // Android leaves a notification in the tray when one of its buttons is pressed.
+      if (plays) void Notifications.dismissNotificationAsync(identifier);
+      const destination = destinationSchema.safeParse(content.data);
+      if (destination.success) handler(destination.data, plays);
     }
     answer(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(answer);

@@ -1,4 +1,4 @@
-import { destinationSchema, type Message, type Tray } from './types.ts';
+import { destinationSchema, leadsToEpisode, type Message, PLAY_ACTION, type Tray } from './types.ts';
 
 const isSupported = 'Notification' in window && 'serviceWorker' in navigator;
 const worker = async () => (isSupported ? navigator.serviceWorker.getRegistration() : undefined);
@@ -10,7 +10,9 @@ const LONGEST_TIMER_MS = 2 ** 31 - 1;
 async function show({ id, title, body, destination }: Message) {
   if (!isSupported || Notification.permission !== 'granted') return;
   const registration = await navigator.serviceWorker.ready;
-  await registration.showNotification(title, { body, tag: id, data: destination });
+  const actions = leadsToEpisode(destination) ? [{ action: PLAY_ACTION.id, title: PLAY_ACTION.title }] : [];
+  const options = { body, tag: id, data: destination, actions };
+  await registration.showNotification(title, options);
 }
 
 export const tray: Tray = {
@@ -36,7 +38,7 @@ export const tray: Tray = {
     // The service worker gets the click, and passes it on.
     function answer({ data }: MessageEvent) {
       const destination = destinationSchema.safeParse(data);
-      if (destination.success) handler(destination.data);
+      if (destination.success) handler(destination.data, data.action === PLAY_ACTION.id);
     }
     navigator.serviceWorker?.addEventListener('message', answer);
     return () => navigator.serviceWorker?.removeEventListener('message', answer);

@@ -9,6 +9,12 @@ export const destinationSchema = z.discriminatedUnion('to', [
 ]);
 export type Destination = z.infer<typeof destinationSchema>;
 
+/** The button on a notification that leads to an episode. */
+export const PLAY_ACTION = { id: 'play', title: 'Play' };
+
+export const leadsToEpisode = (destination: Destination) =>
+  destination.to === 'episode' || destination.to === 'delivery';
+
 export interface Message {
   /** A message replaces an earlier one with the same id. */
   id: string;
@@ -29,7 +35,7 @@ export interface Tray {
   schedule(reminders: Reminder[]): Promise<void>;
   clear(): Promise<void>;
   /** Also reports the tap that launched the app. Gives a function that stops it. */
-  onTap(handler: (destination: Destination) => void): () => void;
+  onTap(handler: (destination: Destination, plays: boolean) => void): () => void;
 }
 
 export interface Push {

@@ -48,6 +48,8 @@ function followAppState(): Stop {
     stopTouch ??= stayInTouch();
     // A failure here is met again, and shown, when the listener presses play.
     preparePlayer().catch(() => {});
+    // Not left to the catch-up, which waits for the server first.
+    void tendDownloads();
     void catchUp();
   }
   function leave() {

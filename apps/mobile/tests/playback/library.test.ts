@@ -23,10 +23,13 @@ describe('the stored list', () => {
 
   test('what follows an episode is the next unplayed in time, then the newest that was passed over', () => {
     const episodes = [episodeOn(6, { status: 'rendering' }), ...days(5, 4, 3, 2, 1)];
-    const after = (day: number, ...played: number[]) =>
+    const following = (day: number, ...played: number[]) =>
       nextUnplayed(episodes, episodeOn(day).id, (id) => !days(...played).some((episode) => episode.id === id));
-    assert.deepEqual([after(3), after(3, 4), after(3, 4, 5)], days(4, 5, 2).map(({ id }) => id));
-    assert.equal(after(5, 1, 2, 3, 4), undefined);
+    assert.deepEqual(
+      [following(3), following(3, 4), following(3, 4, 5)],
+      days(4, 5, 2).map(({ id }) => id),
+    );
+    assert.equal(following(5, 1, 2, 3, 4), undefined);
   });
 });
 

@@ -12,6 +12,8 @@ jest.mock('expo-notifications', () => ({
   getAllScheduledNotificationsAsync: jest.fn(async () => []),
   cancelScheduledNotificationAsync: jest.fn(async () => {}),
   cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+  setNotificationCategoryAsync: jest.fn(async () => null),
+  dismissNotificationAsync: jest.fn(async () => {}),
   dismissAllNotificationsAsync: jest.fn(async () => {}),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
@@ -24,14 +26,7 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(async () => {}),
 }));
 
-jest.mock('../../src/downloads/files', () => {
-  const saved = new Set<string>();
-  return {
-    audioFiles: {
-      save: jest.fn(async (id: string) => void saved.add(id)),
-      urlOf: async (id: string) => (saved.has(id) ? `file:///episodes/${id}.mp3` : null),
-      remove: async (id: string) => void saved.delete(id),
-      removeAll: jest.fn(async () => saved.clear()),
-    },
-  };
-});
+jest.mock(
+  '../../../../node_modules/expo-file-system/src/ExpoFileSystem',
+  () => require('./fileSystem').nativeFileSystem,
+);

@@ -28,7 +28,7 @@ export const nativePlayer = {
   removeListeners() {},
   setupPlayer: jest.fn(async () => {}),
   updateOptions: jest.fn(async (_options: object) => {}),
-  updateNowPlayingMetadata: jest.fn(async (_metadata: object) => {}),
+  updateMetadataForTrack: async (_index: number, metadata: object) => void Object.assign(held.track ?? {}, metadata),
   load: sets((track: Held['track']) => ({ track, position: 0 })),
   reset: sets(() => ({ track: null, position: 0, playWhenReady: false })),
   play: sets(() => ({ playWhenReady: true })),
