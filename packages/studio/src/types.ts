@@ -66,6 +66,9 @@ export interface ToldStory {
   gists: { text: string; isPublic: boolean }[];
   /** The source passages that were told. */
   evidence: string[];
+  /** When its newest report was published. An older report is no update on it. */
+  publishedAt?: string;
+  isRecap?: boolean;
 }
 
 /** A listener's choices. They change which stories are picked, never how one is written. */

@@ -1,4 +1,4 @@
-import { outletsOf } from '../rundown/rank.ts';
+import { outletsOf } from '../rundown/index.ts';
 import type { Entry } from './desk.ts';
 
 /** What reading one more line costs, for sharing time out. The show's real length is always measured whole. */

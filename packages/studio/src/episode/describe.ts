@@ -1,8 +1,8 @@
 import type { NoteItem } from '@daybrief/contract';
 import { layOut } from '../mix/index.ts';
-import { gistOf } from '../rundown/subject.ts';
+import { toldStoryOf } from '../rundown/index.ts';
 import type { Show } from '../script/types.ts';
-import { type Item, type Line, PUBLIC_SCOPE, type ToldStory } from '../types.ts';
+import type { Item, Line } from '../types.ts';
 import type { Entry } from './desk.ts';
 import type { Episode } from './types.ts';
 
@@ -36,20 +36,16 @@ export function describe(
     })),
     writer: entries.find(({ script }) => script.writer !== RULES)?.script.writer ?? RULES,
     replacedLines: entries.reduce((sum, { script }) => sum + script.replacedLines, 0),
-    told: entries.map(toldStoryOf),
-    toldItemIds: entries.flatMap(({ group }) => group.map(({ item }) => item.id)),
+    told: entries.map(({ group, script, depth }) =>
+      toldStoryOf(
+        group,
+        script.facts.slice(0, depth).map((fact) => fact.evidence),
+      ),
+    ),
+    toldItemIds: entries.flatMap(({ group }) => group.items.map((item) => item.id)),
   };
 }
 
 function noteOf({ title, url, sourceTitle, text }: Item): NoteItem {
   return { title: title || `${text.split(/\s+/, 10).join(' ')}…`, url, sourceTitle };
-}
-
-function toldStoryOf({ group, script, depth }: Entry): ToldStory {
-  const items = group.map(({ item }) => item);
-  return {
-    urls: items.flatMap((item) => item.url ?? []),
-    gists: items.map((item) => ({ text: gistOf(item), isPublic: item.scope === PUBLIC_SCOPE })),
-    evidence: script.facts.slice(0, depth).map((fact) => fact.evidence),
-  };
 }

@@ -1,4 +1,4 @@
-import type { Group } from '../rundown/group.ts';
+import type { RundownStory } from '../rundown/index.ts';
 import { WRITER_VERSION } from '../script/index.ts';
 import type { StoryScript, Telling } from '../script/types.ts';
 import type { Shelf, Slot } from '../shelf.ts';
@@ -11,7 +11,7 @@ const MAX_PAGES_A_STORY = 2;
 
 /** A written story that has, or may get, a place in the show. */
 export interface Entry extends Telling {
-  group: Group;
+  group: RundownStory;
 }
 
 export interface Desk {
@@ -24,8 +24,8 @@ export interface Desk {
 }
 
 /** Reads a story's articles and writes it, or finds it already written for another listener. */
-export async function writeEntry(group: Group, desk: Desk): Promise<Entry> {
-  const reports = distinctReports(group.map(({ item }) => item));
+export async function writeEntry(group: RundownStory, desk: Desk): Promise<Entry> {
+  const reports = distinctReports(group.items);
   const items = await Promise.all(
     reports.map((item, index) =>
       index < MAX_PAGES_A_STORY

@@ -1,11 +1,9 @@
 import { layOut } from '../mix/index.ts';
-import type { Embedder } from '../rundown/embedder.ts';
-import { makeRundown } from '../rundown/index.ts';
-import { runningOrder } from '../rundown/order.ts';
+import { type Embedder, makeRundown, type Rundown } from '../rundown/index.ts';
 import { composeShow } from '../script/index.ts';
 import type { Show, ShowPlan } from '../script/types.ts';
 import type { Shelf } from '../shelf.ts';
-import type { Item, Line, ToldStory } from '../types.ts';
+import type { Item, Line } from '../types.ts';
 import { type Articles, linkSitesAmong } from './articles.ts';
 import { Budget } from './budget.ts';
 import { describe } from './describe.ts';
@@ -13,7 +11,6 @@ import { type Entry, writeEntry } from './desk.ts';
 import { lineUp } from './lineup.ts';
 import type { Episode, EpisodeOptions, EpisodeRequest } from './types.ts';
 
-const WEEK_MS = 7 * 86_400_000;
 const RECAP_SEC = 120;
 /** A show that falls further short than this tells the listener why. */
 const SHORT_SHARE = 0.94;
@@ -45,20 +42,18 @@ export async function draftEpisode(
   const { personal, unreadable } = await readPersonal(request.items, articles, onProgress);
   const feedItems = request.items.filter((item) => item.kind === 'feed');
   const desk = { shelf, articles, onNewStory, linkSites: linkSitesAmong(feedItems), listenerScope: scope };
-  const publishedAfter = (time: number) =>
-    feedItems.filter((item) => !item.publishedAt || item.publishedAt.getTime() > time);
+  const rundown = await makeRundown(
+    { ...request, items: [...feedItems, ...personal] },
+    { embedder, shelf, readPage: (item) => articles.expand(item, { isLinkSite: false }) },
+  );
+  const runningOrder = (entries: Entry[]) => rundown.runningOrder(entries, (entry) => entry.group);
 
   const compose = (entries: Entry[], kind: ShowPlan['kind']) =>
     composeShow({ tellings: runningOrder(entries), kind, cast, airsAt, timeZone, scope });
   const measure = (entries: Entry[], kind: ShowPlan['kind']) =>
     layOut(compose(entries, kind).segments, durationOf).durationSec;
 
-  async function plan(
-    kind: ShowPlan['kind'],
-    targetSec: number,
-    news: { personal: Item[]; published: Item[]; told: ToldStory[] },
-  ) {
-    const rundown = await makeRundown({ ...news, now: airsAt, scope }, embedder);
+  async function plan(kind: ShowPlan['kind'], targetSec: number, stories: Rundown['news']) {
     let written = 0;
     const write: Parameters<typeof lineUp>[1] = async (group) => {
       signal?.throwIfAborted();
@@ -67,7 +62,7 @@ export async function draftEpisode(
       return entry;
     };
     const lineup = lineUp(
-      rundown,
+      stories,
       write,
       ({
         story: {
@@ -84,12 +79,9 @@ export async function draftEpisode(
   }
 
   const targetSec = request.minutes * 60;
-  const fresh = publishedAfter(request.since.getTime()).filter((item) => !item.offeredBefore);
-  const news = await plan('full', targetSec, { personal, published: fresh, told: request.told });
+  const news = await plan('full', targetSec, rundown.news);
   const quietDay = news.entries.length === 0;
-  const budget = quietDay
-    ? await plan('quiet', RECAP_SEC, { personal: [], published: publishedAfter(airsAt.getTime() - WEEK_MS), told: [] })
-    : news;
+  const budget = quietDay ? await plan('quiet', RECAP_SEC, rundown.recap) : news;
   const { entries } = budget;
   const miss = () => (quietDay ? 0 : measure(entries, 'full') / targetSec - 1);
   const show = () => compose(entries, quietDay ? 'quiet' : 1 + miss() < SHORT_SHARE ? 'short' : 'full');

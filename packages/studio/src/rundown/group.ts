@@ -1,5 +1,6 @@
+import type { Item } from '../types.ts';
 import { similarity } from './embedder.ts';
-import { type Candidate, namesClash, pageOf, type Subject } from './subject.ts';
+import { type Candidate, namesClash, pageOf } from './subject.ts';
 
 /** Reports of one event are at least this alike. */
 const SAME_EVENT = 0.66;
@@ -10,11 +11,10 @@ const SAME_WORDS = 0.93;
 
 export type Group = [Candidate, ...Candidate[]];
 
-export function isSameEvent(a: Subject, b: Subject): boolean {
-  return similarity(a.vector, b.vector) >= SAME_EVENT && !namesClash(a, b);
-}
+export const itemsOf = (group: Group) => group.map(({ item }) => item) as [Item, ...Item[]];
+export const outletsOf = (items: Item[]) => new Set(items.map((item) => item.sourceTitle));
 
-/** Joins the items that report one event, the likest first. */
+/** Joins the items that report one event, the likest first. Each group begins with the report to tell it from. */
 export function groupByEvent(candidates: Candidate[]): Group[] {
   const groupOf = new Map(candidates.map((candidate): [Candidate, Group] => [candidate, [candidate]]));
   for (const { a, b, isCopy } of likePairs(candidates)) {
@@ -24,7 +24,15 @@ export function groupByEvent(candidates: Candidate[]): Group[] {
     first.push(...second);
     for (const member of second) groupOf.set(member, first);
   }
-  return [...new Set(groupOf.values())];
+  return [...new Set(groupOf.values())].map((group) => group.sort(fullestFirst));
+}
+
+function fullestFirst({ item: a }: Candidate, { item: b }: Candidate): number {
+  return (
+    Number(a.kind === 'feed') - Number(b.kind === 'feed') ||
+    b.text.length - a.text.length ||
+    a.title.localeCompare(b.title)
+  );
 }
 
 function likePairs(candidates: Candidate[]) {
@@ -36,9 +44,10 @@ function likePairs(candidates: Candidate[]) {
       if (a.item.kind === 'mail' || b.item.kind === 'mail') continue;
       const likeness = similarity(a.vector, b.vector);
       // Some feeds give every item the site's front page as its link, so an address alone proves nothing.
-      const isSamePage =
-        pages[index] && pages[index] === pages[other] && (likeness >= SAME_EVENT || a.item.title === b.item.title);
-      const isCopy = Boolean(isSamePage) || (likeness >= SAME_WORDS && a.item.title === b.item.title);
+      const isCopy =
+        a.item.title === b.item.title
+          ? likeness >= SAME_WORDS || Boolean(pages[index] && pages[index] === pages[other])
+          : likeness >= SAME_EVENT && Boolean(a.item.url) && a.item.url === b.item.url;
       const least = a.item.sourceTitle === b.item.sourceTitle ? SAME_EVENT_ONE_OUTLET : SAME_EVENT;
       if (isCopy || (likeness >= least && !namesClash(a, b))) pairs.push({ a, b, likeness, isCopy });
     }

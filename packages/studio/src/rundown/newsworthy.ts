@@ -1,64 +1,130 @@
+import { wordSet } from '../english/index.ts';
 import type { Item } from '../types.ts';
-import { wordsOf } from './words.ts';
+import type { Estimate } from './estimate.ts';
 
-const ADVERTS = [
-  /^\W*(sponsored|advertisement|advertorial|promoted|ad|partner content|paid (post|content))\s*[:\]|)–—-]/i,
-  /[[(](sponsor(ed)?|ad|advertisement)[\])]/i,
-  /\b(promo|coupon|discount|voucher) codes?\b|\bgift guide\b|\bgiveaway:/i,
-  /^(daily |today['’]s )?deals?( alert| of the day)?:|\b(best|top|early|favou?rite)\b.{0,50}\bdeals\b/i,
-  /\b(black friday|cyber monday|prime day)\b.{0,40}\bdeals?\b/i,
-  /^(save|get|grab|snag|score)\b.{0,60}([$£€]\d|\d%)|\b(is|are) (now |just |up to )*([$£€][\d,.]+|\d+%) off\b/i,
-  /\b(lowest|best) price (ever|yet)\b|\bon sale for (just |only )?[$£€]/i,
-];
+/** An item's parts in lower case. `title` and `opening` are words with a space on each side, so a phrase matches whole. */
+interface Outline {
+  title: string;
+  opening: string;
+  outlet: string;
+  /** What a headline says of itself, as "Quiz" in "Quiz: Capitals" or "live" in "Budget day – live". */
+  labels: string[];
+  sections: string[];
+  promotion: number;
+}
+type Rule = (outline: Outline) => boolean;
 
-const GAMES = [
-  /\bquiz(zes)?\s*(:|$|of the)|\b(weekly|daily|news|our) quiz\b|\btest your knowledge\b/i,
-  /\b(crossword|sudoku|codeword|horoscopes?|printables)\b|\b(magazine|puzzle) solutions\b/i,
-  /\b(wordle|connections|strands|quordle)\b.{0,40}\b(hints?|answers?)\b/i,
-];
+const OPENING_CHARS = 300;
+/** News of a business is often as near as this to the example promotions, so nearness alone proves nothing. */
+const LIKE_A_PROMOTION = 0.3;
+const LIKE_AN_OFFER = 0.55;
+const SURELY_A_PROMOTION = 0.85;
 
-/** Pages that only point at something to watch, or that change all day. */
-const STUBS = [
-  /\blive( updates?| blog| coverage| stream| news)?\s*:|\blive (updates|blog)\b|[–—-] live$|\bas it happened\b/i,
-  /^(watch|video|listen|podcast|photos?|gallery|cartoons?|open thread)\s*[:|]/i,
-  /\bin (pictures|photos)\b|\b(photos|pictures) of the (day|week)\b|\b(editorial|political) cartoons\b/i,
-  /^how to watch\b|\blist of key events\b|^here['’]s the latest\b|^corrections?:/i,
-];
+const spaced = (text: string) =>
+  ` ${
+    text
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]+|[$£€%]/gu)
+      ?.join(' ') ?? ''
+  } `;
+const phrases = (list: string) => list.split(',').map(spaced);
+const says = (part: 'title' | 'opening', list: string): Rule => {
+  const wanted = phrases(list);
+  return (outline) => wanted.some((phrase) => outline[part].includes(phrase));
+};
+const isAmong = (part: 'labels' | 'sections', list: string): Rule => {
+  const wanted = new Set(phrases(list));
+  return (outline) => outline[part].some((name) => wanted.has(name));
+};
+const ifPromotional =
+  (rule: Rule): Rule =>
+  (outline) =>
+    outline.promotion >= LIKE_A_PROMOTION && rule(outline);
 
-const NOT_NEWS = [...ADVERTS, ...GAMES, ...STUBS];
-const NOT_NEWS_SECTION =
-  /^(sponsored( content| post)?|advertisement|advertorial|partner content|coupons?|quiz(zes)?|puzzles?|horoscopes?|cartoons?)$/i;
-const NOT_NEWS_PATH = /\/(sponsored|coupons?|quiz(zes)?|puzzles?|crosswords?|live|liveblog|live-news)\//i;
-const PAID_OPENING =
-  /^\W*(this (post|article|story) (is|was) (sponsored|brought to you|paid for)|sponsored (by|content|post))/i;
+const NEVER_TOLD = `sponsored, sponsored content, sponsored post, advertisement, advertorial, partner content, paid post,
+  paid content, press release, press releases, coupons, quiz, quizzes, puzzles, crosswords, horoscopes, cartoons, live, liveblog`;
 
-export function isNews(item: Item): boolean {
-  return !(
-    NOT_NEWS.some((pattern) => pattern.test(item.title.slice(0, 300))) ||
-    item.categories?.some((category) => NOT_NEWS_SECTION.test(category)) ||
-    NOT_NEWS_PATH.test(item.url ?? '') ||
-    PAID_OPENING.test(item.text.slice(0, 200))
-  );
+const NOT_NEWS = {
+  section: isAmong('sections', `${NEVER_TOLD}, live news`),
+  label: isAmong(
+    'labels',
+    `${NEVER_TOLD}, ad, sponsor, promoted, giveaway, deal, deals, daily deals, deal alert, deal of the day, watch, video, listen,
+    podcast, photos, gallery, cartoon, open thread, correction, corrections`,
+  ),
+  paidFor: says(
+    'opening',
+    'post is sponsored, post was sponsored, article is sponsored, sponsored content, sponsored post',
+  ),
+  pressWire: says('opening', 'prnewswire, business wire, globe newswire, accesswire, prweb, for immediate release'),
+  selfPromotion: ifPromotional(({ title, outlet }) => outlet.trim() !== '' && title.includes(outlet)),
+  announcement: ifPromotional(says('opening', 'thrilled to, proud to, pleased to, excited to, delighted to')),
+  shopping: ifPromotional(
+    says(
+      'title',
+      `deals, on sale, lowest price, best price, save $, save £, save €, save up to, promo code, promo codes, coupon, coupons,
+      discount code, discount codes, gift guide`,
+    ),
+  ),
+  boast: says('opening', 'a leading provider of, a leading global, a global leader in, the global leader in'),
+  price: ({ title, promotion }) => promotion >= LIKE_AN_OFFER && [...'$£€%'].some((sign) => title.includes(sign)),
+  likeTheExamples: ({ promotion }) => promotion >= SURELY_A_PROMOTION,
+  game: says(
+    'title',
+    `crossword, sudoku, horoscope, horoscopes, printables, magazine solutions, weekly quiz, daily quiz, news quiz,
+    quiz of the, test your knowledge, wordle hints, wordle answer, hints and answers`,
+  ),
+  pointer: says(
+    'title',
+    `live updates, live blog, as it happened, in pictures, in photos, photos of the week, photos of the day,
+    pictures of the day, editorial cartoons, political cartoons, how to watch, list of key events, here s the latest`,
+  ),
+} satisfies Record<string, Rule>;
+
+const ADDRESSING = wordSet('i my you your');
+const SOFT = {
+  section: isAmong('sections', 'opinion, opinions, columnists, commentisfree, review, reviews, travel, lifestyle'),
+  label: isAmong('labels', 'opinion, column, editorial, analysis, comment, review, fact check'),
+  explainer: ({ title }) =>
+    phrases('how, why, what, who, is, are, can, will, should').some((word) => title.startsWith(word)),
+  personal: ({ title }) => title.split(' ').some((word) => ADDRESSING.has(word)),
+  service: says('title', 'best, recipe, recipes, reviews, tips, ways to, things to'),
+} satisfies Record<string, Rule>;
+
+export type NotNewsReason = keyof typeof NOT_NEWS;
+export type SoftReason = keyof typeof SOFT;
+
+/** The rules by which an item is an advertisement, a press release, a game, or a page that only points elsewhere. */
+export const whyNotNews = (item: Item, { promotion }: Estimate) => matching(NOT_NEWS, outlineOf(item, promotion));
+
+/** The rules by which an item is a feature, a list or an opinion: fit to tell, but after the day's events. */
+export const whySoft = (item: Item) => matching(SOFT, outlineOf(item, 0));
+
+/** A feed's categories, and the folders in an item's address. */
+export function sectionsOf({ categories = [], url }: Partial<Item>): string[] {
+  return [
+    ...categories,
+    ...(URL.parse(url ?? '')
+      ?.pathname.split('/')
+      .slice(1, -1) ?? []),
+  ];
 }
 
-const SOFT_TITLE =
-  /^\d+ \w|^the \d+ |\b(best|biggest|favou?rite|reviews?|recipes?|opinion|editorial)\b|^(how to|what to|why|here['’]s)\b|\?$|^['‘“"].*['’”"]$|\b(I|my|your?)\b/i;
-const SOFT_PATH = /\/(opinions?|commentisfree|reviews?|travel|lifestyle|culture-life|videos?|newsfeed|gallery)\//i;
-
-/** Features, lists and opinion: fit to tell, but after the day's events. */
-export function isSoft(item: Item): boolean {
-  return SOFT_TITLE.test(item.title) || SOFT_PATH.test(item.url ?? '');
+function matching<Name extends string>(rules: Record<Name, Rule>, outline: Outline): Name[] {
+  return (Object.keys(rules) as Name[]).filter((name) => rules[name](outline));
 }
 
-// Only words that other languages in Latin script do not use.
-const ENGLISH_MARKERS = new Set(
-  'the and to that with from this are were has have its his she they said says will after by it on at'.split(' '),
-);
-
-/** The voices speak English only. A text too short to judge counts as English if its script is Latin. */
-export function isEnglish(item: Pick<Item, 'title' | 'text'>): boolean {
-  const words = wordsOf(`${item.title} ${item.text.slice(0, 600)}`.toLowerCase());
-  const latin = words.filter((word) => /^[a-z\d]/.test(word));
-  if (latin.length < words.length * 0.7) return false;
-  return words.length < 25 || words.filter((word) => ENGLISH_MARKERS.has(word)).length >= words.length * 0.03;
+function outlineOf(item: Item, promotion: number): Outline {
+  const title = item.title.slice(0, OPENING_CHARS);
+  const parts = title.split(/[:|()[\]]| [–—-] /).filter((part) => part.trim());
+  // "Ministers reach a deal | Harbor Courier" names its outlet without being about it.
+  const unsigned =
+    parts.length > 1 && spaced(parts.at(-1) ?? '') === spaced(item.sourceTitle) ? parts.slice(0, -1) : parts;
+  return {
+    title: spaced(unsigned.join(' ')),
+    opening: spaced(item.text.slice(0, OPENING_CHARS)),
+    outlet: spaced(item.sourceTitle),
+    labels: parts.length > 1 ? parts.map(spaced) : [],
+    sections: sectionsOf(item).map(spaced),
+    promotion,
+  };
 }

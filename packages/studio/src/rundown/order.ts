@@ -1,32 +1,34 @@
 import type { Group } from './group.ts';
-import { kinship } from './kinship.ts';
+import { overlapOf } from './overlap.ts';
 
 /** This many stories open the show in order of rank; the rest are gathered by topic. */
-const TOP_STORIES = 3;
+const TOP_STORIES = 5;
 
-const isPersonal = ([{ item }]: Group) => item.kind !== 'feed';
-const topicOf = ([{ item }]: Group) => item.topic ?? null;
-
-/** The order on air of stories given by rank: the listener's own first, and related stories side by side. */
-export function runningOrder<T extends { group: Group }>(ranked: T[]): T[] {
-  const order = ranked.filter(({ group }) => isPersonal(group));
-  const waiting = ranked.filter(({ group }) => !isPersonal(group));
-  let previous: Group | undefined;
-  for (let aired = 0; waiting.length > 0; aired++) {
-    const next = waiting.splice(previous ? indexToFollow(previous, waiting, aired >= TOP_STORIES) : 0, 1)[0] as T;
-    order.push(next);
-    previous = next.group;
-  }
-  return order;
+export interface Placed {
+  group: Group;
+  topic: string;
 }
 
-function indexToFollow(previous: Group, waiting: { group: Group }[], byTopic: boolean): number {
-  const related = waiting.findIndex(({ group }) => kinship(previous, group) !== 'none');
-  if (related >= 0) return related;
-  return byTopic
-    ? Math.max(
-        0,
-        waiting.findIndex(({ group }) => topicOf(group) === topicOf(previous)),
-      )
-    : 0;
+/** The order on air of stories given by rank: the listener's own first, and related stories side by side. */
+export function orderOnAir<T extends Placed>(ranked: T[]): T[] {
+  const isOwn = ({ group: [{ item }] }: T) => item.kind !== 'feed';
+  const waiting = ranked.filter((story) => !isOwn(story));
+  const order: T[] = [];
+  while (waiting.length > 0) {
+    const previous = order.at(-1);
+    order.push(...waiting.splice(previous ? indexToFollow(previous, waiting, order.length) : 0, 1));
+  }
+  return [...ranked.filter(isOwn), ...order];
+}
+
+/** A minor story does not ride to the top of the show on a major one. */
+function indexToFollow(previous: Placed, waiting: Placed[], aired: number): number {
+  const isTop = aired < TOP_STORIES;
+  const choices = isTop ? waiting.slice(0, TOP_STORIES - aired) : waiting;
+  const related = choices.findIndex(({ group }) => overlapOf(previous.group, group) !== 'none');
+  if (related >= 0 || isTop) return Math.max(0, related);
+  return Math.max(
+    0,
+    choices.findIndex(({ topic }) => topic === previous.topic),
+  );
 }

@@ -1,45 +1,52 @@
-import type { Item } from '../types.ts';
-import type { Group } from './group.ts';
-import { type Kinship, kinship } from './kinship.ts';
-import { isSoft } from './newsworthy.ts';
+import type { Topic } from './estimate.ts';
+import { type Group, itemsOf, outletsOf } from './group.ts';
+import { type Overlap, overlapOf } from './overlap.ts';
 
-const DAY_MS = 86_400_000;
-export const outletsOf = (items: Item[]) => new Set(items.map((item) => item.sourceTitle));
-
-/** What a story is still worth once a story of that kinship has been told. */
-const NOVELTY: Record<Kinship, number> = { none: 1, related: 0.7, echo: 0.001 };
-
-function newsValue(group: Group, now: Date): number {
-  const items = group.map(({ item }) => item);
-  const newest = Math.max(...items.map((item) => item.publishedAt?.getTime() ?? now.getTime() - DAY_MS));
-  const ageInDays = Math.max(0, now.getTime() - newest) / DAY_MS;
-  const coverage = outletsOf(items).size ** 1.5;
-  return (coverage * (items.every(isSoft) ? 0.45 : 1)) / (1 + ageInDays / 2);
+/** A story that may get a place. */
+export interface Contender {
+  group: Group;
+  topic: Topic;
+  /** What it is worth to this listener before any story is picked. */
+  worth: number;
 }
 
-/**
- * The stories in the order they earn a place. What most outlets carry comes first, and each pick
- * counts against the next from the same source, topic or matter.
- */
-export function* rank(groups: Group[], now: Date): Generator<Group> {
-  const waiting = groups.map((group) => ({ group, value: newsValue(group, now), novelty: 1 }));
-  const picksBySource = new Map<string, number>();
-  const picksByTopic = new Map<string, number>();
-  const topicOf = ([{ item }]: Group) => item.topic ?? item.sourceTitle;
+/** How much of what a listener follows is on each topic. They add up to 1. */
+export type TopicShares = Map<Topic, number>;
 
-  function score({ group, value, novelty }: (typeof waiting)[number]): number {
-    const sourcePicks = Math.min(...group.map(({ item }) => picksBySource.get(item.sourceTitle) ?? 0));
-    const topicPicks = picksByTopic.get(topicOf(group)) ?? 0;
-    return (value * novelty) / ((1 + 0.6 * sourcePicks) * (1 + 0.15 * topicPicks));
+/** What a story is still worth once one that overlaps it has been picked. */
+const NOVELTY: Record<Overlap, number> = { none: 1, related: 0.75, 'near-repeat': 0.001 };
+const COST_OF_SAME_SOURCE = 0.07;
+/** What a story gains for each place that its topic is short of its share, and loses for each place over. */
+const TOPIC_BALANCE = 1.08;
+
+/** Picks the best story left. Each that is told counts against the next from the same source, topic or matter. */
+export class Ranking {
+  readonly #waiting: (Contender & { novelty: number })[];
+  readonly #shares: TopicShares;
+  readonly #bySource = new Map<string, number>();
+  readonly #topics: Topic[] = [];
+
+  constructor(contenders: Contender[], shares: TopicShares) {
+    this.#waiting = contenders.map((contender) => ({ ...contender, novelty: 1 }));
+    this.#shares = shares;
   }
 
-  while (waiting.length > 0) {
-    const scores = waiting.map(score);
-    const [{ group }] = waiting.splice(scores.indexOf(Math.max(...scores)), 1) as [(typeof waiting)[number]];
-    yield group;
-    const outlets = outletsOf(group.map(({ item }) => item));
-    for (const outlet of outlets) picksBySource.set(outlet, (picksBySource.get(outlet) ?? 0) + 1 / outlets.size);
-    picksByTopic.set(topicOf(group), (picksByTopic.get(topicOf(group)) ?? 0) + 1);
-    for (const other of waiting) other.novelty = Math.min(other.novelty, NOVELTY[kinship(group, other.group)]);
+  takeBest(): Contender | undefined {
+    const scores = this.#waiting.map((contender) => contender.novelty * this.#scoreOf(contender));
+    return this.#waiting.splice(scores.indexOf(Math.max(...scores)), 1)[0];
+  }
+
+  countAsTold({ group, topic }: Contender): void {
+    const outlets = outletsOf(itemsOf(group));
+    for (const outlet of outlets) this.#bySource.set(outlet, (this.#bySource.get(outlet) ?? 0) + 1 / outlets.size);
+    this.#topics.push(topic);
+    for (const other of this.#waiting) other.novelty = Math.min(other.novelty, NOVELTY[overlapOf(group, other.group)]);
+  }
+
+  #scoreOf({ group, topic, worth }: Contender): number {
+    const fromSource = Math.min(...group.map(({ item }) => this.#bySource.get(item.sourceTitle) ?? 0));
+    const placesShort =
+      (this.#shares.get(topic) ?? 0) * this.#topics.length - this.#topics.filter((told) => told === topic).length;
+    return (worth * TOPIC_BALANCE ** placesShort) / (1 + COST_OF_SAME_SOURCE * fromSource);
   }
 }

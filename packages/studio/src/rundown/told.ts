@@ -1,51 +1,52 @@
-import { PUBLIC_SCOPE, type Scope, type ToldStory } from '../types.ts';
+import { type Item, PUBLIC_SCOPE, type Scope, type ToldStory } from '../types.ts';
 import type { Embedder } from './embedder.ts';
-import { isSameEvent } from './group.ts';
-import { type Candidate, gistOf, pageOf, subjectOf } from './subject.ts';
-import { shareKnown, termsOf } from './words.ts';
+import { overlapOf } from './overlap.ts';
+import { type Candidate, gistOf, pageOf, type Subject, subjectOf } from './subject.ts';
+import type { RundownStory } from './types.ts';
 
-/** A later report is a development when this much of its headline is new. */
-const NEW_HEADLINE = 0.5;
-const NEW_GIST = 0.5;
-
-/** Gives a test for whether an item only says again what earlier episodes told. */
-export async function rememberTold(
-  told: ToldStory[],
-  embedder: Embedder,
-  scope: Scope,
-): Promise<(candidate: Candidate) => boolean> {
-  const memories = await Promise.all(
-    told.map(async ({ urls, gists, evidence }) => {
-      const heard = evidence.join(' ');
-      const subjects = gists.map(async ({ text, isPublic }) => {
-        const [title = '', opening = ''] = text.split('\n');
-        return subjectOf(title, `${opening} ${heard}`, await embedder.embed(text, isPublic ? PUBLIC_SCOPE : scope));
-      });
-      return {
-        pages: new Set(urls.map(pageOf)),
-        titles: new Set(gists.map(({ text }) => text.split('\n')[0])),
-        terms: termsOf(`${gists.map(({ text }) => text).join(' ')} ${heard}`),
-        subjects: await Promise.all(subjects),
-      };
-    }),
-  );
-
-  return (candidate) => {
-    const { item } = candidate;
-    const page = item.url && pageOf(item.url);
-    return memories.some(
-      ({ pages, titles, terms, subjects }) =>
-        (page && pages.has(page) && titles.has(item.title)) ||
-        (subjects.some((subject) => isSameEvent(candidate, subject)) && !isDevelopment(candidate, terms)),
-    );
+/** What later episodes need to know of a story that was told from these source passages. */
+export function toldStoryOf({ items, isRecap }: RundownStory, evidence: string[]): ToldStory {
+  const newest = Math.max(...items.map((item) => item.publishedAt?.getTime() ?? 0));
+  return {
+    urls: items.flatMap((item) => item.url ?? []),
+    gists: items.map((item) => ({ text: gistOf(item), isPublic: item.scope === PUBLIC_SCOPE })),
+    evidence,
+    ...(newest > 0 && { publishedAt: new Date(newest).toISOString() }),
+    ...(isRecap && { isRecap }),
   };
 }
 
-function isDevelopment({ item }: Candidate, known: Set<string>): boolean {
-  const headline = termsOf(item.title);
-  const hasNewFigure = [...headline].some((term) => /^\d/.test(term) && !known.has(term));
-  return (
-    hasNewFigure ||
-    (shareKnown(headline, known) <= 1 - NEW_HEADLINE && shareKnown(termsOf(gistOf(item)), known) <= 1 - NEW_GIST)
+/** What a listener's earlier episodes told. */
+export interface Memory {
+  /** The stories that were told from this very report. */
+  toldFrom(item: Item): ToldStory[];
+  /** The stories on the same matter as any of these reports. */
+  toldAbout(reports: Candidate[]): ToldStory[];
+}
+
+export async function loadMemory(told: ToldStory[], embedder: Embedder, scope: Scope): Promise<Memory> {
+  const stories = await Promise.all(
+    told.map(async (story) => {
+      const subjects = story.gists.map(async ({ text, isPublic }): Promise<Subject> => {
+        const [title = '', opening] = text.split('\n');
+        const vector = await embedder.embed(text, isPublic ? PUBLIC_SCOPE : scope);
+        return subjectOf(title, [opening, ...story.evidence].join(' '), vector);
+      });
+      return { story, pages: new Set(story.urls.map(pageOf)), subjects: await Promise.all(subjects) };
+    }),
   );
+  return {
+    toldFrom(item) {
+      const gist = gistOf(item);
+      const headline = gist.slice(0, gist.indexOf('\n') + 1);
+      const page = item.url && pageOf(item.url);
+      return stories.flatMap(({ story, pages }) =>
+        story.gists.some(({ text }) => text === gist || (page && pages.has(page) && text.startsWith(headline)))
+          ? story
+          : [],
+      );
+    },
+    toldAbout: (reports) =>
+      stories.flatMap(({ story, subjects }) => (overlapOf(reports, subjects) === 'near-repeat' ? story : [])),
+  };
 }
