@@ -7,8 +7,10 @@ import { type Feed, normalizeAddress, outletName } from '@daybrief/studio/read';
 import { writeTogether } from '@daybrief/studio/system';
 import { checkPronunciations, readConfig, studioSettings } from '../config.ts';
 import { makePrivate } from '../database/folders.ts';
+import { readEarlierShows, toRemember } from './earlier-shows.ts';
 import { loadFeeds } from './feeds.ts';
 import { originsOf } from './inputs.ts';
+import { readNewsletters } from './newsletters.ts';
 import { createProgress } from './progress.ts';
 
 const SAMPLES = new URL('../../../../samples/', import.meta.url);
@@ -22,6 +24,9 @@ export interface EpisodeFlags {
   minutes: number;
   format: ShowFormat;
   share: string[];
+  mail: string[];
+  mute: string[];
+  after: string[];
   host?: VoiceId;
   partner?: VoiceId;
   sample?: boolean;
@@ -30,9 +35,10 @@ export interface EpisodeFlags {
 
 export async function makeEpisode(inputs: string[], flags: EpisodeFlags): Promise<void> {
   const feeds = [...new Set([...inputs, ...(flags.sample ? await sampleFeeds() : [])])];
-  if (feeds.length + flags.share.length === 0) throw new Error('Name a feed, an article to --share, or --sample.');
+  if (feeds.length + flags.share.length + flags.mail.length === 0)
+    throw new Error('Name a feed, an article to --share, a newsletter to --mail, or --sample.');
   const cast = castOf(flags);
-  const shared = flags.share.map(sharedItem);
+  const toldBefore = await readEarlierShows(flags.after);
 
   const progress = createProgress();
   const config = readConfig(process.env);
@@ -40,26 +46,29 @@ export async function makeEpisode(inputs: string[], flags: EpisodeFlags): Promis
   if (dirname(config.cacheDir) === config.dataDir) await makePrivate(config.dataDir);
   await makePrivate(config.cacheDir);
   const settings = studioSettings(config);
+  const own = [...flags.share.map(sharedItem), ...(await readNewsletters(flags.mail, SCOPE, progress))];
   const typedOrigins = originsOf([...feeds, ...flags.share]);
   const { feeds: loaded, allow: fetchAllow } = await loadFeeds(
     feeds,
     [...settings.fetchAllow, ...typedOrigins],
     progress,
   );
-  if (loaded.length + shared.length === 0) throw new Error('No feed could be read, so no episode was made.');
+  if (loaded.length + own.length === 0)
+    throw new Error(`${feeds.length > 0 ? 'No feed' : 'No newsletter'} could be read, so no episode was made.`);
   await mkdir(flags.out, { recursive: true });
   await access(flags.out, constants.W_OK);
 
   const now = Date.now();
   const request: EpisodeRequest = {
-    items: [...loaded.flatMap(itemsOf), ...shared],
+    items: [...loaded.flatMap(itemsOf), ...own],
     since: new Date(now - 48 * HOUR_MS),
     airsAt: new Date(now),
     dueAt: new Date(now + HOUR_MS),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     minutes: flags.minutes,
     cast,
-    told: [],
+    told: toldBefore,
+    preferences: { mutes: mutesOf(flags), moreLike: [], lessLike: [], favouriteSources: [] },
     scope: SCOPE,
   };
   const studio = openStudio({
@@ -78,7 +87,10 @@ export async function makeEpisode(inputs: string[], flags: EpisodeFlags): Promis
       throw new Error('Nothing could be read, so no episode was made.');
 
     const files = new Map<string, Uint8Array | string>(audio ? [[join(flags.out, 'episode.mp3'), audio]] : []);
-    files.set(join(flags.out, 'episode.json'), `${JSON.stringify(published, null, 2)}\n`);
+    files.set(
+      join(flags.out, 'episode.json'),
+      `${JSON.stringify({ ...published, told: toRemember(toldBefore, told) }, null, 2)}\n`,
+    );
     await writeTogether(files);
     progress.say(`${episode.title} (${Math.floor(episode.durationSec / 60)} min ${episode.durationSec % 60} s)`);
     console.log([...files.keys()].join('\n'));
@@ -99,6 +111,10 @@ function castOf({ format, host = 'af_heart', partner }: EpisodeFlags): Cast {
   const others = choices.filter((voice) => voice !== host);
   const turn = format === 'guest' ? Math.floor(Date.now() / (24 * HOUR_MS)) % others.length : 0;
   return { format, host, partner: partner ?? (others[turn] as VoiceId) };
+}
+
+function mutesOf({ mute }: EpisodeFlags): string[] {
+  return mute.flatMap((list) => list.split(',').flatMap((words) => words.trim() || []));
 }
 
 function sharedItem(address: string): Item {

@@ -9,6 +9,8 @@ if (directory) process.env.NODE_COMPILE_CACHE = directory;
 // Each command imports its own code when it runs, so that none pays for loading the others.
 const program = new Command('daybrief').description('A personal radio show from the feeds and newsletters you read.');
 
+const collect = (value: string, values: string[]) => [...values, value];
+
 function parseMinutes(text: string): number {
   const minutes = Number(text);
   const most = PLAN_LIMITS.paid.maxLengthMin;
@@ -63,7 +65,10 @@ program
   .addOption(new Option('--format <format>', 'who presents').choices(showFormatSchema.options).default('duo'))
   .addOption(new Option('--host <voice>', "the host's voice").choices(VOICE_IDS))
   .addOption(new Option('--partner <voice>', "the second host's or guest's voice").choices(VOICE_IDS))
-  .option('--share <url>', 'an article to tell first; may be repeated', (url, urls: string[]) => [...urls, url], [])
+  .option('--share <url>', 'an article to tell first; may be repeated', collect, [])
+  .option('--mail <file>', 'a newsletter (.eml) to tell; may be repeated', collect, [])
+  .option('--mute <words>', 'words, names or subjects to leave out, with commas between; may be repeated', collect, [])
+  .option('--after <file>', "an earlier show's episode.json; leaves out what it told", collect, [])
   .option('--sample', 'use the made-up sample morning')
   .option('--script-only', 'write episode.json without audio; its times are estimates')
   .action(async (feeds, flags) => (await import('./episode.ts')).makeEpisode(feeds, flags));
