@@ -50,6 +50,7 @@ function Screens() {
       </Stack.Protected>
       <Stack.Protected guard={stage !== 'signedOut'}>
         <Stack.Screen name="modal/upgrade" options={MODAL} />
+        <Stack.Screen name="modal/import" options={MODAL} />
       </Stack.Protected>
     </Stack>
   );

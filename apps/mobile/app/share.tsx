@@ -1,17 +1,10 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { FIRST_SCREEN, useStage } from '../src/navigation/stage';
-import { receiveShare } from '../src/share/incoming';
 
-/** `/share?url=…`, or `?text=…` holding an address: how a browser or a bookmark shares an article. */
+/** Where a share link lands. `share/link.ts` reads it, and the Share screen opens over the first one. */
 export default function ShareLink() {
-  const { url, text, title } = useLocalSearchParams<{ url?: string; text?: string; title?: string }>();
   const stage = useStage();
-  useFocusEffect(
-    useCallback(() => {
-      router.dismissTo(FIRST_SCREEN[stage]);
-      receiveShare(`${url ?? ''} ${text ?? ''}`, title?.toString());
-    }, [url, text, title, stage]),
-  );
+  useFocusEffect(useCallback(() => router.dismissTo(FIRST_SCREEN[stage]), [stage]));
   return null;
 }

@@ -11,6 +11,7 @@ export * from './Field';
 export * from './Icon';
 export * from './openPage';
 export * from './ProgressBar';
+export * from './ReasonRow';
 export * from './Row';
 export * from './rows';
 export * from './Screen';

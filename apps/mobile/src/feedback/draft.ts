@@ -1,30 +1,36 @@
 import { MAX_FEEDBACK_LENGTH } from '@daybrief/contract';
 import { z } from 'zod';
 import { call } from '../api/call';
+import { newId } from '../api/newId';
 import { toast } from '../components';
 import { storedState } from '../storage/storedState';
+import { keepWhileUnsent } from '../storage/unsent';
 
-const EMPTY = { text: '', viaDictation: false };
+const EMPTY = { text: '', viaDictation: false, id: undefined };
 
 /** Stored, so that closing the app does not lose it. */
 export const useFeedbackDraft = storedState(
   'account',
   'feedback',
-  z.object({ text: z.string(), viaDictation: z.boolean() }),
+  // The id is that of a try whose answer never came, and holds for as long as the text does.
+  z.object({ text: z.string(), viaDictation: z.boolean(), id: z.string().optional() }),
   EMPTY,
 );
 
+keepWhileUnsent({ keys: () => (useFeedbackDraft.getState().text ? ['feedback'] : []) });
+
 /** Correcting dictated words keeps them dictated; clearing the box starts afresh. */
 export function typeFeedback(text: string): void {
-  useFeedbackDraft.setState(text ? { text } : EMPTY);
+  useFeedbackDraft.setState(text ? { text, id: undefined } : EMPTY);
 }
 
 export function dictateAfter(typed: string, utterance: string): void {
   const text = `${typed.trimEnd()} ${utterance.trim()}`.trimStart().slice(0, MAX_FEEDBACK_LENGTH);
-  useFeedbackDraft.setState({ text, viaDictation: true });
+  useFeedbackDraft.setState({ text, viaDictation: true, id: undefined });
 }
 
 export async function sendFeedback(): Promise<void> {
+  useFeedbackDraft.setState(({ id = newId() }) => ({ id }));
   const body = useFeedbackDraft.getState();
   await call('sendFeedback', { body });
   if (useFeedbackDraft.getState().text === body.text) useFeedbackDraft.setState(EMPTY);

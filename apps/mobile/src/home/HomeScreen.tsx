@@ -4,6 +4,7 @@ import { LatestEpisodeCard } from '../episodes/LatestEpisodeCard';
 import { FeedbackCard } from '../feedback/FeedbackCard';
 import { refreshAccount, useFreshAccount } from '../session/account';
 import { sharedItems } from '../share/queue';
+import { SetAsideCard } from '../share/SetAsideCard';
 import { showSettings } from '../show/data';
 import { HomeBanners } from './HomeBanners';
 import { NextDeliveryCard } from './NextDeliveryCard';
@@ -20,6 +21,7 @@ export function HomeScreen() {
         <NextDeliveryCard />
         <LatestEpisodeCard />
         <SharedItemsCard />
+        <SetAsideCard />
         <FeedbackCard />
       </Scroll>
     </Screen>

@@ -1,3 +1,4 @@
+import { nameOfAddress } from '@daybrief/contract';
 import { useEffect } from 'react';
 import { useFresh } from '../api/resource';
 import { Card, IconButton, IconTile, MediaRow } from '../components';
@@ -6,8 +7,10 @@ import { deleteSharedItem, sharedItems, unqueue, useShareQueue } from '../share/
 import { hostOf } from '../sources/rules';
 
 export function SharedItemsCard() {
-  const waiting = useFresh(sharedItems).data ?? [];
-  const unsent = useShareQueue((state) => state.items).filter(({ id }) => !waiting.some((item) => item.id === id));
+  const waiting = (useFresh(sharedItems).data ?? []).filter(({ setAsideReason }) => setAsideReason === null);
+  const unsent = useShareQueue((state) => state.items).filter(
+    ({ id, refusal }) => !refusal && !waiting.some((item) => item.id === id),
+  );
   useEffect(() => onNotice(() => void sharedItems.refresh({ quiet: true })), []);
   if (waiting.length + unsent.length === 0) return null;
   return (
@@ -17,7 +20,7 @@ export function SharedItemsCard() {
           <IconButton icon="close" size={20} label={`Remove ${item.title}`} onPress={() => deleteSharedItem(item)} />
         </MediaRow>
       ))}
-      {unsent.map(({ id, url, title = hostOf(url) }) => (
+      {unsent.map(({ id, url, title = nameOfAddress(url) }) => (
         <MediaRow key={id} inset leading={<IconTile name="cloud-off" />} title={title} detail="Waiting to be sent">
           <IconButton icon="close" size={20} label={`Remove ${title}`} onPress={() => unqueue(id)} />
         </MediaRow>

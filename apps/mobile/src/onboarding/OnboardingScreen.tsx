@@ -1,28 +1,33 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useCached } from '../api/resource';
 import { Button, ProgressBar, Screen, Scroll, Text } from '../components';
 import { askForNotifications } from '../notifications/permission';
+import { signOut } from '../settings/accountActions';
 import { saveShow } from '../show/data';
-import { FIRST_SHOW, isValid, problemsOf } from '../show/draft';
+import { isValid, problemsOf } from '../show/draft';
 import { FormatCard } from '../show/FormatCard';
 import { LengthCard } from '../show/LengthCard';
 import { ScheduleCard } from '../show/ScheduleCard';
 import { VoicesCard } from '../show/VoicesCard';
 import { sources } from '../sources/data';
+import { OpmlButtons } from '../sources/opml/OpmlButtons';
 import { SPACE } from '../theme';
 import { PacksStep } from './PacksStep';
+import { setShow, setStep, useOnboarding } from './progress';
 
 const STEPS = [
-  { title: 'What do you read?', hint: 'Pick a pack or two. You can add your own feeds and newsletters later.' },
+  {
+    title: 'What do you read?',
+    hint: 'Bring your feeds from another reader, or pick a pack or two. You can add more later.',
+  },
   { title: 'Who tells it?', hint: 'Choose how your show sounds. Every voice has a preview.' },
   { title: 'When do you listen?', hint: 'A new episode will be waiting at this time.' },
 ];
 
 export function OnboardingScreen() {
-  const [step, setStep] = useState(1);
-  const [show, setShow] = useState(FIRST_SHOW);
+  const { step, show } = useOnboarding();
   const hasSources = (useCached(sources) ?? []).length > 0;
   const back = () => setStep(step - 1);
   const next = () => setStep(step + 1);
@@ -58,6 +63,7 @@ export function OnboardingScreen() {
       title={`Step ${step} of ${STEPS.length}`}
       leading={step > 1 ? 'back' : undefined}
       onLeave={back}
+      actions={<Button kind="plain" label="Sign out" onPress={signOut} />}
       banners={<ProgressBar label="Setting up" fraction={step / STEPS.length} />}
       footer={footer}
     >
@@ -70,6 +76,7 @@ export function OnboardingScreen() {
             {STEPS[step - 1]?.hint}
           </Text>
         </View>
+        {step === 1 && <OpmlButtons />}
         {step === 1 && <PacksStep />}
         {step === 2 && <FormatCard {...card} />}
         {step === 2 && <VoicesCard {...card} />}

@@ -17,6 +17,7 @@ import {
 import { usePlan } from '../session/store';
 import { addSource, catalog, deleteSource, sources } from '../sources/data';
 import { packContents } from '../sources/rules';
+import { useSingleTap } from '../sources/useSingleTap';
 import { SPACE } from '../theme';
 
 const TOPIC_ICONS: Record<Topic, IconName> = {
@@ -65,11 +66,17 @@ export function PacksStep() {
 
 function PackTile({ pack, all, mine }: { pack: Pack; all: Catalog; mine: Source[] }) {
   const [busy, run] = useBusy();
+  const once = useSingleTap();
   const { offered, held, added } = packContents(pack, all, mine, usePlan());
   const count = `${offered.length} ${offered.length === 1 ? 'source' : 'sources'}`;
   const toggle = () => (added ? Promise.all(held.map(deleteSource)) : addSource({ kind: 'pack', packId: pack.id }));
   return (
-    <ChoiceTile role="checkbox" label={`${pack.title} pack, ${count}`} selected={added} onPress={() => run(toggle)}>
+    <ChoiceTile
+      role="checkbox"
+      label={`${pack.title} pack, ${count}`}
+      selected={added}
+      onPress={() => once(() => run(toggle))}
+    >
       <MediaRow
         inset
         leading={<IconTile name={TOPIC_ICONS[pack.topic]} size={44} round />}

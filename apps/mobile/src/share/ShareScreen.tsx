@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { call, FETCHING_CALL_MS } from '../api/call';
 import { useOnline } from '../api/connectivity';
-import { ignoreApiError } from '../api/error';
+import { ApiError, ignoreApiError } from '../api/error';
 import { Button, Card, EmptyState, IconTile, MediaRow, Screen, Scroll, Text, toast } from '../components';
 import { goBack } from '../navigation/moves';
-import { hostOf } from '../sources/rules';
+import { useSession } from '../session/store';
 import { type Article, useIncomingShare } from './incoming';
-import { shareArticle } from './queue';
+import { nameOf, shareArticle } from './queue';
 
 export function ShareScreen() {
   const article = useIncomingShare((state) => state.article);
@@ -22,26 +22,29 @@ export function ShareScreen() {
   );
 }
 
-/** The title that came with the share, or else the one that the server reads from the page. */
-function usePageTitle({ url, title }: Article): string | undefined {
-  const [fetched, setFetched] = useState<string>();
-  useEffect(() => {
-    if (title) return;
-    const options = { quiet: true, timeoutMs: FETCHING_CALL_MS };
-    call('previewSharedItem', { body: { url } }, options).then((page) => setFetched(page.title), ignoreApiError);
-  }, [url, title]);
-  return title ?? fetched;
-}
-
 function SharedArticle({ article }: { article: Article }) {
   const online = useOnline();
-  const title = usePageTitle(article);
+  const [page, setPage] = useState<{ url: string; title: string }>();
+  const [refusal, setRefusal] = useState<string>();
+  const { url, text = url } = article;
+  const shown = { url: page?.url ?? url, title: article.title ?? page?.title };
+
+  useEffect(() => {
+    const options = { quiet: true, timeoutMs: FETCHING_CALL_MS };
+    call('previewSharedItem', { body: { url: text } }, options).then(setPage, (error: unknown) =>
+      error instanceof ApiError && error.code === 'unreadable_page' ? setRefusal(error.message) : ignoreApiError(error),
+    );
+  }, [text]);
 
   async function add() {
-    const outcome = await shareArticle({ url: article.url, title });
-    if (outcome === 'refused') return;
+    const outcome = await shareArticle({ ...article, title: shown.title });
+    if (typeof outcome === 'object') {
+      setRefusal(outcome.refusal);
+      return toast(`${nameOf(shown)} was not added.`, 'error');
+    }
+    if (!useSession.getState().token) return toast('Saved. It will be sent when you sign in again.', 'info');
     if (outcome === 'sent') toast('Added to your next episode');
-    else toast('Saved. It will be sent when the app next opens online.', 'info');
+    else toast('Saved. It will be sent as soon as the server can be reached.', 'info');
     goBack();
   }
 
@@ -50,17 +53,24 @@ function SharedArticle({ article }: { article: Article }) {
       <Card>
         <MediaRow
           inset
-          leading={<IconTile name="link" size={48} />}
-          title={title ?? hostOf(article.url)}
-          detail={article.url}
+          leading={<IconTile name={refusal ? 'link-off' : 'link'} size={48} />}
+          title={nameOf(shown)}
+          detail={shown.url}
         />
+        {refusal && (
+          <Text role="alert" color="danger">
+            This can't be added. {refusal}
+          </Text>
+        )}
       </Card>
-      <Button icon="playlist-add" label="Add to next episode" onPress={add} />
-      <Text variant="supporting" color="inkSoft" center>
-        {online
-          ? 'Shared articles are told first.'
-          : 'It will be kept on this device, and sent when the app next opens online.'}
-      </Text>
+      <Button kind={refusal ? 'secondary' : 'primary'} icon="playlist-add" label="Add to next episode" onPress={add} />
+      {!refusal && (
+        <Text variant="supporting" color="inkSoft" center>
+          {online
+            ? 'Shared articles are told first.'
+            : 'It will be kept on this device, and sent when the app next opens online.'}
+        </Text>
+      )}
     </Scroll>
   );
 }

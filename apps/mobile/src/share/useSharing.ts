@@ -4,10 +4,13 @@ import { useEffect } from 'react';
 import { onReconnect } from '../api/connectivity';
 import { onForeground } from '../navigation/foreground';
 import { receiveShare, useIncomingShare } from './incoming';
-import { flushShareQueue } from './queue';
+import { listenForShareLinks } from './link';
+import { flushShareQueue, retryWhileQueued } from './queue';
 
 /** Takes what the share sheet hands over, shows it once the listener is signed in, and sends what was queued. */
 export function useSharing(listening: boolean): void {
+  useEffect(listenForShareLinks, []);
+
   const { hasShareIntent, shareIntent, resetShareIntent } = useShareIntent();
   useEffect(() => {
     if (!hasShareIntent) return;
@@ -25,7 +28,7 @@ export function useSharing(listening: boolean): void {
   useEffect(() => {
     if (!listening) return;
     const flush = () => void flushShareQueue();
-    const stops = [onReconnect(flush), onForeground(flush)];
+    const stops = [onReconnect(flush), onForeground(flush), retryWhileQueued()];
     flush();
     return () => {
       for (const stop of stops) stop();

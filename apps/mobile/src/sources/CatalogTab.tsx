@@ -17,8 +17,9 @@ import {
 import { openUpgrade } from '../navigation/moves';
 import { usePlan } from '../session/store';
 import { SPACE, TOUCH_TARGET } from '../theme';
-import { addSource, catalog, deleteSource, sources } from './data';
+import { addSource, askToDelete, catalog, sources } from './data';
 import { hostOf, isLocked, searchCatalog } from './rules';
+import { useSingleTap } from './useSingleTap';
 
 export function CatalogTab() {
   const listed = useFresh(catalog);
@@ -79,6 +80,7 @@ export function CatalogTab() {
 function CatalogRow({ entry, held }: { entry: CatalogSource; held?: Source }) {
   const { id, title, topic, feedUrl } = entry;
   const locked = isLocked(entry, usePlan()) && !held;
+  const once = useSingleTap();
   const row = (
     <MediaRow
       leading={<InitialsArtwork name={title} />}
@@ -86,14 +88,19 @@ function CatalogRow({ entry, held }: { entry: CatalogSource; held?: Source }) {
       detail={`${TOPIC_NAMES[topic]} · ${hostOf(feedUrl)}`}
     >
       {held && (
-        <IconButton icon="check-circle" color="accent" label={`Remove ${title}`} onPress={() => deleteSource(held)} />
+        <IconButton
+          icon="check-circle"
+          color="accent"
+          label={`Remove ${title}`}
+          onPress={() => once(() => askToDelete(held))}
+        />
       )}
       {!held && !locked && (
         <IconButton
           icon="add-circle-outline"
           color="accent"
           label={`Add ${title}`}
-          onPress={() => addSource({ kind: 'catalog', catalogId: id })}
+          onPress={() => once(() => addSource({ kind: 'catalog', catalogId: id }))}
         />
       )}
       {locked && (

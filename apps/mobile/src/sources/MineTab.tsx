@@ -1,9 +1,8 @@
-import { PLAN_LIMITS, type Source } from '@daybrief/contract';
+import { NOT_ENGLISH, PLAN_LIMITS, type Source } from '@daybrief/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
 import {
-  confirm,
   EmptyState,
   IconButton,
   InitialsArtwork,
@@ -17,7 +16,7 @@ import {
 } from '../components';
 import { usePlan } from '../session/store';
 import { SPACE } from '../theme';
-import { deleteSource, sources, switchSource } from './data';
+import { askToDelete, sources, switchSource } from './data';
 import { PasteFeedCard } from './PasteFeedCard';
 import { hostOf } from './rules';
 
@@ -66,8 +65,9 @@ function SourceList({ list }: { list: Source[] }) {
   );
 }
 
-function describe({ kind, feedUrl, errorState, errorMessage }: Source): string {
+function describe({ kind, feedUrl, errorState, errorMessage, isEnglish }: Source): string {
   if (errorState !== 'none') return errorMessage ?? (errorState === 'invalid' ? 'Invalid feed' : 'Unreachable');
+  if (!isEnglish) return NOT_ENGLISH;
   if (feedUrl) return hostOf(feedUrl);
   return { catalog: 'Catalog', rss: 'Pasted feed', email: 'Newsletter', shared: 'Shared articles' }[kind];
 }
@@ -75,7 +75,7 @@ function describe({ kind, feedUrl, errorState, errorMessage }: Source): string {
 function SourceRow({ source }: { source: Source }) {
   const [switching, run] = useBusy();
   const [wanted, setWanted] = useState(source.enabled);
-  const { title, enabled, errorState } = source;
+  const { title, enabled, errorState, isEnglish } = source;
 
   function flip(on: boolean) {
     run(() => {
@@ -84,24 +84,15 @@ function SourceRow({ source }: { source: Source }) {
     });
   }
 
-  async function remove() {
-    const question = {
-      title: 'Delete this source?',
-      body: `${title} will no longer be in your show.`,
-      confirmLabel: 'Delete',
-    };
-    if (await confirm(question)) await deleteSource(source);
-  }
-
   return (
     <MediaRow
       leading={<InitialsArtwork name={title} />}
       title={title}
       detail={describe(source)}
-      detailColor={errorState === 'none' ? 'inkSoft' : 'danger'}
+      detailColor={errorState === 'none' && isEnglish ? 'inkSoft' : 'danger'}
     >
       <Toggle label={title} value={switching ? wanted : enabled} onChange={flip} />
-      <IconButton icon="delete-outline" label={`Delete ${title}`} onPress={remove} />
+      <IconButton icon="delete-outline" label={`Delete ${title}`} onPress={() => askToDelete(source)} />
     </MediaRow>
   );
 }

@@ -1,4 +1,4 @@
-import type { EndpointReply } from '@daybrief/contract';
+import type { FoundFeed } from '@daybrief/contract';
 import { create } from 'zustand';
 import { call, FETCHING_CALL_MS } from '../api/call';
 import { ApiError } from '../api/error';
@@ -8,11 +8,12 @@ import { addSource } from './data';
 
 interface PastedFeed {
   text: string;
-  preview: EndpointReply<'validateFeed'> | null;
+  /** They stay after they are added, so that nothing else moves under a second tap. */
+  found: FoundFeed[];
   problem: string | null;
 }
 
-const EMPTY: PastedFeed = { text: '', preview: null, problem: null };
+const EMPTY: PastedFeed = { text: '', found: [], problem: null };
 const OPTIONS = { inline: true, timeoutMs: FETCHING_CALL_MS };
 
 /** Kept outside the card, so that a look at another tab does not lose the address. */
@@ -27,17 +28,20 @@ async function step(action: (url: string) => Promise<Partial<PastedFeed>>): Prom
   const { text } = usePastedFeed.getState();
   const result = await action(text).catch((error: unknown) => {
     if (!(error instanceof ApiError && error.isRefusal)) throw error;
-    return { preview: null, problem: error.message };
+    return { problem: error.message };
   });
-  if (usePastedFeed.getState().text === text) usePastedFeed.setState(result);
+  if (usePastedFeed.getState().text === text) usePastedFeed.setState({ problem: null, ...result });
 }
 
 export const checkAddress = () =>
-  step(async (url) => ({ preview: await call('validateFeed', { body: { url } }, OPTIONS), problem: null }));
+  step(async (url) => ({ found: (await call('validateFeed', { body: { url } }, OPTIONS)).feeds }));
 
-export const addPreviewed = ({ feedUrl, title }: NonNullable<PastedFeed['preview']>) =>
+export const addFound = ({ feedUrl, title }: FoundFeed) =>
   step(async () => {
     await addSource({ kind: 'rss', feedUrl }, OPTIONS);
     toast(`Added ${title}`);
-    return EMPTY;
+    const found = usePastedFeed
+      .getState()
+      .found.map((feed) => (feed.feedUrl === feedUrl ? { ...feed, isFollowed: true } : feed));
+    return found.length > 1 ? { found } : { found, text: '' };
   });

@@ -1,0 +1,41 @@
+import { positions } from '../src/audio/positions';
+import { forgetScript } from '../src/episodes/scripts';
+import { areas, type Scope } from '../src/storage/slot';
+import STORED from './storage-0.1.0.json';
+import { openApp } from './support/app';
+
+/** Remembers every slot that the app declares, so that the test can read through it. */
+jest.mock('../src/storage/slot', () => {
+  const actual = jest.requireActual('../src/storage/slot');
+  const declared = new Map();
+  function slot(scope: string, key: string, ...rest: unknown[]) {
+    declared.set(`${scope}\\${key}`, actual.slot(scope, key, ...rest));
+    return declared.get(`${scope}\\${key}`);
+  }
+  return { ...actual, slot, declared };
+});
+
+const { declared } = require('../src/storage/slot');
+const [EPISODE_ID = ''] = Object.keys(STORED['account\\downloads'].value);
+
+/** The file holds every key that release 0.1.0 could write, as it wrote them. Never edit it: add an upgrade. */
+describe("the first release's storage", () => {
+  beforeAll(() => {
+    openApp(null).unmount();
+    // A script's slot is declared as it is used.
+    forgetScript(EPISODE_ID);
+    for (const [name, stored] of Object.entries(STORED)) {
+      const [scope, key = ''] = name.split('\\');
+      areas[scope as Scope].set(key, JSON.stringify(stored));
+    }
+  });
+
+  it.each(Object.entries(STORED).filter(([name]) => !name.includes('position:')))('gives back %s', (name, { value }) => {
+    expect({ value: declared.get(name)?.get() }).toMatchObject({ value });
+  });
+
+  it('resumes where it stopped, and still has that position to send', () => {
+    expect(positions.get(EPISODE_ID).positionSec).toBeCloseTo(121, 0);
+    expect(positions.unsentIds()).toEqual([EPISODE_ID]);
+  });
+});
