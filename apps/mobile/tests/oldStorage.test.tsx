@@ -1,8 +1,8 @@
+import { readdirSync } from 'node:fs';
 import { positions } from '../src/audio/positions';
 import { forgetScript } from '../src/episodes/scripts';
 import { areas, type Scope } from '../src/storage/slot';
 import STORED from './storage-0.1.0.json';
-import { openApp } from './support/app';
 
 /** Remembers every slot that the app declares, so that the test can read through it. */
 jest.mock('../src/storage/slot', () => {
@@ -21,8 +21,11 @@ const [EPISODE_ID = ''] = Object.keys(STORED['account\\downloads'].value);
 /** The file holds every key that release 0.1.0 could write, as it wrote them. Never edit it: add an upgrade. */
 describe("the first release's storage", () => {
   beforeAll(() => {
-    openApp(null).unmount();
-    // A script's slot is declared as it is used.
+    const routes = `${__dirname}/../app`;
+    for (const file of readdirSync(routes, { recursive: true, encoding: 'utf8' })) {
+      if (file.endsWith('.tsx')) require(`${routes}/${file}`);
+    }
+    // A route declares its slots as it is loaded, but a script's is declared as it is used.
     forgetScript(EPISODE_ID);
     for (const [name, stored] of Object.entries(STORED)) {
       const [scope, key = ''] = name.split('\\');
@@ -30,9 +33,12 @@ describe("the first release's storage", () => {
     }
   });
 
-  it.each(Object.entries(STORED).filter(([name]) => !name.includes('position:')))('gives back %s', (name, { value }) => {
-    expect({ value: declared.get(name)?.get() }).toMatchObject({ value });
-  });
+  it.each(Object.entries(STORED).filter(([name]) => !name.includes('position:')))(
+    'gives back %s',
+    (name, { value }) => {
+      expect({ value: declared.get(name)?.get() }).toMatchObject({ value });
+    },
+  );
 
   it('resumes where it stopped, and still has that position to send', () => {
     expect(positions.get(EPISODE_ID).positionSec).toBeCloseTo(121, 0);

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useCached } from '../api/resource';
 import { Button, ProgressBar, Screen, Scroll, Text } from '../components';
@@ -28,6 +28,7 @@ const STEPS = [
 
 export function OnboardingScreen() {
   const { step, show } = useOnboarding();
+  const [isSaving, setSaving] = useState(false);
   const hasSources = (useCached(sources) ?? []).length > 0;
   const back = () => setStep(step - 1);
   const next = () => setStep(step + 1);
@@ -43,7 +44,8 @@ export function OnboardingScreen() {
   );
 
   async function finish() {
-    await saveShow(show);
+    setSaving(true);
+    await saveShow(show).finally(() => setSaving(false));
     void askForNotifications();
   }
 
@@ -57,7 +59,8 @@ export function OnboardingScreen() {
     2: <Button label="Continue" disabled={Boolean(cohostVoice ?? guestPool)} onPress={next} />,
     3: <Button label="Finish" disabled={!isValid(show)} onPress={finish} />,
   }[step];
-  const card = { show, onChange: setShow };
+  // A change made now would be shown, and then not be saved.
+  const card = { show, onChange: isSaving ? () => {} : setShow };
   return (
     <Screen
       title={`Step ${step} of ${STEPS.length}`}
