@@ -64,3 +64,14 @@ export function exceededLimit(show: ShowSettings, plan: Plan): { code: PlanLimit
   }
   return null;
 }
+
+/** What onboarding suggests. The server prepares it for a newcomer until they have saved their own. */
+export const FIRST_SHOW: ShowSettings = {
+  format: 'duo',
+  hostVoice: 'af_bella',
+  cohostVoice: 'am_fenrir',
+  guestPool: [],
+  lengthMin: 5,
+  days: [1, 3, 5],
+  deliveryTime: '07:00',
+};

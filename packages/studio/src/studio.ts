@@ -30,7 +30,7 @@ export function openStudio(settings: StudioSettings): Studio {
     const articles = new Articles(shelf, fetcher);
     const draft = await draftEpisode(request, { shelf, articles, embedder, onNewStory }, takes.durationOf, options);
     const voicingStarts = (request.dueAt ?? request.airsAt).getTime() - request.minutes * VOICING_MS_A_MINUTE;
-    const deadline = new Date(request.hurry ? 0 : voicingStarts);
+    const deadline = new Date(Math.min(request.writeUntil?.getTime() ?? 0, voicingStarts));
     await reword(draft.entries, { rewriter, shelf, deadline }, options);
     await draft.fit();
     return { draft, takes };
@@ -61,6 +61,9 @@ export function openStudio(settings: StudioSettings): Studio {
     },
     async script(request, options = {}) {
       return (await write(request, options)).draft.episode();
+    },
+    async writeAhead(request) {
+      write(request, {}).catch((error) => settings.onWarning?.(`Stories could not be written ahead: ${error.message}`));
     },
     async prepare(request, options = {}) {
       await writeAndVoice(request, options);

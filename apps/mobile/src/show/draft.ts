@@ -9,15 +9,7 @@ import {
   type VoiceId,
 } from '@daybrief/contract';
 
-export const FIRST_SHOW: ShowSettings = {
-  format: 'duo',
-  hostVoice: 'af_bella',
-  cohostVoice: 'am_fenrir',
-  guestPool: [],
-  lengthMin: 5,
-  days: [1, 3, 5],
-  deliveryTime: '07:00',
-};
+export { FIRST_SHOW } from '@daybrief/contract';
 
 const GUESTS_NEEDED = 2;
 

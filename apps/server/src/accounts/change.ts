@@ -2,17 +2,21 @@ import type { Plan } from '@daybrief/contract';
 import { planOf } from '../billing/plan.ts';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../database/database.ts';
+import { queueFirstShow } from '../delivery/first-show.ts';
 import { lockListener } from '../delivery/listener.ts';
 import { signedOut } from '../http/refusal.ts';
 
 /** Makes one listener's changes one after another, so that simultaneous requests cannot pass a limit together. */
 export function changeListener<Result>(
-  { db, clock }: Context,
+  context: Context,
   userId: string,
   change: (tx: Transaction, plan: Plan) => Promise<Result>,
 ): Promise<Result> {
+  const { db, clock } = context;
   return db.transaction(async (tx) => {
     if (!(await lockListener(tx, userId))) throw signedOut();
-    return change(tx, await planOf(tx, userId, clock.now()));
+    const result = await change(tx, await planOf(tx, userId, clock.now()));
+    await queueFirstShow(context, tx, userId);
+    return result;
   });
 }

@@ -64,6 +64,7 @@ export async function makeEpisode(inputs: string[], flags: EpisodeFlags): Promis
     since: new Date(now - 48 * HOUR_MS),
     airsAt: new Date(now),
     dueAt: new Date(now + HOUR_MS),
+    writeUntil: new Date(now + HOUR_MS),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     minutes: flags.minutes,
     cast,

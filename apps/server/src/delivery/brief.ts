@@ -4,17 +4,17 @@ import type { Cast, EpisodeRequest } from '@daybrief/studio';
 import { and, eq, gt } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { before, DAY, HOUR } from '../clock.ts';
-import type { Context } from '../context.ts';
 import type { Database } from '../database/database.ts';
 import { episodes, scripts } from '../episodes/tables.ts';
 import { shows } from '../shows/tables.ts';
 import { preferencesOf } from '../steering/choices.ts';
 import { countEpisodes } from './allowance.ts';
 import { castOf, isPremium, withDefaultVoices } from './cast.ts';
-import type { FollowedFeed, Newsroom } from './newsroom.ts';
+import type { FollowedFeed } from './newsroom.ts';
 import { listenerScope } from './scopes.ts';
 import { timetables } from './tables.ts';
 import { waitingItems } from './waiting-items.ts';
+import type { Worker } from './worker.ts';
 
 const NEWS_AGE_MS = 48 * HOUR;
 /** A weekly show still remembers its last episode. */
@@ -56,8 +56,7 @@ export async function briefFor(
 }
 
 export async function requestFor(
-  { db, clock }: Context,
-  newsroom: Newsroom,
+  { db, clock, newsroom }: Worker,
   { userId, ...brief }: Brief,
   followed: FollowedFeed[],
   airsAt: Date,

@@ -16,7 +16,8 @@ export const UNFINISHED: EpisodeStatus[] = ['queued', ...RUNNING];
 
 /** Scheduled runs have priorities above this, and the others below. */
 export const SCHEDULED_PRIORITY = 0;
-const MINUTES_IN_2000_YEARS = 2 ** 30;
+/** Added to a deadline's priority, it outranks every deadline: it is the minutes of 2,000 years. */
+export const FIRST_OF_ALL = 2 ** 30;
 
 /** A crowd that is due together shares one fetch of each feed, and so the same stories and clips. */
 const SHARED_FETCH_MS = 5 * MINUTE;
@@ -64,7 +65,7 @@ export function jobFor(episode: EpisodeRow): NewJob<'run'> {
   return {
     id: episode.jobId ?? undefined,
     data: {},
-    priority: priorityByDeadline(episode.scheduledFor) + (isOnDemand(episode) ? 0 : MINUTES_IN_2000_YEARS),
+    priority: priorityByDeadline(episode.scheduledFor) + (isOnDemand(episode) ? 0 : FIRST_OF_ALL),
   };
 }
 

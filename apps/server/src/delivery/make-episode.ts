@@ -1,18 +1,19 @@
 import type { EpisodeRequest, Recording } from '@daybrief/studio';
 import { after } from '../clock.ts';
-import type { Context } from '../context.ts';
 import { audioFileOf, storeAudio } from './audio.ts';
 import { requestFor } from './brief.ts';
 import type { Claim } from './claim.ts';
-import { isCrowded } from './crowding.ts';
 import { type EpisodeRow, isOnDemand } from './episode-jobs.ts';
 import { Fault, feedsFault } from './faults.ts';
-import type { FollowedFeed, Newsroom } from './newsroom.ts';
+import { firstShowBegan } from './first-show.ts';
+import type { FollowedFeed } from './newsroom.ts';
 import { publish } from './outcome.ts';
 import { voicingMs } from './pace.ts';
 import { inStages } from './stages.ts';
 import { LEAD_MS } from './timetable.ts';
 import { getsNewsletters } from './waiting-items.ts';
+import type { Worker } from './worker.ts';
+import { ON_DEMAND_WRITING_MS } from './writing-time.ts';
 
 interface Work {
   claim: Claim;
@@ -21,15 +22,11 @@ interface Work {
 }
 
 /** From refreshed feeds to a ready episode. */
-export async function makeEpisode(
-  context: Context,
-  newsroom: Newsroom,
-  { claim, followed, signal }: Work,
-): Promise<void> {
+export async function makeEpisode(context: Worker, { claim, followed, signal }: Work): Promise<void> {
   const { config, db, clock, log } = context;
   const { episode, brief } = claim;
   const airsAt = isOnDemand(episode) ? clock.now() : episode.scheduledFor;
-  const request = await requestFor(context, newsroom, brief, followed, airsAt);
+  const request = await requestFor(context, brief, followed, airsAt);
 
   // For a listener with newsletters and no feeds, a day without mail is a quiet day.
   if (followed.length + request.items.length === 0 && !(await getsNewsletters(db, episode.userId, clock.now()))) {
@@ -48,16 +45,26 @@ export async function makeEpisode(
 }
 
 async function record(
-  context: Context,
+  context: Worker,
   episode: EpisodeRow,
   request: EpisodeRequest,
   signal: AbortSignal,
 ): Promise<Recording> {
   // Every scheduled run that has begun is due within the lead, so those keep the voices first.
   const dueAt = isOnDemand(episode) ? after(request.airsAt, LEAD_MS) : request.airsAt;
-  const hurry = isOnDemand(episode) || (await isCrowded(context, dueAt));
-  const expected = { writingMs: 0, voicingMs: voicingMs(context.config, request.minutes) };
-  return inStages(context.db, { episode, expected, signal }, (options) =>
-    context.studio.record({ ...request, dueAt, hurry }, options),
+  using writing = await context.writingTime.forRun(await writingWanted(context, episode));
+  const writeUntil = writing.until;
+  const hasModel = writeUntil && context.config.writerModel !== 'none';
+  const writingMs = hasModel ? writeUntil.getTime() - context.clock.now().getTime() : 0;
+  const expected = { writingMs, voicingMs: voicingMs(context.config, request.minutes) };
+  return await inStages(context.db, { episode, expected, signal }, (options) =>
+    context.studio.record({ ...request, dueAt, writeUntil }, options),
   );
+}
+
+/** A listener who waits does so once: the limit counts from their request, and a second attempt gets no more. */
+async function writingWanted(context: Worker, episode: EpisodeRow): Promise<Date> {
+  if (!isOnDemand(episode)) return episode.scheduledFor;
+  const askedAt = (episode.faults === 0 && episode.freshAfter) || episode.createdAt;
+  return after((await firstShowBegan(context, episode.userId)) ?? askedAt, ON_DEMAND_WRITING_MS);
 }

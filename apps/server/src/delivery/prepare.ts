@@ -1,19 +1,22 @@
+import type { EpisodeRequest } from '@daybrief/studio';
 import { eq, inArray, lte } from 'drizzle-orm';
 import { planOf } from '../billing/plan.ts';
 import { before, MINUTE } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { inBatches } from '../database/batches.ts';
-import { briefFor, requestFor } from './brief.ts';
-import { isCrowded } from './crowding.ts';
+import type { JobData } from '../jobs/queue.ts';
+import { type Brief, briefFor, requestFor } from './brief.ts';
 import { isShortOfRoom } from './disk-room.ts';
-import { priorityByDeadline } from './episode-jobs.ts';
+import { FIRST_OF_ALL, priorityByDeadline } from './episode-jobs.ts';
 import { forgetDeparted } from './erase.ts';
-import type { Newsroom } from './newsroom.ts';
 import { timetables } from './tables.ts';
 import { firstOpen, LEAD_MS, nextPreparation } from './timetable.ts';
+import type { Worker } from './worker.ts';
 
 /** Preparing is a guess, so it makes do with feeds of this age. */
 const FEED_AGE_MS = 20 * MINUTE;
+
+type Step = NonNullable<JobData['prepare']['step']>;
 
 export async function queuePreparations(context: Context): Promise<void> {
   await inBatches(context.db, async (tx, size) => {
@@ -36,45 +39,60 @@ export async function queuePreparations(context: Context): Promise<void> {
           ),
         );
     }
-    const jobs = due.map(({ id, nextAt }) => ({
-      data: { timetableId: id, deliveryAt: nextAt.toISOString() },
-      singletonKey: `${id} ${nextAt.toISOString()}`,
-      priority: priorityByDeadline(nextAt),
-    }));
+    // Everyone's stories are in the model's queue before any are voiced, so that it knows which are wanted most.
+    const steps: Step[] = context.config.writerModel === 'none' ? ['voice'] : ['write', 'voice'];
+    const jobs = steps.flatMap((step) =>
+      due.map(({ id, nextAt }) => ({
+        data: { timetableId: id, deliveryAt: nextAt.toISOString(), step },
+        singletonKey: `${id} ${nextAt.toISOString()} ${step}`,
+        priority: priorityByDeadline(nextAt) + (step === 'write' ? FIRST_OF_ALL : 0),
+      })),
+    );
     await context.queue.add(tx, 'prepare', jobs);
     return due.length;
   });
 }
 
-/** Writes and voices what a listener's next episode would hold now. It changes nothing that the listener has. */
-export async function prepareEpisode(
-  context: Context,
-  newsroom: Newsroom,
-  { data, signal }: { data: { timetableId: string; deliveryAt: string }; signal: AbortSignal },
-): Promise<void> {
-  const { db, clock, studio } = context;
-  const now = clock.now();
-  const airsAt = new Date(data.deliveryAt);
-  const msUntilRun = before(airsAt, LEAD_MS).getTime() - now.getTime();
-  const [timetable] = await db.select().from(timetables).where(eq(timetables.id, data.timetableId));
+/** Has the stories of a listener's next episode written, or written and voiced, as it would be now. */
+export async function prepareEpisode(worker: Worker, job: { data: JobData['prepare']; signal: AbortSignal }) {
+  const { db, clock, studio, writingTime } = worker;
+  const airsAt = new Date(job.data.deliveryAt);
+  const runStarts = before(airsAt, LEAD_MS);
+  const msUntilRun = runStarts.getTime() - clock.now().getTime();
+  const isTheTimetable = eq(timetables.id, job.data.timetableId);
+  const [timetable] = await db.select().from(timetables).where(isTheTimetable);
   if (timetable?.nextAt.getTime() !== airsAt.getTime() || msUntilRun <= 0) return;
-  if (await isShortOfRoom(context)) return;
+  const writeUntil = await writingTime.until(runStarts);
+  if (job.data.step === 'write' && !writeUntil) return;
 
   const { userId, schedule } = timetable;
   const { date } = firstOpen(schedule, before(airsAt, 1), new Set());
   const brief = await briefFor(db, userId, await planOf(db, userId, airsAt), date);
-  const followed = await newsroom.refresh(userId, before(now, FEED_AGE_MS));
   if (!brief) return;
-  const request = await requestFor(context, newsroom, brief, followed, airsAt);
-  if (request.items.length === 0) return;
-
   // Until the run starts, every real run is due sooner than this work, and so gets the voices first.
-  const stop = AbortSignal.any([signal, AbortSignal.timeout(msUntilRun)]);
+  const signal = AbortSignal.any([job.signal, AbortSignal.timeout(msUntilRun)]);
+  await workAhead(worker, { brief, airsAt, signal }, async (request) => {
+    if (job.data.step === 'write') return studio.writeAhead({ ...request, writeUntil });
+    await studio.prepare({ ...request, writeUntil }, { signal });
+    await db.update(timetables).set({ preparedFor: airsAt }).where(isTheTimetable);
+  });
+}
+
+/** Gives `work` a listener's show as it would be now. It changes nothing that the listener has, and an abort is no fault. */
+export async function workAhead(
+  worker: Worker,
+  { brief, airsAt, signal }: { brief: Brief; airsAt: Date; signal: AbortSignal },
+  work: (request: EpisodeRequest) => Promise<void>,
+): Promise<void> {
+  if (await isShortOfRoom(worker)) return;
+  const followed = await worker.newsroom.refresh(brief.userId, before(worker.clock.now(), FEED_AGE_MS));
+  const request = await requestFor(worker, brief, followed, airsAt);
+  if (request.items.length === 0) return;
   try {
-    await studio.prepare({ ...request, hurry: await isCrowded(context, airsAt) }, { signal: stop });
+    await work(request);
   } catch (error) {
-    if (!stop.aborted) throw error;
+    if (!signal.aborted) throw error;
   } finally {
-    await forgetDeparted(context, userId, followed);
+    await forgetDeparted(worker, brief.userId, followed);
   }
 }

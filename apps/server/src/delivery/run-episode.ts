@@ -12,9 +12,10 @@ import { diskFull, Fault, faultOf } from './faults.ts';
 import { remakeAudio } from './lost-audio.ts';
 import { makeEpisode } from './make-episode.ts';
 import { makeReading } from './make-reading.ts';
-import type { FollowedFeed, Newsroom } from './newsroom.ts';
+import type { FollowedFeed } from './newsroom.ts';
 import { fail, putBack } from './outcome.ts';
 import { LATE_LIMIT_MS, LEAD_MS } from './timetable.ts';
+import type { Worker } from './worker.ts';
 
 /** A passing fault is retried until the episode is due, and at least this often. */
 const PATIENCE = 3;
@@ -29,7 +30,7 @@ interface RunJob {
 }
 
 /** One attempt at an episode. It is safe to repeat, and to run beside an attempt that was thought dead. */
-export async function runEpisode(context: Context, newsroom: Newsroom, job: RunJob): Promise<void> {
+export async function runEpisode(context: Worker, job: RunJob): Promise<void> {
   const claim = await claimEpisode(context, job.id);
   if (!claim) return;
   const { episode } = claim;
@@ -42,8 +43,8 @@ export async function runEpisode(context: Context, newsroom: Newsroom, job: RunJ
     if (episode.readyAt) return await remakeAudio(context, claim, job.signal);
     if (episode.piece) return await makeReading(context, claim, episode.piece, job.signal);
     const freshAfter = laterOf(episode.freshAfter ?? episode.createdAt, before(context.clock.now(), 2 * LEAD_MS));
-    followed = await newsroom.refresh(episode.userId, freshAfter);
-    await makeEpisode(context, newsroom, { claim, followed, signal: job.signal });
+    followed = await context.newsroom.refresh(episode.userId, freshAfter);
+    await makeEpisode(context, { claim, followed, signal: job.signal });
   } catch (error) {
     await recover(context, episode, error, job.signal).catch((unrecovered) => {
       if (!(unrecovered instanceof ClaimLost)) throw unrecovered;

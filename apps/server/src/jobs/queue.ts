@@ -4,11 +4,13 @@ import type { Logger } from 'pino';
 import type { Connection, Database } from '../database/database.ts';
 
 /** Each kind of job, and what it carries. */
-interface JobData {
+export interface JobData {
   tick: object;
   /** The episode names its job, so that finished jobs hold nothing of a listener who leaves. */
   run: object;
-  prepare: { timetableId: string; deliveryAt: string };
+  /** A job without a step voices. */
+  prepare: { timetableId: string; deliveryAt: string; step?: 'write' | 'voice' };
+  first: { sourceId: string };
   forget: { scopes: string[] };
   revoke: { clientId: string; refreshToken: string };
   tidy: object;
@@ -40,6 +42,7 @@ const QUEUES: Record<JobName, QueueOptions & { policy?: string }> = {
   tick: periodic,
   run: { ...insistent, expireInSeconds: 6 * HOUR_SEC },
   prepare: { ...periodic, expireInSeconds: 12 * HOUR_SEC },
+  first: { ...periodic, expireInSeconds: HOUR_SEC },
   forget: insistent,
   // Hourly in the end, for about a week.
   revoke: { retryLimit: 170, retryDelay: 1, retryBackoff: true, retryDelayMax: HOUR_SEC, retentionSeconds: YEAR_SEC },
@@ -106,6 +109,12 @@ export class Queue {
         this.#boss.notifyWorker(workerId);
       }
     });
+  }
+
+  /** How many processes take runs, as their last heartbeats say. */
+  async workerCount(): Promise<number> {
+    const instances = await this.#boss.getInstances();
+    return instances.filter(({ live, workers }) => live && workers.some(({ queue }) => queue === 'run')).length;
   }
 
   /** Interrupts the jobs in hand, which go back to the queue. */

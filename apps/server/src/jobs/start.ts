@@ -2,11 +2,14 @@ import { revokeToken } from '../accounts/apple/grants.ts';
 import type { Context } from '../context.ts';
 import { SCHEDULED_PRIORITY } from '../delivery/episode-jobs.ts';
 import { forget } from '../delivery/erase.ts';
+import { prepareFirstShow } from '../delivery/first-show.ts';
 import { sweep, tidy } from '../delivery/housekeeping.ts';
-import { Newsroom } from '../delivery/newsroom.ts';
 import { prepareEpisode, queuePreparations } from '../delivery/prepare.ts';
 import { runEpisode } from '../delivery/run-episode.ts';
 import { startDueRuns } from '../delivery/scheduler.ts';
+import { asWorker } from '../delivery/worker.ts';
+
+const NEWCOMERS_AT_ONCE = 2;
 
 /** One turn of the scheduler. */
 export async function tick(context: Context): Promise<void> {
@@ -17,7 +20,7 @@ export async function tick(context: Context): Promise<void> {
 /** Makes this process a worker. */
 export async function startJobs(context: Context): Promise<void> {
   const { queue, config } = context;
-  const newsroom = new Newsroom(context);
+  const worker = asWorker(context);
   const runs = new Set<Promise<void>>();
 
   for (let slot = 0; slot < config.runsAtOnce; slot++) {
@@ -26,7 +29,7 @@ export async function startJobs(context: Context): Promise<void> {
     await queue.work(
       'run',
       (job) => {
-        const run = runEpisode(context, newsroom, job).finally(() => runs.delete(run));
+        const run = runEpisode(worker, job).finally(() => runs.delete(run));
         runs.add(run);
         return run;
       },
@@ -34,9 +37,11 @@ export async function startJobs(context: Context): Promise<void> {
     );
   }
   await queue.work('prepare', async (job) => {
-    while (runs.size > 0) await Promise.allSettled(runs);
-    await prepareEpisode(context, newsroom, job);
+    while (job.data.step !== 'write' && runs.size > 0) await Promise.allSettled(runs);
+    await prepareEpisode(worker, job);
   });
+  for (let place = 0; place < NEWCOMERS_AT_ONCE; place++)
+    await queue.work('first', (job) => prepareFirstShow(worker, job));
   await queue.work('tick', () => tick(context));
   await queue.work('forget', ({ data }) => forget(context, data.scopes));
   await queue.work('revoke', ({ data }) => revokeToken(context, data));

@@ -1,5 +1,5 @@
 import { openStudio, type StudioSettings } from '@daybrief/studio';
 
-export default function openStudioCalls(settings: StudioSettings, _onWarning: (message: string) => void) {
-  return openStudio(settings);
+export default function openStudioCalls(settings: StudioSettings, onWarning: (message: string) => void) {
+  return openStudio({ ...settings, onWarning });
 }

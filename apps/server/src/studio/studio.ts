@@ -55,6 +55,7 @@ export function openStudioProcess(settings: StudioSettings, log: Logger): Server
       }),
     prepare: (request, options) =>
       quarantine.guard(request, options?.signal, (safe) => studio.call('prepare', safe, options)),
+    writeAhead: (request) => quarantine.guard(request, undefined, (safe) => studio.call('writeAhead', safe)),
     read: (request, options) => studio.call('read', request, options),
     remake: (request, options) => studio.call('remake', request, options),
     downloadModels: () => studio.call('downloadModels'),

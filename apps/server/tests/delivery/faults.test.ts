@@ -7,8 +7,8 @@ import { audioFileOf } from '../../src/delivery/audio.ts';
 import { deliveryTrouble } from '../../src/delivery/health.ts';
 import { sweep } from '../../src/delivery/housekeeping.ts';
 import { audioPath, generateNow, retryEpisode } from '../../src/delivery/index.ts';
-import { Newsroom } from '../../src/delivery/newsroom.ts';
 import { runEpisode } from '../../src/delivery/run-episode.ts';
+import { asWorker } from '../../src/delivery/worker.ts';
 import { episodes } from '../../src/episodes/tables.ts';
 import { STORIES } from './support/site.ts';
 import { openStation } from './support/station.ts';
@@ -130,7 +130,7 @@ test('a passing fault is retried until the delivery time, and only then shown', 
   const [waiting] = await ben.episodes();
   assert.ok(waiting?.jobId);
   const job = { id: waiting.jobId, signal: new AbortController().signal };
-  await runEpisode(context, new Newsroom(context), job);
+  await runEpisode(asWorker(context), job);
   assert.equal((await ben.finished()).status, 'failed');
 });
 
@@ -169,7 +169,7 @@ test('a worker that was given up for dead changes nothing when it comes back', a
   await until('the first worker to record', () => hooks.recorded.length === 1);
 
   await ann.share(site.page().article(bees));
-  await runEpisode(context, new Newsroom(context), {
+  await runEpisode(asWorker(context), {
     id: jobId ?? '',
     signal: new AbortController().signal,
   });

@@ -59,6 +59,7 @@ export async function startWorld({ clock = systemClock, env, apple: hasApple = t
     CACHE_DIR: sharedCacheDir,
     SPEECH_PROCESSES: process.env.SPEECH_PROCESSES,
     WRITER_MODEL: 'none',
+    PREPARE_HOURS: '0',
     LOG_LEVEL: 'debug',
     TRUST_PROXY: 'loopback',
     ALLOW_FREE_PURCHASES: 'true',

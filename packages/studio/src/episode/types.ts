@@ -13,8 +13,8 @@ export interface EpisodeRequest {
   airsAt: Date;
   /** The earliest request gets the voices first, and the language model works only well ahead of it. Defaults to `airsAt`. */
   dueAt?: Date;
-  /** A listener is waiting, so the language model's work is used only where it is already done. */
-  hurry?: boolean;
+  /** The language model writes this show's stories until then. Without it, only what it has already written is used. */
+  writeUntil?: Date;
   timeZone: string;
   minutes: number;
   cast: Cast;
@@ -72,6 +72,8 @@ export interface StudioSettings {
   writerModel?: string;
   /** The operator's additions to the pronunciation list. */
   pronunciationsFile?: string;
+  /** A fault that the show goes on without, such as a language model that does not load. */
+  onWarning?: (message: string) => void;
   onDownload?: (download: { name: string; doneBytes: number; totalBytes: number }) => void;
 }
 
@@ -79,6 +81,8 @@ export interface Studio {
   record(request: EpisodeRequest, options?: EpisodeOptions): Promise<Recording>;
   /** The episode without audio; its times are estimates. */
   script(request: EpisodeRequest, options?: EpisodeOptions): Promise<Episode>;
+  /** Sets the language model to work on the show's stories, and returns without waiting for it. */
+  writeAhead(request: EpisodeRequest): Promise<void>;
   /** Writes and voices what `record` is likely to need, so that it later only has to assemble. */
   prepare(request: EpisodeRequest, options?: EpisodeOptions): Promise<void>;
   /** One article or newsletter, word for word. */

@@ -18,11 +18,13 @@ const MONDAY = '2027-02-01T06:00Z';
  */
 export async function openStation(overrides: Record<string, string> = {}) {
   const { site, catalogFeeds, config, tearDown } = await setUp(overrides);
-  const writer = openStudio(studioSettings(config));
+  const writer = openStudio({ ...studioSettings(config), writerModel: 'none' });
   let now = new Date(MONDAY);
   const hooks = {
     recorded: [] as EpisodeRequest[],
     prepared: [] as EpisodeRequest[],
+    /** Each request, with how many had been prepared by then. */
+    writtenAhead: [] as { request: EpisodeRequest; prepared: number }[],
     beforeRecording: async (_request: EpisodeRequest): Promise<unknown> => undefined,
   };
   const studio: ServerStudio = {
@@ -35,6 +37,9 @@ export async function openStation(overrides: Record<string, string> = {}) {
       const episode = await writer.script(request, { onProgress: options?.onProgress });
       return { episode, audio: Buffer.from(episode.lines.map((line) => line.text).join('\n')) };
     },
+    async writeAhead(request) {
+      hooks.writtenAhead.push({ request, prepared: hooks.prepared.length });
+    },
     async prepare(request, options) {
       await writer.script(request, options);
       hooks.prepared.push(request);
@@ -44,7 +49,7 @@ export async function openStation(overrides: Record<string, string> = {}) {
 
   afterEach(async () => {
     for (const { id } of await context.db.select().from(users)) await eraseListener(context, id);
-    Object.assign(hooks, { recorded: [], prepared: [], beforeRecording: async () => {} });
+    Object.assign(hooks, { recorded: [], prepared: [], writtenAhead: [], beforeRecording: async () => {} });
     now = new Date(MONDAY);
   });
   after(async () => {
