@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { call } from '../api/call';
 import { newId } from '../api/newId';
 import { toast } from '../components';
+import { useOffers } from '../steering/offers';
 import { storedState } from '../storage/storedState';
 import { keepWhileUnsent } from '../storage/unsent';
 
@@ -32,7 +33,8 @@ export function dictateAfter(typed: string, utterance: string): void {
 export async function sendFeedback(): Promise<void> {
   useFeedbackDraft.setState(({ id = newId() }) => ({ id }));
   const body = useFeedbackDraft.getState();
-  await call('sendFeedback', { body });
+  const { offers } = await call('sendFeedback', { body });
+  useOffers.setState({ offers });
   if (useFeedbackDraft.getState().text === body.text) useFeedbackDraft.setState(EMPTY);
   toast('Thanks for your feedback');
 }

@@ -2,6 +2,7 @@ import { nameOfAddress } from '@daybrief/contract';
 import { useEffect } from 'react';
 import { useFresh } from '../api/resource';
 import { Card, IconButton, IconTile, MediaRow } from '../components';
+import { ReadInFullButton } from '../inFull/ReadInFull';
 import { onNotice } from '../notifications/notices';
 import { deleteSharedItem, sharedItems, unqueue, useShareQueue } from '../share/queue';
 import { hostOf } from '../sources/rules';
@@ -17,6 +18,7 @@ export function SharedItemsCard() {
     <Card label="Shared for your next episode">
       {waiting.map((item) => (
         <MediaRow key={item.id} inset leading={<IconTile name="link" />} title={item.title} detail={hostOf(item.url)}>
+          <ReadInFullButton piece={{ kind: 'shared', id: item.id }} title={item.title} />
           <IconButton icon="close" size={20} label={`Remove ${item.title}`} onPress={() => deleteSharedItem(item)} />
         </MediaRow>
       ))}

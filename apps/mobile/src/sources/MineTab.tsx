@@ -2,19 +2,10 @@ import { NOT_ENGLISH, PLAN_LIMITS, type Source } from '@daybrief/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
-import {
-  EmptyState,
-  IconButton,
-  InitialsArtwork,
-  Loaded,
-  MediaRow,
-  Row,
-  Scroll,
-  Text,
-  Toggle,
-  useBusy,
-} from '../components';
+import { EmptyState, IconButton, Loaded, MediaRow, Row, Scroll, Text, Toggle, useBusy } from '../components';
 import { usePlan } from '../session/store';
+import { choices } from '../steering/choices';
+import { FavouriteArtwork } from '../steering/FavouriteArtwork';
 import { SPACE } from '../theme';
 import { askToDelete, sources, switchSource } from './data';
 import { PasteFeedCard } from './PasteFeedCard';
@@ -22,6 +13,7 @@ import { hostOf } from './rules';
 
 export function MineTab({ onBrowse }: { onBrowse: () => void }) {
   const mine = useFresh(sources);
+  useFresh(choices);
   return (
     <Scroll flush onRefresh={mine.retry}>
       <View style={styles.gutter}>
@@ -86,7 +78,7 @@ function SourceRow({ source }: { source: Source }) {
 
   return (
     <MediaRow
-      leading={<InitialsArtwork name={title} />}
+      leading={<FavouriteArtwork source={source} />}
       title={title}
       detail={describe(source)}
       detailColor={errorState === 'none' && isEnglish ? 'inkSoft' : 'danger'}
