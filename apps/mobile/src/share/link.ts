@@ -9,7 +9,7 @@ const openedAt = Platform.OS === 'web' ? window.location.href : null;
  * It is read from the link itself, because the router decodes a parameter twice.
  */
 function receiveShareLink(link: string | null): void {
-  const query = /^[^?#]*\/share\/?(?:\?([^#]*)|$)/.exec(link ?? '');
+  const query = /^[^?#]*\/share\/?\?([^#]*)/.exec(link ?? '');
   if (!query) return;
   const params = new URLSearchParams(query[1]);
   // A bookmark that does not encode the address has had its `%20` turned into a space.

@@ -89,6 +89,7 @@ describe('OPML', () => {
   });
 
   it('names what is wrong with a file', () => {
+    assert.throws(() => read(''), /empty/);
     assert.throws(() => read(feed('News')), /not a list of feeds/);
     assert.throws(() => read(list(CAFE).slice(0, -10)), /cut off/);
     assert.throws(() => read(list('<outline text="Folder"/>')), /holds no feeds/);

@@ -27,6 +27,7 @@ export const isOpml = (bytes: Uint8Array): boolean =>
 export function readOpml(bytes: Uint8Array): ListedFeed[] {
   checkSize(bytes.length, MAX_OPML_BYTES);
   const document = decodeDocument(withoutLeadingSpace(bytes), 'xml');
+  if (document.trim() === '') throw new ReadError('invalid', 'It is empty.');
   if (!ROOT.test(document)) throw new ReadError('invalid', 'It is not a list of feeds (OPML).');
   if (!/<\/opml\s*>/i.test(document)) throw new ReadError('invalid', 'The list is cut off. Export it again.');
 
