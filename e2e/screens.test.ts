@@ -91,6 +91,9 @@ describe('every screen', NEEDS_BROWSER, () => {
       await inspect(page, 'home', 'Shared for your next episode');
       await press(page, 'View');
       await inspect(page, 'newsletters', '482913');
+      await press(page, /^Confirm your subscription/);
+      await inspect(page, 'message', 'It asks you to confirm');
+      await press(page, 'Back');
       await openTab(page, 'Catalog');
       await inspect(page, 'catalog', 'Field Notes');
       await press(page, /^Field Notes.*Locked$/);

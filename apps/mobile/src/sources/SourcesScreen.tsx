@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { Screen, TopTabs } from '../components';
+import { NewslettersTab } from '../newsletters/NewslettersTab';
 import { CatalogTab } from './CatalogTab';
 import { MineTab } from './MineTab';
-import { NewslettersTab } from './NewslettersTab';
 
 const TABS = { mine: 'Mine', catalog: 'Catalog', newsletters: 'Newsletters' };
 

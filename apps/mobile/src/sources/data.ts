@@ -5,7 +5,6 @@ import { confirm } from '../components';
 
 export const sources = resource('listSources');
 export const catalog = resource('getCatalog');
-export const inboundCodes = resource('listInboundCodes');
 
 export async function addSource(body: EndpointInput<'addSource'>['body'], options?: CallOptions): Promise<void> {
   noteAdded(await call('addSource', { body }, options));

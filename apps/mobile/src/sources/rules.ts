@@ -1,7 +1,6 @@
 import {
   type Catalog,
   type CatalogSource,
-  type InboundCode,
   type Pack,
   PLAN_LIMITS,
   type Plan,
@@ -29,9 +28,5 @@ export function packContents(pack: Pack, catalog: Catalog, mine: Source[], plan:
   const held = mine.filter(({ catalogId }) => offered.some(({ id }) => id === catalogId));
   return { offered, held, added: offered.length > 0 && held.length === offered.length };
 }
-
-/** A list kept on the device can outlive its codes. */
-export const unexpired = (codes: InboundCode[], now: Date) =>
-  codes.filter(({ expiresAt }) => new Date(expiresAt) > now);
 
 export const hostOf = (url: string) => /^[a-z]+:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]+)/i.exec(url)?.[1] ?? url;

@@ -1,38 +1,24 @@
 import type { InboundCode } from '@daybrief/contract';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { Fragment, useEffect } from 'react';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
-import { Button, Card, CopyButton, CopyRow, Divider, Loaded, openPage, Row, Scroll, Text, useNow } from '../components';
-import { onNotice } from '../notifications/notices';
-import { useAccount } from '../session/store';
+import { Button, Card, CopyButton, Divider, Loaded, openPage, Row, Text, useNow } from '../components';
+import { hostOf } from '../sources/rules';
 import { inboundCodes } from './data';
-import { hostOf, unexpired } from './rules';
+import { age } from './parts';
 
-const MINUTE_MS = 60_000;
-
-export function NewslettersTab() {
-  const alias = useAccount()?.emailAlias ?? '';
-  const codes = useFresh(inboundCodes);
-  useEffect(() => onNotice(() => void inboundCodes.refresh({ quiet: true })), []);
+export function CodesCard() {
   return (
-    <Scroll onRefresh={codes.retry}>
-      <Card label="Email Alias">
-        <Text color="inkSoft">
-          Subscribe with this address, or forward newsletters to it. They are told in your next episode.
-        </Text>
-        <CopyRow name="email alias" value={alias} />
-      </Card>
-      <Card label="Verification Codes">
-        <Loaded from={codes}>{(list) => <Codes list={list} />}</Loaded>
-      </Card>
-    </Scroll>
+    <Card label="Verification Codes">
+      <Loaded from={useFresh(inboundCodes)}>{(list) => <Codes list={list} />}</Loaded>
+    </Card>
   );
 }
 
 function Codes({ list }: { list: InboundCode[] }) {
   const now = useNow();
-  const current = unexpired(list, now);
+  // A list kept on the device can outlive its codes.
+  const current = list.filter(({ expiresAt }) => new Date(expiresAt) > now);
   if (current.length === 0) {
     return (
       <Text color="inkSoft">When a newsletter asks you to confirm, its code appears here and stays for 24 hours.</Text>
@@ -47,7 +33,6 @@ function Codes({ list }: { list: InboundCode[] }) {
 }
 
 function Code({ entry: { sender, code, confirmLink, receivedAt }, now }: { entry: InboundCode; now: Date }) {
-  const isNew = now.getTime() - Date.parse(receivedAt) < MINUTE_MS;
   return (
     <View>
       <Row>
@@ -55,7 +40,7 @@ function Code({ entry: { sender, code, confirmLink, receivedAt }, now }: { entry
           {sender}
         </Text>
         <Text variant="meta" color="inkSoft">
-          {isNew ? 'Just now' : formatDistanceStrict(receivedAt, now, { addSuffix: true })}
+          {age(receivedAt, now)}
         </Text>
       </Row>
       {code && (
