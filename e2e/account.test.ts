@@ -115,6 +115,33 @@ describe('plans and the account', NEEDS_BROWSER, () => {
     await page.waitForFunction(() => document.documentElement.style.colorScheme === 'dark');
   });
 
+  it('ends a session that was signed out offline once the connection is back, without keeping its token', async () => {
+    const listener = await app.server.signIn({ show: {} });
+    const page = await app.open(listener, { path: '/account' });
+    await control(page, 'button', 'Sign out').waitFor();
+    await page.context().setOffline(true);
+    await press(page, 'Sign out');
+    await answerDialog(page, 'Sign out');
+    await page.waitForURL(/sign-in/);
+    assert.ok(!(await page.evaluate(() => JSON.stringify(localStorage))).includes(listener.token));
+    await listener.api.getAccount();
+
+    await page.context().setOffline(false);
+    await eventually(() => assert.rejects(listener.api.getAccount(), { status: 401 }));
+  });
+
+  it("opens the server's privacy page from Settings, says when it is offline, and has an About page", async () => {
+    const page = await app.open(await app.server.signIn({ show: {} }), { path: '/settings' });
+    const [privacy] = await Promise.all([page.context().waitForEvent('page'), press(page, /^Privacy/)]);
+    await seeHeading(privacy, 'What is kept');
+    await privacy.close();
+    await page.context().setOffline(true);
+    await press(page, /^About, Version \d/);
+    await seeText(page, app.server.url);
+    await press(page, 'Terms of use');
+    await seeToast(page, "You're offline");
+  });
+
   it('deletes the account only after the listener confirms', async () => {
     const listener = await app.server.signIn({ show: {} });
     const page = await app.open(listener, { path: '/account' });

@@ -60,6 +60,12 @@ describe("signing in with the owner's link", NEEDS_BROWSER, () => {
     await seeText(second, 'has been used or has expired');
   });
 
+  it('warns the owner, before signing out, that coming back needs a new link', async () => {
+    const page = await app.open(null, { path: (await newLink()).replace(`${app.server.url}/app`, '') });
+    await press(page, 'Sign out');
+    await seeText(page, 'you will need a new link');
+  });
+
   it('says how to get a link, and takes a pasted one', async () => {
     const page = await app.open(null);
     await seeText(page, 'daybrief link');

@@ -14,7 +14,7 @@ const project = (platform) => {
     },
     // Libraries that are published as ES modules only.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(temporal-|@gorhom|@shopify|'),
+      pattern.replace('(?!(', '(?!(@noble|@gorhom|@shopify|'),
     ),
   };
 };

@@ -45,7 +45,7 @@ test('Android links the media service', () => {
 
 describe('the generated native projects', () => {
   const copy = join(scratch, 'app');
-  for (const name of ['app.json', 'package.json', 'assets']) {
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
     cpSync(join(app, name), join(copy, name), { recursive: true });
   }
   symlinkSync(modules, join(copy, 'node_modules'));
@@ -58,6 +58,29 @@ describe('the generated native projects', () => {
     assert.match(modes, />processing</);
     assert.match(info, /NSMicrophoneUsageDescription/);
     assert.match(info, /NSSpeechRecognitionUsageDescription/);
+  });
+
+  test('iOS has a scene, starts React Native without one for a wake, and keeps Documents out of backups', () => {
+    assert.match(text(copy, 'ios/Daybrief/Info.plist'), /UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
+    const delegate = text(copy, 'ios/Daybrief/AppDelegate.swift');
+    assert.match(delegate, /ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(delegate, /startReactNative/, 'the scene would start it a second time');
+    const launch = delegate.slice(delegate.indexOf('let factory'), delegate.indexOf('return super.application'));
+    assert.match(launch, /connectedScenes\.isEmpty \{\s+factory\.rootViewFactory\.initializeReactHost/);
+    assert.match(launch, /\.documentDirectory.*isExcludedFromBackup = true.*setResourceValues/s);
+    const factory = text(modules, 'react-native/Libraries/AppDelegate/RCTRootViewFactory.h');
+    assert.match(factory, /initializeReactHostWithLaunchOptions:[^;]+bundleConfiguration:[^;]+devMenuConfiguration:/);
+  });
+
+  test('a release build reaches a server at home over plain HTTP', () => {
+    assert.match(text(copy, 'android/app/src/main/AndroidManifest.xml'), /usesCleartextTraffic="true"/);
+    assert.match(text(copy, 'ios/Daybrief/Info.plist'), /NSAllowsLocalNetworking<\/key>\s*<true/);
+  });
+
+  test('Android may ask for exact alarms, and backs nothing up', () => {
+    const manifest = text(copy, 'android/app/src/main/AndroidManifest.xml');
+    assert.match(manifest, /SCHEDULE_EXACT_ALARM/);
+    assert.match(manifest, /allowBackup="false"/);
   });
 
   test('iOS is entitled to sign in with Apple', () => {
@@ -86,5 +109,6 @@ test('both Hermes bundles export, with the playback service in them', () => {
   for (const platform of ['ios', 'android']) {
     const bundle = read(out, `_expo/static/js/${platform}/*.${hasCompiler ? 'hbc' : 'js'}`);
     assert.ok(bundle.includes('registerPlaybackService'), platform);
+    assert.ok(!bundle.includes('ZonedDateTime'), `Temporal is in the ${platform} bundle, and can throw on Hermes`);
   }
 });

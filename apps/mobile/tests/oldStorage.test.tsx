@@ -18,6 +18,11 @@ jest.mock('../src/storage/slot', () => {
 const { declared } = require('../src/storage/slot');
 const [EPISODE_ID = ''] = Object.keys(STORED['account\\downloads'].value);
 
+/** What an upgrade has given another shape. */
+const RESHAPED: Record<string, unknown> = {
+  'account\\deliveries': STORED['account\\deliveries'].value.map((dueMs) => ({ dueMs, firesMs: dueMs })),
+};
+
 /** The file holds every key that release 0.1.0 could write, as it wrote them. Never edit it: add an upgrade. */
 describe("the first release's storage", () => {
   beforeAll(() => {
@@ -36,7 +41,7 @@ describe("the first release's storage", () => {
   it.each(Object.entries(STORED).filter(([name]) => !name.includes('position:')))(
     'gives back %s',
     (name, { value }) => {
-      expect({ value: declared.get(name)?.get() }).toMatchObject({ value });
+      expect({ value: declared.get(name)?.get() }).toMatchObject({ value: RESHAPED[name] ?? value });
     },
   );
 

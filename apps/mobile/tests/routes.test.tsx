@@ -5,12 +5,11 @@ import { signInAsync } from 'expo-apple-authentication';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { call } from '../src/api/call';
-import { useConnectivity } from '../src/api/connectivity';
 import { serverUrl } from '../src/api/server';
 import { useSession } from '../src/session/store';
 import { receiveLink } from '../src/signIn/arrivingLink';
 import { useSignIn } from '../src/signIn/signIn';
-import { openApp, press, SERVER_URL, see, stage } from './support/app';
+import { openApp, press, SERVER_URL, see, setNetwork, stage } from './support/app';
 
 const listener = () => stage('signIn', { show: {} });
 
@@ -119,12 +118,12 @@ describe('a signed-in listener', () => {
     const url = await stage('articleUrl');
     openApp(await listener());
     await see('Generate first episode now');
-    act(() => useConnectivity.setState({ connected: false, online: false }));
+    act(() => setNetwork(false));
     act(() => require('expo-share-intent').handOver({ text: `Look: ${url}`, meta: { title: 'Gull Rock' } }));
     await press('Add to next episode');
     await see('Waiting to be sent');
 
-    act(() => useConnectivity.setState({ connected: true, online: true }));
+    act(() => setNetwork(true));
     await waitFor(() => expect(screen.queryByText('Waiting to be sent')).not.toBeOnTheScreen());
     expect(await call('listSharedItems', {})).toMatchObject([{ url, title: 'Gull Rock' }]);
   });

@@ -6,11 +6,13 @@ import {
   type EndpointReply,
   planLimitCodeSchema,
 } from '@daybrief/contract';
+import { Platform } from 'react-native';
 import { toast } from '../components/toast';
 import { openUpgrade } from '../navigation/moves';
 import { endSession, useSession } from '../session/store';
-import { useConnectivity } from './connectivity';
+import { refreshConnectivity, useConnectivity } from './connectivity';
 import { ApiError, OFFLINE_MESSAGE } from './error';
+import { isSafeOnPhone } from './plainHttp';
 import { CANCELLED, type Input, request } from './request';
 import { serverUrl } from './server';
 
@@ -18,6 +20,10 @@ export const SLOW_CALL_MS = 10_000;
 
 /** For a call during which the server fetches a page. It allows itself ten seconds, and then says what went wrong. */
 export const FETCHING_CALL_MS = SLOW_CALL_MS + 3000;
+
+const OFFLINE = { code: 'offline', message: OFFLINE_MESSAGE };
+const EXPOSED = { code: 'needs_https', message: 'A server outside your own network needs an https address.' };
+const SLOW_EDIT = 'The server is taking too long. This may still go through.';
 
 export interface CallOptions {
   /** For background work: no toast and no Upgrade screen. A 401 still ends the session. */
@@ -42,14 +48,16 @@ export async function call<Name extends EndpointName>(
     const server = serverUrl();
     if (isStale()) throw new ApiError(CANCELLED);
     if (server === null) throw new ApiError({ code: 'no_server', message: 'Open your sign-in link first.' });
-    if (!useConnectivity.getState().connected) throw new ApiError({ code: 'offline', message: OFFLINE_MESSAGE });
+    if (Platform.OS !== 'web' && !isSafeOnPhone(server)) throw new ApiError(EXPOSED);
     const { timeoutMs = SLOW_CALL_MS, signal } = options;
     const reply = await request(name, input as Input, {
       server,
       token: endpoint.open ? null : token,
       timeoutMs,
       signal,
-    });
+    }).catch(blameNetwork);
+    // The system's word on the network may be out of date, which is why the request was tried regardless.
+    if (!useConnectivity.getState().online) void refreshConnectivity();
     if (isStale()) throw new ApiError(CANCELLED);
     return reply;
   } catch (error) {
@@ -57,6 +65,11 @@ export async function call<Name extends EndpointName>(
     if (error instanceof ApiError) respondTo(error, endpoint, options);
     throw error;
   }
+}
+
+function blameNetwork(error: unknown): never {
+  const isUnanswered = error instanceof ApiError && error.code === 'unreachable' && error.status === null;
+  throw isUnanswered && !useConnectivity.getState().connected ? new ApiError(OFFLINE) : error;
 }
 
 function respondTo(error: ApiError, endpoint: Endpoint, { quiet, inline }: CallOptions): void {
@@ -70,6 +83,7 @@ function respondTo(error: ApiError, endpoint: Endpoint, { quiet, inline }: CallO
   const isEdit = endpoint.method !== 'GET';
   if (limit) openUpgrade(limit);
   else if (isEdit && ['offline', 'unreachable'].includes(error.code)) toast(OFFLINE_MESSAGE, 'error');
+  else if (isEdit && error.code === 'slow') toast(SLOW_EDIT, 'error');
   // A read with no network needs no toast: the banner already says so.
   else if (error.code !== 'offline' && !(inline && error.isRefusal)) toast(error.message, 'error');
 }

@@ -21,6 +21,11 @@ export function onReconnect(handler: () => void): () => void {
   });
 }
 
+/** iOS reports no change of network to an app in the background, so it has to be asked. */
+export async function refreshConnectivity(): Promise<void> {
+  await NetInfo.refresh().catch(console.warn);
+}
+
 function watch(): void {
   const server = serverUrl();
   // By default the library probes a third party. Configuring it also drops its listeners.

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
 import { serverInfo } from '../api/serverInfo';
 import { Banner, Button, EmptyState, Icon, IconTile, Row, Screen, Scroll, Text } from '../components';
-import { goBack } from '../navigation/moves';
+import { useLeave } from '../navigation/useLeave';
 import { useFreshAccount } from '../session/account';
 import { usePlan } from '../session/store';
 import { SPACE } from '../theme';
@@ -39,6 +39,7 @@ export function UpgradeScreen({ leading }: { leading?: 'close' }) {
   const server = useFresh(serverInfo).data;
   const [plans, setPlans] = useState<Product[]>([]);
   const [picked, setPicked] = useState<Product>();
+  const leave = useLeave();
   const chosen = picked ?? plans[0];
   useEffect(() => void billing.getPlans().then(setPlans), []);
 
@@ -55,7 +56,7 @@ export function UpgradeScreen({ leading }: { leading?: 'close' }) {
   }
 
   const unavailable = server?.purchases === false;
-  const leaveIf = (upgraded: boolean) => upgraded && goBack();
+  const leaveIf = (upgraded: boolean) => upgraded && leave();
   return (
     <Screen
       title="Upgrade"

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { call } from '../api/call';
 import { slot } from '../storage/slot';
 
-export type PurchaseResult = 'purchased' | 'cancelled' | 'failed';
+export type PurchaseResult = Entitlement | 'cancelled' | 'failed';
 
 /** All that the app asks of a store. */
 export interface Billing {
@@ -12,6 +12,8 @@ export interface Billing {
   /** The entitlements that are still active. */
   restore(): Promise<Entitlement[]>;
   getEntitlements(): Promise<Entitlement[]>;
+  /** Stops the renewals. The plan runs to the end of its period. */
+  cancel(): Promise<Entitlement[]>;
 }
 
 const outcomeSchema = z.enum(['succeed', 'cancel', 'fail']);
@@ -28,9 +30,9 @@ export const billing: Billing = {
     const outcome =
       purchaseOutcome.get() ?? outcomeSchema.catch('succeed').parse(process.env.EXPO_PUBLIC_BILLING_OUTCOME);
     if (outcome !== 'succeed') return outcome === 'cancel' ? 'cancelled' : 'failed';
-    await call('recordPurchase', { body: { productId } });
-    return 'purchased';
+    return call('recordPurchase', { body: { productId } });
   },
   restore: async () => (await getEntitlements()).filter(({ active }) => active),
   getEntitlements,
+  cancel: () => call('cancelRenewal', {}),
 };

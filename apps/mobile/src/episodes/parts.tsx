@@ -37,6 +37,7 @@ function useProgress({ id, durationSec }: ListedEpisode) {
 
 export function EpisodeProgress({ episode }: Props) {
   const { isStarted, fraction } = useProgress(episode);
+  if (episode.progress) return <ProgressBar label="Made so far" fraction={episode.progress.share} />;
   return isStarted ? <ProgressBar label="Played so far" fraction={fraction} /> : null;
 }
 
@@ -44,6 +45,13 @@ export function EpisodeProgress({ episode }: Props) {
 export function LengthAndMarks({ episode }: Props) {
   const { isPlayed, isStarted, leftSec } = useProgress(episode);
   const download = useDownloadState(episode.id);
+  if (episode.progress) {
+    return (
+      <Text variant="meta" color="inkSoft">
+        About {minutes(episode.progress.secondsLeft)} left
+      </Text>
+    );
+  }
   if (episode.status !== 'ready') return null;
   return (
     <Row gap="xs">

@@ -8,3 +8,5 @@ export const isMicrophoneDenied: typeof Twin.isMicrophoneDenied = async () => {
 
 /** The browser asks by itself as recognition starts, and reports a refusal as an error. */
 export const askForMicrophone: typeof Twin.askForMicrophone = async () => true;
+
+export const releaseMicrophone: typeof Twin.releaseMicrophone = () => {};

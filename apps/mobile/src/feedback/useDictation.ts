@@ -1,8 +1,9 @@
 import { ExpoSpeechRecognitionModule as Recognizer, useSpeechRecognitionEvent } from 'expo-speech-recognition';
 import { useEffect, useRef, useState } from 'react';
+import { playback, useNowPlaying } from '../audio/playback';
 import { toast } from '../components';
 import { onForeground } from '../navigation/foreground';
-import { askForMicrophone, isMicrophoneDenied } from './microphone';
+import { askForMicrophone, isMicrophoneDenied, releaseMicrophone } from './microphone';
 
 const DENIALS = ['not-allowed', 'service-not-allowed'];
 
@@ -42,6 +43,13 @@ export function useDictation() {
 
   async function start(onHeard: (utterance: string) => void) {
     if (!(await askForMicrophone())) return deny();
+    // Or the show itself would be transcribed.
+    if (useNowPlaying.getState().status !== 'paused') await playback()?.pause();
+    // Not a hook, so that it also hears the end when the screen has gone.
+    const ending = Recognizer.addListener('end', () => {
+      ending.remove();
+      releaseMicrophone();
+    });
     hearer.current = onHeard;
     setListening(true);
     Recognizer.start({ lang: 'en-US', interimResults: true, addsPunctuation: true });

@@ -1,10 +1,14 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { z } from 'zod';
 import { useFresh } from '../api/resource';
 import { Banner } from '../components';
 import { openUpgrade } from '../navigation/moves';
-import { dismissNotice, useNotices } from '../notifications/notices';
+import { askForExactAlarms, EXACT_ALARMS_REASON, useExactAlarmsHint } from '../notifications/exactAlarms';
+import { headingOf } from '../notifications/messages.ts';
+import { dismissNotices, syncDismissals, useNotices } from '../notifications/notices';
 import { openNotificationSettings, useNotificationPermission } from '../notifications/permission';
+import { usePlan } from '../session/store';
 import { sources } from '../sources/data';
 import { storedState } from '../storage/storedState';
 
@@ -13,10 +17,12 @@ const useNotificationsHint = storedState('account', 'notificationsHint', z.objec
 });
 
 export function HomeBanners() {
+  useFocusEffect(useCallback(() => void syncDismissals(), []));
   return (
     <>
       <CodeBanner />
       <NotificationsBanner />
+      <ExactAlarmsBanner />
       <NoticeBanner />
       <NoSourcesBanner />
     </>
@@ -26,10 +32,9 @@ export function HomeBanners() {
 /** One banner stands for every code that is waiting. */
 function CodeBanner() {
   const codes = useNotices((state) => state.notices).filter(({ kind }) => kind === 'code_received');
-  if (codes.length === 0) return null;
-  function dismiss() {
-    for (const { id } of codes) dismissNotice(id);
-  }
+  const newest = codes.at(-1);
+  if (!newest) return null;
+  const dismiss = () => dismissNotices(codes.map(({ id }) => id));
   function view() {
     dismiss();
     router.navigate('/sources?tab=newsletters');
@@ -37,7 +42,7 @@ function CodeBanner() {
   return (
     <Banner
       icon="mark-email-unread"
-      message="Verification code received"
+      message={headingOf(newest)}
       action={{ label: 'View', onPress: view }}
       onClose={dismiss}
     />
@@ -58,15 +63,30 @@ function NotificationsBanner() {
   );
 }
 
+function ExactAlarmsBanner() {
+  const granted = useNotificationPermission((state) => state.status === 'granted');
+  const answered = useExactAlarmsHint((state) => state.answered);
+  if (!askForExactAlarms || !granted || answered) return null;
+  return (
+    <Banner
+      icon="alarm"
+      message={EXACT_ALARMS_REASON}
+      action={{ label: 'Allow', onPress: askForExactAlarms }}
+      onClose={() => useExactAlarmsHint.setState({ answered: true })}
+    />
+  );
+}
+
 /** One at a time, so that a pile of them cannot push Home off the screen. */
 function NoticeBanner() {
+  const isFree = usePlan() === 'free';
   const notice = useNotices((state) =>
-    state.notices.find(({ kind }) => kind === 'plan_lapsed' || kind === 'item_dropped'),
+    state.notices.find(({ kind }) => (kind === 'plan_lapsed' && isFree) || kind === 'item_dropped'),
   );
   if (!notice) return null;
   const action = notice.kind === 'plan_lapsed' ? { label: 'Renew', onPress: () => openUpgrade() } : undefined;
   return (
-    <Banner icon="info-outline" message={notice.message} action={action} onClose={() => dismissNotice(notice.id)} />
+    <Banner icon="info-outline" message={notice.message} action={action} onClose={() => dismissNotices([notice.id])} />
   );
 }
 

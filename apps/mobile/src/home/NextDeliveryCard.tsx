@@ -5,19 +5,17 @@ import { Button, Card, Icon, Row, Text, Touchable, useNow } from '../components'
 import { generateEpisode } from '../episodes/actions';
 import { useEpisodes } from '../episodes/store';
 import { useAccount } from '../session/store';
-import { nextDeliveryOf, showSettings } from '../show/data';
-import { describeDay, describeShow, describeTime } from '../show/wording';
+import { outlook, showSettings } from '../show/data';
+import { describeDay, describeShow, nextOf, placeOf } from '../show/wording';
 
 export function NextDeliveryCard() {
   const now = useNow();
   const account = useAccount();
   const show = useFresh(showSettings).data;
   const noneUnderWay = useEpisodes((state) => state.episodes.every(({ status }) => status === 'failed'));
-
-  // The server's word stands until its time has passed; after that, and offline, the schedule gives the next.
-  const promised = account?.nextDeliveryAt ? new Date(account.nextDeliveryAt) : null;
-  const next = promised && promised > now ? promised : show && nextDeliveryOf(show, now);
-  const [time, day] = next ? [describeTime(next), describeDay(next, now)] : ['--:--', 'Not known yet'];
+  const coming = useFresh(outlook).data;
+  const next = coming && nextOf(coming, now);
+  const [time, day] = next ? [next.localTime, describeDay(next, coming, now)] : ['--:--', 'Not known yet'];
   return (
     <Card label="Next delivery">
       <Touchable
@@ -32,6 +30,11 @@ export function NextDeliveryCard() {
             {show && (
               <Text variant="supporting" color="inkSoft">
                 {describeShow(show)}
+              </Text>
+            )}
+            {coming && (
+              <Text variant="supporting" color="inkSoft">
+                {placeOf(coming.timezone)} time
               </Text>
             )}
           </View>

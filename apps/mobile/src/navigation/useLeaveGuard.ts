@@ -1,12 +1,13 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { confirm } from '../components';
-import { goBack } from './moves';
+import { confirm, useQuestion } from '../components';
+import { useLeave } from './useLeave';
 
 /** Asks before unsaved changes are lost. Returns the way to leave without being asked, for after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
+  const leave = useLeave();
   const saved = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
     const question = {
@@ -18,7 +19,9 @@ export function useLeaveGuard(unsaved: boolean): () => void {
     if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
   });
   return () => {
+    // The save may have ended while the question was up, and then there is nothing left to discard.
+    useQuestion.getState().open?.answer(false);
     saved.current = true;
-    goBack();
+    leave();
   };
 }

@@ -1,16 +1,10 @@
-import type { Episode, Notice } from '@daybrief/contract';
+import type { Notice } from '@daybrief/contract';
+import { type EpisodeFacts, episodeDueAt, type Planned } from './plan.ts';
 import type { Destination, Message, Reminder } from './types.ts';
 
-/** An episode ready within this long of its time was there for a listener who answered the reminder. */
-const ON_TIME_MS = 60_000;
 const STALE_AFTER_MS = 24 * 3600 * 1000;
 
-type EpisodeFacts = Pick<Episode, 'id' | 'title' | 'status' | 'scheduledFor'>;
-
 const deliveryId = (atMs: number) => `delivery-${atMs}`;
-
-export const episodeDueAt = <Found extends EpisodeFacts>(episodes: Found[], atMs: number) =>
-  episodes.find((episode) => Date.parse(episode.scheduledFor) === atMs);
 
 function readyMessage(episode: EpisodeFacts): Message {
   return {
@@ -21,16 +15,12 @@ function readyMessage(episode: EpisodeFacts): Message {
   };
 }
 
-/** One reminder for each delivery. It says "ready" only if this device has seen the episode ready. */
-export function remindersFor(deliveriesMs: number[], episodes: EpisodeFacts[]): Reminder[] {
-  return deliveriesMs.flatMap((atMs): Reminder[] => {
-    const episode = episodeDueAt(episodes, atMs);
-    if (episode?.status === 'ready') return [{ ...readyMessage(episode), atMs }];
-    // Its failure notice has spoken for it.
-    if (episode?.status === 'failed') return [];
-    const words = { title: 'Time for your Daybrief', body: 'Open the app to check for today’s episode.' };
-    return [{ id: deliveryId(atMs), ...words, destination: { to: 'delivery', atMs }, atMs }];
-  });
+/** A reminder says "ready" only if this device has seen the episode ready. */
+export function reminderFor({ dueMs, firesMs }: Planned, episodes: EpisodeFacts[]): Reminder {
+  const episode = episodeDueAt(episodes, dueMs);
+  if (episode?.status === 'ready') return { ...readyMessage(episode), atMs: firesMs };
+  const words = { title: 'Time for your Daybrief', body: 'Open the app to check for today’s episode.' };
+  return { id: deliveryId(dueMs), ...words, destination: { to: 'delivery', atMs: dueMs }, atMs: firesMs };
 }
 
 const HEADINGS: Record<Exclude<Notice['kind'], 'episode_ready'>, [title: string, destination: Destination]> = {
@@ -40,24 +30,26 @@ const HEADINGS: Record<Exclude<Notice['kind'], 'episode_ready'>, [title: string,
   item_dropped: ['An item was left out', { to: 'home' }],
 };
 
+/** Some confirmations hold a link and no code, which only the server's wording tells. */
+export const headingOf = ({ message }: Notice) =>
+  message.startsWith('Your confirmation link') ? 'Confirmation link received' : HEADINGS.code_received[0];
+
 interface Circumstances {
   episode: EpisodeFacts | undefined;
-  /** The deliveries, past and coming, for which a reminder was set. */
-  remindedMs: number[];
+  planned: Planned[];
   nowMs: number;
 }
 
 /** What to show for a notice now, or null if it is stale or a reminder speaks for it. */
-export function messageFor(notice: Notice, { episode, remindedMs, nowMs }: Circumstances): Message | null {
-  const createdAtMs = Date.parse(notice.createdAt);
-  if (nowMs - createdAtMs > STALE_AFTER_MS) return null;
+export function messageFor(notice: Notice, { episode, planned, nowMs }: Circumstances): Message | null {
+  if (notice.dismissed || nowMs - Date.parse(notice.createdAt) > STALE_AFTER_MS) return null;
   if (notice.kind === 'episode_failed' && episode && episode.status !== 'failed') return null;
   if (notice.kind !== 'episode_ready') {
-    const [title, destination] = HEADINGS[notice.kind];
+    const [heading, destination] = HEADINGS[notice.kind];
+    const title = notice.kind === 'code_received' ? headingOf(notice) : heading;
     return { id: `notice-${notice.id}`, title, body: notice.message, destination };
   }
   if (!episode) return null;
-  const dueAtMs = Date.parse(episode.scheduledFor);
-  const isSpokenFor = remindedMs.includes(dueAtMs) && createdAtMs <= dueAtMs + ON_TIME_MS;
+  const isSpokenFor = planned.some(({ dueMs }) => dueMs === Date.parse(episode.scheduledFor));
   return isSpokenFor ? null : readyMessage(episode);
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { openPlayer, playIfPossible } from '../audio/controls';
 import { refreshEpisodes } from '../episodes/actions';
 import { findEpisode, useEpisodes } from '../episodes/store';
-import { episodeDueAt } from './messages.ts';
+import { episodeDueAt } from './plan.ts';
 import { type Destination, leadsToEpisode } from './types.ts';
 
 const ROUTES = { home: '/', library: '/library', codes: '/sources?tab=newsletters' } as const;

@@ -8,7 +8,7 @@ import { refreshAccount } from '../session/account';
 import { useSession } from '../session/store';
 import { messageFor } from './messages.ts';
 import { noticeHandlers, takeNotices, useNotices } from './notices';
-import { remindedDeliveries, setReminders } from './reminders';
+import { plannedReminders, setReminders } from './reminders';
 import { tray } from './tray';
 
 const WAIT_SEC = 25;
@@ -23,7 +23,7 @@ async function announce(notices: Notice[]): Promise<void> {
     for (const handler of noticeHandlers) handler(notice);
     const circumstances = {
       episode: findEpisode(notice.episodeId),
-      remindedMs: remindedDeliveries(),
+      planned: plannedReminders(),
       nowMs: Date.now(),
     };
     const message = messageFor(notice, circumstances);

@@ -2,4 +2,4 @@ import type * as Phone from './backgroundWake.ts';
 
 // A browser does not wake a closed page.
 export const defineBackgroundWake: typeof Phone.defineBackgroundWake = () => {};
-export const requestBackgroundWakes: typeof Phone.requestBackgroundWakes = () => {};
+export const requestWakeIn: typeof Phone.requestWakeIn = async () => {};

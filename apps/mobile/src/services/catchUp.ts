@@ -1,44 +1,49 @@
-import { z } from 'zod';
-import { call } from '../api/call';
+import { refreshConnectivity } from '../api/connectivity';
 import { ignoreApiError } from '../api/error';
 import { playback } from '../audio/playback';
 import { tendDownloads } from '../downloads/automatic';
 import { refreshEpisodes } from '../episodes/actions';
+import { syncDismissals } from '../notifications/notices';
 import { checkPermission } from '../notifications/permission';
 import { push } from '../notifications/push';
 import { receiveNotices } from '../notifications/receive';
-import { planDeliveries } from '../notifications/reminders';
+import { plannedReminders, setReminders } from '../notifications/reminders';
 import { refreshAccount } from '../session/account';
+import { sendRevocations } from '../session/revocations';
 import { useSession } from '../session/store';
-import { deviceZone } from '../session/zone';
-import { slot } from '../storage/slot';
+import { flushShareQueue } from '../share/queue';
+import { outlook } from '../show/data';
+import { sendUndo } from '../show/save';
+import { followTravel } from '../show/travel';
+import { requestWakeIn } from './backgroundWake';
+import { minutesUntilWake } from './wakeTime.ts';
 
-const reportedZone = slot('account', 'reportedZone', z.string());
-
-/** Only a device that has moved tells the server, so one left at home cannot undo a travelling phone's zone. */
-async function reportZone(): Promise<void> {
-  const timezone = deviceZone();
-  if (timezone === reportedZone.get()) return;
-  if (timezone !== useSession.getState().account?.timezone) {
-    await call('updateAccount', { body: { timezone } }, { quiet: true });
-  }
-  reportedZone.set(timezone);
+/** Sets the reminders, and asks for a wake that can download the next episode before its reminder. */
+export async function prepareForDeliveries(options?: { afresh: boolean }): Promise<void> {
+  await setReminders(options);
+  await requestWakeIn(minutesUntilWake(plannedReminders(), Date.now()));
 }
 
 async function updateSchedule(): Promise<void> {
-  await reportZone().catch(ignoreApiError);
-  await refreshAccount();
-  await planDeliveries();
+  await sendUndo();
+  await followTravel().catch(ignoreApiError);
+  await Promise.all([refreshAccount(), outlook.refresh({ quiet: true })]);
 }
 
-async function updateLibrary(): Promise<void> {
-  await Promise.all([playback()?.flush(), refreshEpisodes()]);
-  await tendDownloads();
+async function updateListener(): Promise<void> {
+  await Promise.all([checkPermission(), refreshConnectivity()]);
+  const listed = Promise.all([playback()?.flush(), refreshEpisodes()]);
+  await Promise.all([
+    listed.then(() => tendDownloads()),
+    // Not after the download, which the system may cut short.
+    Promise.all([listed, updateSchedule(), receiveNotices()]).then(() => prepareForDeliveries({ afresh: true })),
+    syncDismissals(),
+    flushShareQueue(),
+    push.register().catch(ignoreApiError),
+  ]);
 }
 
 /** Brings this device and the server up to date: at launch, in the foreground, back online and on a background wake. */
 export async function catchUp(): Promise<void> {
-  if (!useSession.getState().account?.onboarded) return;
-  await checkPermission();
-  await Promise.all([updateLibrary(), updateSchedule(), receiveNotices(), push.register().catch(ignoreApiError)]);
+  await Promise.all([sendRevocations(), useSession.getState().account?.onboarded && updateListener()]);
 }

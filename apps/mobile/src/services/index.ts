@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
-import { onReconnect, useConnectivity } from '../api/connectivity';
+import { onReconnect, refreshConnectivity, useConnectivity } from '../api/connectivity';
 import { playback, useNowPlaying } from '../audio/playback';
 import { preparePlayer } from '../audio/trackPlayer';
 import { tendDownloads } from '../downloads/automatic';
@@ -8,20 +8,30 @@ import { useDownloadSettings } from '../downloads/store';
 import { refreshEpisodes } from '../episodes/actions';
 import { isBeingMade } from '../episodes/merge';
 import { useEpisodes } from '../episodes/store';
+import { onForeground } from '../navigation/foreground';
+import { syncDismissals } from '../notifications/notices';
 import { openDestination } from '../notifications/open';
 import { useNotificationPermission } from '../notifications/permission';
 import { listenForNotices } from '../notifications/receive';
-import { planDeliveries, setReminders } from '../notifications/reminders';
+import { setReminders } from '../notifications/reminders';
 import { tray } from '../notifications/tray';
+import { sendRevocations } from '../session/revocations';
 import { useSession } from '../session/store';
-import { requestBackgroundWakes } from './backgroundWake';
-import { catchUp } from './catchUp';
+import { outlook, showSettings } from '../show/data';
+import { sendUndo } from '../show/save';
+import { catchUp, prepareForDeliveries } from './catchUp';
 
 const POLL_MS = 2000;
 /** With no episode in the making, the list is read on one poll in this many. */
 const IDLE_POLLS = 15;
 
 type Stop = () => void;
+
+const together =
+  (stops: Stop[]): Stop =>
+  () => {
+    for (const stop of stops) stop();
+  };
 
 /** Notices, live statuses, and other devices' positions. */
 function stayInTouch(): Stop {
@@ -33,7 +43,8 @@ function stayInTouch(): Stop {
     const isDue = ++polls % IDLE_POLLS === 0 || useEpisodes.getState().episodes.some(isBeingMade);
     if (!isDue || isReading) return;
     isReading = true;
-    await Promise.all([refreshEpisodes(), playback()?.flush()]);
+    await Promise.all([refreshEpisodes(), playback()?.flush(), syncDismissals(), sendUndo()]);
+    await setReminders();
     isReading = false;
   }, POLL_MS);
   return () => {
@@ -70,9 +81,21 @@ function followAppState(): Stop {
   };
 }
 
+/** A purchase, a lapse or a move changes the show, and each of them reaches the account first. */
+const refreshShow = () => Promise.all([showSettings.refresh({ quiet: true }), outlook.refresh({ quiet: true })]);
+
+/** Before there is a listener, the network still has to be watched, and an earlier sign-out sent. */
+function startSignedOut(): Stop {
+  void sendRevocations();
+  const stops = [
+    onReconnect(sendRevocations),
+    onForeground(() => Promise.all([refreshConnectivity(), sendRevocations()])),
+  ];
+  return together(stops);
+}
+
 function start(): Stop {
   playback()?.restore();
-  requestBackgroundWakes();
   const stops = [
     followAppState(),
     onReconnect(catchUp),
@@ -81,17 +104,15 @@ function start(): Stop {
     useDownloadSettings.subscribe(tendDownloads),
     useConnectivity.subscribe((now, before) => before.metered && !now.metered && tendDownloads()),
     useNowPlaying.subscribe((now, before) => now.episodeId !== before.episodeId && tendDownloads()),
-    // Saving the show's settings refreshes the account.
-    useSession.subscribe(({ account }) => account && planDeliveries()),
-    useNotificationPermission.subscribe(setReminders),
+    outlook.cache.subscribe(({ data }) => data && prepareForDeliveries()),
+    useSession.subscribe(({ account }) => account && refreshShow()),
+    useNotificationPermission.subscribe(() => setReminders()),
   ];
-  return () => {
-    for (const stop of stops) stop();
-  };
+  return together(stops);
 }
 
 /** Runs playback, downloads and notices for as long as a listener is signed in and the navigator is mounted. */
 export function useServices(isReady: boolean): void {
   const accountId = useSession((state) => state.account?.id);
-  useEffect(() => (isReady && accountId ? start() : undefined), [isReady, accountId]);
+  useEffect(() => (isReady && accountId ? start() : startSignedOut()), [isReady, accountId]);
 }

@@ -1,3 +1,4 @@
+import type { Account } from '@daybrief/contract';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { type CallOptions, call } from '../api/call';
@@ -15,6 +16,12 @@ export async function refreshAccount(options: CallOptions = { quiet: true }): Pr
   if (!account || request < newestApplied) return;
   newestApplied = request;
   useSession.setState({ account });
+}
+
+/** Applies what the server has just accepted, whether or not a fresh account follows. */
+export function amendAccount(changes: Partial<Account>): void {
+  newestApplied = ++newestRequest;
+  useSession.setState(({ account }) => ({ account: account && { ...account, ...changes } }));
 }
 
 /** Fetches the account whenever the screen comes into view. */

@@ -1,12 +1,8 @@
-import { PLAN_LIMITS, PRODUCTS } from '@daybrief/contract';
-import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
-import { useFresh } from '../api/resource';
-import { entitlements } from '../billing/purchase';
-import { Button, Card, CopyRow, IconTile, MediaRow, Screen, Scroll, Section, Text } from '../components';
-import { openUpgrade } from '../navigation/moves';
+import { CurrentPlanCard } from '../billing/CurrentPlanCard';
+import { Button, Card, CopyRow, Screen, Scroll, Section, Text } from '../components';
 import { useFreshAccount } from '../session/account';
-import { useAccount, usePlan } from '../session/store';
+import { useAccount } from '../session/store';
 import { SPACE } from '../theme';
 import { deleteAccount, regenerateFeed, signOut } from './accountActions';
 
@@ -17,7 +13,7 @@ export function AccountScreen() {
   return (
     <Screen title="Account" leading="back">
       <Scroll>
-        <CurrentPlan />
+        <CurrentPlanCard />
         <Card label="Private Feed">
           <Text color="inkSoft">Add this address to any podcast app. Anyone who has it can hear your show.</Text>
           <CopyRow name="private feed address" value={account.feedUrl} />
@@ -34,34 +30,6 @@ export function AccountScreen() {
         </Section>
       </Scroll>
     </Screen>
-  );
-}
-
-function CurrentPlan() {
-  const paid = usePlan() === 'paid';
-  const current = useFresh(entitlements).data?.find(({ active }) => active);
-  const { maxLengthMin, maxDays } = PLAN_LIMITS.free;
-  return (
-    <Card label="Plan">
-      {paid ? (
-        <MediaRow
-          inset
-          leading={<IconTile name="workspace-premium" size={48} />}
-          title={current ? PRODUCTS[current.productId].name : 'Daybrief Plus'}
-          detail={current && `Renewal date: ${format(current.expiresAt, 'MMMM d, yyyy')}`}
-        />
-      ) : (
-        <>
-          <MediaRow
-            inset
-            leading={<IconTile name="radio" size={48} />}
-            title="Free plan"
-            detail={`Up to ${maxLengthMin} minutes, ${maxDays} days a week`}
-          />
-          <Button label="Upgrade" onPress={() => openUpgrade()} />
-        </>
-      )}
-    </Card>
   );
 }
 

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
 import { Divider, LinkRow, Screen, Scroll, Sheet, SheetRow, Text } from '../components';
 import { useDownloadSettings } from '../downloads/store';
+import { askForExactAlarms } from '../notifications/exactAlarms';
 import { usePlan } from '../session/store';
 import { showSettings } from '../show/data';
 import { describeShow } from '../show/wording';
 import { SPACE, type ThemeChoice, useThemeChoice } from '../theme';
+import { VERSION } from './AboutScreen';
+import { openLegalPage } from './legalPages';
 
 const THEMES: Record<ThemeChoice, string> = { system: 'Same as the system', light: 'Light', dark: 'Dark' };
 
@@ -36,10 +39,15 @@ export function SettingsScreen() {
             summary={downloads}
             onPress={() => router.navigate('/downloads')}
           />
-          <View style={styles.inset}>
-            <Divider />
-          </View>
           <ThemeRow />
+          {askForExactAlarms && (
+            <LinkRow
+              icon="alarm"
+              title="Alarms"
+              summary="Allow them, to be told on the minute"
+              onPress={askForExactAlarms}
+            />
+          )}
         </Group>
         <Group label="You">
           <LinkRow
@@ -48,6 +56,15 @@ export function SettingsScreen() {
             summary={`${plan} · Private feed`}
             onPress={() => router.navigate('/account')}
           />
+        </Group>
+        <Group label="Daybrief">
+          <LinkRow
+            icon="privacy-tip"
+            title="Privacy"
+            summary="What is kept, and who sees it"
+            onPress={() => openLegalPage('privacy')}
+          />
+          <LinkRow icon="info-outline" title="About" summary={VERSION} onPress={() => router.navigate('/about')} />
         </Group>
       </Scroll>
     </Screen>
@@ -60,7 +77,16 @@ function Group({ label, children }: { label: string; children: ReactNode }) {
       <Text role="heading" weight={600} color="accent" style={styles.label}>
         {label}
       </Text>
-      {children}
+      {Children.toArray(children).map((row, place) => (
+        <Fragment key={isValidElement(row) ? row.key : place}>
+          {place > 0 && (
+            <View style={styles.inset}>
+              <Divider />
+            </View>
+          )}
+          {row}
+        </Fragment>
+      ))}
     </View>
   );
 }

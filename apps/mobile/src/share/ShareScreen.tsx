@@ -3,7 +3,7 @@ import { call, FETCHING_CALL_MS } from '../api/call';
 import { useOnline } from '../api/connectivity';
 import { ApiError, ignoreApiError } from '../api/error';
 import { Button, Card, EmptyState, IconTile, MediaRow, Screen, Scroll, Text, toast } from '../components';
-import { goBack } from '../navigation/moves';
+import { useLeave } from '../navigation/useLeave';
 import { useSession } from '../session/store';
 import { type Article, useIncomingShare } from './incoming';
 import { nameOf, shareArticle } from './queue';
@@ -24,6 +24,7 @@ export function ShareScreen() {
 
 function SharedArticle({ article }: { article: Article }) {
   const online = useOnline();
+  const leave = useLeave();
   const [page, setPage] = useState<{ url: string; title: string }>();
   const [refusal, setRefusal] = useState<string>();
   const { url, text = url } = article;
@@ -45,7 +46,7 @@ function SharedArticle({ article }: { article: Article }) {
     if (!useSession.getState().token) return toast('Saved. It will be sent when you sign in again.', 'info');
     if (outcome === 'sent') toast('Added to your next episode');
     else toast('Saved. It will be sent as soon as the server can be reached.', 'info');
-    goBack();
+    leave();
   }
 
   return (

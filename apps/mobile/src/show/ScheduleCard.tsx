@@ -1,20 +1,22 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Chip, Divider, FieldError, IconTile, MediaRow, useNow } from '../components';
-import { usePlan } from '../session/store';
+import { Card, Chip, Divider, FieldError } from '../components';
+import { useAccount, usePlan } from '../session/store';
 import { deviceZone } from '../session/zone';
 import { SPACE } from '../theme';
-import { nextDeliveryOf, type ShowCardProps } from './data';
+import type { ShowCardProps } from './data';
 import { problemsOf, withDayToggled } from './draft';
 import { LimitHint } from './LimitHint';
+import { NextDeliveryPreview } from './NextDeliveryPreview';
 import { TimePicker } from './TimePicker';
-import { describeDay, describeTime, WEEK } from './wording';
+import { WEEK } from './wording';
+import { ZonePicker } from './ZonePicker';
 
 export function ScheduleCard({ show, onChange }: ShowCardProps) {
   const plan = usePlan();
-  const now = useNow();
+  const account = useAccount();
+  const zone = show.timezone ?? account?.timezone ?? deviceZone();
   const [refused, setRefused] = useState(false);
-  const next = nextDeliveryOf(show, now);
 
   function toggle(day: number) {
     const changed = withDayToggled(show, day, plan);
@@ -38,13 +40,9 @@ export function ScheduleCard({ show, onChange }: ShowCardProps) {
       <FieldError message={problemsOf(show).days} />
       {refused && <LimitHint limit="limit_days" />}
       <TimePicker time={show.deliveryTime} onChange={(deliveryTime) => onChange({ ...show, deliveryTime })} />
+      <ZonePicker zone={zone} onChange={(timezone) => onChange({ ...show, timezone })} />
       <Divider />
-      <MediaRow
-        inset
-        leading={<IconTile name="schedule" />}
-        title={next ? `${describeDay(next, now)} at ${describeTime(next)}` : 'No day chosen'}
-        detail={`Next delivery · ${deviceZone().replaceAll('_', ' ')}`}
-      />
+      <NextDeliveryPreview show={show} zone={zone} />
     </Card>
   );
 }

@@ -1,7 +1,5 @@
-import { Picker } from '@react-native-picker/picker';
-import { Platform, View } from 'react-native';
-import { Row, Text } from '../components';
-import { FONT, RADIUS, SPACE, themedStyles, useTheme } from '../theme';
+import { Row } from '../components';
+import { Wheel } from './Wheel';
 
 const twoDigits = (count: number) => Array.from({ length: count }, (_, number) => String(number).padStart(2, '0'));
 const HOURS = twoDigits(24);
@@ -17,53 +15,3 @@ export function TimePicker({ time, onChange }: { time: string; onChange: (time: 
     </Row>
   );
 }
-
-function Wheel({
-  label,
-  options,
-  value,
-  onChange,
-}: {
-  label: string;
-  options: string[];
-  value: string;
-  onChange: (value: string) => void;
-}) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  return (
-    <View style={styles.wheel}>
-      <Text variant="supporting" weight={500} color="inkSoft">
-        {label}
-      </Text>
-      <View style={styles.box}>
-        <Picker
-          accessibilityLabel={label}
-          selectedValue={value}
-          onValueChange={onChange}
-          dropdownIconColor={colors.inkSoft}
-          style={[styles.picker, Platform.OS === 'web' && styles.select]}
-          itemStyle={styles.iosWheel}
-        >
-          {options.map((option) => (
-            <Picker.Item key={option} label={option} value={option} />
-          ))}
-        </Picker>
-      </View>
-    </View>
-  );
-}
-
-const useStyles = themedStyles((colors) => ({
-  wheel: { flex: 1, gap: 6 },
-  box: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.edge,
-    borderRadius: RADIUS.field,
-    backgroundColor: colors.page,
-  },
-  picker: { color: colors.ink, backgroundColor: colors.page },
-  select: { height: 46, marginHorizontal: SPACE.md, borderWidth: 0, fontFamily: FONT[600], fontSize: 17 },
-  iosWheel: { height: 120, color: colors.ink, fontFamily: FONT[500] },
-}));

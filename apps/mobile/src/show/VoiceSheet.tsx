@@ -120,6 +120,6 @@ function PreviewButton({ voice }: { voice: VoiceId }) {
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACE.xl, paddingRight: SPACE.sm },
   choice: { flex: 1, minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACE.xs },
   problem: { paddingHorizontal: SPACE.xl },
 });

@@ -1,6 +1,7 @@
-import type { ShowFormat, ShowSettings } from '@daybrief/contract';
+import type { ComingDelivery, Outlook, ShowFormat, ShowSettings } from '@daybrief/contract';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 export const FORMAT_NAMES: Record<ShowFormat, string> = { solo: 'Solo', duo: 'Two hosts', guest: 'Guest' };
 
@@ -22,9 +23,18 @@ export function describeDays(days: number[]): string {
 export const describeShow = (show: ShowSettings) =>
   `${FORMAT_NAMES[show.format]} · ${show.lengthMin} min · ${describeDays(show.days)}`;
 
-export const describeTime = (at: Date) => format(at, 'HH:mm');
+export const describeZone = (zone: string) => zone.replaceAll('_', ' ');
 
-export function describeDay(at: Date, now: Date): string {
-  const near = ['Today', 'Tomorrow'][differenceInCalendarDays(at, now)];
-  return near ? `${near}, ${format(at, 'EEEE')}` : format(at, 'EEEE, MMMM d');
+export const placeOf = (zone: string) => describeZone(zone.slice(zone.lastIndexOf('/') + 1));
+
+export const nextOf = ({ deliveries }: Outlook, now: Date) => deliveries.find(({ at }) => new Date(at) > now);
+
+export const weekdayOf = ({ localDate }: ComingDelivery) => format(parseISO(localDate), 'EEEE');
+
+/** "Today" is the schedule's today, which may not be this device's. */
+export function describeDay(delivery: ComingDelivery, { utcOffsetMin }: Outlook, now: Date): string {
+  const today = new Date(now.getTime() + utcOffsetMin * 60_000).toISOString().slice(0, 10);
+  const day = parseISO(delivery.localDate);
+  const near = ['Today', 'Tomorrow'][differenceInCalendarDays(day, parseISO(today))];
+  return near ? `${near}, ${weekdayOf(delivery)}` : format(day, 'EEEE, MMMM d');
 }

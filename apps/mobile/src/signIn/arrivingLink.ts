@@ -1,3 +1,4 @@
+import { getLinkingURL } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
 import { create } from 'zustand';
 import { readSignInLink, type SignInLink } from './link';
@@ -21,7 +22,8 @@ export function listenForSignInLinks(): void {
     receiveLink(window.location.href);
     window.addEventListener('hashchange', ({ newURL }) => receiveLink(newURL));
   } else {
-    void Linking.getInitialURL().then(receiveLink);
+    // React Native's own first address is empty when a wake started the app, and a link opened it later.
+    receiveLink(getLinkingURL());
     Linking.addEventListener('url', ({ url }) => receiveLink(url));
   }
 }

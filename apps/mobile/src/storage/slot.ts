@@ -1,5 +1,5 @@
-import { createMMKV } from 'react-native-mmkv';
 import { z } from 'zod';
+import { openArea } from './area';
 
 /** Account data is wiped on sign-out; device data stays. */
 export type Scope = 'device' | 'account';
@@ -13,7 +13,7 @@ export type Upgrades = ((older: any) => unknown)[];
 
 const storedSchema = z.object({ version: z.int().positive(), value: z.unknown() });
 
-export const areas = { device: createMMKV({ id: 'device' }), account: createMMKV({ id: 'account' }) };
+export const areas = { device: openArea('device'), account: openArea('account') };
 
 export interface Slot<Value> {
   /** Undefined when nothing is stored, or nothing that fits the schema. */

@@ -1,7 +1,8 @@
 import type { Session } from '@daybrief/contract';
 import { configure, fireEvent, screen } from '@testing-library/react-native';
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import { renderRouter } from 'expo-router/testing-library';
+import { useConnectivity } from '../../src/api/connectivity';
 import { useChosenServer } from '../../src/api/server';
 import { endSession, startSession } from '../../src/session/store';
 import type { Actions } from './backend.child.ts';
@@ -24,6 +25,18 @@ globalThis.setTimeout = new Proxy(setTimeout, {
 afterAll(() => timeouts.forEach(clearTimeout));
 
 export const SERVER_URL = process.env.TEST_SERVER_URL ?? '';
+
+let hasNetwork = true;
+axios.interceptors.request.use((config) => {
+  if (hasNetwork || config.baseURL !== SERVER_URL) return config;
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+});
+
+/** Takes the phone's network away, or gives it back, and has the system say so. */
+export function setNetwork(connected: boolean): void {
+  hasNetwork = connected;
+  useConnectivity.setState({ connected, online: connected });
+}
 
 /** Does on the test server what the app cannot. */
 export async function stage<Name extends keyof Actions>(name: Name, input: Parameters<Actions[Name]>[0] = {}) {

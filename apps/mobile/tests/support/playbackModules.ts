@@ -20,11 +20,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1 },
-  registerTaskAsync: jest.fn(async () => {}),
-}));
+jest.mock('expo-task-manager', () => require('./wakes').taskManager);
+jest.mock('expo-background-task', () => require('./wakes').backgroundTask);
 
 jest.mock(
   '../../../../node_modules/expo-file-system/src/ExpoFileSystem',

@@ -9,6 +9,7 @@ import { EpisodeMenu } from '../../episodes/EpisodeMenu';
 import type { ListedEpisode } from '../../episodes/merge';
 import { useEpisode } from '../../episodes/store';
 import { goBack } from '../../navigation/moves';
+import { useLeave } from '../../navigation/useLeave';
 import { COLUMN, episodeColors, SPACE, TOUCH_TARGET, useTheme } from '../../theme';
 import { useNowPlaying } from '../playback';
 import { WayBackBanner } from '../WayBackBanner';
@@ -23,6 +24,7 @@ export function PlayerScreen() {
   const loadedId = useNowPlaying((now) => now.episodeId);
   const shownId = useLocalSearchParams<{ id?: string }>().id ?? loadedId;
   const episode = useEpisode(shownId);
+  const leave = useLeave();
   // When the episode on show gives way to the next one, the page goes with it.
   useEffect(
     () =>
@@ -31,10 +33,10 @@ export function PlayerScreen() {
       }),
     [shownId],
   );
-  return episode?.status === 'ready' ? <Player episode={episode} /> : <NoEpisode />;
+  return episode?.status === 'ready' ? <Player episode={episode} onDeleted={leave} /> : <NoEpisode />;
 }
 
-function Player({ episode }: { episode: ListedEpisode }) {
+function Player({ episode, onDeleted }: { episode: ListedEpisode; onDeleted: () => void }) {
   const palette = episodeColors(episode.date, useTheme().scheme);
   const [hasMenu, setMenu] = useState(false);
   const [deckHeight, setDeckHeight] = useState(0);
@@ -60,7 +62,7 @@ function Player({ episode }: { episode: ListedEpisode }) {
         <SeekBar episode={episode} ink={palette.control} />
         <Controls episode={episode} fill={palette.control} ink={palette.controlInk} />
       </View>
-      {hasMenu && <EpisodeMenu episode={episode} onClose={() => setMenu(false)} onDeleted={goBack} />}
+      {hasMenu && <EpisodeMenu episode={episode} onClose={() => setMenu(false)} onDeleted={onDeleted} />}
     </SafeAreaView>
   );
 }
