@@ -45,6 +45,7 @@ function Screens() {
         <Stack.Screen name="show-settings" />
         <Stack.Screen name="account" />
         <Stack.Screen name="about" />
+        <Stack.Screen name="message" />
         <Stack.Screen name="downloads" />
         <Stack.Screen name="modal/player" options={MODAL} />
         <Stack.Screen name="modal/share" options={MODAL} />
