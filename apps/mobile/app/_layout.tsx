@@ -47,6 +47,9 @@ function Screens() {
         <Stack.Screen name="about" />
         <Stack.Screen name="message" />
         <Stack.Screen name="downloads" />
+        <Stack.Screen name="choices" />
+        <Stack.Screen name="saved" />
+        <Stack.Screen name="search" />
         <Stack.Screen name="modal/player" options={MODAL} />
         <Stack.Screen name="modal/share" options={MODAL} />
       </Stack.Protected>

@@ -31,6 +31,15 @@ export function SettingsScreen() {
             summary={show ? describeShow(show) : 'Format, voices and schedule'}
             onPress={() => router.navigate('/show-settings')}
           />
+          <View style={styles.inset}>
+            <Divider />
+          </View>
+          <LinkRow
+            icon="thumbs-up-down"
+            title="Your choices"
+            summary="Mutes, more, less and favourites"
+            onPress={() => router.navigate('/choices')}
+          />
         </Group>
         <Group label="This device">
           <LinkRow
