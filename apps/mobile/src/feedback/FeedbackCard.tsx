@@ -22,6 +22,8 @@ export function FeedbackCard() {
 
   return (
     <Card label="Feedback">
+      {/* Under Send, they would be below the end of the screen. */}
+      <OfferButtons />
       <Field
         multiline
         label="What would make your show better?"
@@ -46,7 +48,6 @@ export function FeedbackCard() {
         )}
         <Button kind="secondary" label="Send" disabled={!text.trim()} onPress={send} />
       </Row>
-      <OfferButtons />
     </Card>
   );
 }

@@ -16,10 +16,9 @@ export function OfferButtons() {
 
   return (
     <>
-      <Divider />
       <Row gap="xs">
         <Text aria-live="polite" weight={600} grow>
-          Change your show too? Tap to confirm.
+          Sent. Tap to change your show too:
         </Text>
         <IconButton icon="close" size={20} label="No thanks" onPress={() => useOffers.setState({ offers: [] })} />
       </Row>
@@ -32,6 +31,7 @@ export function OfferButtons() {
           onPress={() => take(offer)}
         />
       ))}
+      <Divider />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { call } from '../api/call';
 import { ignoreApiError } from '../api/error';
 import { useCached } from '../api/resource';
-import { Divider, Icon, type IconName, isWebAddress, Sheet, SheetRow, Touchable, toast } from '../components';
+import { Divider, Icon, type IconName, isWebAddress, Sheet, SheetRow, Spinner, Touchable, toast } from '../components';
 import { ReadInFullPrompt } from '../inFull/ReadInFull';
 import { savedStories, saveStory, unsaveStory } from '../saved/data';
 import { shareLink } from '../saved/shareLink';
@@ -26,13 +26,13 @@ export function StoryMenuButton({ story, ink }: { story: Story; ink: string }) {
   );
 }
 
-/** The rows that need the server's answer come last, so that none moves under a thumb. */
+/** A sheet grows upwards, so rows that wait for the server come first, and none moves under a thumb. */
 function StoryMenu({ story, onClose }: { story: Story; onClose: () => void }) {
   const { episodeId, note, startSec, title, url } = story;
   const options = useStoryOptions(story);
   const saved = useCached(savedStories)?.find((other) => other.episodeId === episodeId && other.note === note);
   const chosen = useCached(choices)?.find(({ subject }) => subject === title);
-  const [isAsking, setAsking] = useState(false);
+  const [page, setPage] = useState<'menu' | 'mute' | 'read'>('menu');
 
   /** The sheet closes first, because it would cover the toast. */
   function row(icon: IconName, label: string, action: () => unknown, done?: string) {
@@ -63,12 +63,15 @@ function StoryMenu({ story, onClose }: { story: Story; onClose: () => void }) {
 
   return (
     <Sheet visible title={title} onClose={onClose}>
-      {isAsking && options?.piece ? (
-        <ReadInFullPrompt piece={options.piece} onClose={onClose} />
-      ) : (
+      {page === 'menu' && (
         <>
+          {options?.piece && (
+            <SheetRow icon="record-voice-over" label="Read it in full" onPress={() => setPage('read')} />
+          )}
           {likeRow('more')}
           {likeRow('less')}
+          <SheetRow icon={KINDS.mute.icon} label="Mute…" onPress={() => setPage('mute')} />
+          <Divider />
           {saved
             ? row('bookmark', 'Remove from saved', () => unsaveStory(saved), 'Removed from saved')
             : row(
@@ -78,26 +81,29 @@ function StoryMenu({ story, onClose }: { story: Story; onClose: () => void }) {
                 'Saved in your Library',
               )}
           {isWebAddress(url) && row('share', 'Share link', () => shareLink(title, url))}
-          {options?.piece && (
-            <SheetRow icon="record-voice-over" label="Read it in full" onPress={() => setAsking(true)} />
-          )}
-          <Divider />
-          {options?.subjects.map(muteRow)}
-          {row('edit', 'Mute something else…', () => router.navigate('/choices'))}
         </>
       )}
+      {page === 'mute' && (
+        <>
+          {options ? options.subjects.map(muteRow) : <Spinner />}
+          {row('edit', 'Type a word to mute', () => router.navigate('/choices'))}
+        </>
+      )}
+      {page === 'read' && options?.piece && <ReadInFullPrompt piece={options.piece} onClose={onClose} />}
     </Sheet>
   );
 }
 
-/** Undefined until the server answers. The rest of the menu does not wait for it. */
+/** Undefined until the server answers, and empty if it cannot be reached. */
 function useStoryOptions({ episodeId, note }: StoryAddress) {
   const [options, setOptions] = useState<EndpointReply<'getStoryOptions'>>();
   useEffect(() => {
     const quietly = { quiet: true };
     void choices.refresh(quietly);
     void savedStories.refresh(quietly);
-    call('getStoryOptions', { params: { id: episodeId }, query: { note } }, quietly).then(setOptions, ignoreApiError);
+    call('getStoryOptions', { params: { id: episodeId }, query: { note } }, quietly)
+      .catch(ignoreApiError)
+      .then((answer) => setOptions(answer ?? { subjects: [], piece: null }));
   }, [episodeId, note]);
   return options;
 }
