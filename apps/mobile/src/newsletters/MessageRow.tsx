@@ -22,9 +22,9 @@ export function MessageRow({ message, now }: { message: Message; now: Date }) {
           {reason}
         </Text>
       )}
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <StatusBadge status={status} />
-        <Text variant="meta" color="inkSoft" numberOfLines={1} grow>
+        <Text variant="meta" color="inkSoft" numberOfLines={1} grow style={styles.sender}>
           {sender}
         </Text>
         <Text variant="meta" color="inkSoft">
@@ -36,6 +36,7 @@ export function MessageRow({ message, now }: { message: Message; now: Date }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  sender: { minWidth: 80 },
   row: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,

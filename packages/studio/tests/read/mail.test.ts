@@ -109,6 +109,7 @@ describe('what a company’s mail gateway adds is taken off', () => {
       'Dredging [External Email]',
       'This Message Is From an External Sender\nThis message came from outside your organization.',
     ],
+    ['Dredging', 'Caution! Sender is outside of your organisation.'],
     ['External - Dredging', "You don't often get email from desk@quay.example. Learn why this is important"],
     [
       'Dredging',

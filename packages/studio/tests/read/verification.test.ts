@@ -46,6 +46,13 @@ describe('a code is found', () => {
     ['Hello', 'We need to verify that this is you. The number to give us is 640 118.', '640118'],
     ['Nearly there', 'Put K7P2QX into the box to confirm your address.', 'K7P2QX'],
     ['Your subscription', `<p>Confirmation number</p><h2>90417</h2>${FOOTER}`, '90417'],
+    ['Your number', '330872 — type it on the sign-up page to confirm.', '330872'],
+    ['Quay News', 'The six digits needed to confirm the subscription are 330873.', '330873'],
+    [
+      'Hello',
+      'Somebody has asked for Quay News to be sent every Friday morning.\n\nTo confirm, type 330874.',
+      '330874',
+    ],
     ['Tide Report', 'Reply with 7719 to activate.', '7719'],
   ];
   for (const [subject, body, code] of cases) {
@@ -111,6 +118,11 @@ describe('a confirmation link is found, and the year is no code', () => {
     });
   }
 
+  test('an address that says what it does', async () => {
+    const link = 'https://quay.example/confirm/7';
+    assert.equal((await mailOf('Nearly', `We need your OK first: ${link}`)).confirmLink, link);
+  });
+
   test('but never one that is not a web address', async () => {
     assert.equal(
       (await mailOf('Confirm your subscription', '<a href="javascript:go()">Confirm</a>')).confirmLink,
@@ -143,6 +155,8 @@ describe('news stays news', () => {
     ['Thanks for subscribing, and this week’s news', PROSE],
     ['Fares', `Your payment was the subject of a long debate at the harbour board. ${PROSE}`],
     ['Moorings', 'If you live in 04101 or 04102, verify your berth with the clerk.'],
+    ['Security alert: a new flaw', 'Patch now. Routers are at risk.'],
+    ['Judge', 'The Senate will vote to confirm Judge Lee on Friday.\n\nhttps://quay.example/senate-to-confirm-lee'],
     ['Crowds', 'We can confirm that the count was 4500.'],
     ['Regatta', 'Please confirm your seat by the 21st, or call 555-0199. We expect 1200 guests.'],
     ['Your order of battle for the regatta', PROSE],

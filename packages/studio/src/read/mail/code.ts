@@ -47,7 +47,7 @@ const OTHER_NUMBER =
   /\b(?:order|invoice|issue|reference|ticket|account|member|customer)(?: (?:number|no\.?|id))?(?: is|:)?\s#?$/i;
 
 const BARE_PURPOSE =
-  /(?<!\b(?:can|cannot|not|will|would) )\b(?:verify|confirm|activate|validate)\b|\b(?:verification|confirmation|activation)\b/i;
+  /(?<!\b(?:can|cannot|not|will|would) )\b(?:verify|confirm|activate|validate)\b|\b(?:verification|verified|confirmation|activation)\b/i;
 /** Two digits at least, and no year, ordinal or time of day. */
 const UNNAMED_SHAPE = /^(?!(?:19|20)\d\d$|\d+[a-z]{1,2}$|\d{3}-\d{4}$)(?=(?:.*\d){2})/;
 const COUNTS_NOTHING =

@@ -13,6 +13,7 @@ const BANNER = anyOf([
   /^.{0,40}\b(?:this|the following) (?:e-?mail|message|mail|sender)\b.{0,60}\b(?:external|outside|untrusted|not (?:originate|sent|come) from)/,
   /^\W*(?:(?:caution|warning|attention|notice|alert)\W+)?(?:this is an |(?:e-?mail|message) from an )?(?:(?:external|outside) (?:e-?mail|mail|message|sender|source)(?: warning| alert)?|external) ?(?:[:.!,\]*]|[-–—] |$)/,
   /^\W*(?:(?:caution|warning|attention|please|use|exercise|be)\W+){0,3}(?:do not|don['’]t|never|avoid|caution|careful|think before)\b.{0,40}\b(?:click|open)\w*\b.{0,40}\blinks?\b.{0,40}\b(?:attachments?|unless)\b/,
+  /^\W*(?:caution|warning|notice|attention|alert|this came from)\b(?=.{0,60}\b(?:external|outside)\b).{0,120}\b(?:e-?mail|sender|attachments)\b/,
   /^(?:you|some people who received this message) don['’]t often get e-?mail from|^you have not previously corresponded|^report suspicious$|pfptBanner(?:Start|End)$/,
 ]);
 const MAX_BANNER_LENGTH = 400;

@@ -15,6 +15,8 @@ const REQUEST = anyOf([
 
 const CONFIRM_WORD =
   /(?<!\b(?:can|cannot|not|will|would|how to) )\b(?:confirm|verify|activate|validate|opt[ -]in)\b|^yes\b.{0,40}$|\b(?:sign me up|subscribe me|count me in)\b/i;
+/** As a whole step of the path: a headline in an address may hold the word too. */
+const CONFIRM_ADDRESS = /\/(?:confirm|verify|activate|opt-?in)(?:[/?.]|$)/i;
 const ACTION =
   /\b(?:confirm|verify|activate|validate|(?:sign|log)(?: me)?[ -]?in|^subscribe to|subscribe me|sign me up|count me in|opt[ -]in|^yes\b|complete|finish)/i;
 const ACTION_ADDRESS = /confirm|verif|activat|opt-?in|magic|token=|\/vf-/i;
@@ -30,6 +32,10 @@ export function asksForConfirmation(text: string): boolean {
 /** Whether the reader is told, or a button says, to confirm something. "We can confirm that…" is news. */
 export function hasConfirmWord(body: string): boolean {
   return splitSentences(body).some((sentence) => CONFIRM_WORD.test(sentence) && !isReport(sentence));
+}
+
+export function hasConfirmAddress(blocks: Block[]): boolean {
+  return blocks.some(({ links }) => links.some(({ href }) => CONFIRM_ADDRESS.test(href)));
 }
 
 /** The link that confirms or signs in. Senders wrap links in redirects, so their words count above their address. */

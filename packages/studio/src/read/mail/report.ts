@@ -1,8 +1,12 @@
 import { splitSentences } from '../../english/sentences.ts';
+import { anyOf } from '../text/tidy.ts';
 
 const MIN_REPORT_WORDS = 7;
-const TO_THE_READER =
-  /\b(?:you|yours?|please|thanks?)\b|^\W*(?:to |just |simply )?(?:enter|type|use|copy|paste|input|click|tap|open|press|follow|confirm|verify|finish|complete|continue)\b|\bthis (?:e-?mail|message|code|link)\b/i;
+const TO_THE_READER = anyOf([
+  /\b(?:you|yours?|please|thanks?)\b|\bthis (?:e-?mail|message|code|link|address)\b/,
+  /(?:^\W*|[—–] )(?:to |just |simply )?(?:enter|type|use|copy|paste|input|click|tap|open|press|follow|confirm|verify|finish|complete|continue)\b/,
+  /\b(?:confirm|verify|activate) the (?:subscription|address|sign-?up)\b/,
+]);
 
 /** Whether a sentence tells of the world. A code, a request or a receipt speaks to its reader, or in labels. */
 export function isReport(sentence: string): boolean {
@@ -13,4 +17,9 @@ export function isReport(sentence: string): boolean {
 export function readsAsNews(text: string): boolean {
   const sentences = splitSentences(text);
   return sentences.filter(isReport).join('').length > sentences.join('').length * 0.6;
+}
+
+/** A request to confirm may explain itself in one such sentence. More, and most of the message, is news. */
+export function isMoreThanRequest(text: string): boolean {
+  return readsAsNews(text) && splitSentences(text).filter(isReport).length > 1;
 }

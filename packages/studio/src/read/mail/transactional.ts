@@ -14,7 +14,7 @@ const PURCHASE_SUBJECT = anyOf([
 
 const ACCOUNT_SUBJECT = anyOf([
   /subscription (?:is |has been )?(?:confirmed|renew|cancel|expir|ending)|\byour (?:[\w.'’&-]+ ){0,4}(?:subscription|membership|trial|account|card) (?:is|has|was|will|ends|expires|renews)/,
-  /(?:reset|change) your (?:\w+ )?password|^\W*password (?:reset|change)|your password (?:was|has)|^\W*security alert|new (?:sign-?in|log-?in|device) (?:to|on|from|detected)/,
+  /(?:reset|change) your (?:\w+ )?password|^\W*password (?:reset|change)|your password (?:was|has)|^\W*security alert(?: for\b|\W*$)|new (?:sign-?in|log-?in|device) (?:to|on|from|detected)/,
   /you(?:['’]re| are|['’]ve| have)(?: been| now)? (?:(?:un)?subscribed|on the list|signed up)|thanks? (?:you )?for (?:subscribing|signing up|your (?:order|purchase|payment))/,
   /(?:updates?|changes?) to our (?:terms|privacy)|we(?:['’]re|['’]ve| are| have) updat\w+ our|^(?:automatic reply|auto-?reply|out of office|undeliver|delivery status)/,
 ]);

@@ -1,7 +1,7 @@
 import type { Block } from '../text/block.ts';
 import { findCode, findUnnamedCode } from './code.ts';
-import { asksForConfirmation, findConfirmLink, findOnlyLink, hasConfirmWord } from './link.ts';
-import { readsAsNews } from './report.ts';
+import { asksForConfirmation, findConfirmLink, findOnlyLink, hasConfirmAddress, hasConfirmWord } from './link.ts';
+import { isMoreThanRequest } from './report.ts';
 
 export interface Verification {
   code: string | null;
@@ -26,8 +26,8 @@ export function findVerification(subject: string, allBlocks: Block[], body: stri
   const blocks = allBlocks.slice(0, MAX_BLOCKS);
   const lines = blocks.map((block) => block.text.replace(/https?:\/\/\S+/g, '…').slice(0, MAX_LENGTH + 1));
   // Senders word these in endless ways, so in what is plainly not news the word "confirm" is enough.
-  const isNews = readsAsNews(body);
-  const isPlainRequest = !isNews && hasConfirmWord(body);
+  const isNews = isMoreThanRequest(body);
+  const isPlainRequest = !isNews && (hasConfirmWord(body) || hasConfirmAddress(blocks));
   const named = findCode(subject, lines);
   const isRequest = named !== null || isAnnounced || isPlainRequest || asksForConfirmation(lines.join('\n'));
   const link = isRequest ? findConfirmLink(blocks) : null;
