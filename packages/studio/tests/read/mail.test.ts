@@ -174,6 +174,7 @@ describe('a message saved another way reads the same', () => {
     'Windows line ends': Buffer.from(plain.replaceAll('\n', '\r\n')),
     'old Macintosh line ends': Buffer.from(plain.replaceAll('\n', '\r')),
     'a byte-order mark': Buffer.from(`\ufeff${plain}`),
+    'a terminal’s colour codes': Buffer.from(saved('utf-8', '8bit', `\x1b[32m${text}\x1b[0m`)),
     'a blank first line': Buffer.from(`\r\n${plain}`),
     'a mailbox’s first line': Buffer.from(`From desk@quay.example Mon May  4 07:30:00 2026\n${plain}`),
     'a file in UTF-16': Buffer.from(`\ufeff${plain}`, 'utf16le'),
