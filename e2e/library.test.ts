@@ -166,7 +166,23 @@ describe('the Library', NEEDS_BROWSER, () => {
     await seeHeading(page, TITLE);
   });
 
-  test('1,000 episodes page in, few are drawn, and position ticks redraw none of them', async () => {
+  test("the notification's Play button starts the episode at its saved position", async () => {
+    const listener = await app.server.signIn({ show: {} });
+    const tray = recordTray();
+    const prepare = (device: BrowserContext) => Promise.all([tray.prepare(device), noteSoundStarts(device)]);
+    const page = await app.open(listener, { path: '/library', prepare });
+    await page.waitForFunction(() => localStorage.getItem('account\\notices'));
+    const episodeId = await seedSpokenAt(app.server, listener.id, 2);
+    await listener.api.savePlayback({ body: { episodeId, positionSec: 130, completed: false } });
+    const notice = { kind: 'episode_ready', message: 'Ready.', createdAt: new Date() } as const;
+    await addNotice(app.server.context.db, { ...notice, userId: listener.id, episodeId });
+
+    await eventually(async () => assert.equal(tray.texts().length, 1));
+    await tray.tapLatest(page, 'Play');
+    await expectPlayingFrom(page, 130);
+  });
+
+  test('1,000 episodes page in, few are drawn, and position ticks redraw only the row that plays', async () => {
     const listener = await app.server.signIn({ show: {} });
     await seedSpokenAt(app.server, listener.id, 2);
     await seedOlder(app.server, listener.id, 999);
@@ -183,10 +199,11 @@ describe('the Library', NEEDS_BROWSER, () => {
     await press(page, `Play ${TITLE}`);
     await list.getByRole('progressbar', { name: 'Played so far' }).waitFor();
     const changes = await list.evaluate(async (root) => {
+      const playing = root.querySelector('[role="progressbar"]')?.closest('[role="button"], button');
       let count = 0;
       const watch = { subtree: true, childList: true, attributes: true, characterData: true };
       new MutationObserver((records) => {
-        count += records.length;
+        count += records.filter(({ target }) => !playing?.contains(target)).length;
       }).observe(root, watch);
       const audio = window.rntp.getMediaElement();
       const untilSec = audio.currentTime + 3;

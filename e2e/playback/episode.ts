@@ -17,7 +17,11 @@ export function seedSpokenAt(server: TestServer, userId: string, speechAtSec: nu
     durationSec,
     audio: whole,
     script: {
-      chapters: [{ title: 'Bikes go free', url: null, startSec: 60, endSec: 100 }],
+      chapters: [
+        { title: 'Opening', url: null, startSec: 0, endSec: 60 },
+        { title: 'Bikes go free', url: null, startSec: 60, endSec: 90 },
+        { title: 'Closing', url: null, startSec: 90, endSec: durationSec },
+      ],
       showNotes: [{ title: 'Bikes go free', url: 'https://courier.example/bikes', sourceTitle: 'Harbor Courier' }],
       lines: [
         { ...line, voice: 'af_bella', text: 'Good morning.', startSec: 0, endSec: 2 },
