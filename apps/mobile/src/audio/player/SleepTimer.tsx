@@ -24,7 +24,7 @@ export function SleepTimer() {
   return (
     <>
       <Disc label={`Sleep timer, ${left || 'off'}`} onPress={() => setChoosing(true)}>
-        <Icon name={left ? 'bedtime' : 'snooze'} size={left ? 18 : 24} ink={ink} />
+        <Icon name="bedtime" size={left ? 18 : 24} ink={ink} />
         {left && (
           <Text variant="clock" weight={700} allowFontScaling={false}>
             {left}
