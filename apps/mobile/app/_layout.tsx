@@ -46,6 +46,7 @@ function Screens() {
         <Stack.Screen name="account" />
         <Stack.Screen name="about" />
         <Stack.Screen name="message" />
+        <Stack.Screen name="playback" />
         <Stack.Screen name="downloads" />
         <Stack.Screen name="choices" />
         <Stack.Screen name="saved" />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
 import { Divider, LinkRow, Screen, Scroll, Sheet, SheetRow, Text } from '../components';
 import { useDownloadSettings } from '../downloads/store';
+import { useListening } from '../episodes/listening';
 import { askForExactAlarms } from '../notifications/exactAlarms';
 import { usePlan } from '../session/store';
 import { showSettings } from '../show/data';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
     if (!automatic) return 'Only when you ask';
     return wifiOnly ? 'Automatic, on Wi-Fi' : 'Automatic';
   });
+  const playNext = useListening((settings) => settings.playNext);
   const plan = usePlan() === 'paid' ? 'Daybrief Plus' : 'Free plan';
   return (
     <Screen title="Settings">
@@ -42,6 +44,15 @@ export function SettingsScreen() {
           />
         </Group>
         <Group label="This device">
+          <LinkRow
+            icon="play-circle-outline"
+            title="Playback"
+            summary={playNext ? 'Plays the next episode' : 'Stops after each episode'}
+            onPress={() => router.navigate('/playback')}
+          />
+          <View style={styles.inset}>
+            <Divider />
+          </View>
           <LinkRow
             icon="file-download"
             title="Downloads"
