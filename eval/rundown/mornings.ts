@@ -11,8 +11,8 @@ interface Manifest {
 }
 
 export interface LabelledItem extends Item {
-  /** Its page's name in the manifest, and that page's model-made labels. */
-  page: string;
+  /** Its page's file, and that page's model-made labels. */
+  file?: string;
   weight?: string;
   labelledTopic: string;
   /** Every third page is kept from tuning. */
@@ -41,7 +41,7 @@ export function loadMorning(corpus: string, name: string): Morning {
         kind: 'feed',
         sourceTitle: outlet ?? outletName(feed.title, item.url),
         scope: PUBLIC_SCOPE,
-        page,
+        file: pages[page]?.file,
         weight: pages[page]?.weight,
         labelledTopic: topic,
         isHeldOut: names.indexOf(page) % 3 === 2,
@@ -54,7 +54,7 @@ export function loadMorning(corpus: string, name: string): Morning {
     asOf: new Date(asOf),
     items,
     async readPage(item) {
-      const file = pages[(item as LabelledItem).page]?.file;
+      const { file } = item as LabelledItem;
       if (!file) return item;
       if (!texts.has(file))
         texts.set(

@@ -14,16 +14,16 @@ const RECURRING = { times: 3, withinWords: 250 };
 const NEAR = { doubtfulForm: 0.25, singleMention: 0.35 };
 const SURE_OF_TOPIC = 0.5;
 
-const TOPIC_NAMES: Record<string, Topic> = {
-  [stem('business')]: 'business',
-  [stem('celebrity')]: 'culture',
-  [stem('entertainment')]: 'culture',
-  [stem('food')]: 'food',
-  [stem('science')]: 'science',
-  [stem('sport')]: 'sports',
-  [stem('tech')]: 'tech',
-  [stem('technology')]: 'tech',
-};
+const TOPIC_WORDS: [string, Topic][] = [
+  ['business', 'business'],
+  ['celebrity', 'culture'],
+  ['entertainment', 'culture'],
+  ['food', 'food'],
+  ['science', 'science'],
+  ['sport', 'sports'],
+  ['tech', 'tech'],
+  ['technology', 'tech'],
+];
 
 /** A text made ready for asking what it is about. */
 export interface Piece {
@@ -46,18 +46,20 @@ export function pieceOf(item: Pick<Item, 'title' | 'text'> & Partial<Item>, vect
 export async function loadSubject(typed: string, scope: Scope, embedder: Embedder, estimate: Estimator) {
   const phrase = new Phrase(typed);
   const meaning = await embedder.embed(typed, scope);
-  const topicName = stem(typed.trim());
+  const namedTopic = TOPIC_WORDS.find(([word]) => stem(word) === stem(typed.trim()))?.[1];
 
   return ({ vector, sections, top, body }: Piece): boolean => {
     const { topic, topicCertainty } = estimate(vector);
-    if (TOPIC_NAMES[topicName] === topic && topicCertainty >= SURE_OF_TOPIC) return true;
+    if (namedTopic === topic && topicCertainty >= SURE_OF_TOPIC) return true;
     if (sections.some((section) => phrase.isAllOf(section))) return true;
 
     const nearness = similarity(meaning, vector);
     const isNear = nearness >= NEAR.doubtfulForm;
-    const trustsSurname = isNear || phrase.countIn(body) > 0;
+    const trustsSurname = isNear || phrase.countIn(body) > 0 || phrase.isLikelyNamedIn(body);
     const count = (text: Token[]) => (trustsSurname ? phrase.countSurnameIn(text) : phrase.countIn(text));
     if (count(top) > 0 || (isNear && phrase.hasWordsIn(top))) return true;
+    // An article on television may say "sports" again and again.
+    if (namedTopic) return false;
     const needed = nearness >= NEAR.singleMention ? 1 : Math.max(RECURRING.times, body.length / RECURRING.withinWords);
     return count(body) >= needed;
   };

@@ -1,5 +1,6 @@
 import { isTerm, shareKnown, stem, type Token, termsOf, tokensOf, wordSet } from '../english/index.ts';
-import type { Item } from '../types.ts';
+import type { Item, Scope } from '../types.ts';
+import { type Embedder, similarity } from './embedder.ts';
 import { gistOf } from './subject.ts';
 
 /** How a report differs from an earlier text on its matter, as far as the words alone can tell. */
@@ -20,9 +21,21 @@ const REPEAT_SHARE = 0.7;
 /** An earlier text that opens with one of these left a question open, which a report without any may have answered. */
 const HEDGES = new Set([...wordSet('could due expect likely may might plan')].map(stem));
 const OPENING_CHARS = 300;
+const SAME_DEED = 0.55;
 
 const stemsOf = (text: string) => new Set(tokensOf(text).map((token) => token.stem));
 const isFigure = (token: Token) => isTerm(token) && Number.isFinite(Number.parseFloat(token.text));
+
+/** "Tanker refloated" shares all but its verb with "Tanker stuck". So does "Bolt sold" with "Acme buys Bolt", but means the same. */
+export async function hasNewDeed(earlier: string, report: Item, embedder: Embedder, scope: Scope): Promise<boolean> {
+  const verbsIn = (text: string) => tokensOf(text).filter((token) => token.pos === 'VERB' && isTerm(token));
+  const meaningsOf = (verbs: Token[]) => Promise.all(verbs.map(({ lemma }) => embedder.embed(lemma, scope)));
+  const [known, headline] = [stemsOf(earlier), stemsOf(report.title)];
+  const deeds = verbsIn(gistOf(report)).filter((verb) => headline.has(verb.stem) && !known.has(verb.stem));
+  if (deeds.length === 0) return false;
+  const heard = await meaningsOf(verbsIn(earlier.slice(0, OPENING_CHARS)));
+  return (await meaningsOf(deeds)).some((deed) => heard.every((verb) => similarity(deed, verb) < SAME_DEED));
+}
 
 export function changeSince(earlier: string, report: Pick<Item, 'title' | 'text'>): Change {
   const known = stemsOf(earlier);

@@ -20,6 +20,7 @@ const PEOPLE_ENDINGS = ['n', 'an', 'ian', 'i', 'ese'];
 const TITLES = wordSet('chancellor coach governor judge king minister mr mrs ms pm president prince queen senator sir');
 const INFLECTION = /(ies|ied|es|s|ed|ing)$/;
 const ACRONYM_LETTERS = 5;
+const REPEATED = 3;
 
 export const wordsIn = (text: string) => looseTokensOf(text).filter(isWord);
 
@@ -47,16 +48,25 @@ export class Phrase {
 
   /** Also counts a surname that stands without a given name. It may be someone else's. */
   countSurnameIn(text: Token[]): number {
-    const alone = text.filter(
-      (token, at) => token.stem === this.#surname?.stem && isCapitalised(token) && !isGivenName(text[at - 1], token),
-    );
-    return this.countIn(text) + alone.length;
+    return this.countIn(text) + this.#surnamesIn(text).filter(({ isAlone }) => isAlone).length;
+  }
+
+  /** A text that repeats a surname and never gives it to anyone else means its best-known bearer. */
+  isLikelyNamedIn(text: Token[]): boolean {
+    const surnames = this.#surnamesIn(text);
+    return surnames.length >= REPEATED && surnames.every(({ isAlone }) => isAlone);
   }
 
   /** "War with Iran" has the words of "Iran war". */
   hasWordsIn(text: Token[]): boolean {
     const terms = this.#words.filter(isTerm);
     return terms.length > 1 && terms.every((word) => text.some((token) => isFormOf(word, token)));
+  }
+
+  #surnamesIn(text: Token[]): { isAlone: boolean }[] {
+    return text.flatMap((token, at) =>
+      token.stem === this.#surname?.stem && isCapitalised(token) ? { isAlone: !isGivenName(text[at - 1], token) } : [],
+    );
   }
 }
 

@@ -7,22 +7,26 @@ type Tools = Pick<RundownTools, 'shelf' | 'model'>;
 
 const exchanges = (pairs: [string, string][]) => pairs.map(([input, reply]) => ({ input, reply }));
 
+/** Asked for a digit instead, a small model rates whatever sounds dramatic highest. */
 const RATING: Prompt = {
-  instructions: `You are the editor of a morning radio news programme. Rate how much each headline matters, from 0 to 5.
-5: war, many deaths, government or the economy, affecting millions. 4: important national or business news, or a championship decided. 3: ordinary news, science or sport. 2: opinion, celebrity, curiosity, review or niche. 1: advice, recipe, gossip or list. 0: advertisement, shopping deal or company press release.
-Answer with one digit.`,
+  instructions: `You are the editor of a serious national radio news programme. Sort each headline by its consequences, not by how dramatic it sounds. Answer with one word.
+Major: war, diplomacy, unrest, disaster, national government or the economy, or a championship won.
+Ordinary: one company, one crime, one patient, a study, a match.
+Light: celebrity, curiosity, opinion, review, advice or list.
+Advert: a shopping deal or a company's press release.`,
   examples: exchanges([
-    ['Earthquake kills 60 in Peru', '5'],
-    ['The best headphone deals this week', '0'],
-    ['Man charged over knife attack at station', '3'],
-    ['Rovers beat United to win the cup final', '4'],
-    ['Surgeons find live worm in woman’s eye', '2'],
-    ['Norvia Announces Strategic Partnership with Teldex', '0'],
-    ['Central bank raises interest rates', '4'],
-    ['How to sleep better on a plane', '1'],
+    ['Shocking video shows man saved from burning car', 'Ordinary'],
+    ['Envoys meet again as border dispute drags on', 'Major'],
+    ['The best headphone deals this week', 'Advert'],
+    ['Singer shows off new haircut', 'Light'],
+    ['Astronomers find biggest black hole ever', 'Ordinary'],
+    ['Why the drought is emptying Kenya’s farms', 'Major'],
+    ['Norvia Announces Strategic Partnership with Teldex', 'Advert'],
+    ['Retailer’s profit falls by a third', 'Ordinary'],
+    ['Rovers beat United to win the cup final', 'Major'],
   ]),
 };
-const DIGITS = ['0', '1', '2', '3', '4', '5'];
+const GRADES = ['Major', 'Ordinary', 'Light', 'Advert'];
 
 const ALREADY_HEARD: Prompt = {
   instructions:
@@ -35,7 +39,7 @@ const ALREADY_HEARD: Prompt = {
 };
 
 export interface Rating {
-  /** From 1 to 5. */
+  /** On the example headlines' scale. */
   importance: number;
   /** How likely it is to be an advertisement or a press release. */
   promotion: number;
@@ -44,10 +48,10 @@ export interface Rating {
 /** The language model's view of a headline, or null when it has not given one. */
 export async function askRating(item: Item, tools: Tools): Promise<Rating | null> {
   const [headline, opening = ''] = gistOf(item).split('\n');
-  const chances = await ask(RATING, headline || opening, DIGITS, item.scope, tools);
+  const chances = await ask(RATING, headline || opening, GRADES, item.scope, tools);
   if (!chances) return null;
-  const importance = chances.reduce((sum, chance, digit) => sum + chance * Math.max(1, digit), 0);
-  return { importance, promotion: chances[0] as number };
+  const [major, ordinary, light, promotion] = chances as [number, number, number, number];
+  return { importance: 5 * major + 3 * ordinary + 2 * (light + promotion), promotion };
 }
 
 /** How likely it is that a claim says only what the passage did, or null when the language model has not said. */

@@ -18,6 +18,8 @@ const NOVELTY: Record<Overlap, number> = { none: 1, related: 0.75, 'near-repeat'
 const COST_OF_SAME_SOURCE = 0.07;
 /** What a story gains for each place that its topic is short of its share, and loses for each place over. */
 const TOPIC_BALANCE = 1.08;
+/** Or the balance would in the end undo a listener's "less like this". */
+const MOST_PLACES_SHORT = 3;
 
 /** Picks the best story left. Each that is told counts against the next from the same source, topic or matter. */
 export class Ranking {
@@ -47,6 +49,6 @@ export class Ranking {
     const fromSource = Math.min(...group.map(({ item }) => this.#bySource.get(item.sourceTitle) ?? 0));
     const placesShort =
       (this.#shares.get(topic) ?? 0) * this.#topics.length - this.#topics.filter((told) => told === topic).length;
-    return (worth * TOPIC_BALANCE ** placesShort) / (1 + COST_OF_SAME_SOURCE * fromSource);
+    return (worth * TOPIC_BALANCE ** Math.min(placesShort, MOST_PLACES_SHORT)) / (1 + COST_OF_SAME_SOURCE * fromSource);
   }
 }

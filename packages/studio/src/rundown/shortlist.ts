@@ -8,7 +8,7 @@ import { topicOf, worthOf } from './worth.ts';
 /** About twice the stories that a show tells. */
 const shortlistLength = (minutes: number) => 10 + Math.round(2.5 * minutes);
 /** The model takes some news of a product for an advertisement, so the examples have to agree a little. */
-const PROMOTION = { rated: 0.6, estimated: 0.15 };
+const PROMOTION = { rated: 0.9, estimated: 0.15 };
 
 interface Judging {
   shares: TopicShares;

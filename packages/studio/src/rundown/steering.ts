@@ -7,8 +7,8 @@ import { type Candidate, gistOf } from './subject.ts';
 
 /** A liked story's pull on another begins and is full at these likenesses. */
 const ALIKE = { from: 0.2, full: 0.55 };
-/** Its pull on the rest of its topic, so that three taps on sport add up to about one on each match. */
-const SAME_TOPIC_PULL = 0.3;
+/** Its pull on the rest of its topic, so that three taps on sport halve the worth of every match. */
+const SAME_TOPIC_PULL = 0.4;
 /** A full pull multiplies or divides a story's worth by this. However many taps there are, two full pulls is the most. */
 const PULL_WEIGHT = 1.8;
 const MOST_PULLS = 2;

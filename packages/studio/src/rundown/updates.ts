@@ -1,6 +1,6 @@
 import { shareKnown, splitSentences, termsOf } from '../english/index.ts';
 import type { Item, Scope, ToldStory } from '../types.ts';
-import { type Change, changeSince } from './change.ts';
+import { type Change, changeSince, hasNewDeed } from './change.ts';
 import type { Group } from './group.ts';
 import { askAlreadyHeard } from './questions.ts';
 import { gistOf } from './subject.ts';
@@ -44,7 +44,11 @@ export async function reportsWithNews(
         isPublic ? item.scope : listenerScope,
         tools,
       );
-      if (chance === null ? change !== 'none' : chance < SURE_OF_REPEAT[change]) withNews.push(item);
+      const isNews =
+        chance === null
+          ? change !== 'none' || (await hasNewDeed(heard.join('\n'), item, tools.embedder, listenerScope))
+          : chance < SURE_OF_REPEAT[change];
+      if (isNews) withNews.push(item);
     }
     if (withNews.length > 0) return withNews;
   }

@@ -12,7 +12,7 @@ const COVERAGE_STEP = 0.5;
 const AGE_STEP = 0.4;
 const SOFT_STEP = 0.7;
 /** The language model's share of a story's importance, where it has rated it. */
-const RATING_SHARE = 0.6;
+const RATING_SHARE = 0.4;
 /** A listener who follows one topic alone values its stories this much more than others, beyond their importance. */
 const INTEREST = 1.2;
 

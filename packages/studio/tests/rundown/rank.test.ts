@@ -32,13 +32,13 @@ const rules = ['bus fares', 'school meals', 'parking permits', 'street lights', 
     item('Firehose', `New rules for ${subject}`, `The rules for ${subject} change in May.`, { publishedAt: NOW }),
 );
 
-/** A model that gives every headline a 3 but those listed, and has time for so many. */
-function modelRating(digits: Record<string, number>, answers = Infinity) {
+/** A model that gives Ordinary to every headline but those listed, and has time for so many. */
+function modelRating(grades: Record<string, string>, answers = Infinity) {
   const asked: string[] = [];
   async function choose(_prompt: unknown, headline: string, options: string[]) {
     if (asked.length >= answers) return null;
     asked.push(headline);
-    return options.map((option) => Number(option === String(digits[headline] ?? 3)));
+    return options.map((option) => Number(option === (grades[headline] ?? 'Ordinary')));
   }
   return { choose, asked };
 }
@@ -96,8 +96,8 @@ test('the model’s ratings change the order, and the order stands once the mode
   const items = [takeover, otters, final];
   const last = (await leadsOf(items)).at(-1);
   const shelf = new Shelf(scratchDir());
-  const digits = Object.fromEntries(items.map((each) => [each.title, each === last ? 5 : 1]));
-  const prepared = await leadsOf(items, { shelf, model: modelRating(digits) });
+  const grades = Object.fromEntries(items.map((each) => [each.title, each === last ? 'Major' : 'Light']));
+  const prepared = await leadsOf(items, { shelf, model: modelRating(grades) });
   assert.equal(prepared[0], last);
   assert.deepEqual(await leadsOf(items, { shelf }), prepared);
 
@@ -135,6 +135,6 @@ test('a press release that only the model sees through stays out, but the model 
     'The firms will deliver solutions.',
   );
   assert.deepEqual(await leadsOf([release]), [release]);
-  const model = modelRating({ [release.title]: 0, [attack.title]: 0 });
+  const model = modelRating({ [release.title]: 'Advert', [attack.title]: 'Advert' });
   assert.deepEqual(await leadsOf([release, attack], { shelf: new Shelf(scratchDir()), model }), [attack]);
 });

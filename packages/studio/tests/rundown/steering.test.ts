@@ -75,6 +75,8 @@ test('a full name mutes its surname, but not a relative or a namesake', async ()
   assert.ok(
     await isMuted('Donald Trump', item('Wire', 'President Trump signs order', 'The White House confirmed it.')),
   );
+  const hearing = `${filler} Aides blamed Ruiz. A memo names Ruiz. Nobody has asked Ruiz.`;
+  assert.ok(await isMuted('Ana Ruiz', item('Wire', 'Key moments from the harbor hearing', hearing)));
   assert.ok(!(await isMuted('Donald Trump', item('Wire', 'Eric Trump buys a golf course', 'It has 18 holes.'))));
   assert.ok(!(await isMuted('Taylor Swift', item('Wire', 'Swift action saves flooded farm', 'Pumps ran all night.'))));
   assert.ok(!(await isMuted('White House', item('Wire', 'House passes farm bill', 'It goes to the Senate.'))));
@@ -84,7 +86,9 @@ test('a subject is found in scattered words, a section, a topic, or one mention 
   assert.ok(await isMuted('Iran war', item('Wire', 'War with Iran looms', 'Envoys have left.')));
   assert.ok(await isMuted('football', { ...final, url: 'https://sport.example/football/rovers' }));
   assert.ok(await isMuted('sport', final));
-  assert.ok(!(await isMuted('sport', takeover)));
+  assert.ok(
+    !(await isMuted('sport', { ...takeover, text: `${takeover.text} ${filler} It airs sports, sports and sports.` })),
+  );
   const text = `Bitcoin and ether fell sharply on Monday as traders sold digital coins. ${filler} Cryptocurrency funds lost.`;
   assert.ok(await isMuted('cryptocurrency', item('Wire', 'Bitcoin falls', text)));
 });

@@ -55,9 +55,10 @@ test('without the model, each kind of change is told as an update', async () => 
       doubtful,
       item('Post', 'Lund in final', 'Rovers captain Eva Lund will play the cup final.'),
     ],
+    'a new verb': [takeover, item('Post', 'Acme rethinks $2 billion Bolt buy', 'Acme agreed to buy its rival Bolt.')],
     'many new words': [
       takeover,
-      item('Post', 'Acme rethinks Bolt deal', 'Shareholders have objected to Acme buying Bolt.'),
+      item('Post', 'Acme’s Bolt deal in trouble', 'Shareholders and unions are unhappy about Acme buying Bolt.'),
     ],
   } as const;
   for (const [kind, [first, next]] of Object.entries(changes))
