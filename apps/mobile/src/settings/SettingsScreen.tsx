@@ -50,9 +50,6 @@ export function SettingsScreen() {
             summary={playNext ? 'Plays the next episode' : 'Stops after each episode'}
             onPress={() => router.navigate('/playback')}
           />
-          <View style={styles.inset}>
-            <Divider />
-          </View>
           <LinkRow
             icon="file-download"
             title="Downloads"
