@@ -1,4 +1,5 @@
 import { openStudio } from '@daybrief/studio';
+import { findDamagedModels } from '@daybrief/studio/models';
 import { readConfig, studioSettings } from '../config.ts';
 import { createProgress } from './progress.ts';
 
@@ -10,6 +11,7 @@ export async function downloadModels(): Promise<void> {
     onDownload: ({ name, doneBytes, totalBytes }) => progress.show(`Downloading ${name}`, doneBytes, totalBytes),
   });
   try {
+    for (const path of await findDamagedModels(config.modelsDir)) progress.say(`${path} is damaged.`);
     await studio.downloadModels();
   } finally {
     await studio.close();

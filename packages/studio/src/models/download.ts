@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { type FileHandle, open, rm } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
+import { type FileHandle, open, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { ifMissing } from '../system/index.ts';
+import { checksumOf } from './seal.ts';
 import type { ModelFile, ModelOptions } from './types.ts';
 
 const DEFAULT_HUB = 'https://huggingface.co';
@@ -9,51 +8,87 @@ const STALL_MS = 120_000;
 const PARTIAL_CONTENT = 206;
 const RANGE_NOT_SATISFIABLE = 416;
 
-/** Fills `draft` with the file, continuing where an earlier attempt stopped. */
-export async function download(file: ModelFile, draft: string, options: ModelOptions): Promise<void> {
+const MEANINGS: Record<number, string> = {
+  401: 'the model is private, or its name is wrong',
+  403: 'access is refused',
+  404: 'it has no such file',
+  429: 'too many requests',
+};
+
+/** Fills `draft` with the file, continuing where an earlier attempt stopped. Gives its checksum. */
+export async function download(file: ModelFile, draft: string, options: ModelOptions): Promise<string> {
   const hub = (process.env.HF_ENDPOINT || DEFAULT_HUB).replace(/\/+$/, '');
   try {
-    // Without a checksum, nothing would show that the earlier bytes belong to another version of the file.
-    if (!file.sha256) await rm(draft, { force: true });
-    const resumed = await transfer(hub, file, draft, options);
-    if (await isWhole(file, draft)) return;
-    await rm(draft);
-    if (!resumed) throw new Error('what arrived is not the expected file');
+    for (;;) {
+      const outcome = await transfer(hub, file, draft, options);
+      const sha256 = outcome !== 'changed' && (await checksumOf(draft));
+      await rm(versionPath(draft), { force: true });
+      const isRightSize = !file.bytes || (await stat(draft)).size === file.bytes;
+      if (sha256 && isRightSize && sha256 === (file.sha256 ?? sha256)) return sha256;
+      await rm(draft);
+      if (outcome === 'fresh') throw new Error('what arrived is not the expected file');
+    }
   } catch (error) {
     options.signal?.throwIfAborted();
     throw new Error(
-      `Could not download ${file.path} of ${file.repo} from ${new URL(hub).host}: ${reasonOf(error)}. ` +
-        `Try again with a connection, or put the file at ${draft.replace(/\.part$/, '')}`,
+      `Could not download ${file.path} of ${file.repo} from ${URL.parse(hub)?.host ?? hub}: ${reasonOf(error)}. ` +
+        `Try again, or put the file at ${draft.replace(/\.part$/, '')}`,
       { cause: error },
     );
   }
-  await download(file, draft, options);
 }
 
-/** Says whether the draft still holds bytes of an earlier attempt. */
-async function transfer(hub: string, file: ModelFile, draft: string, options: ModelOptions): Promise<boolean> {
+/** Where a draft's version of the file is noted. Without a checksum, nothing else would show that it has changed. */
+const versionPath = (draft: string) => `${draft}.version`;
+
+async function transfer(
+  hub: string,
+  file: ModelFile,
+  draft: string,
+  options: ModelOptions,
+): Promise<'fresh' | 'resumed' | 'changed'> {
   await using output = await open(draft, 'a');
   const { size } = await output.stat();
   const stall = new AbortController();
   using watchdog = setTimeout(() => stall.abort(new Error('the hub stopped answering')), STALL_MS);
-  const response = await fetch(`${hub}/${file.repo}/resolve/main/${file.path}`, {
+  const response = await ask(hub, file, {
     headers: { 'accept-encoding': 'identity', ...(size > 0 && { range: `bytes=${size}-` }) },
     signal: AbortSignal.any([stall.signal, ...(options.signal ? [options.signal] : [])]),
   });
+  if (response.status === RANGE_NOT_SATISFIABLE && size > 0) return file.sha256 ? 'resumed' : 'changed';
   if (!response.ok) {
-    await response.body?.cancel();
-    if (size > 0 && response.status === RANGE_NOT_SATISFIABLE) return true;
-    throw new Error(`the hub answered ${response.status}`);
+    const meaning = MEANINGS[response.status];
+    throw new Error(`the hub answered ${response.status}${meaning ? ` (${meaning})` : ''}`);
   }
+  const { headers } = response;
+  if (!file.sha256 && headers.get('content-type')?.startsWith('text/html')) {
+    await response.body?.cancel();
+    throw new Error('a web page arrived in its place');
+  }
+
   const start = response.status === PARTIAL_CONTENT ? size : 0;
-  const totalBytes = file.bytes ?? start + Number(response.headers.get('content-length'));
+  const totalBytes = file.bytes ?? start + Number(headers.get('content-length'));
+  const version = `${headers.get('etag') ?? headers.get('last-modified')} ${totalBytes}`;
+  if (start > 0 && !file.sha256 && version !== (await readFile(versionPath(draft), 'utf8').catch(ifMissing))) {
+    await response.body?.cancel();
+    return 'changed';
+  }
   await output.truncate(start);
+  await writeFile(versionPath(draft), version);
   await append(response, output, (received) => {
     watchdog.refresh();
     const doneBytes = start + received;
     options.onDownload?.({ name: file.repo, doneBytes, totalBytes: Math.max(totalBytes, doneBytes) });
   });
-  return start > 0;
+  return start > 0 ? 'resumed' : 'fresh';
+}
+
+/** The known revision outlives a new upload, but some mirrors serve only `main`. */
+async function ask(hub: string, { repo, path, revision }: ModelFile, request: RequestInit): Promise<Response> {
+  const response = await fetch(`${hub}/${repo}/resolve/${revision ?? 'main'}/${path}`, request);
+  if (response.ok) return response;
+  await response.body?.cancel();
+  return revision && response.status !== RANGE_NOT_SATISFIABLE ? ask(hub, { repo, path }, request) : response;
 }
 
 async function append(response: Response, output: FileHandle, onProgress: (bytes: number) => void): Promise<void> {
@@ -64,13 +99,6 @@ async function append(response: Response, output: FileHandle, onProgress: (bytes
     onProgress(received);
   }
   await output.sync();
-}
-
-async function isWhole({ sha256, bytes }: ModelFile, path: string): Promise<boolean> {
-  const hash = createHash('sha256');
-  const stream = createReadStream(path);
-  await pipeline(stream, hash);
-  return (!bytes || stream.bytesRead === bytes) && (!sha256 || hash.digest('hex') === sha256);
 }
 
 /** `fetch` says only "fetch failed", and keeps the reason in `cause`. */

@@ -2,6 +2,8 @@
 export interface ModelFile {
   repo: string;
   path: string;
+  /** A commit of the repository that is known to hold this very file. */
+  revision?: string;
   sha256?: string;
   bytes?: number;
 }

@@ -1,26 +1,35 @@
-import { ensureModel, type ModelOptions, modelPath } from '../models/index.ts';
-import { Child, makeFileOnce } from '../system/index.ts';
+import { rm } from 'node:fs/promises';
+import { checksumOf, ensureModel, type ModelOptions, modelPath, seal, stateOf } from '../models/index.ts';
+import { Child, waitForLock } from '../system/index.ts';
 import type openTuner from './tune/tune.child.ts';
 
 export const KOKORO = {
   repo: 'onnx-community/Kokoro-82M-v1.0-ONNX',
   path: 'onnx/model.onnx',
+  revision: '1939ad2a8e416c0acfeecc08a694d14ef25f2231',
   sha256: '8fbea51ea711f2af382e88c833d9e288c6dc82ce5e98421ea61c058ce21a34cb',
   bytes: 325_532_232,
 };
 
 const TUNER = new URL('./tune/tune.child.ts', import.meta.url);
 /** Raise the number with any change under ./tune, so that the model is made again. */
-const TUNED = { repo: KOKORO.repo, path: 'daybrief/tuned-1' };
+const TUNED = { repo: KOKORO.repo, path: 'daybrief/tuned-2' };
 
-/** The path of the faster model that speech processes load. It is made once, from the download. */
+/** The path of the faster model that speech processes load. It is made from the download, and again if it is damaged. */
 export async function ensureVoiceModel(options: ModelOptions): Promise<string> {
   const stem = modelPath(TUNED, options.modelsDir);
-  const write = async (draft: string) =>
-    tune(await ensureModel(KOKORO, options), draft, `${stem}.weights`, options.signal);
-  // The graph gets its name last, so its weights are whole whenever it is there.
-  await makeFileOnce(`${stem}.onnx`, write, options.signal);
-  return `${stem}.onnx`;
+  const [graph, weights] = [`${stem}.onnx`, `${stem}.weights`];
+  const isWhole = async () => (await stateOf(graph)) === 'whole' && (await stateOf(weights)) === 'whole';
+  if (await isWhole()) return graph;
+
+  await using _lock = await waitForLock(graph, options.signal);
+  if (await isWhole()) return graph;
+  const original = await ensureModel(KOKORO, options);
+  // Running processes have the weights mapped, so they are replaced and not written over.
+  for (const path of [graph, weights]) await rm(path, { force: true });
+  await tune(original, graph, weights, options.signal);
+  for (const path of [weights, graph]) await seal(path, await checksumOf(path));
+  return graph;
 }
 
 async function tune(original: string, graphPath: string, weightsPath: string, signal?: AbortSignal): Promise<void> {

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { createHash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, truncate, utimes, writeFile } from 'node:fs/promises';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { dirname } from 'node:path';
-import { type TestContext, test } from 'node:test';
-import { ensureModel, modelPath } from '../../src/models/index.ts';
+import { describe, type TestContext, test } from 'node:test';
+import { ensureModel, findDamagedModels, modelPath } from '../../src/models/index.ts';
 import { scratchDir } from '../support/folders.ts';
 
 const CONTENT = randomBytes(300_000);
@@ -22,7 +22,7 @@ type Answer = (request: IncomingMessage, response: ServerResponse) => void;
 const whole: Answer = (_, response) => response.end(CONTENT);
 const ranged: Answer = (request, response) => {
   const start = Number(request.headers.range?.match(/\d+/)?.[0]);
-  response.writeHead(206).end(CONTENT.subarray(start));
+  response.writeHead(206, { 'content-length': CONTENT.length - start }).end(CONTENT.subarray(start));
 };
 const half = (response: ServerResponse, then?: () => void) =>
   response.writeHead(200, { 'content-length': CONTENT.length }).write(CONTENT.subarray(0, CONTENT.length / 2), then);
@@ -76,6 +76,85 @@ for (const [outcome, second] of [
     assert.match(requests[1]?.headers.range ?? '', /^bytes=[1-9]/);
   });
 }
+
+describe('a download without a checksum', () => {
+  const file = { repo: FILE.repo, path: FILE.path };
+  const tagged =
+    (etag: string, answer: Answer): Answer =>
+    (request, response) =>
+      answer(request, response.setHeader('etag', etag));
+
+  async function interrupt(modelsDir: string): Promise<void> {
+    const stop = new AbortController();
+    await assert.rejects(ensureModel(file, { modelsDir, signal: stop.signal, onDownload: () => stop.abort() }));
+  }
+
+  test('continues', async (context) => {
+    const { requests, modelsDir } = await startHub(
+      context,
+      tagged('a', (_, response) => half(response)),
+      tagged('a', ranged),
+    );
+    await interrupt(modelsDir);
+    assert.deepEqual(await readFile(await ensureModel(file, { modelsDir })), CONTENT);
+    assert.equal(requests.length, 2);
+  });
+
+  test('starts again when the hub’s file has changed', async (context) => {
+    const newer = randomBytes(1000);
+    const { modelsDir } = await startHub(
+      context,
+      tagged('a', (_, response) => half(response)),
+      tagged('b', ranged),
+      (_, response) => response.end(newer),
+    );
+    await interrupt(modelsDir);
+    assert.deepEqual(await readFile(await ensureModel(file, { modelsDir })), newer);
+  });
+
+  test('takes no web page for the model', async (context) => {
+    const { modelsDir } = await startHub(context, (_, response) =>
+      response.setHeader('content-type', 'text/html').end('Hotel Wi-Fi'),
+    );
+    await assert.rejects(ensureModel(file, { modelsDir }), /web page/);
+  });
+
+  test('is fetched again once it is cut short', async (context) => {
+    const { modelsDir, path } = await startHub(context, whole, whole);
+    await truncate(await ensureModel(file, { modelsDir }), 1000);
+    await ensureModel(file, { modelsDir });
+    assert.deepEqual(await readFile(path), CONTENT);
+  });
+});
+
+test('the known revision is asked for first, and then main', async (context) => {
+  const { requests, modelsDir } = await startHub(context, (_, response) => response.writeHead(404).end(), whole);
+  await ensureModel({ ...FILE, revision: 'abc' }, { modelsDir });
+  assert.deepEqual(
+    requests.map(({ url }) => url?.split('/')[4]),
+    ['abc', 'main'],
+  );
+});
+
+test('a damaged file is replaced, and stays with its cause named while that fails', async (context) => {
+  const { modelsDir, path } = await startHub(context, (_, response) => response.writeHead(404).end(), whole);
+  await place(path, CONTENT.subarray(0, 1000));
+  await assert.rejects(ensureModel(FILE, { modelsDir }), /is damaged.*no such file/);
+  assert.equal(existsSync(path), true);
+  assert.deepEqual(await readFile(await ensureModel(FILE, { modelsDir })), CONTENT);
+});
+
+test('damage that leaves a file’s size and time alone is found by reading it through', async (context) => {
+  const { modelsDir, path } = await startHub(context, whole);
+  for (const content of [CONTENT, CONTENT.toReversed()]) {
+    await place(path, content);
+    await utimes(path, 1000, 1000);
+    await ensureModel(FILE, { modelsDir });
+  }
+  assert.deepEqual(await findDamagedModels(modelsDir), [path]);
+  assert.deepEqual(await readFile(await ensureModel(FILE, { modelsDir })), CONTENT);
+  assert.deepEqual(await findDamagedModels(modelsDir), []);
+});
 
 test('a damaged draft is thrown away', async (context) => {
   const { modelsDir, path } = await startHub(context, ranged, whole);
