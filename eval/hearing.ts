@@ -6,10 +6,11 @@ import type { Layout } from '../packages/studio/src/mix/index.ts';
 import { estimateSec, type Speech } from '../packages/studio/src/speech/index.ts';
 import { decode, loudnessOf, openTestSpeech, recordShow, segmentOf } from '../packages/studio/tests/support/audio.ts';
 import { scratchDir } from '../packages/studio/tests/support/folders.ts';
-import { SCRIPT } from './hearing/script.ts';
+import { newsSentences } from './hearing/news.ts';
 import { hear, type Recording } from './hearing/whisper.ts';
 
 const WINDOW_SEC = 29;
+const QUICK_SENTENCES = 24;
 
 const percent = (share: number) => `${(share * 100).toFixed(1)}%`;
 
@@ -40,20 +41,24 @@ async function record(speech: Speech, voice: VoiceId, script: string[]) {
   return { voice, path, text, windows: windowsOf(layout), facts };
 }
 
-const measure: Measurement = async ({ quick }) => {
+/** The voices share the sentences between them, so the total is the figure to compare. */
+const measure: Measurement = async ({ corpus, quick }) => {
+  if (!corpus) return [];
+  const sentences = (await newsSentences(corpus)).slice(0, quick ? QUICK_SENTENCES : undefined);
+  const shareOf = (turn: number) => sentences.filter((_, index) => index % VOICE_IDS.length === turn);
   const speech = openTestSpeech({ processes: Number(process.env.SPEECH_PROCESSES) || undefined });
-  const [voices, script] = quick ? [VOICE_IDS.slice(0, 1), SCRIPT.slice(0, 4)] : [VOICE_IDS, SCRIPT];
-  const recordings = await Promise.all(voices.map((voice) => record(speech, voice, script)));
+  const recordings = await Promise.all(VOICE_IDS.map((voice, turn) => record(speech, voice, shareOf(turn))));
   await speech.close();
-  return hear(recordings).map(({ words, errors, misheard }, index) => {
+
+  const hearings = hear(recordings);
+  const rows = hearings.map(({ words, errors, misheard }, index) => {
     const { voice, facts = [] } = recordings[index] ?? {};
     console.error(`${voice} misheard: ${misheard.join('; ') || 'nothing'}`);
-    return {
-      what: `Word error rate, ${voice}`,
-      result: `${percent(errors / words)} of ${words} words (${facts.join(', ')})`,
-      target: 'under 4%',
-    };
+    return { what: `Words misheard, ${voice}`, result: `${errors} of ${words} (${facts.join(', ')})` };
   });
+  const total = (key: 'words' | 'errors') => hearings.reduce((sum, hearing) => sum + hearing[key], 0);
+  const result = `${percent(total('errors') / total('words'))} of ${total('words')} words`;
+  return [{ what: `Word error rate, ${sentences.length} news sentences with names`, result }, ...rows];
 };
 
 export default measure;
