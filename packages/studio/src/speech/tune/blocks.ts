@@ -43,7 +43,8 @@ function step(graph: Graph, block: string, name: string, input: string, length: 
   return {
     value: convolve(graph, activated, length, {
       weights,
-      channels,
+      inputs: channels,
+      outputs: channels,
       taps,
       dilation: graph.attributeOf(conv, 'dilations'),
     }),

@@ -2,33 +2,51 @@ import type { Graph } from './graph.ts';
 import { bandsFor, kernelSpectrum } from './spectrum.ts';
 
 /** By a kernel's taps. Longer frames need fewer products but a dearer transform. */
-const FRAME_SIZES: Record<number, number> = { 3: 16, 7: 24, 11: 32 };
+const FRAME_SIZES: Record<number, number> = { 3: 8, 7: 24, 11: 32 };
+/** The decoder has this many channels and few rows, so its time goes on reading weights, which longer frames multiply. */
+const WIDE = 512;
+const WIDE_FRAME_SIZE = 6;
 
 export interface Kernel {
   /** Laid out as [output, input, tap]. */
   weights: Float32Array;
-  channels: number;
+  inputs: number;
+  outputs: number;
   taps: number;
   dilation: number;
 }
 
-/** Convolves a [time, channel] signal of `length` rows in the frequency domain, with standard operators only. */
+/** Convolves a [time, channel] signal of `length` rows frame by frame, in bands, with standard operators only. */
 export function convolve(graph: Graph, signal: string, length: string, kernel: Kernel): string {
-  const { weights, channels, taps } = kernel;
-  const size = FRAME_SIZES[taps] ?? 4 * taps;
+  const { weights, inputs, outputs, taps } = kernel;
+  const isWide = inputs >= WIDE;
+  const size = isWide ? WIDE_FRAME_SIZE : (FRAME_SIZES[taps] ?? 4 * taps);
   const { forward, inverse, kernel: kernelTable } = bandsFor(size, taps);
   const bands = forward.length;
   const reshape = (value: string, ...shape: number[]) => graph.op('Reshape', [value, graph.integers(shape)]);
   const matrix = (rows: number[][]) => graph.floats(rows.flat(), [bands, rows.flat().length / bands]);
 
   const { toFrames, fromFrames } = framing(graph, length, size, kernel);
-  const paddingRow = graph.floats(new Float32Array(channels), [1, channels]);
+  const paddingRow = graph.floats(new Float32Array(inputs), [1, inputs]);
   const frames = graph.op('Gather', [graph.op('Concat', [signal, paddingRow], { axis: 0 }), toFrames]);
   const spectra = graph.op('Gemm', [matrix(forward), reshape(frames, size, -1)]);
-  const spectrum = graph.floats(kernelSpectrum(weights, channels, kernelTable), [bands, channels, channels]);
-  const products = graph.op('MatMul', [reshape(spectra, bands, -1, channels), spectrum]);
+  const byBand = reshape(spectra, bands, -1, inputs);
+  const spectrum = kernelSpectrum(weights, kernelTable);
+  const swap = (value: string) => graph.op('Transpose', [value], { perm: [0, 2, 1] });
+  // The runtime copies a product's right side at each use, so the smaller side goes there.
+  const products = isWide
+    ? swap(graph.op('MatMul', [graph.floats(spectrum, [bands, outputs, inputs]), swap(byBand)]))
+    : graph.op('MatMul', [byBand, graph.floats(swapped(spectrum, outputs, inputs), [bands, inputs, outputs])]);
   const results = graph.op('Gemm', [matrix(inverse), reshape(products, bands, -1)], { transA: 1 });
-  return graph.op('Gather', [reshape(results, -1, channels), fromFrames]);
+  return graph.op('Gather', [reshape(results, -1, outputs), fromFrames]);
+}
+
+/** From [band, row, column] to [band, column, row]. */
+function swapped(values: Float32Array, rows: number, columns: number): Float32Array {
+  return values.map((_, index) => {
+    const place = index % (rows * columns);
+    return values[index - place + (place % rows) * columns + Math.floor(place / rows)] as number;
+  });
 }
 
 /**

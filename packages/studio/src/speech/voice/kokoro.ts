@@ -6,13 +6,13 @@ import { tokensOf } from './tokens.ts';
 
 export const STYLE_SIZE = 256;
 
-/** The rows of features to turn into sound, 80 to a second. A negative end counts from the back. */
+/** How much to render around the words, in rows of features, 80 to a second. */
 export interface Crop {
-  firstRow: number;
-  endRow: number;
+  rowsBefore: number;
+  rowsAfter: number;
 }
 
-export const UNCROPPED: Crop = { firstRow: 0, endRow: Number.MAX_SAFE_INTEGER };
+export const UNCROPPED: Crop = { rowsBefore: 100_000, rowsAfter: 100_000 };
 
 export type Speak = (phonemes: string, voice: VoiceId, crop: Crop) => Promise<Float32Array>;
 
@@ -29,8 +29,8 @@ export async function loadKokoro(model: string): Promise<Speak> {
       input_ids: integers([0, ...tokens, 0], [1, tokens.length + 2]),
       style: new Tensor('float32', await styleOf(voice, tokens.length), [1, STYLE_SIZE]),
       speed: new Tensor('float32', [VOICE_SPEEDS[voice]], [1]),
-      first_row: integers([crop.firstRow], [1]),
-      end_row: integers([crop.endRow], [1]),
+      rows_before: integers([crop.rowsBefore], [1]),
+      rows_after: integers([crop.rowsAfter], [1]),
     });
     return waveform?.data as Float32Array;
   };

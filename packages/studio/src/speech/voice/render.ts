@@ -8,8 +8,8 @@ import { splitPhonemes } from './split.ts';
 import { isCutOff, trim } from './trim.ts';
 
 const BREATH_SEC = 0.15;
-/** Every voice nearly always leaves more silence than this before and after its words. */
-const WITHOUT_SILENCE: Crop = { firstRow: 13, endRow: -22 };
+/** Room for a faint first or last sound, which the planned loudness does not show. */
+export const WITHOUT_SILENCE: Crop = { rowsBefore: 7, rowsAfter: 8 };
 
 /** Gives a function from spoken words to MP3 frames. */
 export async function loadRenderer(model: string): Promise<(utterance: Utterance) => Promise<Uint8Array>> {
