@@ -28,9 +28,12 @@ export const mail = (file: string) =>
     return { ...read, alsoAttached: others.map(({ subject }) => subject) };
   });
 
-export async function speech(text: string): Promise<void> {
+export async function speech(text: string, { phonemes }: { phonemes?: boolean }): Promise<void> {
   const { loadPronunciations, spokenForm } = await import('@daybrief/studio/speech/spoken');
-  console.log(spokenForm(text, loadPronunciations(readConfig(process.env).pronunciationsFile)));
+  const spoken = spokenForm(text, loadPronunciations(readConfig(process.env).pronunciationsFile));
+  if (!phonemes) return console.log(spoken);
+  const { phonemesOf } = await import('@daybrief/studio/speech/voice');
+  console.log(await phonemesOf(spoken, false));
 }
 
 const claimsSchema = z.array(z.object({ source: z.string(), lines: z.array(z.string()) }));

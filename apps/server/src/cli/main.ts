@@ -78,7 +78,6 @@ for (const [name, argument, description] of [
   ['feed', '<file|url>', "a feed's title and items"],
   ['article', '<file|url>', "a page's title and text"],
   ['mail', '<file>', "a message's sender, code and text"],
-  ['speech', '<text>', 'the words as they will be spoken'],
   ['claims', '<file>', 'whether each line is supported by its source'],
 ] as const) {
   inspect
@@ -87,6 +86,12 @@ for (const [name, argument, description] of [
     .argument(argument)
     .action(async (input) => (await import('./inspect.ts'))[name](input));
 }
+inspect
+  .command('speech')
+  .description('the words as they will be spoken')
+  .argument('<text>')
+  .option('--phonemes', 'the American phonemes that the voice gets')
+  .action(async (text, flags) => (await import('./inspect.ts')).speech(text, flags));
 inspect
   .command('schedule')
   .description('the next delivery times, in UTC')

@@ -121,6 +121,7 @@ test('inspect speech prints the words as they are said', async () => {
     (await daybrief('inspect', 'speech', 'a $2.3 billion grant')).stdout.trim(),
     'a two point three billion dollar grant',
   );
+  assert.equal((await daybrief('inspect', 'speech', '--phonemes', 'Lead pipes')).stdout.trim(), 'lˈɛd pˈIps.');
 });
 
 test('inspect claims judges each line against its source', async () => {

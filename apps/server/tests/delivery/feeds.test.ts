@@ -48,6 +48,13 @@ test('workers that want a feed at the same moment share one request', async () =
   assert.equal(feed.requests.length, 1);
 });
 
+test('an item that an aggregator passes on is credited to its source', async () => {
+  const feed = site.page().publish(ferry);
+  feed.body = feed.body.replace('</item>', '<source url="https://coast.example">Coast Mail</source></item>');
+  const { items } = await refresh(await listener({ feeds: [feed], show: sunday }));
+  assert.equal(items[0]?.sourceTitle, 'Coast Mail');
+});
+
 test('requests are conditional, and an edit replaces its item without making it new', async () => {
   const feed = site.page().publish(ferry);
   const ann = await listener({ feeds: [feed] });

@@ -30,7 +30,6 @@ test('the tuned model makes the original model’s audio, to 80 dB', async () =>
     const signal = expected.reduce((sum, sample) => sum + sample ** 2, 0);
     const noise = expected.reduce((sum, sample, index) => sum + (sample - (actual[index] ?? 0)) ** 2, 0);
     const decibels = 10 * Math.log10(signal / noise);
-    console.log(decibels);
     assert.ok(decibels >= 80, `${voice}: ${decibels} dB`);
   }
 });

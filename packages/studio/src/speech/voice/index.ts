@@ -1,0 +1,1 @@
+export { phonemesOf } from './phonemes.ts';
