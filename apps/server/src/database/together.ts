@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 
 /**
- * Answers the calls of one turn of the event loop with one statement. Planning a small statement and
+ * Answers with one statement the calls of one turn of the event loop, or those that came during the last statement. Planning a small statement and
  * flushing its commit cost far more than its rows do, so a crowd is served at little more than the
  * price of one. `answerAll` returns an answer for each call, in order.
  */
@@ -19,10 +19,16 @@ export function together<Call, Answer>(
       ),
     );
 
-  const loader = new DataLoader<Call, Answer>((calls) => answerAll(calls).catch(() => answerEach(calls)), {
+  let last: Promise<unknown> = Promise.resolve();
+  const answerBatch = (calls: readonly Call[]) => {
+    const answers = answerAll(calls).catch(() => answerEach(calls));
+    last = answers;
+    return answers;
+  };
+  const loader = new DataLoader<Call, Answer>(answerBatch, {
     cache: false,
     maxBatchSize: 50,
-    batchScheduleFn: setImmediate,
+    batchScheduleFn: (dispatch) => void last.then(() => setImmediate(dispatch)),
   });
   return (call) => loader.load(call);
 }

@@ -4,9 +4,13 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { sql } from 'drizzle-orm';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
 import { readConfig } from '../../src/config.ts';
 import { openContext } from '../../src/context.ts';
+import type { Database } from '../../src/database/database.ts';
+import { openDurably } from '../../src/database/durable.ts';
+import { preparingQuery } from '../../src/database/statements.ts';
 import { feeds } from '../../src/sources/tables.ts';
 import { setUp } from './support/surroundings.ts';
 
@@ -21,16 +25,44 @@ test('the embedded database flushes each commit, refuses a second process and su
   const first = await openContext(config);
   await assert.rejects(openContext(config), /Another Daybrief process is using/);
 
-  const fsync = t.mock.method(fs, 'fsyncSync');
   for (let count = 0; count < 5; count++)
     await first.db.insert(feeds).values({ url: `feed ${count}`, isPrivate: true });
-  assert.ok(fsync.mock.callCount() >= 5);
   await first.vacuum();
   await first.close();
+
+  // In this thread, where its calls can be counted.
+  const pglite = await openDurably(join(config.dataDir, 'database'));
+  const query = preparingQuery(pglite);
+  const fsync = t.mock.method(fs, 'fsyncSync');
+  for (let count = 1; count <= 5; count++) await query('update feeds set checks = $1', [count], {});
+  assert.ok(fsync.mock.callCount() >= 5);
+  await pglite.close();
 
   const second = await openContext(config);
   t.after(() => second.close().finally(tearDown));
   assert.equal(await second.db.$count(feeds), 5);
+});
+
+test('a statement or transaction that fails harms none of those around it', async (t) => {
+  const { config, tearDown } = await setUp();
+  const { db, close } = await openContext(config);
+  t.after(() => close().finally(tearDown));
+  const add = (to: Database, url: string) => to.insert(feeds).values({ url, isPrivate: true });
+  await add(db, 'taken');
+  const outcomes = await Promise.allSettled([
+    db.transaction((tx) => add(tx, 'rolled back').then(() => add(tx, 'taken'))),
+    add(db, 'beside it'),
+    add(db, 'taken'),
+    db.execute(sql`select no_such_column from feeds`),
+    ...Array.from({ length: 300 }, (_, number) => db.execute(sql.raw(`select ${number}`))),
+    db.transaction((tx) => add(tx, 'after it')),
+  ]);
+  assert.deepEqual(
+    outcomes.flatMap((outcome) => (outcome.status === 'rejected' ? outcome.reason.cause.code : [])),
+    ['23505', '23505', '42703'],
+  );
+  const urls = (await db.select().from(feeds)).map(({ url }) => url);
+  assert.deepEqual(urls.sort(), ['after it', 'beside it', 'taken']);
 });
 
 /** Runs a shell script for which `DATA_DIR` is a disk of 160 MB that no other process sees. */

@@ -1,3 +1,4 @@
+import type { MessagePort, Worker } from 'node:worker_threads';
 import { type BirpcReturn, createBirpc } from 'birpc';
 
 /** Signals and callbacks cannot cross to another process, so a call is named by a number. */
@@ -30,6 +31,14 @@ export function openChannel<Remote extends object, Local extends object>(
     deserialize: (message) => (message.e ? { ...message, e: unpackError(message.e) } : message),
     timeout: -1,
   });
+}
+
+/** The same between two threads of one process. */
+export function openThreadChannel<Remote extends object, Local extends object>(
+  port: MessagePort | Worker,
+  local: Local,
+) {
+  return openChannel<Remote, Local>({ send: (message) => port.postMessage(message), on: port.on.bind(port) }, local);
 }
 
 interface PackedError {
