@@ -2,10 +2,10 @@
 // A second port lets a test do what only Apple or the operator can.
 import { json } from 'node:stream/consumers';
 import { eq } from 'drizzle-orm';
+import { listen } from '../../../../packages/studio/tests/support/site.ts';
 import { ownerLinks } from '../../../server/src/accounts/owner-link.ts';
 import { users } from '../../../server/src/accounts/tables.ts';
 import { type SignInOptions, seedEpisode, startServer } from '../../../server/tests/support/index.ts';
-import { listen } from '../../../server/tests/support/listen.ts';
 
 const server = await startServer();
 

@@ -6,8 +6,8 @@ import { text } from 'node:stream/consumers';
 import { escapeUTF8 as escapeHtml } from 'entities';
 import { type JWTPayload, jwtVerify, SignJWT } from 'jose';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
+import { listen } from '../../../../packages/studio/tests/support/site.ts';
 import { type Clock, systemClock } from '../../src/clock.ts';
-import { listen } from './listen.ts';
 
 export const BUNDLE_ID = 'test.daybrief.app';
 export const SERVICES_ID = 'test.daybrief.web';

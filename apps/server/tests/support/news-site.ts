@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Catalog } from '@daybrief/contract';
 import { generateRssFeed } from 'feedsmith';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
-import { listen, type Responder } from './listen.ts';
+import { listen } from '../../../../packages/studio/tests/support/site.ts';
 
 export interface NewsItem {
   title: string;
@@ -34,21 +34,7 @@ export type NewsSite = Awaited<ReturnType<typeof startNewsSite>>;
 
 /** A small site with feeds and pages, and a catalog file that lists its three sample feeds. */
 export async function startNewsSite() {
-  const responders = new Map<string, Responder>();
-  /** The path of each request, in order. */
-  const requests: string[] = [];
-  const server = await listen((request, response) => {
-    const path = request.url ?? '';
-    requests.push(path);
-    const respond = responders.get(path) ?? responders.get(path.replace(/\?.*/, ''));
-    return respond ? respond(request, response) : response.writeHead(404).end();
-  });
-
-  /** Each of these returns the address, and replaces what was there. */
-  function serve(path: string, respond: Responder): string {
-    responders.set(path, respond);
-    return server.url + path;
-  }
+  const { url, hits, serve, close } = await listen();
   const serveText = (path: string, type: string, body: string) =>
     serve(path, (_request, response) => response.setHeader('content-type', `${type}; charset=utf-8`).end(body));
   const serveFeed = (path: string, title: string, items: NewsItem[] = [ARTICLE]) =>
@@ -70,12 +56,13 @@ export async function startNewsSite() {
   writeFileSync(catalogFile, JSON.stringify(catalog));
 
   return {
-    ...server,
+    url,
+    close,
     /** The settings that point a server here. */
-    environment: { CATALOG_FILE: catalogFile, FETCH_ALLOW: server.url },
+    environment: { CATALOG_FILE: catalogFile, FETCH_ALLOW: url },
     catalog,
     articleUrl: servePage('/gull-rock', ARTICLE),
-    requests,
+    requests: hits,
     serve,
     serveFeed,
     servePage,

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage, RequestListener } from 'node:http';
 import { describe, type TestContext, test } from 'node:test';
 import { inspect } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { createFetcher, fetchArticle, fetchFeed, MAX_DOCUMENT_BYTES, normalizeAddress } from '../../src/read/index.ts';
+import { listen } from '../support/site.ts';
 import { FIRST, PROSE, rss, SECOND } from './support.ts';
 
 const FEED = rss('<item><title>A</title><link>a</link></item>');
@@ -14,11 +14,10 @@ const neverAnswer: RequestListener = () => {};
 
 async function serve(t: TestContext, listener: RequestListener) {
   const requests: IncomingMessage[] = [];
-  const server = createServer(listener).on('request', (request) => requests.push(request));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => server.close().closeAllConnections());
-  const { port } = server.address() as AddressInfo;
-  const origin = `http://127.0.0.1:${port}`;
+  const { server, url: origin, close } = await listen(listener);
+  server.on('request', (request) => requests.push(request));
+  t.after(close);
+  const { port } = new URL(origin);
   return { server, origin, port, requests, fetcher: createFetcher({ allow: [origin] }) };
 }
 

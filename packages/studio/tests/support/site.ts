@@ -1,18 +1,44 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-/** Serves pages on loopback. A path that is not listed answers 404. */
-export async function servePages(pages: Record<string, string>) {
+export type Responder = (request: IncomingMessage, response: ServerResponse) => unknown;
+
+/** The tests' one site, on a free loopback port. `otherwise` answers every path that `serve` was not given. */
+export async function listen(otherwise: Responder = (_request, response) => response.writeHead(404).end()) {
+  const responders = new Map<string, Responder>();
+  /** The path of each request, in order. */
   const hits: string[] = [];
   const server = createServer((request, response) => {
     const path = request.url ?? '';
     hits.push(path);
-    const page = pages[path];
-    response.writeHead(page ? 200 : 404, { 'content-type': 'text/html; charset=utf-8' }).end(page);
+    (responders.get(path) ?? responders.get(path.replace(/\?.*/, '')) ?? otherwise)(request, response);
   });
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
-  return { origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, hits };
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  return {
+    server,
+    url,
+    hits,
+    /** Returns the address, and replaces what was there. */
+    serve(path: string, respond: Responder): string {
+      responders.set(path, respond);
+      return url + path;
+    },
+    async close(): Promise<void> {
+      server.closeAllConnections();
+      await server[Symbol.asyncDispose]();
+    },
+  };
+}
+
+/** Serves pages until the process ends. A path that is not listed answers 404. */
+export async function servePages(pages: Record<string, string>) {
+  const { server, url, hits } = await listen(({ url: path = '' }, response) =>
+    response.writeHead(pages[path] ? 200 : 404, { 'content-type': 'text/html; charset=utf-8' }).end(pages[path]),
+  );
+  server.unref();
+  return { origin: url, hits };
 }
 
 export function articlePage({ title, text }: { title: string; text: string }): string {

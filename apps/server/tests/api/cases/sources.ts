@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { listen } from '../../../../../packages/studio/tests/support/site.ts';
 import { DAY } from '../../../src/clock.ts';
 import type { Client, TestClock, TestServer } from '../../support/index.ts';
-import { listen } from '../../support/listen.ts';
 import { tablesHolding } from '../../support/traces.ts';
 
 const paste = (api: Client, feedUrl: string) => api.addSource({ body: { kind: 'rss', feedUrl } });

@@ -1,6 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
-import { listen } from '../../support/listen.ts';
+import { listen } from '../../../../../packages/studio/tests/support/site.ts';
 
 export interface Story {
   title: string;
@@ -91,27 +91,21 @@ export class Page {
 
 const paragraphs = (sentences: string[]) => sentences.map((sentence) => `<p>${sentence}</p>`).join('');
 
-/** A news site on this machine, with ETags. */
+/** A site whose pages a test can change, with ETags. */
 export async function startSite() {
-  const pages = new Map<string, Page>();
-  const { url: origin, close } = await listen(async (request, response) => {
-    const page = pages.get(request.url ?? '');
-    if (!page) return response.writeHead(404).end();
-    page.requests.push(request.headers);
-    await page.gate;
-    if (page.status !== 200) return response.writeHead(page.status, page.headers).end();
-    const etag = `"${hash('sha1', page.body)}"`;
-    if (request.headers['if-none-match'] === etag) return response.writeHead(304).end();
-    response.writeHead(200, { 'content-type': 'application/rss+xml', etag, ...page.headers }).end(page.body);
-  });
-  return {
-    origin,
-    page(): Page {
-      const path = `/${randomUUID()}`;
-      const page = new Page(origin + path);
-      pages.set(path, page);
-      return page;
-    },
-    close,
-  };
+  const { url: origin, serve, close } = await listen();
+  function page(): Page {
+    const page: Page = new Page(
+      serve(`/${randomUUID()}`, async (request, response) => {
+        page.requests.push(request.headers);
+        await page.gate;
+        if (page.status !== 200) return response.writeHead(page.status, page.headers).end();
+        const etag = `"${hash('sha1', page.body)}"`;
+        if (request.headers['if-none-match'] === etag) return response.writeHead(304).end();
+        response.writeHead(200, { 'content-type': 'application/rss+xml', etag, ...page.headers }).end(page.body);
+      }),
+    );
+    return page;
+  }
+  return { origin, page, close };
 }
