@@ -14,6 +14,7 @@ function endsSentence(before: string, mark: string, after: string): boolean {
   if (mark.trimEnd() !== '.') return true;
   const word = /[\p{L}\p{N}.]*$/u.exec(before)?.[0] ?? '';
   const lower = word.toLowerCase();
+  if (/^\p{Lu}{2}\. \p{Lu}{3}/u.test(`${word}. ${after}`)) return false;
   if (ABBREVIATIONS.has(lower) || (/^\d{1,3}$/.test(word) && /^\d/.test(after))) return false;
   if (/^\d/.test(after) && /^(?:nos?|vol|fig|pp?|art|mar|apr|jun|jul|rs)$/.test(lower)) return false;
   return AMBIGUOUS.test(word) || AMBIGUOUS.test(lower) ? OPENER.test(after) : true;

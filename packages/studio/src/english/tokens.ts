@@ -58,6 +58,6 @@ export function stem(word: string): string {
   return found;
 }
 
-export const isWord = ({ text }: Token) => /[\p{L}\p{N}]/u.test(text);
+export const isWord = ({ text }: Pick<Token, 'text'>) => /[\p{L}\p{N}]/u.test(text);
 export const isNoun = (token?: Token) => token?.pos === 'NOUN' || token?.pos === 'PROPN';
 export const isVerb = (token?: Token) => token?.pos === 'VERB' || token?.pos === 'AUX';
