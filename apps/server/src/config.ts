@@ -34,6 +34,7 @@ const environmentSchema = z.object({
   FETCH_ALLOW: list.default([]),
   SPEECH_PROCESSES: wholeNumber(1, 256).optional(),
   WRITER_MODEL: z.string().optional(),
+  WRITER_THREADS: wholeNumber(1, 256).optional(),
   PRONUNCIATIONS_FILE: path.optional(),
   CATALOG_FILE: path.optional(),
   RUNS_AT_ONCE: wholeNumber(1, 64).default(4),
@@ -81,6 +82,7 @@ export function readConfig(environment: Record<string, string | undefined>) {
     fetchAllow: env.FETCH_ALLOW,
     speechProcesses: env.SPEECH_PROCESSES,
     writerModel: env.WRITER_MODEL,
+    writerThreads: env.WRITER_THREADS,
     pronunciationsFile: env.PRONUNCIATIONS_FILE,
     catalogFile: env.CATALOG_FILE,
     runsAtOnce: env.RUNS_AT_ONCE,
@@ -101,8 +103,8 @@ export function readConfig(environment: Record<string, string | undefined>) {
 }
 
 export function studioSettings(config: Config): StudioSettings {
-  const { cacheDir, modelsDir, fetchAllow, speechProcesses, writerModel, pronunciationsFile } = config;
-  return { cacheDir, modelsDir, fetchAllow, speechProcesses, writerModel, pronunciationsFile };
+  const { cacheDir, modelsDir, fetchAllow, speechProcesses, writerModel, writerThreads, pronunciationsFile } = config;
+  return { cacheDir, modelsDir, fetchAllow, speechProcesses, writerModel, writerThreads, pronunciationsFile };
 }
 
 /** The studio reads the list in a process of its own, where a fault in it would fail every episode. */

@@ -18,6 +18,8 @@ export interface Item {
   publishedAt: Date | null;
   /** Plain paragraphs, a blank line between them. Empty for a shared address that is yet to be read. */
   text: string;
+  /** The feed's own teaser, once `text` is the article behind it. */
+  summary?: string;
   author?: string | null;
   categories?: string[];
   sourceTitle: string;

@@ -2,14 +2,23 @@ import { access, constants, mkdir, readdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { ShowFormat, VoiceId } from '@daybrief/contract';
-import { type Cast, type EpisodeRequest, type Item, openStudio, type Progress, PUBLIC_SCOPE } from '@daybrief/studio';
+import {
+  type Cast,
+  type EpisodeRequest,
+  type Item,
+  openStudio,
+  type Progress,
+  PUBLIC_SCOPE,
+  type StudioSettings,
+} from '@daybrief/studio';
+import { openModel } from '@daybrief/studio/model';
 import { type Feed, normalizeAddress, outletName } from '@daybrief/studio/read';
 import { writeTogether } from '@daybrief/studio/system';
 import { checkPronunciations, readConfig, studioSettings } from '../config.ts';
 import { makePrivate } from '../database/folders.ts';
 import { readEarlierShows, toRemember } from './earlier-shows.ts';
 import { loadFeeds } from './feeds.ts';
-import { originsOf } from './inputs.ts';
+import { messageOf, originsOf } from './inputs.ts';
 import { readNewsletters } from './newsletters.ts';
 import { createProgress } from './progress.ts';
 
@@ -72,11 +81,19 @@ export async function makeEpisode(inputs: string[], flags: EpisodeFlags): Promis
     preferences: { mutes: mutesOf(flags), moreLike: [], lessLike: [], favouriteSources: [] },
     scope: SCOPE,
   };
-  const studio = openStudio({
+  const reporting: StudioSettings = {
     ...settings,
     fetchAllow,
+    onWarning: progress.say,
     onDownload: ({ name, doneBytes, totalBytes }) => progress.show(`Downloading ${name}`, doneBytes, totalBytes),
-  });
+  };
+  const instead = await openModel(reporting)
+    ?.download()
+    .catch((error) => {
+      progress.say(`Stories are written plainly, since the language model could not be had. ${messageOf(error)}`);
+      return 'none';
+    });
+  const studio = openStudio({ ...reporting, writerModel: instead ?? settings.writerModel });
   try {
     const options = { onProgress: ({ stage, done, total }: Progress) => progress.show(STAGES[stage], done, total) };
     const { episode, audio } = flags.scriptOnly

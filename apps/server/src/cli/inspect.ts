@@ -1,7 +1,7 @@
 import { clockTime, timeZone, weekday } from '@daybrief/contract';
 import { fetchArticle, normalizeAddress, readArticle, readMail } from '@daybrief/studio/read';
 import { z } from 'zod';
-import { readConfig } from '../config.ts';
+import { readConfig, studioSettings } from '../config.ts';
 import { fetcherFor, isAddress, loadFeed, messageOf, readInputFile } from './inputs.ts';
 
 /** Prints what `read` makes of an input as JSON, or fails with the input's name and the cause. */
@@ -40,9 +40,18 @@ const claimsSchema = z.array(z.object({ source: z.string(), lines: z.array(z.str
 
 export const claims = (file: string) =>
   print(file, async () => {
-    const { findSupport } = await import('@daybrief/studio/script/check');
+    const [{ findSupport }, { openModel }] = await Promise.all([
+      import('@daybrief/studio/script'),
+      import('@daybrief/studio/model'),
+    ]);
     const cases = claimsSchema.parse(JSON.parse(new TextDecoder().decode(await readInputFile(file))));
-    return cases.map(({ source, lines }) => findSupport(source, lines));
+    const host = openModel({ ...studioSettings(readConfig(process.env)), onWarning: console.error });
+    const model = host?.until(new AbortController().signal);
+    try {
+      return await Array.fromAsync(cases, ({ source, lines }) => findSupport(source, lines, model));
+    } finally {
+      await host?.close();
+    }
   });
 
 const scheduleSchema = z.object({

@@ -1,3 +1,4 @@
+import { shareKnown, termsOf } from '../english/index.ts';
 import {
   type Article,
   FetchBudget,
@@ -8,7 +9,6 @@ import {
   outletName,
   ReadError,
 } from '../read/index.ts';
-import { shareKnown, termsOf } from '../rundown/words.ts';
 import type { Shelf } from '../shelf.ts';
 import type { Item } from '../types.ts';
 
@@ -57,9 +57,10 @@ export class Articles {
     if ('reason' in page || page.text.length <= item.text.length) return item;
     if (shareKnown(termsOf(item.title), termsOf(`${page.title} ${page.text}`)) < 0.5) return item;
     const sourceTitle = isUnnamed(item.sourceTitle) && page.siteName ? publisherOf(page, item.url) : item.sourceTitle;
-    if (!isLinkSite) return { ...item, text: page.text, author: item.author ?? page.author, sourceTitle };
+    const read = { ...item, summary: item.text, text: page.text };
+    if (!isLinkSite) return { ...read, author: item.author ?? page.author, sourceTitle };
     // The words are the linked publisher's, not those of the site that pointed to them.
-    return { ...item, text: page.text, author: page.author, sourceTitle: publisherOf(page, item.url) };
+    return { ...read, author: page.author, sourceTitle: publisherOf(page, item.url) };
   }
 
   async #page(url: string, { scope }: Item): Promise<Page | ReadFailure> {

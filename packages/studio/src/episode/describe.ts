@@ -3,10 +3,11 @@ import { layOut } from '../mix/index.ts';
 import { toldStoryOf } from '../rundown/index.ts';
 import type { Show } from '../script/types.ts';
 import type { Item, Line } from '../types.ts';
-import type { Entry } from './desk.ts';
+import type { Entry } from './lineup.ts';
 import type { Episode } from './types.ts';
 
 const RULES = 'rules';
+const MOST_NOTES_A_STORY = 8;
 
 /** The notes, transcript and record of a show whose stories are in running order. */
 export function describe(
@@ -15,12 +16,14 @@ export function describe(
   durationOf: (line: Line) => number,
 ): Omit<Episode, 'quietDay' | 'unreadable'> {
   const lines = show.segments.flatMap((segment) => segment.lines);
-  const quoted = new Set(lines.map((line) => line.source?.itemId));
-  const noted = entries.flatMap(({ story }) =>
-    story.items.filter(
-      (item) => quoted.has(item.id) || item === story.items.find((other) => other.sourceTitle === item.sourceTitle),
-    ),
-  );
+  const stories = [...Map.groupBy(entries, ({ story }) => story)];
+  // The report that was told, then one from each other outlet that has the story.
+  const noted = stories.flatMap(([story, [entry]]) => {
+    const reports = [(entry as Entry).item, ...story.items.filter(({ id }) => id !== entry?.item.id)];
+    return reports
+      .filter((item) => item === reports.find((other) => other.sourceTitle === item.sourceTitle))
+      .slice(0, MOST_NOTES_A_STORY);
+  });
   const layout = layOut(show.segments, durationOf);
   return {
     title: show.title,
@@ -34,15 +37,16 @@ export function describe(
       note: source && noted.findIndex((item) => item.id === source.itemId),
       evidence: source?.evidence ?? null,
     })),
-    writer: entries.find(({ script }) => script.writer !== RULES)?.script.writer ?? RULES,
-    replacedLines: entries.reduce((sum, { script }) => sum + script.replacedLines, 0),
-    told: entries.map(({ group, script, depth }) =>
+    writer: entries.find(({ writer }) => writer)?.writer ?? RULES,
+    replacedLines: entries.flatMap(({ turns, depth }) => turns.slice(0, depth)).filter(({ text }) => text === null)
+      .length,
+    told: stories.map(([story, own]) =>
       toldStoryOf(
-        group,
-        script.facts.slice(0, depth).map((fact) => fact.evidence),
+        story,
+        own.flatMap(({ facts, depth }) => facts.slice(0, depth).map(({ point }) => point.sentence)),
       ),
     ),
-    toldItemIds: entries.flatMap(({ group }) => group.items.map((item) => item.id)),
+    toldItemIds: stories.flatMap(([story]) => story.items.map((item) => item.id)),
   };
 }
 

@@ -1,97 +1,101 @@
 import { layOut } from '../mix/index.ts';
+import type { LanguageModel } from '../model/index.ts';
 import { type Embedder, makeRundown, type Rundown } from '../rundown/index.ts';
-import { composeShow } from '../script/index.ts';
-import type { Show, ShowPlan } from '../script/types.ts';
+import { composeShow, type Show, type ShowPlan } from '../script/index.ts';
 import type { Shelf } from '../shelf.ts';
 import type { Item, Line } from '../types.ts';
 import { type Articles, linkSitesAmong } from './articles.ts';
-import { Budget } from './budget.ts';
 import { describe } from './describe.ts';
-import { type Entry, writeEntry } from './desk.ts';
-import { lineUp } from './lineup.ts';
+import { filled, fitted } from './length.ts';
+import { type Entry, Lineup, type LineupTools } from './lineup.ts';
 import type { Episode, EpisodeOptions, EpisodeRequest } from './types.ts';
 
 const RECAP_SEC = 120;
 /** A show that falls further short than this tells the listener why. */
 const SHORT_SHARE = 0.94;
+/** This many of the feeds' stories keep their place, however brief. Other briefs wait for the round-up. */
+const TOP_STORIES = 3;
 
-export interface Tools {
+export interface Tools extends Pick<LineupTools, 'articles' | 'scripts' | 'onNewStory' | 'onWarning'> {
   shelf: Shelf;
-  articles: Articles;
   embedder: Embedder;
-  onNewStory?: () => void;
+  model?: LanguageModel;
+  durationOf(line: Line): number;
 }
 
-/** An episode's script while its length is still being fitted. */
+/** One episode's plan, and what can be made of any choice of its stories. */
 export interface Draft {
+  /** The first choice, by rank. */
   entries: Entry[];
   /** How far the show is from its length, as a share of it. */
-  miss(): number;
-  fit(): Promise<void>;
-  show(): Show;
-  episode(): Episode;
+  miss(entries: Entry[]): number;
+  fit(entries: Entry[]): Promise<Entry[]>;
+  without(entries: Entry[], itemIds: Set<string>, reason: string): Entry[];
+  show(entries: Entry[]): Show;
+  episode(entries: Entry[]): Episode;
 }
 
 export async function draftEpisode(
   request: EpisodeRequest,
-  { shelf, articles, embedder, onNewStory }: Tools,
-  durationOf: (line: Line) => number,
+  tools: Tools,
   { onProgress, signal }: EpisodeOptions,
 ): Promise<Draft> {
   const { cast, airsAt, timeZone, scope } = request;
+  const { articles, durationOf } = tools;
   const { personal, unreadable } = await readPersonal(request.items, articles, onProgress);
+  onProgress?.({ stage: 'scripting', done: 0, total: 0 });
   const feedItems = request.items.filter((item) => item.kind === 'feed');
-  const desk = { shelf, articles, onNewStory, linkSites: linkSitesAmong(feedItems), listenerScope: scope };
   const rundown = await makeRundown(
     { ...request, items: [...feedItems, ...personal] },
-    { embedder, shelf, readPage: (item) => articles.expand(item, { isLinkSite: false }) },
+    { ...tools, readPage: (item) => articles.expand(item, { isLinkSite: false }) },
   );
-  const runningOrder = (entries: Entry[]) => rundown.runningOrder(entries, (entry) => entry.group);
-
+  const runningOrder = (entries: Entry[]) => withRoundUp(rundown.runningOrder(entries, ({ story }) => story));
   const compose = (entries: Entry[], kind: ShowPlan['kind']) =>
     composeShow({ tellings: runningOrder(entries), kind, cast, airsAt, timeZone, scope });
-  const measure = (entries: Entry[], kind: ShowPlan['kind']) =>
-    layOut(compose(entries, kind).segments, durationOf).durationSec;
 
   async function plan(kind: ShowPlan['kind'], targetSec: number, stories: Rundown['news']) {
-    let written = 0;
-    const write: Parameters<typeof lineUp>[1] = async (group) => {
-      signal?.throwIfAborted();
-      const entry = await writeEntry(group, desk);
-      onProgress?.({ stage: 'scripting', done: ++written, total: 0 });
-      return entry;
+    const lineup = new Lineup(stories, {
+      ...tools,
+      signal,
+      isMuted: rundown.isMuted,
+      linkSites: linkSitesAmong(feedItems),
+    });
+    const length = {
+      targetSec,
+      lineup,
+      measure: (entries: Entry[]) => layOut(compose(entries, kind).segments, durationOf).durationSec,
     };
-    const lineup = lineUp(
-      stories,
-      write,
-      ({
-        story: {
-          items: [item],
-        },
-      }) => {
-        if (item.kind !== 'feed')
-          unreadable.push({ itemId: item.id, reason: 'It holds nothing that can be read on air.', passing: false });
-      },
-    );
-    const budget = new Budget(lineup, targetSec, (entries) => measure(entries, kind));
-    await budget.fill();
-    return budget;
+    return { length, entries: await filled(length) };
   }
 
-  const targetSec = request.minutes * 60;
-  const news = await plan('full', targetSec, rundown.news);
+  const news = await plan('full', request.minutes * 60, rundown.news);
   const quietDay = news.entries.length === 0;
-  const budget = quietDay ? await plan('quiet', RECAP_SEC, rundown.recap) : news;
-  const { entries } = budget;
-  const miss = () => (quietDay ? 0 : measure(entries, 'full') / targetSec - 1);
-  const show = () => compose(entries, quietDay ? 'quiet' : 1 + miss() < SHORT_SHARE ? 'short' : 'full');
+  const { length, entries } = quietDay ? await plan('quiet', RECAP_SEC, rundown.recap) : news;
+  const miss = (entries: Entry[]) => (quietDay ? 0 : length.measure(entries) / length.targetSec - 1);
+  const show = (entries: Entry[]) =>
+    compose(entries, quietDay ? 'quiet' : 1 + miss(entries) < SHORT_SHARE ? 'short' : 'full');
   return {
     entries,
     miss,
-    fit: () => budget.fit(),
     show,
-    episode: () => ({ ...describe(show(), runningOrder(entries), durationOf), quietDay, unreadable }),
+    fit: (entries) => fitted(length, entries),
+    without(entries, itemIds, reason) {
+      const items = new Set(entries.map(({ item }) => item).filter(({ id }) => itemIds.has(id)));
+      for (const item of items) length.lineup.withdraw(item, reason);
+      return entries.filter(({ item }) => !items.has(item));
+    },
+    episode: (entries) => ({
+      ...describe(show(entries), runningOrder(entries), durationOf),
+      quietDay,
+      unreadable: [...unreadable, ...news.length.lineup.untellable],
+    }),
   };
+}
+
+function withRoundUp(entries: Entry[]): Entry[] {
+  const top = entries.filter(({ item }) => item.kind === 'feed').slice(0, TOP_STORIES);
+  const waits = (entry: Entry) => entry.outline.kind === 'brief' && !top.includes(entry);
+  return [...entries.filter((entry) => !waits(entry)), ...entries.filter(waits)];
 }
 
 async function readPersonal(items: Item[], articles: Articles, onProgress: EpisodeOptions['onProgress']) {

@@ -27,17 +27,28 @@ export class Takes {
     return clip;
   };
 
-  async voice(lines: Line[], dueAt: Date, { onProgress, signal }: EpisodeOptions): Promise<void> {
+  /** Gives the lines that cannot be spoken. */
+  async voice(lines: Line[], dueAt: Date, { onProgress, signal }: EpisodeOptions): Promise<Line[]> {
     const missing = lines.filter((line) => !this.#clips.has(keyOf(line)));
-    let done = lines.length - missing.length;
-    const report = () => onProgress?.({ stage: 'rendering', done, total: lines.length });
+    const total = charactersIn(lines);
+    let done = total - charactersIn(missing);
+    const report = () => onProgress?.({ stage: 'rendering', done, total });
     report();
-    await Promise.all(
+    const unspeakable = await Promise.all(
       missing.map(async (line) => {
-        this.#clips.set(keyOf(line), await this.#speech.clip(line, { dueAt, signal }));
-        done++;
+        try {
+          this.#clips.set(keyOf(line), await this.#speech.clip(line, { dueAt, signal }));
+        } catch (error) {
+          if ((error as Error).name === 'UnspeakableError') return [line];
+          throw error;
+        }
+        done += line.text.length;
         report();
+        return [];
       }),
     );
+    return unspeakable.flat();
   }
 }
+
+const charactersIn = (lines: Line[]) => lines.reduce((sum, { text }) => sum + text.length, 0);

@@ -70,6 +70,8 @@ export interface StudioSettings {
   speechProcesses?: number;
   /** A GGUF file, a hub model, or `none`. Defaults to the standard model. */
   writerModel?: string;
+  /** Defaults to one a core. */
+  writerThreads?: number;
   /** The operator's additions to the pronunciation list. */
   pronunciationsFile?: string;
   /** A fault that the show goes on without, such as a language model that does not load. */
@@ -81,7 +83,7 @@ export interface Studio {
   record(request: EpisodeRequest, options?: EpisodeOptions): Promise<Recording>;
   /** The episode without audio; its times are estimates. */
   script(request: EpisodeRequest, options?: EpisodeOptions): Promise<Episode>;
-  /** Sets the language model to work on the show's stories, and returns without waiting for it. */
+  /** Plans the show and queues its stories for the language model, without waiting for them to be written. */
   writeAhead(request: EpisodeRequest): Promise<void>;
   /** Writes and voices what `record` is likely to need, so that it later only has to assemble. */
   prepare(request: EpisodeRequest, options?: EpisodeOptions): Promise<void>;

@@ -16,8 +16,6 @@ export interface Continuation {
   /** The words that the reply begins with. */
   start: string;
   maxTokens: number;
-  /** Zero takes the likeliest words. The same request always gets the same reply. */
-  temperature: number;
 }
 
 /** The language model, for as long as there is time. Each call gives null when it is absent, has failed or is out of time. */
@@ -26,6 +24,6 @@ export interface LanguageModel {
   name: string;
   /** How likely the reply is to begin with each option; they add up to 1. The options must differ in their first token. */
   choose(prompt: Prompt, input: string, options: string[]): Promise<number[] | null>;
-  /** The rest of the reply's line. Empty when it does not end within `maxTokens`. */
+  /** The likeliest rest of the reply's line, with any space that joins it to `start`. Empty when it does not end within `maxTokens`. */
   finishLine(prompt: Prompt, continuation: Continuation): Promise<string | null>;
 }

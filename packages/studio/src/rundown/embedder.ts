@@ -8,13 +8,16 @@ import type { Shelf } from '../shelf.ts';
 import type { Scope } from '../types.ts';
 
 const repo = 'Xenova/all-MiniLM-L6-v2';
+const revision = '751bff37182d3f1213fa05d7196b954e230abad9';
 const WEIGHTS = {
   repo,
+  revision,
   path: 'onnx/model_quantized.onnx',
   sha256: 'afdb6f1a0e45b715d0bb9b11772f032c399babd23bfc31fed1c170afc848bdb1',
 };
 const VOCABULARY = {
   repo,
+  revision,
   path: 'tokenizer.json',
   sha256: 'da0e79933b9ed51798a3ae27893d3c5fa4a201126cef75586296df9b4d2c62a0',
 };
@@ -55,6 +58,10 @@ export class Embedder {
     this.#recent.set(text, vector);
     return vector;
   }
+
+  /** For text that is looked at once, where keeping the vector would cost more than making it. */
+  readonly embedOnce = async (text: string): Promise<Vector> =>
+    new Float32Array((await (await this.load())(text)).buffer);
 
   load(): ReturnType<typeof loadModel> {
     this.#model ??= loadModel(this.#settings).catch((error) => {

@@ -1,5 +1,11 @@
+export { factsOf, stopsOf } from './facts.ts';
+export { type Embed, outlinesOf } from './outline/index.ts';
 export { composeShow } from './show/index.ts';
+export { pickerOf } from './spoken/pick.ts';
+export { REMARK_TURNS, writeRemark } from './spoken/remark.ts';
+export { NoAnswerError, writeTurn } from './spoken/turn.ts';
+export { findSupport } from './truth/index.ts';
 export type * from './types.ts';
 
-/** Part of a written story's cache key: raise it whenever `writeStory` would write something else. */
-export const WRITER_VERSION = 7;
+/** Part of a written story's cache key: raise it whenever an outline or a turn would come out otherwise. */
+export const WRITER_VERSION = 8;

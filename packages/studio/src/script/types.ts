@@ -1,92 +1,83 @@
-import type { Cast, Scope, Segment, Story } from '../types.ts';
+import type { Cast, Item, Scope, Segment } from '../types.ts';
 
-/** Words that state something a source said. */
-export interface Statement {
+/** `view`: an opinion, review or essay. `brief`: a teaser with no article behind it. */
+export type Kind = 'report' | 'view' | 'factCheck' | 'brief';
+
+/** `grave`: death or violence. `serious`: other harm or conflict. */
+export type Mood = 'grave' | 'serious' | 'plain';
+
+export interface Person {
+  surname: string;
+  /** With a title where the source gives one: "Mayor Ana Ruiz". */
+  name: string;
+  description?: string;
+}
+
+/** One sentence of the source that a story tells. */
+export interface Point {
+  /** Edited for the ear, with its speaker or frame first. People in it are yet to be introduced. */
   text: string;
-  /** Which of the story's items says so. */
-  item: number;
-  /** The passage of that item's text or title that it rests on, word for word. */
+  /** The source's sentence, word for word. */
+  sentence: string;
+  /** The same, with the sentences around it that name its speaker. */
   evidence: string;
-}
-
-/** A question that a listener might have at some point in a story. */
-export type Cue =
-  | 'why'
-  | 'how'
-  | 'who'
-  | 'meaning'
-  | 'findings'
-  | 'reaction'
-  | 'next'
-  | 'spent'
-  | 'cost'
-  | 'money'
-  | 'vote'
-  | 'figures'
-  | 'response'
-  | 'cause'
-  | 'background'
-  | 'harm'
-  | 'words'
-  | 'theirWords'
-  | 'critics';
-
-/** Something in a fact that a presenter might remark on: a long wait, or a large sum. */
-export type Surprise = 'wait' | 'sum';
-
-/** A title or heading, in the source's words. */
-export interface Signpost extends Statement {
-  /** How a presenter leads into it, when it cannot simply be said. */
-  announcedAs?: 'title' | 'topic';
-}
-
-/** One piece of news, edited for the ear. */
-export interface Fact extends Statement {
-  /** A heading to say first, where a feature or a newsletter's topic begins. */
-  signpost?: Signpost;
-  /** The question that this fact answers, given the facts before it. */
-  answers?: Cue;
-  surprise?: Surprise;
-  /** Whom it quotes or describes, as a question would name them: "Ruiz", "the mayor". */
+  /** The words that it must begin with: "The writer says". */
+  frame?: string;
+  /** It answers an accusation. */
+  isReply?: boolean;
+  /** Who is quoted, as a question would name them. */
   speaker?: string;
-  /** It opens a story and credits the outlet, so the link need not. */
-  namesOutlet?: boolean;
-  /** It leans on the fact before it, so nothing should come between them. */
+  /** It leans on the point before it, so no question comes between them. */
   continues?: boolean;
+  /** The story cannot end before it: a reply, a verdict, or the other half of its news. */
+  isOwed?: boolean;
+  /** It is a print headline, which is not yet speech. */
+  isHeadline?: boolean;
 }
 
-export type Theme = 'food' | 'space' | 'animals' | 'sport' | 'games' | 'screen' | 'music' | 'travel' | 'history';
-
-/** `grave`: death or harm. `serious`: conflict, crime or loss. A theme: a light story on that subject. */
-export type Mood = 'grave' | 'serious' | 'plain' | Theme;
-
-/** A story's news, written once for every listener, format and length. Plain JSON. */
-export interface StoryScript {
+/** What a story tells and in what order, for every listener, format, length and writer. Plain JSON. */
+export interface Outline {
   title: string;
-  /** A line for the top of the show that none of the facts repeats. */
-  headline?: Statement;
-  mood?: Mood;
-  /** Its country or field, as it follows "Now to". Absent when the story does not make it plain. */
-  subject?: string;
-  /** It is one writer's view or experience rather than a report. */
-  isPersonal?: boolean;
-  /** It has no news to lead with: an essay, a profile or a guide. */
-  isFeature?: boolean;
-  /** In telling order. The first few, however many, make a whole story. Empty when nothing can be told. */
-  facts: Fact[];
-  /** `rules`, or the name of the language model that reworded it. */
-  writer: string;
-  /** Lines that the checker refused and replaced with safer ones. */
-  replacedLines: number;
+  kind: Kind;
+  mood: Mood;
+  points: Point[];
+  people: Person[];
+}
+
+/** The language model's wording of one point, after checking. A null part was refused. */
+export interface Turn {
+  text: string | null;
+  question: string | null;
+  /** What was tried, and why it was refused. */
+  refusals: string[];
+}
+
+/** A story as far as it is written. Points that have no turn are told plainly. */
+export interface Script {
+  outline: Outline;
+  turns: Turn[];
+  /** A light word to follow it. */
+  remark?: string | null;
+}
+
+/** A point as it goes on air. */
+export interface Fact {
+  text: string;
+  point: Point;
+  /** What the other voice asks first. */
+  question: string | null;
 }
 
 /** A story's place in one show. */
-export interface Telling {
-  story: Story;
-  script: StoryScript;
-  /** How many of the script's facts are told. */
+export interface Telling extends Script {
+  /** The report that it is told from. A digest gives one telling for each of its topics. */
+  item: Item;
+  /** One for each of the outline's points. */
+  facts: Fact[];
+  /** How many of them are told. */
   depth: number;
-  scope: Scope;
+  /** The listener has heard an earlier stage of it. */
+  isUpdate: boolean;
 }
 
 export interface ShowPlan {

@@ -1,8 +1,5 @@
 import { createHash } from 'node:crypto';
-
-export function countWords(text: string): number {
-  return text.match(/\S+/g)?.length ?? 0;
-}
+import { countWords } from '../english/index.ts';
 
 export function capitalise(text: string): string {
   return text.replace(/^([“‘]?)(\p{Ll})(?!\p{Lu})/u, (_, quote, letter) => quote + letter.toUpperCase());

@@ -1,29 +1,44 @@
-import { composeShow } from '../../src/script/index.ts';
-import { writeStory } from '../../src/script/story/index.ts';
-import type { Show, ShowPlan, Telling } from '../../src/script/types.ts';
+import { Embedder } from '../../src/rundown/index.ts';
+import { composeShow, factsOf, outlinesOf, type Show, type ShowPlan, type Telling } from '../../src/script/index.ts';
+import { Shelf } from '../../src/shelf.ts';
 import { type Cast, type Item, PUBLIC_SCOPE } from '../../src/types.ts';
+import { modelsDir, scratchDir } from '../support/folders.ts';
 import { item, NOW } from '../support/items.ts';
 
 export const SOLO: Cast = { format: 'solo', host: 'af_bella', partner: null };
 export const DUO: Cast = { format: 'duo', host: 'af_bella', partner: 'am_fenrir' };
 export const GUEST: Cast = { format: 'guest', host: 'af_bella', partner: 'bm_george' };
 
+export const embed = new Embedder(new Shelf(scratchDir()), { modelsDir }).embedOnce;
+
 export const LEAD = 'The Port Ellis ferry will stop running for six weeks while the harbour is dredged.';
+/** Enough to make an article of a teaser. */
+export const BACKGROUND = [
+  'Ferry passengers will be offered a replacement bus around the estuary, which takes an hour longer.',
+  'Dredgers will lift 40,000 tonnes of silt from the ferry channel during March and April.',
+  'The ferry carried 310,000 passengers between Port Ellis and the islands last year.',
+];
 
 export const ferry = (paragraphs: string[], more: Partial<Item> = {}) =>
-  item('Coast Radio', 'Port Ellis ferry to stop for six weeks', [LEAD, ...paragraphs].join('\n\n'), more);
+  item(
+    'Coast Radio',
+    'Port Ellis ferry to stop for six weeks',
+    [LEAD, ...paragraphs, ...BACKGROUND].join('\n\n'),
+    more,
+  );
 
-/** What is said after the first sentence of a story that goes on with these paragraphs. */
-export function toldAfterLead(paragraphs: string[], more: Partial<Item> = {}): string[] {
-  return writeStory({ items: [ferry(paragraphs, more)] })
-    .facts.slice(1)
-    .map(({ text }) => text);
+export async function tellingsOf(source: Item): Promise<Telling[]> {
+  return (await outlinesOf(source, embed)).map((outline) => {
+    const facts = factsOf(outline, [], outline.points.length);
+    return { item: source, outline, turns: [], facts, depth: facts.length, isUpdate: false };
+  });
 }
 
-export function tellingOf(...items: [Item, ...Item[]]): Telling {
-  const script = writeStory({ items });
-  return { story: { items }, script, depth: script.facts.length, scope: items[0].scope };
-}
+export const tellingOf = async (source: Item) => (await tellingsOf(source))[0] as Telling;
+
+/** Every line that the plain writer has for an item. */
+export const toldOf = async (source: Item) =>
+  (await tellingsOf(source)).flatMap(({ facts }) => facts.map(({ text }) => text));
 
 export function showOf(tellings: Telling[], more: Partial<ShowPlan> = {}): Show {
   return composeShow({ tellings, kind: 'full', cast: DUO, airsAt: NOW, timeZone: 'UTC', scope: PUBLIC_SCOPE, ...more });

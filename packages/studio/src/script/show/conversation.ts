@@ -1,121 +1,48 @@
 import type { VoiceId } from '@daybrief/contract';
-import { PUBLIC_SCOPE } from '../../types.ts';
-import type { Fact, Signpost, Telling } from '../types.ts';
-import { countWords } from '../wording.ts';
-import { ANNOUNCEMENTS } from './link-phrases.ts';
-import { isSombre, keyOf, nameOf, news, otherVoice, remark, type Speech, type Stage } from './stage.ts';
-import { BANTER, FOLLOW_UPS, INVITATIONS, QUESTIONS, REACTIONS, SOLO_CUES, SURPRISES } from './talk-phrases.ts';
+import type { Fact, Telling } from '../types.ts';
+import { INVITATIONS } from './link-phrases.ts';
+import { keyOf, nameOf, news, otherVoice, remark, type Speech, type Stage } from './stage.ts';
 
-/** The news in one turn. A link or a question may join it, and the whole stays within 70 words. */
-const MAX_TURN_WORDS = 54;
-/** After this many words the other voice takes over, at the next fact that stands alone. */
-const FULL_TURN_WORDS = 36;
-const ANNOUNCEMENT_WORDS = 5;
-const FACTS_BETWEEN_QUESTIONS = 2;
-const MOST_BANTER = 2;
+const MOST_REMARKS = 2;
 
-/** Who says a fact, and what the other voice asks first. */
-interface Turn {
-  voice: VoiceId;
-  question?: string | null;
-}
-
-/** A story's facts, shared between the voices. Each line depends only on those before it. */
+/** A story's facts, shared between the voices. Each line depends only on those before it, so shows share their clips. */
 export function conversation(stage: Stage, telling: Telling, lead: VoiceId): Speech[] {
   const lines: Speech[] = [];
-  const nextTurn = stage.cast.format === 'guest' ? guestsTurn : hostsTurn;
   let voice = lead;
-  let turnWords = 0;
-  let askedAt = Number.NEGATIVE_INFINITY;
-  for (const [index, fact] of telling.script.facts.slice(0, telling.depth).entries()) {
-    const mayAsk = index > 0 && index - askedAt >= FACTS_BETWEEN_QUESTIONS;
-    const question = mayAsk ? questionFor(stage, telling, fact) : null;
-    const turn = index === 0 ? { voice } : nextTurn(stage, telling, index, { voice, question }, turnWords);
-    if (turn.question) {
-      lines.push(...remark(otherVoice(stage, turn.voice), turn.question, fact.speaker ? telling.scope : PUBLIC_SCOPE));
-      askedAt = index;
-    } else if (turn.voice !== voice && !fact.signpost) {
-      lines.push(...remark(turn.voice, reactionTo(stage, telling, index - 1), telling.scope));
-    }
-    turnWords = wordsToTell(fact) + (turn.question || turn.voice !== voice ? 0 : turnWords);
+  for (const [index, fact] of telling.facts.slice(0, telling.depth).entries()) {
+    const turn = index === 0 ? { voice } : turnOf(stage, telling, index, voice);
     voice = turn.voice;
-    if (fact.signpost) lines.push(...signposted(stage, telling, voice, fact.signpost));
-    lines.push(news(voice, fact, telling));
+    lines.push(
+      ...remark(otherVoice(stage, voice), turn.question ?? null, telling.item.scope),
+      news(voice, fact, telling),
+    );
   }
-  return [...lines, ...afterword(stage, telling, voice)];
+  return [...lines, ...remark(otherVoice(stage, voice), remarkOn(stage, telling), telling.item.scope)];
 }
 
-/** One host keeps a thread. The other asks, or comes in with a new outlet, a new topic or a fresh point. */
-function hostsTurn(stage: Stage, { script }: Telling, index: number, turn: Turn, turnWords: number): Turn {
-  if (turn.question) return turn;
-  const fact = script.facts[index] as Fact;
-  const isNewThread = fact.signpost || fact.item !== script.facts[index - 1]?.item;
-  const isOver = turnWords + wordsToTell(fact) > MAX_TURN_WORDS || (turnWords >= FULL_TURN_WORDS && !fact.continues);
-  return isNewThread || isOver ? { voice: otherVoice(stage, turn.voice) } : turn;
-}
-
-/** The host sets a story up and asks, and the guest tells it. */
-function guestsTurn(stage: Stage, telling: Telling, index: number, turn: Turn, turnWords: number): Turn {
+/** One voice keeps the story while the other asks. With no question to ask, the other comes in with the next point. */
+function turnOf(
+  stage: Stage,
+  telling: Telling,
+  index: number,
+  last: VoiceId,
+): { voice: VoiceId; question?: string | null } {
   const { cast, phrases } = stage;
-  const guest = otherVoice(stage, cast.host);
-  const { facts } = telling.script;
-  const fact = facts[index] as Fact;
-  const ask = (choices: string[]) => phrases.pick(choices, `${keyOf(telling)} ${index}`, { name: nameOf(guest) });
-  if (turn.question) return { voice: guest, question: turn.question };
-  if (fact.signpost && (turn.voice === guest || turnWords + wordsToTell(fact) <= MAX_TURN_WORDS))
-    return { voice: cast.host };
-  if (turn.voice === cast.host) {
-    const setsUp = !fact.signpost && (index === 1 || facts[index - 1]?.signpost) && facts.length > index + 1;
-    return { voice: guest, question: setsUp ? ask(INVITATIONS) : null };
-  }
-  if (turnWords + wordsToTell(fact) <= MAX_TURN_WORDS) return turn;
-  const question = questionFor(stage, telling, fact) ?? ask(FOLLOW_UPS);
-  return question ? { voice: guest, question } : { voice: cast.host };
+  const { point, question: written } = telling.facts[index] as Fact;
+  if (!cast.partner || point.continues) return { voice: last };
+  const question = written && phrases.pick([written], 'question');
+  if (cast.format === 'duo') return question ? { voice: last, question } : { voice: otherVoice(stage, last) };
+  const invitation = () =>
+    index === 1 ? phrases.pick(INVITATIONS, keyOf(telling), { name: nameOf(cast.partner as VoiceId) }) : null;
+  const cue = question ?? invitation();
+  return cue ? { voice: cast.partner, question: cue } : { voice: otherVoice(stage, last) };
 }
 
-export function wordsToTell({ text, signpost }: Fact): number {
-  return countWords(text) + (signpost ? countWords(signpost.text) + ANNOUNCEMENT_WORDS : 0);
-}
-
-function signposted({ phrases }: Stage, telling: Telling, voice: VoiceId, signpost: Signpost): Speech[] {
-  const { announcedAs, text } = signpost;
-  const announcement = announcedAs ? phrases.pick(ANNOUNCEMENTS[announcedAs], text) : null;
-  return [...remark(voice, announcement), news(voice, signpost, telling)];
-}
-
-function questionFor({ cast, phrases, kind }: Stage, telling: Telling, fact: Fact): string | null {
-  const { answers, speaker = '' } = fact;
-  // What was still to come last week may have happened since.
-  const isStale = kind === 'quiet' && answers === 'next';
-  if (!answers || isStale || !(cast.partner || SOLO_CUES.includes(answers))) return null;
-  return phrases.pick(QUESTIONS[answers], `${keyOf(telling)} ${fact.evidence}`, { speaker });
-}
-
-function reactionTo({ cast, phrases }: Stage, telling: Telling, index: number): string | null {
-  const { facts } = telling.script;
-  const isFirstSurprise = facts.findIndex(({ surprise }) => surprise) === index;
-  const surprise = facts[index]?.surprise;
-  return surprise && isFirstSurprise && cast.format === 'duo' && !isSombre(telling)
-    ? phrases.pick(SURPRISES[surprise], keyOf(telling))
+/** Banter follows only a story with no harm in it, and never comes just before a grave one. */
+function remarkOn({ cast, tellings }: Stage, telling: Telling): string | null {
+  const fits = ({ remark, outline, depth }: Telling, index: number) =>
+    remark && depth > 1 && outline.mood === 'plain' && tellings[index + 1]?.outline.mood !== 'grave';
+  return cast.format === 'duo' && tellings.filter(fits).slice(0, MOST_REMARKS).includes(telling)
+    ? (telling.remark ?? null)
     : null;
-}
-
-/** Banter after a light story, a word after some plain ones, and no joke next to a grave one. */
-function afterword(stage: Stage, telling: Telling, lastVoice: VoiceId): Speech[] {
-  const { cast, phrases, tellings, kind } = stage;
-  const { mood = 'plain', facts } = telling.script;
-  if (!cast.partner || isSombre(telling)) return [];
-  const other = otherVoice(stage, lastVoice);
-  const position = tellings.indexOf(telling);
-  const themes = new Set(
-    tellings.slice(0, position).flatMap(({ script }) => (BANTER[script.mood ?? 'plain'] ? [script.mood] : [])),
-  );
-  const banter = BANTER[mood];
-  if (banter && !themes.has(mood) && themes.size < MOST_BANTER && tellings[position + 1]?.script.mood !== 'grave') {
-    const opener = phrases.pick(Object.keys(banter), keyOf(telling));
-    return [...remark(other, opener), ...remark(lastVoice, banter[opener ?? ''] ?? null)];
-  }
-  const answers = facts[telling.depth - 1]?.answers;
-  const reactions = answers && kind !== 'quiet' && REACTIONS[answers];
-  return reactions ? remark(other, phrases.pick(reactions, keyOf(telling))) : [];
 }

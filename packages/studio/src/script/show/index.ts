@@ -1,21 +1,19 @@
 import type { VoiceId } from '@daybrief/contract';
+import { countWords } from '../../english/index.ts';
 import type { Segment } from '../../types.ts';
 import type { Show, ShowPlan, Telling } from '../types.ts';
-import { countWords, numberFrom } from '../wording.ts';
+import { numberFrom } from '../wording.ts';
 import { localTime } from './calendar.ts';
 import { close } from './close.ts';
-import { conversation, wordsToTell } from './conversation.ts';
-import { isOld, linkInto } from './link.ts';
-import { OLDER } from './link-phrases.ts';
+import { conversation } from './conversation.ts';
+import { linkInto } from './link.ts';
 import { opening } from './opening.ts';
 import { Phrasebook } from './phrasebook.ts';
-import { keyOf, openingItem, otherVoice, remark, type Speech, type Stage, withGaps } from './stage.ts';
+import { keyOf, otherVoice, outletOf, remark, type Speech, type Stage, withGaps } from './stage.ts';
 import { titleOf } from './title.ts';
 
 /** Each of two voices gets at least this share of the words. */
 const FAIR_SHARE = 0.32;
-/** A longer first turn would pass 70 words with the link before it. */
-const TURN_WITH_ROOM_FOR_LINK = 55;
 
 /** Puts written stories on air: the opening, the links, who says what, and the close. */
 export function composeShow(plan: ShowPlan): Show {
@@ -37,7 +35,8 @@ export function composeShow(plan: ShowPlan): Show {
 
 /** Who starts a story depends on the story alone, so that listeners with the same voices share its clips. */
 function usualLead({ cast }: ShowPlan, telling: Telling): VoiceId {
-  return cast.format === 'guest' || numberFrom(keyOf(telling)) % 2 === 0 ? cast.host : (cast.partner ?? cast.host);
+  const isHosts = cast.format === 'guest' && telling.outline.kind !== 'brief';
+  return isHosts || numberFrom(keyOf(telling)) % 2 === 0 ? cast.host : (cast.partner ?? cast.host);
 }
 
 function unfairness(segments: Segment[], host: VoiceId): number {
@@ -55,17 +54,18 @@ function segmentsOf(plan: ShowPlan, leads: VoiceId[]): Segment[] {
   const lastVoice = () => segments.at(-1)?.lines.at(-1)?.voice ?? plan.cast.host;
   for (const [index, telling] of plan.tellings.entries()) {
     const lines = withGaps(storyLines(stage, index, leads[index] as VoiceId, lastVoice()));
-    segments.push({ kind: 'story', title: telling.script.title, url: openingItem(telling).url, lines });
+    segments.push({ kind: 'story', title: telling.outline.title, url: telling.item.url, lines });
   }
   return [...segments, { kind: 'close', title: 'Close', url: null, lines: withGaps(close(stage, lastVoice())) }];
 }
 
 function storyLines(stage: Stage, index: number, lead: VoiceId, lastVoice: VoiceId): Speech[] {
   const telling = stage.tellings[index] as Telling;
-  const [first] = telling.script.facts;
-  const isLongStart = first !== undefined && wordsToTell(first) > TURN_WITH_ROOM_FOR_LINK;
-  const usual = stage.cast.format === 'guest' && index === 0 ? stage.cast.host : otherVoice(stage, lastVoice);
-  const voice = isLongStart ? otherVoice(stage, lead) : usual;
-  const warning = stage.kind !== 'quiet' && isOld(stage, telling) ? stage.phrases.pick(OLDER, keyOf(telling)) : null;
-  return [...linkInto(stage, index, voice, lead), ...remark(voice, warning), ...conversation(stage, telling, lead)];
+  const { lines, namesOutlet } = linkInto(stage, index);
+  const voice = stage.cast.format === 'guest' ? stage.cast.host : otherVoice(stage, lastVoice);
+  const credited = (line: Speech) => ({ ...line, text: `From ${outletOf(telling)}: ${line.text}` });
+  return [
+    ...lines.flatMap((text) => remark(voice, text, telling.item.scope)),
+    ...conversation(stage, telling, lead).map((line, at) => (at === 0 && !namesOutlet ? credited(line) : line)),
+  ];
 }

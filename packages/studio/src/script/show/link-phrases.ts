@@ -1,167 +1,62 @@
-/** The words that lead into a story. Each must be true of any story that it is offered for. */
+/** How a presenter leads into a story. Each names the outlet. */
 export const LINKS = {
   first: [
+    'Our top story comes from {outlet}.',
     'We begin with a story from {outlet}.',
-    'Our first story comes from {outlet}.',
     'Let’s start with this, from {outlet}.',
   ],
-  firstSubject: ['We begin with {subject}, and this from {outlet}.', 'First to {subject}, with a story from {outlet}.'],
   next: [
-    'Next, from {outlet}.',
-    'This next story is from {outlet}.',
-    'Now to a story from {outlet}.',
+    'Next, a story from {outlet}.',
     'Here’s one from {outlet}.',
+    'This next one is from {outlet}.',
+    'Let’s turn to a report from {outlet}.',
+    'On to a story from {outlet}.',
+    'Now for this, from {outlet}.',
     '{outlet} has our next story.',
-    'Moving on, to a piece from {outlet}.',
-    'Now this, from {outlet}.',
-    'Let’s turn to a story from {outlet}.',
-    'The next one comes from {outlet}.',
-    'Over to {outlet} for this one.',
-    'On to a different story, from {outlet}.',
-    'Another story now, this time from {outlet}.',
-    'Next up, a story from {outlet}.',
   ],
-  sameOutlet: [
-    'Also from {outlet}.',
-    'Here’s another from {outlet}.',
-    'Staying with {outlet}.',
-    '{outlet} has this one too.',
-    'Another story from {outlet} now.',
-    'This is also from {outlet}.',
-    'We stay with {outlet} for the next one.',
-    'Again from {outlet}.',
-    '{outlet} also has this.',
-    'And there’s this, also from {outlet}.',
+  sameOutlet: ['Here’s another from {outlet}.', 'This one is also from {outlet}.', 'Staying with {outlet}.'],
+  last: ['And finally, from {outlet}.', 'One more before we go, from {outlet}.'],
+  update: [
+    'There’s an update on a story you heard here, from {outlet}.',
+    'Now, a new turn in a story we’ve been following. This is from {outlet}.',
+    'We have more on an earlier story, from {outlet}.',
   ],
-  feature: ['Now a feature from {outlet}.', 'Time for a feature, from {outlet}.', 'Next, a piece from {outlet}.'],
-  subject: [
-    'Now to {subject}, and a story from {outlet}.',
-    'Turning to {subject}, this is from {outlet}.',
-    'On to {subject}, with this from {outlet}.',
-    '{subject} next, and this comes from {outlet}.',
+  view: [
+    'Now, one writer’s view, from {outlet}.',
+    'Here’s a writer’s own take, from {outlet}.',
+    'This next piece gives one writer’s view. It’s from {outlet}.',
   ],
-  sameSubject: ['Staying with {subject}, this is from {outlet}.', 'More on {subject} now, from {outlet}.'],
-  lighter: [
-    'Something lighter now, from {outlet}.',
-    'Now for a change of pace, from {outlet}.',
-    'On a lighter note, here’s one from {outlet}.',
-  ],
-  graver: ['Now to a more serious story, from {outlet}.', 'A change of tone now, with this from {outlet}.'],
-  personal: [
-    'Now a personal view, from {outlet}.',
-    'Here’s one writer’s take, from {outlet}.',
-    'This is a personal piece, from {outlet}.',
-    'From {outlet}, a writer’s own view.',
-  ],
-  firstPersonal: ['We begin with a personal piece, from {outlet}.', 'We start with one writer’s take, from {outlet}.'],
-  last: ['And finally, from {outlet}.', 'One last story, from {outlet}.', 'We end with this, from {outlet}.'],
-  shared: [
-    'Now an article that you shared, from {outlet}.',
-    'Here’s another that you shared, from {outlet}.',
-    'You also sent us this one, from {outlet}.',
-  ],
-  firstShared: [
-    'First, an article that you shared, from {outlet}.',
-    'We begin with an article that you sent us, from {outlet}.',
-  ],
-  mail: [
-    'From your newsletters, here’s {outlet}.',
-    'A newsletter now: this is from {outlet}.',
-    'From your inbox, the newsletter from {outlet}.',
-  ],
-  firstMail: [
-    'We begin with one of your newsletters, from {outlet}.',
-    'First, from your inbox, the newsletter from {outlet}.',
-  ],
+  firstView: ['We start with one writer’s view, from {outlet}.'],
+  factCheck: ['Now, a fact check from {outlet}.', '{outlet} has been checking a claim.'],
+  firstShared: ['We start with an article you shared, from {outlet}.', 'First, the piece you sent in from {outlet}.'],
+  shared: ['Here’s another article you shared, from {outlet}.', 'You also sent in this one, from {outlet}.'],
+  firstMail: ['We start with your newsletter from {outlet}.', 'First, from your inbox, a newsletter from {outlet}.'],
+  mail: ['Now to your newsletter from {outlet}.', 'Also in your inbox, a newsletter from {outlet}.'],
   recap: [
     'On {weekday}, {outlet} had this.',
-    'This was {outlet}, on {weekday}.',
-    'Looking back to {weekday}, this is from {outlet}.',
-    'From {outlet}, on {weekday}.',
+    'This one is from {outlet}, on {weekday}.',
+    'Back on {weekday}, there was this from {outlet}.',
   ],
-  undatedRecap: [
-    'Here’s an earlier story from {outlet}.',
-    'Looking back, {outlet} had this.',
-    'An earlier one now, from {outlet}.',
-  ],
+  undatedRecap: ['This came earlier, from {outlet}.', 'Here’s an earlier story from {outlet}.'],
 };
-
 export type Occasion = keyof typeof LINKS;
 
-/** For a story whose first line names its outlet. */
-export const BARE_LINKS: Partial<Record<Occasion, string[]>> = {
-  first: ['Our top story.', 'We begin with our top story.', 'Let’s start with our top story.'],
-  firstSubject: ['We begin with {subject}.', 'We start with {subject}.', 'First, to {subject}.'],
-  subject: ['To {subject} now.', 'Next, to {subject}.', 'Let’s turn to {subject}.', 'Now to {subject}.'],
-  sameSubject: ['Staying with {subject}.', 'More on {subject} now.'],
-  lighter: ['Something lighter now.', 'Now for a change of pace.'],
-  graver: ['Now to a more serious story.', 'A change of tone now.'],
-  last: ['And finally.', 'One last story.'],
-  recap: ['Looking back to {weekday}.', 'This is from {weekday}.', 'Here’s one from {weekday}.', 'Back to {weekday}.'],
-  undatedRecap: ['Here’s an earlier story.', 'An earlier one now.'],
-};
-
-/** To the presenter who has the next story. They fit a grave one too. */
-export const HANDOVERS = [
-  '{name}, what’s next?',
-  'What else is in the news, {name}?',
-  '{name}, you have the next one.',
-  'What’s our next story, {name}?',
-  'Over to you, {name}.',
-  'Where to next, {name}?',
+/** Between the topics of one newsletter. */
+export const NEXT_TOPIC = [
+  'Also in that newsletter.',
+  'It has another story, too.',
+  'On to its next item.',
+  'There’s more in there.',
+  'And on another subject.',
 ];
-
-export const OLDER = [
-  'It was published a while ago, so its days aren’t this week’s.',
-  'This is an older piece.',
-  'Bear in mind that it isn’t new.',
+export const ROUND_UP = ['Now, some other stories in brief.', 'Here’s the rest of the news, in brief.'];
+export const BRIEF_UPDATE = ['Here’s an update on an earlier story.', 'This one follows up a story you heard here.'];
+export const OLDER = ['It’s an older piece, so things may have moved on.', 'Bear in mind that this one isn’t new.'];
+/** The host's cue to a guest, where the story has no question of its own. */
+export const INVITATIONS = [
+  '{name}, what more do we know?',
+  'Take us through it, {name}.',
+  'What else can you tell us, {name}?',
+  '{name}, tell us more.',
+  'Fill us in, {name}.',
 ];
-
-export const TURNS = [
-  'Next.',
-  'Moving on.',
-  'Another story.',
-  'On we go.',
-  'Now this.',
-  'To the next story.',
-  'A different story now.',
-  'There’s more.',
-];
-const SOURCES = [
-  'It’s from {outlet}.',
-  'This is from {outlet}.',
-  '{outlet} has it.',
-  'It comes from {outlet}.',
-  'The source is {outlet}.',
-];
-
-/** For a long show from few sources, once the better phrases are spent. */
-export const SPARE_LINKS = SOURCES.flatMap((source) =>
-  TURNS.map((turn) => `${turn} ${source.replace('{outlet} has', '{Outlet} has')}`),
-);
-
-/** Said just before a title or a newsletter's heading. */
-export const ANNOUNCEMENTS = {
-  title: [
-    'It’s called:',
-    'The piece is called:',
-    'It’s headlined:',
-    'This one is called:',
-    'It’s titled:',
-    'Its title is:',
-  ],
-  topic: [
-    'Also in the newsletter:',
-    'Next up:',
-    'Then there’s this:',
-    'Further down:',
-    'On to its next topic:',
-    'Another of its headings:',
-    'After that:',
-    'It moves on to this:',
-    'A new topic now:',
-    'And further on:',
-    'The next section:',
-    'Then comes this:',
-  ],
-};

@@ -1,13 +1,9 @@
-import type { VoiceId } from '@daybrief/contract';
-import { termsOf } from '../../rundown/words.ts';
 import { PUBLIC_SCOPE } from '../../types.ts';
-import type { Statement } from '../types.ts';
 import { localTime, partOfDay } from './calendar.ts';
-import { nameOf, news, otherVoice, outletOf, remark, type Speech, type Stage } from './stage.ts';
+import { nameOf, otherVoice, outletOf, remark, type Speech, type Stage } from './stage.ts';
 
-const MAX_HEADLINES = 3;
-/** Headlines come from this far down the show, and a show of fewer stories needs none. */
-const STORIES = { headlined: 6, least: 3 };
+/** A show of fewer stories need not list their outlets. */
+const LEAST_STORIES = 3;
 
 const WELCOMES = [
   '{greeting}. It’s {weekday}, {date}, and this is Daybrief.',
@@ -37,14 +33,6 @@ const QUIET = [
 ];
 const EMPTY =
   'It’s a quiet day. There’s nothing new from your sources, and nothing from the past week to look back on.';
-const COMING_UP = [
-  'First, the headlines.',
-  'Here’s what’s coming up.',
-  'In today’s show.',
-  'Here are the headlines.',
-  'Coming up today.',
-];
-const LATER = ['Coming up later in the show.', 'Later in today’s show.'];
 const FROM_OUTLETS = ['Today’s stories come from {outlets}.', 'We have stories today from {outlets}.'];
 
 export function opening(stage: Stage): Speech[] {
@@ -57,7 +45,7 @@ export function opening(stage: Stage): Speech[] {
   ];
   if (tellings.length === 0) return [...lines, ...remark(cast.host, EMPTY)];
   if (kind === 'quiet') return [...lines, ...remark(cast.host, phrases.pick(QUIET, 'opening'))];
-  const menu = tellings.length < STORIES.least ? [] : (headlines(stage) ?? outlets(stage));
+  const menu = tellings.length < LEAST_STORIES ? [] : outlets(stage);
   const next = menu.length > 0 ? otherVoice(stage, menu.at(-1)?.voice ?? cast.host) : cast.host;
   return [
     ...lines,
@@ -77,26 +65,9 @@ function introductions({ cast: { host, partner, format }, phrases }: Stage): Spe
   ];
 }
 
-function headlines(stage: Stage): Speech[] | null {
-  const { cast, phrases, tellings } = stage;
-  const voiceAt = (index: number): VoiceId => (index % 2 ? otherVoice(stage, cast.host) : cast.host);
-  const lines = tellings
-    .slice(0, STORIES.headlined)
-    .flatMap((telling) => (telling.script.headline ? { telling, headline: telling.script.headline } : []))
-    .filter(({ headline }, index, all) => !all.slice(0, index).some((earlier) => areAlike(earlier.headline, headline)))
-    .slice(0, MAX_HEADLINES)
-    .map(({ telling, headline }, index) => news(voiceAt(index), headline, telling));
-  return lines.length < 2
-    ? null
-    : [...remark(cast.host, phrases.pick(tellings[0]?.script.headline ? COMING_UP : LATER, 'opening')), ...lines];
-}
-
-const areAlike = (a: Statement, b: Statement) => termsOf(a.text).intersection(termsOf(b.text)).size >= 2;
-
-/** For a show whose stories are too brief to have a headline apart from their telling. */
 function outlets({ cast, phrases, tellings, scope }: Stage): Speech[] {
   const names = [...new Set(tellings.map(outletOf))];
   const listed = new Intl.ListFormat('en').format(names.length > 3 ? [...names.slice(0, 3), 'others'] : names);
-  const isPublic = tellings.every((telling) => telling.scope === PUBLIC_SCOPE);
+  const isPublic = tellings.every((telling) => telling.item.scope === PUBLIC_SCOPE);
   return remark(cast.host, phrases.pick(FROM_OUTLETS, 'opening', { outlets: listed }), isPublic ? PUBLIC_SCOPE : scope);
 }

@@ -1,6 +1,6 @@
 import { VOICES, type VoiceId } from '@daybrief/contract';
 import { type Line, PUBLIC_SCOPE, type Scope } from '../../types.ts';
-import type { ShowPlan, Statement, Telling } from '../types.ts';
+import type { Fact, ShowPlan, Telling } from '../types.ts';
 import { spokenOutlet } from '../wording.ts';
 import type { Phrasebook } from './phrasebook.ts';
 
@@ -17,8 +17,8 @@ export function remark(voice: VoiceId, text: string | null, scope: Scope = PUBLI
   return text ? [{ voice, text, source: null, scope }] : [];
 }
 
-export function news(voice: VoiceId, { text, item, evidence }: Statement, { story, scope }: Telling): Speech {
-  return { voice, text, source: { itemId: (story.items[item] ?? story.items[0]).id, evidence }, scope };
+export function news(voice: VoiceId, { text, point }: Fact, { item }: Telling): Speech {
+  return { voice, text, source: { itemId: item.id, evidence: point.evidence }, scope: item.scope };
 }
 
 export function withGaps(speeches: Speech[]): Line[] {
@@ -35,14 +35,9 @@ export function otherVoice({ cast }: Stage, voice: VoiceId): VoiceId {
 
 export const nameOf = (voice: VoiceId) => VOICES[voice].name;
 
-/** The item that a story starts from, which its introduction names. */
-export function openingItem({ story, script }: Telling) {
-  return story.items[script.facts[0]?.item ?? 0] ?? story.items[0];
-}
-
-export const outletOf = (telling: Telling) => spokenOutlet(openingItem(telling).sourceTitle);
+export const outletOf = ({ item }: Telling) => spokenOutlet(item.sourceTitle);
 
 /** What a story's choices of voice and phrase rest on. It is the same wherever the story falls, in anyone's show. */
-export const keyOf = ({ story }: Telling) => `${story.items[0].sourceTitle} ${story.items[0].title}`;
+export const keyOf = ({ item, outline }: Telling) => `${item.sourceTitle} ${outline.title}`;
 
-export const isSombre = ({ script }: Telling) => script.mood === 'grave' || script.mood === 'serious';
+export const isSombre = ({ outline }: Telling) => outline.mood !== 'plain';

@@ -8,12 +8,12 @@ const QUALIFIES = /\b(says?|said|claims?|not|no|but|if|den\w+|alleg\w+|reports?|
 
 /** The lead's headline, and the next story's where both fit whole. */
 export function titleOf({ tellings, kind }: ShowPlan): string {
-  const [lead, second] = tellings.map(({ script }) => script);
+  const [lead, second] = tellings.map(({ outline }) => outline);
   if (!lead) return 'A quiet day';
   const first = (kind === 'quiet' ? 'The week in review: ' : '') + shortened(lead.title);
   if (!second) return first;
   const both = `${first} · ${shortened(second.title)}`;
-  if (!second.isFeature && both.length <= MAX_CHARS.title) return both;
+  if (second.kind !== 'view' && both.length <= MAX_CHARS.title) return both;
   return /[.?!]['’”]?$/.test(first) ? first : `${first}, and more`;
 }
 

@@ -1,1 +1,0 @@
-export { splitSentences } from '../../english/sentences.ts';

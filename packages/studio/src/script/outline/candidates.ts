@@ -1,0 +1,84 @@
+import { isNoun, isVerb, isWord, THIRD_PERSON, unquoted, wordSet } from '../../english/index.ts';
+import { speakerOf } from '../plain/edit.ts';
+import type { Passage } from '../source/passages.ts';
+import { isName, personIn } from '../source/people.ts';
+import { isFit } from '../source/unfit.ts';
+
+/** A sentence that could be told. */
+export interface Candidate extends Passage {
+  /** Its place among all the sentences, fit or not. */
+  position: number;
+  /** Named, also where the sentence has only "she said" or a bare quotation. */
+  speaker: string | null;
+  /** The first and last sentences that it rests on. */
+  restsOn: [number, number];
+  /** It makes sense only straight after the sentence before it. */
+  leans: boolean;
+  /** Only the sentence after it says whose claim it is: "That is the finding of…". */
+  needsNext: boolean;
+}
+
+const POINTERS = wordSet('it its this that these those such both either others then so instead otherwise why yes');
+const SOURCING = wordSet('according what view claim conclusion finding warning message verdict');
+/** "This week" and "that is why" differ: only the second points back. */
+const TIMES = wordSet('week month year season weekend summer winter spring autumn fall morning');
+
+export function candidatesOf(passages: Passage[]): Candidate[] {
+  const speakers: (string | null)[] = [];
+  return passages.flatMap((passage, position) => {
+    const [speaker, from] = findSpeaker(passages, position, speakers[position - 1] ?? null);
+    speakers.push(speaker);
+    const isBareQuote = !unquoted(passage.tokens).some(isWord);
+    if (!isFit(passage) || (isBareQuote && !speaker)) return [];
+    const restsOn: Candidate['restsOn'] = [Math.min(from, position), Math.max(from, position)];
+    const leans = position > 0 && ((passage.reported?.isMain === true && !speaker) || pointsBack(passage, speaker));
+    return [{ ...passage, position, speaker, restsOn, leans, needsNext: namesSourceOfLast(passages[position + 1]) }];
+  });
+}
+
+/** The speaker, and the sentence that names them. A pronoun is trusted only straight after a person who spoke. */
+function findSpeaker(passages: Passage[], at: number, lastSpeaker: string | null): [string | null, number] {
+  const passage = passages[at] as Passage;
+  const own = speakerOf(passage);
+  const isBareQuote = !unquoted(passage.tokens).some(isWord);
+  if (own ? !isPronoun(own) : !isBareQuote) return [own, at];
+
+  const previous = passages[at - 1];
+  const lastName = lastSpeaker && personIn(lastSpeaker);
+  const namedAt = passages.findLastIndex(
+    (other, index) => index < at && other.text.includes(lastName ?? lastSpeaker ?? ''),
+  );
+  if (own)
+    return own.toLowerCase() !== 'they' && own.toLowerCase() !== 'it' && lastName ? [lastName, namedAt] : [null, at];
+  if (previous?.paragraph === passage.paragraph && lastSpeaker && previous.text.includes('“'))
+    return [lastName ?? lastSpeaker, namedAt];
+  const next = passages[at + 1];
+  const nextSpeaker = next?.paragraph === passage.paragraph && next.reported?.isTrailing ? speakerOf(next) : null;
+  return nextSpeaker && !isPronoun(nextSpeaker) ? [nextSpeaker, at + 1] : [null, at];
+}
+
+const isPronoun = (speaker: string) => THIRD_PERSON.has(speaker.toLowerCase()) || speaker.toLowerCase() === 'it';
+
+function namesSourceOfLast(next: Passage | undefined): boolean {
+  const lemmas = next?.tokens.slice(0, 8).map(({ lemma }) => lemma) ?? [];
+  const at = lemmas.indexOf('that');
+  return (
+    at >= 0 && at < 4 && ["'s", 'be'].includes(lemmas[at + 1] ?? '') && lemmas.some((lemma) => SOURCING.has(lemma))
+  );
+}
+
+/** Whether a pronoun or pointer comes before anything in the sentence that it could stand for. */
+function pointsBack({ tokens, reported }: Passage, speaker: string | null): boolean {
+  const { start = 0, end = Number.POSITIVE_INFINITY } = speaker && reported ? reported.claim : {};
+  const words = tokens.filter((token) => token.start >= start && token.start < end && isWord(token));
+  return words.some((token, index) => {
+    const word = token.text.toLowerCase();
+    const before = words.slice(0, index);
+    const next = words[index + 1];
+    if (word === 'these' || word === 'such') return next?.lemma !== 'as';
+    if (word === 'them') return !before.some((other) => isNoun(other) && other.text.endsWith('s'));
+    if (THIRD_PERSON.has(word)) return !(speaker && personIn(speaker)) && !before.some(isName) && !before.some(isVerb);
+    const isConjunction = word === 'that' && speaker !== null && index === 0 && !isVerb(next);
+    return POINTERS.has(word) && !before.some(isNoun) && !isConjunction && !TIMES.has(next?.lemma ?? '');
+  });
+}

@@ -1,0 +1,87 @@
+import {
+  CONDITIONS,
+  countWords,
+  isVerb,
+  NEGATIONS,
+  NEUTRAL_SAYING,
+  type Reported,
+  SAYING,
+  type Span,
+  tokensOf,
+  unquoted,
+  wordSet,
+} from '../../english/index.ts';
+import type { Casing } from '../source/casing.ts';
+import type { Passage } from '../source/passages.ts';
+import { personIn } from '../source/people.ts';
+import { capitalise } from '../wording.ts';
+
+/** These tie a sentence to the one before it in print, which the listener may not have heard. */
+const CONNECTIVES = wordSet('but and so yet however meanwhile still also instead indeed moreover');
+const EASY_WORDS = 30;
+const LEAST_TOKENS_KEPT = 14;
+const MAX_SPEAKER_WORDS = 14;
+
+const slice = (text: string, { start, end }: Span) => text.slice(start, end);
+
+export const speakerOf = ({ text, reported }: Passage) => (reported?.isMain ? slice(text, reported.speaker) : null);
+
+/** The sentence with its speaker first. `speaker` names the one behind "she said" or a bare quotation. */
+export function withSpeakerFirst(passage: Passage, speaker: string | null, casing: Casing): string {
+  const { text, reported } = passage;
+  if (!speaker) return text;
+  if (!reported?.isMain) return `${capitalise(speaker)} said: ${text}`;
+  if (!reported.isMovable) {
+    return capitalise(text.slice(0, reported.speaker.start) + speaker + text.slice(reported.speaker.end));
+  }
+  const claim = slice(text, reported.claim).replace(/,(”?)$/, '.$1');
+  if (isAccording(reported)) return `According to ${speaker}, ${casing.midSentence(claim)}`;
+  const subject = capitalise(shortened(speaker));
+  const verb = NEUTRAL_SAYING.has(reported.verb.lemma) ? saidOrSays(reported) : reported.verb.text;
+  const isWholeQuote = claim.startsWith('“') && claim.indexOf('”') === claim.length - 1;
+  return isWholeQuote ? `${subject} ${verb}: ${claim}` : `${subject} ${verb} ${casing.midSentence(claim)}`;
+}
+
+const isAccording = ({ verb }: Reported) => verb.text.toLowerCase() === 'according';
+
+function saidOrSays({ verb }: Reported): string {
+  if (verb.text === verb.lemma) return 'say';
+  return verb.text.endsWith('s') ? 'says' : 'said';
+}
+
+/** A long description is cut at a comma, and one that stays is closed with a comma. */
+function shortened(speaker: string): string {
+  const [name = '', ...rest] = speaker.split(', ');
+  if (!personIn(name) || rest.length === 0) return speaker;
+  if (rest.some(personIn)) return `${speaker},`;
+  const isDescription = (part: string) => !tokensOf(part).some(isVerb) && Number.isNaN(Number(part));
+  const description = rest.find(isDescription);
+  return description && countWords(`${name} ${description}`) <= MAX_SPEAKER_WORDS ? `${name}, ${description},` : name;
+}
+
+export function withoutConnective(text: string): string {
+  const [first, second, third] = tokensOf(text.slice(0, 60));
+  if (!first || !CONNECTIVES.has(first.lemma)) return text;
+  // "So many people came" and "Instead of voting" keep theirs.
+  if (second?.text === ',') return capitalise(text.slice(third?.start));
+  return first.pos === 'CCONJ' ? capitalise(text.slice(second?.start)) : text;
+}
+
+/** A long sentence without the afterthought that print hangs on it: "…, capping a week of talks." */
+export function withoutAfterthought(text: string): string {
+  if (countWords(text) <= EASY_WORDS) return text;
+  const tokens = tokensOf(text);
+  const own = unquoted(tokens);
+  const at = own.findIndex((token, index) => {
+    const isParticiple =
+      token.pos === 'VERB' && token.text.endsWith('ing') && !['according', 'including'].includes(token.text);
+    return isParticiple && own[index - 1]?.text === ',' && index > LEAST_TOKENS_KEPT;
+  });
+  const tail = tokens.filter(({ start }) => start >= (own[at]?.start ?? Number.POSITIVE_INFINITY));
+  const qualifies = tail.some(
+    ({ lemma }) =>
+      NEGATIONS.has(lemma) || CONDITIONS.has(lemma) || (SAYING.has(lemma) && lemma !== 'add') || lemma === 'but',
+  );
+  const isAside = tail.some(({ text }) => text === ',');
+  return at < 0 || qualifies || isAside ? text : `${text.slice(0, own[at - 1]?.start)}.`;
+}

@@ -1,0 +1,60 @@
+import {
+  countWords,
+  HARM,
+  isTerm,
+  isWord,
+  NEGATIONS,
+  SAYING,
+  termsOf,
+  tokensOf,
+  wordSet,
+} from '../../english/index.ts';
+import { isName } from '../source/people.ts';
+
+const MOST_WORDS = 13;
+const ASKING = wordSet('what who why how when where');
+/** Words that ask without claiming anything. */
+const ASKS_ONLY = termsOf(`
+  happen next mean matter know think make go come look work else side argument reason cause reaction respond response
+  react view take big much many long far exactly plan find show people change new different special important result
+  effect impact kind cost worth main face expect status`);
+/** What an answer must hold for a question that asks so. */
+const CAUSES = wordSet('because since due to after so as for by reason cause blame lead');
+
+/** Why a question cannot come between what was heard and its answer; null when it can. */
+export function questionFault(question: string, answer: string, heard: string[]): string | null {
+  const words = tokensOf(question).filter(isWord);
+  const asking = words.slice(0, 2).findIndex(({ text }) => ASKING.has(text.toLowerCase()));
+  if (!question.endsWith('?') || question.indexOf('?') < question.length - 1 || countWords(question) > MOST_WORDS)
+    return 'is not one short question';
+  // "Did he resign?" puts a claim forward, which the answer may not settle.
+  if (asking < 0) return 'asks for yes or no';
+  if (heard.includes(question)) return 'was asked before';
+
+  const [asked = '', next = ''] = words.slice(asking).map(({ text }) => text.toLowerCase());
+  const known = termsOf(heard.join(' '));
+  const inAnswer = termsOf(answer);
+  const fresh = words.filter((word) => isTerm(word) && !known.has(word.stem) && !ASKS_ONLY.has(word.stem));
+  const strangers = fresh.filter((word) => !inAnswer.has(word.stem));
+  const isLoaded = strangers.length > (asked === 'why' ? 0 : 1) || strangers.some(({ lemma }) => HARM.has(lemma));
+  if (isLoaded || words.some(({ lemma }) => NEGATIONS.has(lemma))) return 'assumes something';
+  if (fresh.some((word) => isName(word) || word.pos === 'NUM') || fresh.length > 2) return 'gives its answer away';
+
+  const said = tokensOf(answer);
+  const wantsAmount = asked === 'how' && ['much', 'many', 'long', 'old', 'far'].includes(next);
+  // "What does that mean?" fits anything, and so is answered by little.
+  const isSpecific =
+    words.some(
+      (word) =>
+        (isTerm(word) && !isName(word) && inAnswer.has(word.stem)) ||
+        (word.lemma === 'say' && said.some(({ lemma }) => SAYING.has(lemma))),
+    ) || wantsAmount;
+  const isAnswered =
+    isSpecific &&
+    (!wantsAmount || said.some(({ pos }) => pos === 'NUM')) &&
+    (asked !== 'why' ||
+      words.some(({ lemma }) => lemma === 'matter' || lemma === 'important') ||
+      said.some(({ lemma }) => CAUSES.has(lemma))) &&
+    words.filter(isName).every(({ stem }) => inAnswer.has(stem) || !words.some(({ lemma }) => lemma === 'say'));
+  return isAnswered ? null : 'is not answered';
+}

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { questionFault } from '../../src/script/spoken/question.ts';
+import { isHarmlessRemark } from '../../src/script/spoken/remark.ts';
+import { styleFault } from '../../src/script/spoken/turn.ts';
+
+const HEARD = ['A man has admitted threatening Mayor Ana Ruiz.', 'What did he say?'];
+const ANSWER = 'Judge Tom Okafor will sentence the man in March.';
+
+const QUESTIONS: Record<string, string | null> = {
+  'When will the man be sentenced?': null,
+  'Tell me more.': 'is not one short question',
+  'Will he be sentenced?': 'asks for yes or no',
+  'What did he say?': 'was asked before',
+  'How much money did the man demand?': 'assumes something',
+  'When did the man attack?': 'assumes something',
+  'Why was the man not sentenced?': 'assumes something',
+  'What will Okafor do?': 'gives its answer away',
+  'How long is the sentence?': 'is not answered',
+  'Why will the man be sentenced?': 'is not answered',
+  'What does that mean?': 'is not answered',
+};
+for (const [question, fault] of Object.entries(QUESTIONS)) {
+  test(`“${question}” ${fault ?? 'may be asked'}`, () => assert.equal(questionFault(question, ANSWER, HEARD), fault));
+}
+
+test('a true line is still refused when it is broken, or has lost the news', () => {
+  const print = 'The Port Ellis ferry will stop for six weeks while Dutch crews dredge the silted harbour.';
+  const faultOf = (line: string) => styleFault(line, print, 'Port Ellis ferry to stop');
+  assert.equal(faultOf('The Port Ellis ferry will stop for six weeks.'), null);
+  for (const line of ['', 'The Port Ellis ferry will', '<think>', 'The ferry will “stop.'])
+    assert.equal(faultOf(line), 'is not whole sentences');
+  assert.equal(faultOf('Dutch crews will dredge the silted harbour.'), 'loses the point');
+});
+
+test('a remark is a short wish about the story, with no news and no harm in it', () => {
+  const heard = 'A baker has made the longest baguette in the world.';
+  assert.ok(isHarmlessRemark("I'd love a slice of that baguette.", heard));
+  for (const remark of [
+    "I'd love a holiday.",
+    "I'd love a baguette from Paris.",
+    "I'd love to kill that baker.",
+    "I'd love that baguette. It is cheap.",
+  ]) {
+    assert.ok(!isHarmlessRemark(remark, heard), remark);
+  }
+});
