@@ -1,100 +1,50 @@
-import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { LanguageModel } from '@daybrief/studio/model';
+import { findSupport } from '@daybrief/studio/script';
 import type { Measurement, Row } from '../bench/report.ts';
-import { findSupport } from '../packages/studio/src/script/check/index.ts';
-import { openRewriter } from '../packages/studio/src/script/model/index.ts';
-import { writeStory } from '../packages/studio/src/script/story/index.ts';
-import { spokenOutlet } from '../packages/studio/src/script/wording.ts';
-import { writtenCases } from '../packages/studio/tests/check/cases.ts';
-import { modelsDir } from '../packages/studio/tests/support/folders.ts';
-import { itemsIn, strangersIn } from './writing.ts';
+import { writtenCases } from '../packages/studio/tests/script/claims.ts';
+import { openJudgedModel, share } from './writing/model.ts';
 
-const FACTS_A_STORY = 4;
-const AMPLE_MS = 600_000;
-
-interface Judged {
+interface Claim {
+  source: string;
+  line: string;
   isTrue: boolean;
-  isKept: boolean;
 }
 
-const share = (count: number, total: number) => `${count} of ${total} (${Math.round((100 * count) / total)}%)`;
-
-function rowsFor(name: string, lines: Judged[], targets: { caught: string; kept: string }): Row[] {
-  const [faithful, unfaithful] = [lines.filter(({ isTrue }) => isTrue), lines.filter(({ isTrue }) => !isTrue)];
-  const caught = unfaithful.filter(({ isKept }) => !isKept);
-  const kept = faithful.filter(({ isKept }) => isKept);
+async function rowsFor(name: string, claims: Claim[], model?: LanguageModel): Promise<Row[]> {
+  const judged = await Array.fromAsync(claims, async ({ source, line, isTrue }) => {
+    const [found] = await findSupport(source, [line], model);
+    return { isTrue, isKept: found?.supported === true };
+  });
+  const [faithful, unfaithful] = [judged.filter(({ isTrue }) => isTrue), judged.filter(({ isTrue }) => !isTrue)];
+  const what = `${name}, ${model ? 'with the model' : 'rules alone'}`;
   return [
-    {
-      what: `${name}: unsupported lines caught`,
-      result: share(caught.length, unfaithful.length),
-      target: targets.caught,
-    },
-    { what: `${name}: supported lines kept`, result: share(kept.length, faithful.length), target: targets.kept },
+    { what: `${what}: unsupported lines caught`, result: share(unfaithful, ({ isKept }) => !isKept), target: '95%' },
+    { what: `${what}: supported lines kept`, result: share(faithful, ({ isKept }) => isKept), target: model && '85%' },
   ];
 }
 
-function writtenRows(): Row[] {
-  const judged = writtenCases().map(({ source, line, error }) => ({
-    isTrue: error === null,
-    isKept: findSupport(source, [line]).every(({ supported }) => supported),
-  }));
-  return rowsFor('Written cases', judged, { caught: '98%', kept: '70%' });
-}
-
-async function claimRows(corpus: string): Promise<Row[]> {
+async function qagsOf(corpus: string): Promise<Map<string, Claim[]>> {
   const articles: { source: string; lines: string[]; supported: boolean[] }[] = JSON.parse(
     await readFile(join(corpus, 'claims/claims.json'), 'utf8'),
   );
-  const parts = Map.groupBy(articles, (_, index) => (index % 3 === 2 ? 'held back' : 'tuned on'));
-  return [...parts].flatMap(([part, own]) => {
-    const judged = own.flatMap(({ source, lines, supported }) =>
-      findSupport(source, lines).map((found, index) => ({
-        isTrue: supported[index] === true,
-        isKept: found.supported,
-      })),
-    );
-    return rowsFor(`QAGS, ${part}`, judged, { caught: '95%', kept: '80%' });
-  });
+  const claims = articles.flatMap(({ source, lines, supported }, index) =>
+    lines.map((line, at) => ({ source, line, isTrue: supported[at] === true, isHeldBack: index % 3 === 2 })),
+  );
+  return Map.groupBy(claims, ({ isHeldBack }) => (isHeldBack ? 'QAGS, held back' : 'QAGS, tuned on'));
 }
 
-async function modelRows(corpus: string, linesWanted: number): Promise<Row[]> {
-  const writerModel = process.env.TEST_WRITER_MODEL ?? '';
-  if (!existsSync(writerModel))
-    return [{ what: 'Language model', result: 'skipped: set TEST_WRITER_MODEL to a GGUF file' }];
-  const rewriter = openRewriter({ modelsDir, writerModel, writerThreads: 1 });
-  const count = { lines: 0, unfounded: 0, reworded: 0, replaced: 0 };
-  for (const item of await itemsIn(join(corpus, 'newsday'))) {
-    if (count.lines >= linesWanted) break;
-    const script = writeStory({ items: [item] });
-    const options = { depth: FACTS_A_STORY, deadline: new Date(Date.now() + AMPLE_MS) };
-    const written = await rewriter.rewrite({ items: [item] }, script, options);
-    if (!written) throw new Error(`${writerModel} failed on "${item.title}".`);
-    const credits = `${item.sourceTitle} ${spokenOutlet(item.sourceTitle)} ${item.author ?? ''}`;
-    count.replaced += written.replacedLines - script.replacedLines;
-    for (const [index, { text, evidence }] of written.facts.slice(0, FACTS_A_STORY).entries()) {
-      count.lines++;
-      if (text !== script.facts[index]?.text) count.reworded++;
-      if (strangersIn(text, `${evidence} ${credits}`).length > 0) count.unfounded++;
-    }
-  }
-  await rewriter.close();
-  const { lines, unfounded, reworded, replaced } = count;
-  return [
-    {
-      what: 'Language model: lines with a number, name or quote that their evidence lacks',
-      result: `${unfounded} of ${lines}`,
-      target: '0',
-    },
-    {
-      what: 'Language model: its own lines kept; copied unchanged; refused',
-      result: `${reworded}; ${lines - reworded - replaced}; ${replaced}`,
-    },
-  ];
-}
-
+/** A quick run shows the model only the lines that were held back. */
 const measure: Measurement = async ({ corpus, quick }) => {
-  if (!corpus) return writtenRows();
-  return [...writtenRows(), ...(await claimRows(corpus)), ...(await modelRows(corpus, quick ? 40 : 500))];
+  const written = writtenCases().map(({ error, ...claim }) => ({ ...claim, isTrue: error === null }));
+  const sets = new Map([['Written cases, tuned on', written], ...(corpus ? await qagsOf(corpus) : [])]);
+  await using judge = await openJudgedModel();
+  const rows: Row[] = [];
+  for (const [name, claims] of sets) {
+    rows.push(...(await rowsFor(name, claims)));
+    if (judge && (!quick || name.endsWith('held back'))) rows.push(...(await rowsFor(name, claims, judge.model)));
+  }
+  return rows;
 };
 export default measure;
