@@ -38,7 +38,7 @@ describe('moving in', NEEDS_BROWSER, () => {
 
   async function openSources(path = '/sources') {
     const listener = await app.server.signIn({ show: {} });
-    return { listener, page: await app.open(listener, { path }) };
+    return { listener, page: await app.open(listener, { path, serviceWorkers: 'block' }) };
   }
 
   it('offers the feeds of a pasted site, says which is not in English, and adds the chosen one', async () => {

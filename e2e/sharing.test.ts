@@ -20,6 +20,9 @@ import {
   setUpApp,
 } from './support/index.ts';
 
+/** A service worker's pages can slip past a route. */
+const ROUTED = { serviceWorkers: 'block' } as const;
+
 const sharePath = (url: string) => `/share?url=${encodeURIComponent(url)}`;
 const sharedBy = async ({ api }: Listener) => (await api.listSharedItems()).map(({ url }) => url);
 const feedbackBox = (page: Page) => page.getByLabel('What would make your show better?');
@@ -65,7 +68,7 @@ describe('what a listener sends', NEEDS_BROWSER, () => {
   it('is sent again after a 503, and stays in view with its reason if it is then refused or set aside', async () => {
     const { site, context } = app.server;
     const listener = await newListener();
-    const page = await app.open(listener, { path: sharePath(site.servePage('/brief', ARTICLE)) });
+    const page = await app.open(listener, { path: sharePath(site.servePage('/brief', ARTICLE)), ...ROUTED });
     const mend = await failWrites(page, /\/shared-items$/);
     await seeText(page, ARTICLE.title);
     await press(page, 'Add to next episode');
@@ -113,7 +116,7 @@ describe('what a listener sends', NEEDS_BROWSER, () => {
       const { context, site, signIn } = app.server;
       const [owner, other] = [await newListener(), await newListener()];
       const id = await seedEpisode(context, owner.id);
-      const page = await app.open(owner, { path: sharePath(site.articleUrl), serviceWorkers: 'block' });
+      const page = await app.open(owner, { path: sharePath(site.articleUrl), ...ROUTED });
       const mend = await failWrites(page, /\/(?:shared-items|playback-state)$/);
       await press(page, 'Add to next episode');
       await feedbackBox(page).fill('Half a thought');
@@ -144,7 +147,7 @@ describe('what a listener sends', NEEDS_BROWSER, () => {
   }
 
   it('is stored once when feedback is sent again after a lost answer', async () => {
-    const page = await app.open(await newListener());
+    const page = await app.open(await newListener(), ROUTED);
     await page.context().route(/\/feedback$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await feedbackBox(page).fill('Slower, please');
     await press(page, 'Send');
@@ -162,6 +165,7 @@ describe('what a listener sends', NEEDS_BROWSER, () => {
     );
     const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
     const page = await app.open(null, {
+      ...ROUTED,
       storageState: { cookies: [], origins: [{ origin: app.server.url, localStorage }] },
       prepare: (device: BrowserContext) =>
         device.route(
