@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { describe, it } from 'node:test';
+import { before, describe, it } from 'node:test';
 import { eq } from 'drizzle-orm';
 import type { BrowserContext, Page } from 'playwright-core';
 import { sessions } from '../apps/server/src/accounts/tables.ts';
@@ -40,6 +40,13 @@ async function failWrites(page: Page, addresses: RegExp) {
 describe('what a listener sends', NEEDS_BROWSER, () => {
   const app = setUpApp();
   const newListener = () => app.server.signIn({ show: {} });
+
+  // A share waits only a few seconds for its page, which a slow machine can spend on starting the reader.
+  before(async () => {
+    const { api } = await newListener();
+    const body = { url: app.server.site.articleUrl };
+    await eventually(async () => assert.equal((await api.previewSharedItem({ body })).title, ARTICLE.title));
+  });
 
   it('arrives with its address as it was shared', async () => {
     const listener = await newListener();
