@@ -80,7 +80,9 @@ describe('every screen', NEEDS_BROWSER, () => {
         status: 'failed',
         failureReason: 'None of your sources answered.',
       });
-      await seedEpisode(context, listener.id);
+      const story = { episodeId: await seedEpisode(context, listener.id), note: 0 };
+      await listener.api.saveStory({ body: { ...story, startSec: 2 } });
+      await listener.api.addChoice({ body: { kind: 'less', story } });
       await context.db.update(users).set({ firstEpisodeAt: daysAgo(4) });
       await mailCode(app.server, listener.account.emailAlias);
 
@@ -109,13 +111,27 @@ describe('every screen', NEEDS_BROWSER, () => {
       await press(page, 'Play');
       await press(page, 'Pause');
       await inspect(page, 'player', 'Harbor Courier');
+      await press(page, 'Options for Ferry fares fall');
+      await control(page, 'button', 'Share link').hover();
+      await inspect(page, 'story-menu', 'More like this');
+      await answerDialog(page, 'Close');
       await openTab(page, 'Transcript');
       await inspect(page, 'transcript', 'Bikes go free.');
       await page.goBack();
       await inspect(page, 'library', 'None of your sources answered.');
+      await press(page, 'Search');
+      await page.getByLabel('Search notes and transcripts').fill('bikes');
+      await inspect(page, 'search', 'go free.');
+      await press(page, 'Back');
+      await press(page, 'Saved');
+      await inspect(page, 'saved', 'Harbor Courier · Saved');
+      await press(page, 'Back');
 
       await openTab(page, 'Settings');
       await inspect(page, 'settings', 'Mon, Wed, Fri');
+      await press(page, /^Your choices/);
+      await inspect(page, 'choices', 'Less of');
+      await press(page, 'Back');
       await press(page, /^Downloads/);
       await seeHeading(page, 'Downloads');
       await inspect(page, 'downloads', 'Wi-Fi');

@@ -1,8 +1,8 @@
 import type { Chapter, NoteItem, TranscriptLine, VoiceId } from '@daybrief/contract';
 import { isEnglish, splitSentences } from '../english/index.ts';
-import type { EpisodeOptions } from '../episode/types.ts';
 import { layOut, mixEpisode } from '../mix/index.ts';
 import { type Clip, estimateSec, type Speech } from '../speech/index.ts';
+import type { CallOptions } from '../system/index.ts';
 import type { Item, Line, Segment } from '../types.ts';
 
 /** One article or newsletter, to be read word for word. */
@@ -34,7 +34,7 @@ const BATCH_SEC = 60;
 export async function recordReading(
   speech: Speech,
   request: ReadingRequest,
-  { signal, onProgress }: EpisodeOptions = {},
+  { signal, onProgress }: CallOptions<{ stage: 'rendering'; done: number; total: number }> = {},
 ): Promise<Reading> {
   const { item, voice, maxMinutes, date, dueAt } = request;
   const { title, url, sourceTitle, text, scope } = item;
