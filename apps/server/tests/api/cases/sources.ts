@@ -134,6 +134,7 @@ export function sources({ context, signIn, site }: TestServer, clock: TestClock)
     const [eleventh] = await paste(api, blog);
     assert.ok(locked && eleventh);
     for (const { id } of [locked, eleventh]) await toggle(api, id, false);
+    await api.cancelRenewal();
     clock.advance(32 * DAY);
     await assert.rejects(toggle(api, locked.id, true), { status: 403, code: 'limit_catalog' });
     await assert.rejects(toggle(api, eleventh.id, true), { status: 403, code: 'limit_feeds' });
