@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.ts';
-import { together } from '../database/together.ts';
+import { listOf, together } from '../database/together.ts';
 import { signedOut } from '../http/refusal.ts';
 import { bearerToken, digest, newSecret } from './secrets.ts';
 import { sessions, users } from './tables.ts';
@@ -28,7 +28,7 @@ export function authenticator(db: Database): (authorization: string | undefined)
     .select({ userId: sessions.userId, sessionHash: sessions.tokenHash, feedToken: users.feedToken })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')}::text[])`)
+    .where(sql`${sessions.tokenHash} = any(${listOf('hashes', 'text')})`)
     .prepare('find_callers');
   const findCaller = together(async (hashes: readonly string[]) => {
     const callers = await findCallers.execute({ hashes });

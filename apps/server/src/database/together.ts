@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader';
+import { sql } from 'drizzle-orm';
 
 /**
  * Answers with one statement the calls of one turn of the event loop, or those that came during the last statement. Planning a small statement and
@@ -31,4 +32,10 @@ export function together<Call, Answer>(
     batchScheduleFn: (dispatch) => void last.then(() => setImmediate(dispatch)),
   });
   return (call) => loader.load(call);
+}
+
+/** A placeholder for the calls' values. The subquery hides how many there are, or each batch would be planned anew. */
+export function listOf(name: string, type: 'text' | 'uuid' | 'integer') {
+  const list = sql.raw(`${type}[]`);
+  return sql`(select ${sql.placeholder(name)}::${list})::${list}`;
 }

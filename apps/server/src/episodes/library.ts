@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../database/database.ts';
-import { together } from '../database/together.ts';
+import { listOf, together } from '../database/together.ts';
 import type { ListedEpisode } from './queries.ts';
 
 interface PageRequest {
@@ -32,11 +32,10 @@ const PAGE = sql<Entry[] | null>`(
 
 /** A page of a listener's episodes, newest first. The app asks every two seconds while an episode is made. */
 export function libraryReader(db: Database): (request: PageRequest) => Promise<ListedEpisode[]> {
-  const value = sql.placeholder;
   const readPages = db
     .select({ entries: PAGE })
     .from(
-      sql`unnest(${value('listeners')}::uuid[], ${value('befores')}::uuid[], ${value('sizes')}::integer[])
+      sql`unnest(${listOf('listeners', 'uuid')}, ${listOf('befores', 'uuid')}, ${listOf('sizes', 'integer')})
           with ordinality as request(listener, before, size, place)`,
     )
     .orderBy(sql`request.place`)
