@@ -20,7 +20,6 @@ export function startCommand(words: string[], environment: Environment) {
   return {
     pid: child.pid,
     output,
-    /** Its children share its standard error, so this also waits for them. */
     ended,
     /** Resolves with the pattern's first group once it has been printed. */
     async printed(stream: 'stdout' | 'stderr', pattern: RegExp): Promise<string> {
