@@ -73,6 +73,12 @@ function trailing(tokens: Token[], verb: Token): Reported | null {
   const clauseEnd = after.findIndex(({ text }) => text === ',' || text === '“');
   const rest = clauseEnd < 0 ? after : after.slice(0, clauseEnd);
   const isInverted = between.length === 0;
+  // "The army called it “false,” and analysts said the claim is wrong" has two speakers, each before their claim.
+  const opensClause =
+    between[0]?.pos === 'CCONJ' || ['which', 'who', 'while', 'though', 'although'].includes(between[0]?.lemma ?? '');
+  const hasOwnClaim = !isInverted && hasFiniteVerb(rest) && rest[0]?.pos !== 'ADP';
+  if (opensClause || hasOwnClaim || (hasFiniteVerb(between.slice(0, -1)) && !between.some(({ text }) => text === ',')))
+    return null;
   if (isInverted && !isAccording(verb) && !isQuote && (verb.lemma !== 'say' || hasFiniteVerb(rest))) return null;
   // "Last year, the mayor said fares would rise" and "…, which she announced" report nothing that came before.
   const takesObject = !isInverted && rest[0] && rest[0].pos !== 'ADP' && rest[0].pos !== 'PROPN' && isWord(rest[0]);

@@ -5,7 +5,6 @@ import {
   type ChatHistoryItem,
   ChatMLChatWrapper,
   getLlama,
-  InputLookupTokenPredictor,
   type LlamaContextSequence,
   LlamaLogLevel,
   LlamaText,
@@ -23,8 +22,6 @@ export interface RuntimeSettings {
 
 /** Room after a prompt's examples, for one story and its lines. */
 const ROOM_TOKENS = 1792;
-/** A reply mostly copies its input, and the processor checks three guessed tokens with a new one for little more than the one. */
-const GUESSES = { patternLength: { min: 1, max: 4 }, predictionLength: { min: 3, max: 3 } };
 
 export type Runtime = Awaited<ReturnType<typeof loadRuntime>>;
 
@@ -57,7 +54,7 @@ export async function loadRuntime({ modelPath, threads, promptsDir }: RuntimeSet
     if (known) return known;
     const prefix = tokensOf(prompt, []);
     const context = await model.createContext({ contextSize: prefix.length + ROOM_TOKENS, batchSize: 256, threads });
-    const sequence = context.getSequence({ tokenPredictor: new InputLookupTokenPredictor(GUESSES) });
+    const sequence = context.getSequence();
     const name = createHash('sha256').update(JSON.stringify([modelPath, model.size, prefix]));
     await readPrefix(sequence, prefix, join(promptsDir, name.digest('hex').slice(0, 32)));
     sequences.set(key, sequence);
@@ -84,7 +81,7 @@ export async function loadRuntime({ modelPath, threads, promptsDir }: RuntimeSet
   async function rewind(prompt: Prompt, exchanges: Exchange[], replyTokens: number) {
     const sequence = await sequenceFor(prompt);
     const tokens = tokensOf(prompt, exchanges);
-    if (tokens.length + replyTokens + GUESSES.predictionLength.max >= sequence.contextSize) return null;
+    if (tokens.length + replyTokens >= sequence.contextSize) return null;
     await sequence.adaptStateToTokens(tokens.slice(0, -1), false);
     return { sequence, unread: tokens.slice(sequence.nextTokenIndex) };
   }

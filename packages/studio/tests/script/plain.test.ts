@@ -54,6 +54,10 @@ const EDITS: Record<string, [print: string, heard: string, more?: Partial<Item>]
     'The Port Ellis harbour board will move the ferry to a dry dock in Kingsmere for a new coat of paint and two new engines, capping a year of talks with the shipyard.',
     'The Port Ellis harbour board will move the ferry to a dry dock in Kingsmere for a new coat of paint and two new engines.',
   ],
+  'two speakers keep their own claims': [
+    'The board called the ferry closure “essential,” and pilots told Coast Radio the harbour is silting up.',
+    'The board called the ferry closure “essential,” and pilots told Coast Radio the harbour is silting up.',
+  ],
   'a connective goes': [
     'However, the freight ferry will keep sailing at night.',
     'The freight ferry will keep sailing at night.',
@@ -94,6 +98,7 @@ const NEVER_HEARD: Record<string, string> = {
   'another script': 'The Zebra ferry is known as 斑马 among harbour users.',
   'a command': 'Take the Zebra ferry from the harbour while it still runs.',
   'a question': 'Will the Zebra ferry ever come back to the harbour?',
+  'another page’s headline': 'Zebra Ferry Tops Forecasts, Cementing Odds of a Harbour Deal.',
   'a caption': 'The Zebra ferry leaves the harbour',
   'a quotation with no speaker': '"The Zebra ferry will never come back to this harbour."',
   'a pronoun whose sentence was left out':

@@ -36,9 +36,13 @@ const ONLY_CAUGHT_BY: Record<string, [source: string, line: string]> = {
     'Ruiz said she was unhappy with the delay.',
     'Ruiz said she was “unhappy with the delay”.',
   ],
+  'takes quoted words for its own': [
+    'The merger will create a “stronger” company.',
+    'The merger will create a stronger company.',
+  ],
   'speaks as somebody else': [
-    'The crew thanked the town: “We owe the islanders a great debt.”',
-    'We owe the islanders a great debt.',
+    'The crew said: “We owe the islanders a great debt.”',
+    'The crew said we owe the islanders a great debt.',
   ],
 };
 

@@ -18,7 +18,9 @@ export interface Candidate extends Passage {
   needsNext: boolean;
 }
 
-const POINTERS = wordSet('it its this that these those such both either others then so instead otherwise why yes');
+const POINTERS = wordSet(
+  'it its this that these those such both either others then so instead otherwise why yes because',
+);
 const SOURCING = wordSet('according what view claim conclusion finding warning message verdict');
 /** "This week" and "that is why" differ: only the second points back. */
 const TIMES = wordSet('week month year season weekend summer winter spring autumn fall morning');

@@ -21,7 +21,7 @@ export function chooseFromFactCheck(piece: Piece, most: number): Choice[] {
     (candidate) =>
       similarity(candidate.vector, piece.title.vector) +
       (candidate.speaker ? 0 : 0.15) +
-      0.3 / (1 + candidate.position / 3) -
+      0.6 / (1 + candidate.position / 3) -
       confusionOf(candidate, piece.candidates, piece),
   )?.option;
   if (!verdict) return [];

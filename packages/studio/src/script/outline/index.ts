@@ -4,6 +4,7 @@ import { Casing } from '../source/casing.ts';
 import { kindOf } from '../source/kind.ts';
 import { isWholeSentence, type Passage, passageOf, passagesOf, type Section, sectionsOf } from '../source/passages.ts';
 import { peopleIn } from '../source/people.ts';
+import { isNeverSaid } from '../source/unfit.ts';
 import type { Mood, Outline, Point } from '../types.ts';
 import { capitalise, spokenOutlet } from '../wording.ts';
 import { candidatesOf } from './candidates.ts';
@@ -15,7 +16,7 @@ import { topicsOf } from './topics.ts';
 const MOST_CHARS = { article: 12_000, newsletter: 40_000 };
 const MOST_CANDIDATES = 48;
 const MOST_TOPICS = 12;
-const TITLE_WORDS = 10;
+const TITLE_WORDS = 14;
 /** A feed item of no more sentences is a teaser. */
 const BRIEF_SENTENCES = 2;
 
@@ -32,7 +33,7 @@ export async function outlinesOf(item: Item, embed: Embed, picker?: Picker): Pro
   for (const part of parts) {
     const piece = await pieceOf(part, item, embed);
     const points = parts.length > 1 ? await topicPoints(piece, item, picker) : await articlePoints(piece, item, picker);
-    const title = part.heading ?? openingWords(piece.title.text);
+    const title = parts.length > 1 ? topicTitle(part, points) : item.title;
     if (points.length > 0)
       outlines.push({
         title: title || capitalise(spokenOutlet(item.sourceTitle)),
@@ -75,7 +76,8 @@ async function pieceOf({ heading, passages: body }: Section, item: Item, embed: 
   };
 }
 
-function openingWords(text: string): string {
+function topicTitle({ heading }: Section, [lead]: Point[]): string {
+  const text = heading && !isNeverSaid(heading) ? heading : (lead?.sentence ?? '');
   return countWords(text) > TITLE_WORDS ? `${text.split(' ', TITLE_WORDS).join(' ')}…` : text;
 }
 

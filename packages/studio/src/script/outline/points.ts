@@ -61,7 +61,7 @@ function framed(text: string, candidate: Scored, { kind, casing }: Piece, item: 
 
 /** A headline, in the case and with the full stop of a sentence. */
 export function headlinePoint({ title, casing, kind }: Piece): Point {
-  const words = casing.sentenceCase(title.text);
+  const words = casing.sentenceCase(kind === 'factCheck' ? title.text.replace(/^fact.?check: /i, '') : title.text);
   const sentence = /[.!?]['’”]?$/.test(words) ? words : `${words}.`;
   const isOwnWords = kind !== 'brief' || sentence.endsWith('?') || unquoted(title.tokens).some(isFirstPerson);
   const source = { sentence: title.evidence, evidence: title.evidence };

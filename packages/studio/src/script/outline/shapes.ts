@@ -19,7 +19,7 @@ const LEAST_TO_PICK_FROM = 6;
 /** A digest's topic of this many sentences is an essay of its own. */
 const ESSAY = 12;
 /** A topic whose clearest opening is this confusing is chatter. */
-const CHATTER = 0.14;
+const CHATTER = 0.125;
 
 const canSayTitle = ({ title }: Piece) => title.terms.size > 1 && !isNeverSaid(title.text);
 

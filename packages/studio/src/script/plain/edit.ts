@@ -9,7 +9,6 @@ import {
   type Span,
   tokensOf,
   unquoted,
-  wordSet,
 } from '../../english/index.ts';
 import type { Casing } from '../source/casing.ts';
 import type { Passage } from '../source/passages.ts';
@@ -17,10 +16,15 @@ import { personIn } from '../source/people.ts';
 import { capitalise } from '../wording.ts';
 
 /** These tie a sentence to the one before it in print, which the listener may not have heard. */
-const CONNECTIVES = wordSet('but and so yet however meanwhile still also instead indeed moreover');
+const CONNECTIVES = new Set(
+  `so, yet, however, meanwhile, still, also, instead, indeed, moreover, separately, additionally, furthermore, well, now,
+  in fact, in short, in addition, in other words, of course, that said, after all, for example, for instance, closer to home`.split(
+    /,\s+/,
+  ),
+);
 const EASY_WORDS = 30;
 const LEAST_TOKENS_KEPT = 14;
-const MAX_SPEAKER_WORDS = 14;
+const MAX_SPEAKER_WORDS = 18;
 
 const slice = (text: string, { start, end }: Span) => text.slice(start, end);
 
@@ -30,7 +34,7 @@ export const speakerOf = ({ text, reported }: Passage) => (reported?.isMain ? sl
 export function withSpeakerFirst(passage: Passage, speaker: string | null, casing: Casing): string {
   const { text, reported } = passage;
   if (!speaker) return text;
-  if (!reported?.isMain) return `${capitalise(speaker)} said: ${text}`;
+  if (!reported?.isMain) return `${capitalise(shortened(speaker))} said: ${text}`;
   if (!reported.isMovable) {
     return capitalise(text.slice(0, reported.speaker.start) + speaker + text.slice(reported.speaker.end));
   }
@@ -52,19 +56,21 @@ function saidOrSays({ verb }: Reported): string {
 /** A long description is cut at a comma, and one that stays is closed with a comma. */
 function shortened(speaker: string): string {
   const [name = '', ...rest] = speaker.split(', ');
-  if (!personIn(name) || rest.length === 0) return speaker;
-  if (rest.some(personIn)) return `${speaker},`;
+  if (rest.length === 0 || (!personIn(name) && personIn(rest.at(-1) ?? ''))) return speaker;
+  if (!personIn(name) || rest.some(personIn)) return `${speaker},`;
   const isDescription = (part: string) => !tokensOf(part).some(isVerb) && Number.isNaN(Number(part));
   const description = rest.find(isDescription);
   return description && countWords(`${name} ${description}`) <= MAX_SPEAKER_WORDS ? `${name}, ${description},` : name;
 }
 
 export function withoutConnective(text: string): string {
-  const [first, second, third] = tokensOf(text.slice(0, 60));
-  if (!first || !CONNECTIVES.has(first.lemma)) return text;
-  // "So many people came" and "Instead of voting" keep theirs.
-  if (second?.text === ',') return capitalise(text.slice(third?.start));
-  return first.pos === 'CCONJ' ? capitalise(text.slice(second?.start)) : text;
+  const [opening = ''] = text.split(', ', 1);
+  if (CONNECTIVES.has(opening.toLowerCase())) return capitalise(text.slice(opening.length + 2));
+  const [first] = tokensOf(text.slice(0, 20));
+  const rest = text.slice(first?.end);
+  return first?.lemma === 'but' || first?.lemma === 'and'
+    ? withoutConnective(capitalise(rest.replace(/^,? /, '')))
+    : text;
 }
 
 /** A long sentence without the afterthought that print hangs on it: "…, capping a week of talks." */

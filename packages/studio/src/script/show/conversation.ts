@@ -1,6 +1,6 @@
 import type { VoiceId } from '@daybrief/contract';
 import type { Fact, Telling } from '../types.ts';
-import { INVITATIONS } from './link-phrases.ts';
+import { FOLLOW_UPS, INVITATIONS } from './link-phrases.ts';
 import { keyOf, nameOf, news, otherVoice, remark, type Speech, type Stage } from './stage.ts';
 
 const MOST_REMARKS = 2;
@@ -30,12 +30,20 @@ function turnOf(
   const { cast, phrases } = stage;
   const { point, question: written } = telling.facts[index] as Fact;
   if (!cast.partner || point.continues) return { voice: last };
-  const question = written && phrases.pick([written], 'question');
-  if (cast.format === 'duo') return question ? { voice: last, question } : { voice: otherVoice(stage, last) };
-  const invitation = () =>
-    index === 1 ? phrases.pick(INVITATIONS, keyOf(telling), { name: nameOf(cast.partner as VoiceId) }) : null;
-  const cue = question ?? invitation();
-  return cue ? { voice: cast.partner, question: cue } : { voice: otherVoice(stage, last) };
+  const question = written ? phrases.pick([written], 'question') : cueFor(stage, telling, index);
+  if (!question) return { voice: otherVoice(stage, last) };
+  return { voice: cast.format === 'guest' ? cast.partner : last, question };
+}
+
+/** A story is never long without a word from the other voice. */
+function cueFor({ cast, phrases }: Stage, telling: Telling, index: number): string | null {
+  const { facts, outline } = telling;
+  const choose = (choices: string[]) =>
+    phrases.pick(choices, `${keyOf(telling)} ${index}`, { name: nameOf(cast.partner ?? cast.host) });
+  if (index === 1 && cast.format === 'guest') return choose(INVITATIONS);
+  const isDue = index % 2 === 1 && !facts[index - 1]?.question;
+  const { frame, speaker } = (facts[index] as Fact).point;
+  return isDue ? choose(FOLLOW_UPS[speaker ? 'quote' : frame && outline.kind === 'view' ? 'view' : 'other']) : null;
 }
 
 /** Banter follows only a story with no harm in it, and never comes just before a grave one. */

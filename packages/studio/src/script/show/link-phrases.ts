@@ -60,3 +60,27 @@ export const INVITATIONS = [
   '{name}, tell us more.',
   'Fill us in, {name}.',
 ];
+/** Questions that any further point answers, for a story that has gone on without one. */
+export const FOLLOW_UPS = {
+  view: [
+    'What else does the writer say?',
+    'Go on. What’s the next point?',
+    'And where does the piece go from there?',
+    'What else is in the piece?',
+  ],
+  quote: [
+    'What are people saying?',
+    'Who have we heard from?',
+    'Has anyone spoken about it?',
+    'What’s been said about it?',
+  ],
+  other: [
+    'What else do we know?',
+    'Tell me more.',
+    'Do we have any more detail?',
+    'What more can you tell me?',
+    'Is there more to it?',
+    'Anything else we should know?',
+    'Okay, go on.',
+  ],
+};

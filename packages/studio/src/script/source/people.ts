@@ -3,6 +3,7 @@ import type { Person } from '../types.ts';
 import type { Passage } from './passages.ts';
 
 const COURTESIES = wordSet('mr. mr mrs. mrs ms. ms dr. dr');
+const PARTICLES = wordSet('van von de del da di la le');
 const SUFFIXES = wordSet('jr. jr sr. sr');
 const MAX_TITLE_WORDS = 6;
 const MAX_DESCRIPTION_WORDS = 10;
@@ -62,5 +63,6 @@ export function personIn(speaker: string): string | null {
   const isPhrase = words.some((word) =>
     ['the', 'a', 'an', 'of', 'for', 'at', 'in', 'with'].includes(word.toLowerCase()),
   );
-  return isPerson && !isPhrase ? (words.at(-1) ?? null) : null;
+  const particle = words.findIndex((word) => PARTICLES.has(word.toLowerCase()));
+  return isPerson && !isPhrase ? words.slice(particle).join(' ') : null;
 }

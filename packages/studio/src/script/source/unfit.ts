@@ -1,4 +1,4 @@
-import { hasFiniteVerb, isWord, type Token, unquoted } from '../../english/index.ts';
+import { hasFiniteVerb, isVerb, isWord, type Token, unquoted } from '../../english/index.ts';
 import { isWholeSentence, type Passage } from './passages.ts';
 
 const MAX_WORDS = 70;
@@ -24,11 +24,23 @@ export function isFit(passage: Passage): boolean {
   const words = tokens.filter(isWord).length;
   const isStatement =
     isWholeSentence(passage) && !text.startsWith('(') && !unquoted(tokens).some((token) => token.text === '?');
-  return isStatement && words >= 4 && words <= MAX_WORDS && hasVerb(tokens) && !isCommand(tokens) && !isNeverSaid(text);
+  return (
+    isStatement &&
+    words >= 4 &&
+    words <= MAX_WORDS &&
+    (hasVerb(tokens) || (words > 5 && tokens.some(isVerb))) &&
+    !isTitleCase(tokens) &&
+    !isCommand(tokens) &&
+    !isNeverSaid(text)
+  );
 }
 
 /** The tagger misses a verb now and then, so a long sentence is taken to have one. */
 export const hasVerb = (tokens: Token[]) => tokens.length > 12 || hasFiniteVerb(tokens);
+
+/** "Inflation Tops Forecasts, Cementing Odds of a Rise." is a link to another page. */
+const isTitleCase = (tokens: Token[]) =>
+  tokens.every(({ text }) => text.length < 4 || text !== text.toLowerCase()) && tokens.length > 7;
 
 function isCommand([first, second]: Token[]): boolean {
   if (!first || !second) return false;

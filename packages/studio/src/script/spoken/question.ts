@@ -38,9 +38,16 @@ export function questionFault(question: string, answer: string, heard: string[])
   const strangers = fresh.filter((word) => !inAnswer.has(word.stem));
   const isLoaded = strangers.length > (asked === 'why' ? 0 : 1) || strangers.some(({ lemma }) => HARM.has(lemma));
   if (isLoaded || words.some(({ lemma }) => NEGATIONS.has(lemma))) return 'assumes something';
-  if (fresh.some((word) => isName(word) || word.pos === 'NUM') || fresh.length > 2) return 'gives its answer away';
+  if (fresh.some((word) => isName(word) || word.pos === 'NUM') || fresh.length > 3) return 'gives its answer away';
 
   const said = tokensOf(answer);
+  const isOfStranger =
+    words.some(({ text }) => text === 'he' || text === 'she') &&
+    said.some((word) => isName(word) && !known.has(word.stem));
+  if (isOfStranger) return 'assumes something';
+  // "What is the cause?" is not answered by what it is not.
+  if (said.some(({ lemma }) => NEGATIONS.has(lemma)) && !words.some(({ lemma }) => lemma === 'say'))
+    return 'is not answered';
   const wantsAmount = asked === 'how' && ['much', 'many', 'long', 'old', 'far'].includes(next);
   // "What does that mean?" fits anything, and so is answered by little.
   const isSpecific =

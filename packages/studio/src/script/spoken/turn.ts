@@ -68,25 +68,30 @@ export async function writeTurn(model: LanguageModel, outline: Outline, turns: T
   const refusals: string[] = [];
   const refuse = (line: string, fault: string) => refusals.push(`“${line}” ${fault}`);
 
-  let text = isSpeechAlready(point, print) ? print : null;
-  let refused = '';
-  for (const opening of text ? [] : openingsOf(point, print)) {
-    if (opening && refused.startsWith(opening)) continue;
-    const start = `Say: ${opening}`.trim();
-    const rest = await finishLine(model, SPEAKING, { ...asked, start, maxTokens: 2 * countWords(print) + 16 });
-    const line = withCurlyQuotes((opening + rest).trim());
-    const fault =
-      line === print
-        ? null
-        : (styleFault(line, print, index === 0 ? outline.title : '') ??
-          (await faultOf(line, print, { model, heard: before.at(-1)?.text })));
-    if (!fault) {
-      text = line;
-      break;
+  const title = index === 0 ? outline.title : '';
+
+  async function reword(): Promise<string | null> {
+    let refused = '';
+    for (const opening of openingsOf(point, print)) {
+      if (opening && refused.startsWith(opening)) continue;
+      const start = `Say: ${opening}`.trim();
+      const rest = await finishLine(model, SPEAKING, { ...asked, start, maxTokens: 2 * countWords(print) + 16 });
+      const line = withCurlyQuotes((opening + rest).trim());
+      // A second sentence often loses the speaker, where the first is sound.
+      for (const offer of new Set([line, splitSentences(line)[0] ?? ''])) {
+        const fault =
+          offer === print
+            ? null
+            : (styleFault(offer, print, title) ?? (await faultOf(offer, print, { model, heard: before.at(-1)?.text })));
+        if (!fault) return offer;
+        refuse(offer, fault);
+      }
+      refused = line;
     }
-    refuse(line, fault);
-    refused = line;
+    return null;
   }
+
+  const text = isSpeechAlready(point, print) ? print : await reword();
   if (index === 0 || point.continues) return { text, question: null, refusals };
 
   const answer = text ?? print;

@@ -217,6 +217,18 @@ export const RULES: Record<string, (comparison: Comparison) => boolean> = {
     return quotationsIn(text).some((words) => !quoted.some((own) => own.includes(plain(words))));
   },
 
+  'takes quoted words for its own': (comparison) => {
+    const { text, line, evidence, sources } = comparison;
+    const isQuoted = ({ sentence, start }: Word) => {
+      const before = withCurlyQuotes(sources[sentence]?.text ?? '').slice(0, start);
+      return before.lastIndexOf('“') > before.lastIndexOf('”');
+    };
+    const hasQuoted = [...kept(comparison)]
+      .map((place) => evidence[place] as Word)
+      .some((word) => isQuoted(word) && word.text === lower(word));
+    return hasQuoted && speakersOf(comparison).length === 0 && !line.some(isSaying) && quotationsIn(text).length === 0;
+  },
+
   'speaks as somebody else': ({ text, sources }) => {
     const hasOwnVoice = (sentence: string) => unquoted(tokensOf(withCurlyQuotes(sentence))).some(isFirstPerson);
     return hasOwnVoice(text) && !sources.some((source) => hasOwnVoice(source.text));
