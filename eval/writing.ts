@@ -31,13 +31,15 @@ const measure: Measurement = async ({ corpus, quick }) => {
   const { EARLIER_CHECKOUT: earlier, WRITER_MODEL: model } = process.env;
   await mkdir(join(OUT, 'versions'), { recursive: true });
 
-  await writeVersion('plain', items, () => openStudio({ ...settings, writerModel: 'none' }));
-  if (model !== 'none') await writeVersion('model', items, () => openStudio(settings));
+  // Two checkouts' runtimes cannot share a process, so an earlier release gets a run of its own.
   if (earlier) {
     const release = await import(pathToFileURL(resolve(earlier, 'packages/studio/src/index.ts')).href);
     await writeVersion('earlier', items, () =>
       release.openStudio({ ...settings, cacheDir: join(OUT, 'earlier-cache'), writerModel: 'none' }),
     );
+  } else {
+    await writeVersion('plain', items, () => openStudio({ ...settings, writerModel: 'none' }));
+    if (model !== 'none') await writeVersion('model', items, () => openStudio(settings));
   }
 
   const versions = await readVersions();
