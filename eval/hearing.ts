@@ -29,7 +29,8 @@ async function record(speech: Speech, voice: VoiceId, script: string[]) {
   const { audio, layout, clips } = await recordShow(speech, [segmentOf('opening', script, [voice])]);
   const path = join(scratchDir(), `${voice}.mp3`);
   await writeFile(path, audio);
-  const text = script.join(' ');
+  // Whisper's normaliser expands a contraction only when its apostrophe is straight.
+  const text = script.join(' ').replaceAll('’', "'");
   const talkSec = layout.durationSec - (layout.lines[0]?.startSec ?? 0);
   const estimated = script.reduce((sum, line) => sum + estimateSec(line), 0);
   const measured = clips.reduce((sum, clip) => sum + clip.durationSec, 0);

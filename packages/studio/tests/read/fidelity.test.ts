@@ -48,6 +48,10 @@ test('a short article is kept whatever other class its body has', async () => {
   assert.equal((await paragraphsOf(page)).join('\n\n'), PROSE);
 });
 
+test('a short article is kept when a paragraph ends in something else than a stop', async () => {
+  assert.deepEqual(await paragraphsOf(`<p>${FIRST}</p><p>${SECOND} 🐟</p>`), [FIRST, `${SECOND} 🐟`]);
+});
+
 describe('markup changes no figure', () => {
   const figures = {
     '10<sup>6</sup> cells': '10⁶ cells',

@@ -58,7 +58,7 @@ export function publisherOf(title: string, owners: string[], home: string | null
         .slice(0, -1)
         .some((label) => shortens(label, owner)),
   );
-  return name ?? (site === siteOf(link) ? null : site);
+  return name ?? (siteOf(link) ? null : site);
 }
 
 function withoutLegalWords(owner: string): string {
