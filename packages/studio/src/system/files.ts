@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { closeSync, existsSync, fsyncSync, openSync } from 'node:fs';
+import { closeSync, fsyncSync, openSync } from 'node:fs';
 import { rename, rm, writeFile } from 'node:fs/promises';
-import { waitForLock } from './locks.ts';
 
 type Content = Uint8Array | string;
 
@@ -18,22 +17,6 @@ export async function writeTogether(files: Map<string, Content>, mode?: number):
 
 export const writeWhole = (path: string, content: Content, mode?: number) =>
   writeTogether(new Map([[path, content]]), mode);
-
-/**
- * Has one of all the processes that ask write a draft, a file or a folder, which takes the name `path` when it is
- * complete. A failed attempt's draft stays, for the next attempt to continue.
- */
-export async function makeFileOnce(
-  path: string,
-  write: (draft: string) => Promise<void>,
-  signal?: AbortSignal,
-): Promise<void> {
-  if (existsSync(path)) return;
-  await using _lock = await waitForLock(path, signal);
-  if (existsSync(path)) return;
-  await write(`${path}.part`);
-  await rename(`${path}.part`, path);
-}
 
 /** Waits until a file, or a folder's list of names, is on the disk. */
 export function syncPath(path: string): void {

@@ -48,7 +48,9 @@ const OFFER = /(?:per|a|\/) ?(?:month|week|year)\b|cancel any ?time|(?:digital|u
 export function checkForWall(text: string, { title, isPaid }: Metadata, shownText: () => string): void {
   const prose = text
     .split('\n\n')
-    .filter((paragraph) => endsSentence(paragraph) || /\p{Ll}{3}\. /u.test(paragraph) || paragraph.length > MIN_PROSE_LENGTH);
+    .filter(
+      (paragraph) => endsSentence(paragraph) || /\p{Ll}{3}\. /u.test(paragraph) || paragraph.length > MIN_PROSE_LENGTH,
+    );
   const { length } = prose.join('');
   const isPriceList = length < MAX_PRICE_LIST_LENGTH && (text.match(OFFER)?.length ?? 0) > 3;
   if (length > MAX_WALLED_LENGTH && !isPriceList) return;
