@@ -101,7 +101,10 @@ describe('delivery, as the listener sees it', NEEDS_BROWSER, () => {
     async function travel(from: string, timezoneId: string) {
       const { name, value } = storedAs('account', 'reportedZone', from);
       const prepare: OpenOptions['prepare'] = (device) =>
-        device.addInitScript(([key, zone]) => localStorage.setItem(key, zone), [name, value] as const);
+        device.addInitScript(([key, zone]) => isSecureContext && localStorage.setItem(key, zone), [
+          name,
+          value,
+        ] as const);
       const page = await open(listener, { timezoneId, prepare });
       await page.waitForFunction(([key, zone]) => localStorage.getItem(key)?.includes(zone), [
         name,

@@ -4,7 +4,7 @@ import { call } from '../api/call';
 import { useOnline } from '../api/connectivity';
 import { ignoreApiError } from '../api/error';
 import { IconTile, MediaRow, Text, useNow } from '../components';
-import { describeDay, nextOf, placeOf, weekdayOf } from './wording';
+import { describeDay, nextOf, weekdayOf } from './wording';
 
 /** Undefined while the server is asked, and null if it did not say. It is asked again as time passes. */
 function usePreview({ days, deliveryTime }: ShowDraft, timezone: string, now: Date): Outlook | null | undefined {
@@ -35,12 +35,7 @@ export function NextDeliveryPreview({ show, zone }: { show: ShowDraft; zone: str
   const outlook = usePreview(show, zone, now);
   return (
     <>
-      <MediaRow
-        inset
-        leading={<IconTile name="schedule" />}
-        title={headline(outlook, now)}
-        detail={`Next delivery · ${placeOf(zone)} time`}
-      />
+      <MediaRow inset leading={<IconTile name="schedule" />} title={headline(outlook, now)} detail="Next delivery" />
       {outlook?.skipped && (
         <Text variant="supporting" color="inkSoft">
           You get one scheduled episode a day. {weekdayOf(outlook.skipped)} already has one, so nothing more comes that
