@@ -16,9 +16,9 @@ export function oweRevocation(token: string): void {
 }
 
 /** Needs no session. What does not get through is kept for the next time. */
-export async function sendRevocations(): Promise<void> {
+export async function sendRevocations(timeoutMs = SLOW_CALL_MS): Promise<void> {
   const sent = (owed.get() ?? []).map(async ({ server, tokenHash }) => {
-    await request('revokeSession', { body: { tokenHash } }, { server, token: null, timeoutMs: SLOW_CALL_MS });
+    await request('revokeSession', { body: { tokenHash } }, { server, token: null, timeoutMs });
     owed.set((owed.get() ?? []).filter((other) => other.tokenHash !== tokenHash));
   });
   await Promise.all(sent.map((sending) => sending.catch(ignoreApiError)));

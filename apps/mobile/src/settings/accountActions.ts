@@ -22,6 +22,7 @@ export async function regenerateFeed(): Promise<void> {
 /** A sign-in link that was opened while signed in must not sign the listener straight back in. */
 const dropArrivingLink = () => useArrivingLink.setState({ link: null });
 
+const SIGN_OUT_WAIT_MS = 3000;
 const WHAT_GOES =
   'Downloads are removed from this device, and anything not yet sent waits until you sign in again. Your show keeps being delivered.';
 const NEEDS_LINK = 'To sign in again you will need a new link: run “daybrief link” on your server.';
@@ -33,9 +34,9 @@ export async function signOut(): Promise<void> {
   if (!token || !(await confirm({ title: 'Sign out?', body, confirmLabel: 'Sign out' }))) return;
   await playback()?.saveNow();
   oweRevocation(token);
+  await sendRevocations(SIGN_OUT_WAIT_MS);
   dropArrivingLink();
   endSession();
-  await sendRevocations();
 }
 
 export async function deleteAccount(): Promise<void> {

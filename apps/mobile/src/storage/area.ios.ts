@@ -9,9 +9,7 @@ import type * as Twin from './area';
 export const openArea: typeof Twin.openArea = (id) => {
   const area = createMMKV({ id, path: `${decodeURIComponent(new URL(Paths.document.uri).pathname)}storage` });
   const shared = createMMKV({ id });
-  if (shared.length > 0) {
-    area.importAllFrom(shared);
-    shared.clearAll();
-  }
+  for (const key of shared.getAllKeys()) area.set(key, shared.getString(key) ?? '');
+  shared.clearAll();
   return area;
 };

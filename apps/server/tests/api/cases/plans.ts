@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { ShowSettings } from '@daybrief/contract';
+import { buildApp } from '../../../src/http/app.ts';
 import { SHOW, type TestClock, type TestServer } from '../../support/index.ts';
 
 const PAID_ONLY: Record<string, Partial<ShowSettings>> = {
@@ -9,7 +10,7 @@ const PAID_ONLY: Record<string, Partial<ShowSettings>> = {
   limit_voices: { hostVoice: 'af_heart' },
 };
 
-export function plans({ signIn }: TestServer, clock: TestClock): void {
+export function plans({ context, signIn }: TestServer, clock: TestClock): void {
   test('saving settings ends onboarding and sets the next delivery, which follows the zone', async () => {
     const { api } = await signIn({ timezone: 'America/New_York' });
     assert.equal(await api.getShowSettings(), null);
@@ -75,6 +76,16 @@ export function plans({ signIn }: TestServer, clock: TestClock): void {
     await api.recordPurchase({ body: { productId: 'daybrief.monthly' } });
     assert.deepEqual(await api.getShowSettings(), { ...SHOW, ...show });
     assert.deepEqual(await told(), [[message, true]]);
+  });
+
+  test('a server that starts with purchases off lets running plans end', async () => {
+    const { api } = await signIn({ paid: true });
+    clock.set('2027-05-10T00:00:00Z');
+    const restarted = await buildApp({ ...context, config: { ...context.config, purchases: false } });
+    await restarted.ready();
+    await restarted.close();
+    const ending = { active: true, renews: false, expiresAt: '2027-06-02T08:00:00.000Z' };
+    assert.partialDeepStrictEqual(await api.listEntitlements(), [ending]);
   });
 
   test('a repeated purchase adds nothing, and a shorter one takes nothing away', async () => {
