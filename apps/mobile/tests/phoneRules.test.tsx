@@ -32,10 +32,6 @@ jest.mock('react-native-mmkv', () => {
     },
   };
 });
-jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
-  startActivityAsync: jest.fn(async () => ({})),
-}));
 jest.mock('react-native/Libraries/Utilities/Platform', () => {
   const actual = jest.requireActual('react-native/Libraries/Utilities/Platform');
   if (actual.default.OS === 'android') Object.defineProperty(actual.default, 'Version', { value: 35 });

@@ -20,6 +20,10 @@ jest.mock('expo-apple-authentication', () => ({
   AppleAuthenticationButton: require('react-native').Pressable,
   signInAsync: jest.fn(),
 }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(async () => ({})),
+}));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-share-intent', () => {
   const useHandedOver = require('zustand').create(() => null);

@@ -49,6 +49,11 @@ test('a listener’s session works, and gets all that it got before', async () =
   for (const before of ann.episodes) assert.partialDeepStrictEqual(await api.getEpisode({ params: before }), before);
 });
 
+test('a plan renews if it is still running on the real day of the upgrade', async () => {
+  const [{ expiresAt, renews } = assert.fail()] = await api.listEntitlements();
+  assert.equal(renews, Date.parse(expiresAt) > Date.now());
+});
+
 test('the private feed and the audio are at their old addresses', async () => {
   const [{ audioUrl }] = ann.episodes;
   assert.ok((await (await fetchPublic(ann.replies.getAccount.feedUrl)).text()).includes(audioUrl));
