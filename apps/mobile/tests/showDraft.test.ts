@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { exceededLimit, type ShowSettings, showFormatSchema, VOICE_IDS } from '@daybrief/contract';
+import { exceededLimit, FIRST_SHOW, type ShowSettings, showFormatSchema, VOICE_IDS } from '@daybrief/contract';
 import * as fc from 'fast-check';
-import { FIRST_SHOW, isVoiceLocked, problemsOf, withDayToggled, withFormat, withHost } from '../src/show/draft.ts';
+import { isVoiceLocked, problemsOf, withDayToggled, withFormat, withHost } from '../src/show/draft.ts';
 import { describeDays } from '../src/show/wording.ts';
 
 type Edit = (show: ShowSettings) => ShowSettings;

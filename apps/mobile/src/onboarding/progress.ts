@@ -1,6 +1,5 @@
-import { type ShowSettings, showSettingsSchema, weekday } from '@daybrief/contract';
+import { FIRST_SHOW, type ShowSettings, showSettingsSchema, weekday } from '@daybrief/contract';
 import { z } from 'zod';
-import { FIRST_SHOW } from '../show/draft';
 import { storedState } from '../storage/storedState';
 
 /** A draft may break the rules that saved settings keep, as when no day is chosen yet. */

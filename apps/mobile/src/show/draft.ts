@@ -9,8 +9,6 @@ import {
   type VoiceId,
 } from '@daybrief/contract';
 
-export { FIRST_SHOW } from '@daybrief/contract';
-
 const GUESTS_NEEDED = 2;
 
 const defaultVoicesBesides = (taken: VoiceId[]) =>

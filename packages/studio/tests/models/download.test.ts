@@ -3,12 +3,12 @@ import { createHash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, truncate, utimes, writeFile } from 'node:fs/promises';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { dirname } from 'node:path';
 import { describe, type TestContext, test } from 'node:test';
 import { ensureModel, findDamagedModels, modelPath } from '../../src/models/index.ts';
 import { scratchDir } from '../support/folders.ts';
+import { listen } from '../support/site.ts';
 
 const CONTENT = randomBytes(300_000);
 const FILE = {
@@ -30,10 +30,11 @@ const half = (response: ServerResponse, then?: () => void) =>
 /** A hub that gives these answers in turn. */
 async function startHub(context: TestContext, ...answers: Answer[]) {
   const requests: IncomingMessage[] = [];
-  const server = createServer((request, response) => answers[requests.push(request) - 1]?.(request, response));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  context.after(() => server.close().closeAllConnections());
-  process.env.HF_ENDPOINT = `http://127.0.0.1:${(server.address() as AddressInfo).port}/`;
+  const { server, url, close } = await listen((request, response) =>
+    answers[requests.push(request) - 1]?.(request, response),
+  );
+  context.after(() => server.listening && close());
+  process.env.HF_ENDPOINT = `${url}/`;
   const modelsDir = scratchDir();
   return { server, requests, modelsDir, path: modelPath(FILE, modelsDir) };
 }
