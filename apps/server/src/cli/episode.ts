@@ -12,7 +12,7 @@ import {
   type StudioSettings,
 } from '@daybrief/studio';
 import { openModel } from '@daybrief/studio/model';
-import { type Feed, normalizeAddress, outletName } from '@daybrief/studio/read';
+import { type Feed, headlineOf, normalizeAddress, outletName } from '@daybrief/studio/read';
 import { writeTogether } from '@daybrief/studio/system';
 import { checkPronunciations, readConfig, studioSettings } from '../config.ts';
 import { makePrivate } from '../database/folders.ts';
@@ -146,6 +146,7 @@ function itemsOf(feed: Feed, index: number): Item[] {
     ...item,
     id: `${index} ${key}`,
     kind: 'feed',
+    title: headlineOf({ ...item, outlet }),
     sourceTitle: outlet ?? sourceTitle,
     scope: PUBLIC_SCOPE,
   }));

@@ -1,5 +1,5 @@
 import type { Item } from '@daybrief/studio';
-import { FetchBudget, outletName } from '@daybrief/studio/read';
+import { FetchBudget, headlineOf, outletName } from '@daybrief/studio/read';
 import { and, desc, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { before, MINUTE, WEEK } from '../clock.ts';
@@ -86,7 +86,7 @@ export class Newsroom {
         ...origin,
         id: `${feed.id}:${item.key}`,
         kind: 'feed',
-        title: item.title,
+        title: headlineOf(item),
         url: item.url,
         publishedAt: dateOf(item),
         text: item.text,

@@ -1,7 +1,7 @@
 export { type Article, fetchArticle, readArticle } from './article/article.ts';
 export { ReadError } from './error.ts';
 export { type Feed, type FetchedFeed, fetchFeed, readFeed } from './feed/feed.ts';
-export type { FeedItem } from './feed/item.ts';
+export { type FeedItem, headlineOf } from './feed/item.ts';
 export { isUnnamed, outletName } from './feed/outlet.ts';
 export { normalizeAddress } from './fetch/address.ts';
 export { FetchBudget } from './fetch/budget.ts';

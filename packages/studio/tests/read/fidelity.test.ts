@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { createFetcher, fetchArticle, readArticle, readFeed } from '../../src/read/index.ts';
+import { createFetcher, fetchArticle, headlineOf, readArticle, readFeed } from '../../src/read/index.ts';
 import { articlePage, servePages } from '../support/site.ts';
 import { FIRST, itemsOf, PROSE, rss, SECOND, textOf } from './support.ts';
 
@@ -125,7 +125,7 @@ describe('who is credited', () => {
     const [item] = itemsOf(
       '<item><title>Tug sinks - Coast Mail</title><source url="https://a.example">Coast Mail</source></item>',
     );
-    assert.deepEqual([item?.title, item?.outlet], ['Tug sinks', 'Coast Mail']);
+    assert.deepEqual([item && headlineOf(item), item?.outlet], ['Tug sinks', 'Coast Mail']);
     const atom = `<feed xmlns="http://www.w3.org/2005/Atom"><title>Planet Tide</title>
       <entry><id>1</id><title>Tug sinks</title><source><title>Coast Mail</title></source></entry></feed>`;
     assert.equal(readFeed(Buffer.from(atom)).items[0]?.outlet, 'Coast Mail');

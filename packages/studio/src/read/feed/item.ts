@@ -40,7 +40,7 @@ export function toItems(entries: Entry[], base: string | null, publisher: string
     return {
       key: hash('sha256', `${identity}${repeat}`, 'base64url').slice(0, 22),
       ...item,
-      ...creditOf(entry, item, publisher),
+      ...creditOf(entry, item.url, publisher),
     };
   });
 }
@@ -58,20 +58,21 @@ function toItem(entry: Entry, base: string | null): Omit<FeedItem, 'key' | 'outl
   };
 }
 
-/** A link post leads to its article, not to its comments, and an aggregator's headline loses the source's name. */
-function creditOf(
-  entry: Entry,
-  { title, url }: Pick<FeedItem, 'title' | 'url'>,
-  publisher: string | null,
-): Pick<FeedItem, 'title' | 'url' | 'outlet'> {
+/** A link post leads to its article, and not to its comments. */
+function creditOf(entry: Entry, url: string | null, publisher: string | null): Pick<FeedItem, 'url' | 'outlet'> {
   const article = linkedArticle(entry.bodies);
-  if (article && article !== url) return { title, url: article, outlet: siteOf(article) ?? publisher };
+  if (article && article !== url) return { url: article, outlet: siteOf(article) ?? publisher };
 
   const source = plainTitle(entry.source);
   const outlet = source && !webAddress(source) && outletName(source, url);
-  if (!outlet || isSection(outlet)) return { title, url, outlet: publisher };
-  const signature = [' - ', ' – ', ' — ', ' | '].map((dash) => dash + source).find((ending) => title.endsWith(ending));
-  return { title: signature ? title.slice(0, -signature.length) : title, url, outlet };
+  return { url, outlet: outlet && !isSection(outlet) ? outlet : publisher };
+}
+
+/** An item's title without the source's name that an aggregator has put after it. */
+export function headlineOf({ title, outlet }: Pick<FeedItem, 'title' | 'outlet'>): string {
+  const dashes = outlet ? [...title.matchAll(/ [-–—|] /g)] : [];
+  const dash = dashes.findLast(({ index }) => outletName(title.slice(index + 3)) === outlet);
+  return title.slice(0, dash?.index);
 }
 
 function linkedArticle(bodies: Entry['bodies']): string | null {
