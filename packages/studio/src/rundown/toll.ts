@@ -17,7 +17,8 @@ export function deathTollOf(headline: string): number {
     return words[at + 1] === '-' ? 0 : (VAGUE_COUNTS.get(word) ?? Number(word.replaceAll(',', '')));
   }
   const counts = words.flatMap((word, at) => [
-    AFTER_A_COUNT.has(word) ? countAt(at - 1) : 0,
+    // "12 soldiers killed", but not "Man, 34, killed".
+    ...(AFTER_A_COUNT.has(word) ? [countAt(at - 1), words[at - 1]?.endsWith('s') ? countAt(at - 2) : 0] : []),
     BEFORE_A_COUNT.has(word) ? countAt(at + 1) : 0,
   ]);
   return Math.max(0, ...counts.filter(Number.isInteger));

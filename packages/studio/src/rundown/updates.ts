@@ -7,7 +7,7 @@ import { gistOf } from './subject.ts';
 import type { RundownTools } from './types.ts';
 
 /** How sure the language model has to be that a report was heard, by what the words alone suggest. */
-const SURE_OF_REPEAT: Record<Change, number> = { outcome: 0.8, unsure: 0.5, none: 0.3 };
+const SURE_OF_REPEAT: Record<Change, number> = { outcome: 0.8, unsure: 0.7, none: 0.5 };
 const REPORTS_ASKED_ABOUT = 3;
 const PASSAGE_SENTENCES = 4;
 /** Reports of one stage of a story come closer together than this. */

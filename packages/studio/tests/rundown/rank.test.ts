@@ -54,6 +54,8 @@ test('a toll is a count of the dead, not an age', () => {
     '1,200 people feared dead': 1200,
     'Death toll rises to 19': 19,
     'Dozens killed in raid': 24,
+    'Ambush leaves 12 soldiers dead': 12,
+    'Man, 34, killed on bridge': 0,
     'Poet dead at 84': 0,
     'Crash kills 8-year-old': 0,
   };

@@ -68,8 +68,8 @@ test('without the model, each kind of change is told as an update', async () => 
 test('the model settles what the words leave unsure', async () => {
   const told = [toldOf(missing)];
   assert.deepEqual(await newsOf([stillMissing], { told }), update(stillMissing));
-  assert.deepEqual(await newsOf([stillMissing], { told, ...answering(0.7) }), []);
-  assert.deepEqual(await newsOf([found], { told, ...answering(0.7) }), update(found));
+  assert.deepEqual(await newsOf([stillMissing], { told, ...answering(0.75) }), []);
+  assert.deepEqual(await newsOf([found], { told, ...answering(0.75) }), update(found));
 });
 
 test('an answer that quotes a listener’s newsletter is kept under that listener', async () => {
