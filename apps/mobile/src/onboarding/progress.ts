@@ -1,10 +1,10 @@
-import { FIRST_SHOW, type ShowSettings, showSettingsSchema, weekday } from '@daybrief/contract';
+import { FIRST_SHOW, type ShowDraft, showDraftSchema, weekday } from '@daybrief/contract';
 import { z } from 'zod';
 import { storedState } from '../storage/storedState';
 
 /** A draft may break the rules that saved settings keep, as when no day is chosen yet. */
-const draftSchema: z.ZodType<ShowSettings> = z.object({
-  ...showSettingsSchema.shape,
+const draftSchema: z.ZodType<ShowDraft> = z.object({
+  ...showDraftSchema.shape,
   days: z.array(weekday),
 });
 
@@ -15,4 +15,4 @@ export const useOnboarding = storedState('account', 'onboarding', z.object({ ste
 });
 
 export const setStep = (step: number) => useOnboarding.setState({ step });
-export const setShow = (show: ShowSettings) => useOnboarding.setState({ show });
+export const setShow = (show: ShowDraft) => useOnboarding.setState({ show });
