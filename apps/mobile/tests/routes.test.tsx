@@ -93,9 +93,18 @@ describe('a signed-in listener', () => {
     const app = openApp(await listener());
     await press('Library', 'tab');
     await see('Your first episode will appear here');
+    await press('Search');
+    await see('Find a story');
+    await press('Back');
+    await press('Saved');
+    await see('No saved stories');
+    await press('Back');
     await press('Sources', 'tab');
     await see('No sources yet');
     await press('Settings', 'tab');
+    await press(/^Your choices,/);
+    await see('Add a choice');
+    await press('Back');
     for (const page of ['Show Settings', 'Downloads', 'Account']) {
       await press(new RegExp(`^${page},`));
       expect(app.getPathname()).toBe(`/${page.toLowerCase().replace(' ', '-')}`);
