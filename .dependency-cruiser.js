@@ -1,0 +1,36 @@
+/** A workspace may import from these others, and from nothing else in the repository. */
+const MAY_IMPORT = {
+  'packages/contract': [],
+  'packages/studio': ['packages/contract'],
+  'apps/server': ['packages/studio', 'packages/contract'],
+  'apps/mobile': ['packages/contract'],
+};
+
+/** @type {import('dependency-cruiser').IConfiguration} */
+export default {
+  forbidden: [
+    { name: 'no-cycle-between-files', severity: 'error', from: {}, to: { circular: true } },
+    {
+      name: 'no-cycle-between-folders',
+      severity: 'error',
+      scope: 'folder',
+      from: { path: '^(apps|packages)/[^/]+/src/' },
+      to: { circular: true },
+    },
+    ...Object.entries(MAY_IMPORT).map(([workspace, others]) => ({
+      name: `direction-of-${workspace}`,
+      severity: 'error',
+      from: { path: `^${workspace}/(src|app)/` },
+      to: { pathNot: [workspace, ...others].map((folder) => `^${folder}/`) },
+    })),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    includeOnly: '^(apps|packages|bench|e2e|eval|scripts)/',
+    exclude: '(^|/)(node_modules|dist|\\.expo|ios|android)/',
+    // Imports of types count too.
+    tsPreCompilationDeps: true,
+    skipAnalysisNotInRules: true,
+    enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
+  },
+};
