@@ -1,6 +1,6 @@
-import { Embedder } from '@daybrief/studio/rundown';
+import { Embedder } from '@daybrief/studio/embedder';
 import type { Measurement, Row } from '../bench/report.ts';
-import { Shelf } from '../packages/studio/src/shelf.ts';
+import { DiskCache } from '../packages/studio/src/cache/index.ts';
 import { modelsDir, scratchDir } from '../packages/studio/tests/support/folders.ts';
 import { loadFollowUps, measureFollowUps } from './rundown/follow-ups.ts';
 import { measureGrouping } from './rundown/grouping.ts';
@@ -13,8 +13,8 @@ import { openJudgedModel } from './writing/model.ts';
 /** Which stories a show is offered, and in what order. Nothing is written or voiced. */
 const measure: Measurement = async ({ corpus, quick }) => {
   if (!corpus) return [];
-  const shelf = new Shelf(scratchDir());
-  const tools = { shelf, embedder: new Embedder(shelf, { modelsDir }) };
+  const cache = new DiskCache(scratchDir());
+  const tools = { cache, embedder: new Embedder(cache, { modelsDir }) };
   const fullday = loadMorning(corpus, 'fullday');
   const rows: Row[] = [
     ...(await measureGrouping(corpus, tools)),

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { LanguageModel } from '@daybrief/studio/model';
+import type { LanguageModel } from '@daybrief/studio/language-model';
 import { findSupport } from '@daybrief/studio/script';
 import type { Measurement, Row } from '../bench/report.ts';
 import { writtenCases } from '../packages/studio/tests/script/claims.ts';

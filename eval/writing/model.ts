@@ -1,4 +1,4 @@
-import { openModel } from '@daybrief/studio/model';
+import { openModel } from '@daybrief/studio/language-model';
 import { modelsDir, sharedCacheDir } from '../../packages/studio/tests/support/folders.ts';
 
 export const MODEL_SETTINGS = {

@@ -1,8 +1,8 @@
 // Records the voice previews in ./voices: node packages/studio/assets/make-samples.ts MODELS_DIR
 import { writeFile } from 'node:fs/promises';
 import { VOICE_IDS, VOICES } from '@daybrief/contract';
-import { ensureVoiceModel } from '../src/speech/model.ts';
 import { loadRenderer } from '../src/speech/voice/render.ts';
+import { ensureVoiceModel } from '../src/speech/voice-model.ts';
 
 const [modelsDir] = process.argv.slice(2);
 if (!modelsDir) throw new Error('Name the folder that holds the models');

@@ -1,3 +1,3 @@
 export type * from './episode/types.ts';
-export { openStudio } from './studio.ts';
+export { openStudio, type Studio, type StudioSettings } from './studio.ts';
 export * from './types.ts';

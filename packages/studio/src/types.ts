@@ -46,6 +46,12 @@ export interface Line {
   scope: Scope;
 }
 
+/** One spoken line, levelled, as whole MP3 frames. A line with no words has no frames. */
+export interface Clip {
+  frames: Uint8Array;
+  durationSec: number;
+}
+
 /** The opening, one story or the close. Each is a chapter of the episode. */
 export interface Segment {
   kind: 'opening' | 'story' | 'close';

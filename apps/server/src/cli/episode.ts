@@ -11,7 +11,7 @@ import {
   PUBLIC_SCOPE,
   type StudioSettings,
 } from '@daybrief/studio';
-import { openModel } from '@daybrief/studio/model';
+import { openModel } from '@daybrief/studio/language-model';
 import { type Feed, headlineOf, normalizeAddress, outletName } from '@daybrief/studio/read';
 import { writeTogether } from '@daybrief/studio/system';
 import { checkPronunciations, readConfig, studioSettings } from '../config.ts';

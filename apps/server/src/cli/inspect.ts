@@ -42,7 +42,7 @@ export const claims = (file: string) =>
   print(file, async () => {
     const [{ findSupport }, { openModel }] = await Promise.all([
       import('@daybrief/studio/script'),
-      import('@daybrief/studio/model'),
+      import('@daybrief/studio/language-model'),
     ]);
     const cases = claimsSchema.parse(JSON.parse(new TextDecoder().decode(await readInputFile(file))));
     const host = openModel({ ...studioSettings(readConfig(process.env)), onWarning: console.error });

@@ -1,5 +1,5 @@
 import { openStudio } from '@daybrief/studio';
-import { findDamagedModels } from '@daybrief/studio/models';
+import { findDamagedModels } from '@daybrief/studio/model-files';
 import { readConfig, studioSettings } from '../config.ts';
 import { createProgress } from './progress.ts';
 

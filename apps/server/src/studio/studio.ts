@@ -1,5 +1,5 @@
 import type { Studio, StudioSettings } from '@daybrief/studio';
-import { Shelf } from '@daybrief/studio/shelf';
+import { DiskCache } from '@daybrief/studio/cache';
 import { Child } from '@daybrief/studio/system';
 import type { Logger } from 'pino';
 import { MINUTE } from '../clock.ts';
@@ -43,7 +43,7 @@ export function openStudioProcess(settings: StudioSettings, log: Logger): Server
     ({ id, kind }) => log.error({ kind, itemId: id.split(':')[0] }, 'an item stops the studio and is left out'),
   );
   // Deleting is done here, so that it never waits for a studio that has stopped.
-  const shelf = new Shelf(settings.cacheDir);
+  const cache = new DiskCache(settings.cacheDir);
 
   return {
     record: (request, options) =>
@@ -63,9 +63,9 @@ export function openStudioProcess(settings: StudioSettings, log: Logger): Server
       quarantine.forget(scope);
       // It may have the scope's stories in its queue. If it dies first, they go with it.
       if (studio.isRunning) studio.call('forget', scope).catch(() => {});
-      await shelf.forget(scope);
+      await cache.forget(scope);
     },
-    sweep: (cutoff) => shelf.sweep(cutoff),
+    sweep: (cutoff) => cache.sweep(cutoff),
     trouble() {
       if (!studio.isResponsive) return 'The studio does not answer.';
       const keepsFailing = Date.now() - (faultTimes[FAULTS.count - 1] ?? 0) < FAULTS.withinMs;

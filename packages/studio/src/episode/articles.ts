@@ -1,3 +1,4 @@
+import type { DiskCache } from '../cache/index.ts';
 import { shareKnown, termsOf } from '../english/index.ts';
 import {
   type Article,
@@ -9,7 +10,6 @@ import {
   outletName,
   ReadError,
 } from '../read/index.ts';
-import type { Shelf } from '../shelf.ts';
 import type { Item } from '../types.ts';
 
 const READER_VERSION = 2;
@@ -27,12 +27,12 @@ export interface ReadFailure {
 
 /** One run's pages behind teasers and shared addresses. Each is fetched once for everyone. */
 export class Articles {
-  readonly #shelf: Shelf;
+  readonly #cache: DiskCache;
   readonly #fetcher: Fetcher;
   readonly #budget = new FetchBudget({ totalMs: BUDGET_MS });
 
-  constructor(shelf: Shelf, fetcher: Fetcher) {
-    this.#shelf = shelf;
+  constructor(cache: DiskCache, fetcher: Fetcher) {
+    this.#cache = cache;
     this.#fetcher = fetcher;
   }
 
@@ -65,13 +65,13 @@ export class Articles {
 
   async #page(url: string, { scope }: Item): Promise<Page | ReadFailure> {
     const kept = { scope, kind: 'articles', key: [READER_VERSION, url] } as const;
-    const found = await this.#shelf.find(kept);
+    const found = await this.#cache.find(kept);
     if (found) return JSON.parse(found.toString());
 
     const attempt = { ...kept, key: [...kept.key, Math.floor(Date.now() / RETRY_PERIOD_MS)] };
     const fetch = () =>
-      this.#shelf.onceJson<Page | ReadFailure>(attempt, () =>
-        this.#shelf
+      this.#cache.onceJson<Page | ReadFailure>(attempt, () =>
+        this.#cache
           .onceJson<Page>(kept, () => fetchArticle(this.#fetcher, url))
           .catch((error) => {
             if (error instanceof ReadError) return { reason: error.message, passing: error.passing };

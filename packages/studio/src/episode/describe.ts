@@ -3,7 +3,7 @@ import { layOut } from '../mix/index.ts';
 import { toldStoryOf } from '../rundown/index.ts';
 import type { Show } from '../script/types.ts';
 import type { Item, Line } from '../types.ts';
-import type { Entry } from './lineup.ts';
+import type { Entry } from './supply.ts';
 import type { Episode } from './types.ts';
 
 const RULES = 'rules';

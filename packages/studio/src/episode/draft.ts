@@ -1,13 +1,14 @@
+import type { DiskCache } from '../cache/index.ts';
+import type { Embedder } from '../embedder/index.ts';
+import type { LanguageModel } from '../language-model/index.ts';
 import { layOut } from '../mix/index.ts';
-import type { LanguageModel } from '../model/index.ts';
-import { type Embedder, makeRundown, type Rundown } from '../rundown/index.ts';
+import { makeRundown, type Rundown } from '../rundown/index.ts';
 import { composeShow, type Show, type ShowPlan } from '../script/index.ts';
-import type { Shelf } from '../shelf.ts';
 import type { Item, Line } from '../types.ts';
 import { type Articles, linkSitesAmong } from './articles.ts';
 import { describe } from './describe.ts';
 import { filled, fitted } from './length.ts';
-import { type Entry, Lineup, type LineupTools } from './lineup.ts';
+import { type Entry, StorySupply, type SupplyTools } from './supply.ts';
 import type { Episode, EpisodeOptions, EpisodeRequest } from './types.ts';
 
 const RECAP_SEC = 120;
@@ -16,8 +17,8 @@ const SHORT_SHARE = 0.94;
 /** This many of the feeds' stories keep their place, however brief. Other briefs wait for the round-up. */
 const TOP_STORIES = 3;
 
-export interface Tools extends Pick<LineupTools, 'articles' | 'scripts' | 'onNewStory' | 'onWarning'> {
-  shelf: Shelf;
+export interface Tools extends Pick<SupplyTools, 'articles' | 'scripts' | 'onNewStory' | 'onWarning'> {
+  cache: DiskCache;
   embedder: Embedder;
   model?: LanguageModel;
   durationOf(line: Line): number;
@@ -54,7 +55,7 @@ export async function draftEpisode(
     composeShow({ tellings: runningOrder(entries), kind, cast, airsAt, timeZone, scope });
 
   async function plan(kind: ShowPlan['kind'], targetSec: number, stories: Rundown['news']) {
-    const lineup = new Lineup(stories, {
+    const supply = new StorySupply(stories, {
       ...tools,
       signal,
       isMuted: rundown.isMuted,
@@ -62,7 +63,7 @@ export async function draftEpisode(
     });
     const length = {
       targetSec,
-      lineup,
+      supply,
       measure: (entries: Entry[]) => layOut(compose(entries, kind).segments, durationOf).durationSec,
     };
     return { length, entries: await filled(length) };
@@ -81,13 +82,13 @@ export async function draftEpisode(
     fit: (entries) => fitted(length, entries),
     without(entries, itemIds, reason) {
       const items = new Set(entries.map(({ item }) => item).filter(({ id }) => itemIds.has(id)));
-      for (const item of items) length.lineup.withdraw(item, reason);
+      for (const item of items) length.supply.withdraw(item, reason);
       return entries.filter(({ item }) => !items.has(item));
     },
     episode: (entries) => ({
       ...describe(show(entries), runningOrder(entries), durationOf),
       quietDay,
-      unreadable: [...unreadable, ...news.length.lineup.untellable],
+      unreadable: [...unreadable, ...news.length.supply.untellable],
     }),
   };
 }

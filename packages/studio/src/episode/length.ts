@@ -1,6 +1,6 @@
 import { stopsOf } from '../script/index.ts';
-import type { Entry, Lineup } from './lineup.ts';
 import { depthWithin } from './scripts.ts';
+import type { Entry, StorySupply } from './supply.ts';
 
 /** A show this close to its length is left alone, since each change costs new clips. */
 const CLOSE_ENOUGH = 0.012;
@@ -9,7 +9,7 @@ const CLOSE_ENOUGH = 0.012;
 export interface Length {
   targetSec: number;
   measure(entries: Entry[]): number;
-  lineup: Pick<Lineup, 'after'>;
+  supply: Pick<StorySupply, 'after'>;
 }
 
 const atLeast = (entry: Entry): Entry => ({ ...entry, depth: depthWithin(entry.outline, 0) });
@@ -25,7 +25,7 @@ function deserved({ item, outline, parts }: Entry, isLead: boolean, targetSec: n
 
 /** Takes stories until the show is full. The listener's own are squeezed before any of them is left out. */
 export async function filled(length: Length, entries: Entry[] = []): Promise<Entry[]> {
-  const next = await length.lineup.after(entries);
+  const next = await length.supply.after(entries);
   if (!next) return fitted(length, entries);
   const standing = next.item.kind === 'feed' ? entries : entries.map(atLeast);
   if (entries.length > 0 && length.measure([...standing, atLeast(next)]) > length.targetSec)
@@ -46,11 +46,11 @@ export async function fitted(length: Length, entries: Entry[]): Promise<Entry[]>
 }
 
 /** A brief stays one sentence while there are other stories to tell. */
-async function* longer({ lineup, targetSec }: Length, entries: Entry[]): AsyncGenerator<Entry[]> {
+async function* longer({ supply, targetSec }: Length, entries: Entry[]): AsyncGenerator<Entry[]> {
   const hasRoom = (entry: Entry) =>
     entry.outline.kind !== 'brief' && entry.depth < 1.5 * deserved(entry, false, targetSec);
   yield* stepped(entries, 1, targetSec, hasRoom);
-  const next = await lineup.after(entries);
+  const next = await supply.after(entries);
   if (next) yield [...entries, atLeast(next)];
   yield* stepped(entries, 1, targetSec, (entry) => !hasRoom(entry));
 }

@@ -1,11 +1,11 @@
-import type { ModelHost } from '../model/index.ts';
+import type { ModelHost } from '../language-model/index.ts';
 import type { Speech } from '../speech/index.ts';
 import type { Line, Segment } from '../types.ts';
+import { EpisodeClips } from './clips.ts';
 import { type Draft, draftEpisode, type Tools } from './draft.ts';
-import type { Entry } from './lineup.ts';
-import { Takes } from './takes.ts';
+import type { Entry } from './supply.ts';
 import type { EpisodeOptions, EpisodeRequest } from './types.ts';
-import type { Commission, ModelWriter } from './writer.ts';
+import type { ModelWriter, WritingRequest } from './writer.ts';
 
 /** A voiced show further than this from its length is fitted again, by its measured clips. */
 const LENGTH_TOLERANCE = 0.025;
@@ -23,14 +23,14 @@ export interface ProductionTools extends Omit<Tools, 'durationOf' | 'model'> {
 
 /** One episode on its way from a request to clips. */
 export class Production {
-  readonly takes: Takes;
+  readonly clips: EpisodeClips;
   readonly #request: EpisodeRequest;
   readonly #tools: ProductionTools;
   readonly #options: EpisodeOptions;
-  readonly #commission: Commission;
+  readonly #writing: WritingRequest;
 
   constructor(request: EpisodeRequest, tools: ProductionTools, options: EpisodeOptions = {}) {
-    this.takes = new Takes(tools.speech);
+    this.clips = new EpisodeClips(tools.speech);
     this.#request = request;
     this.#tools = tools;
     this.#options = options;
@@ -40,7 +40,7 @@ export class Production {
     const deadline = timeLeft > 0 ? AbortSignal.timeout(timeLeft) : AbortSignal.abort();
     const stop = options.signal ? AbortSignal.any([deadline, options.signal]) : deadline;
     this.#deadline = deadline;
-    this.#commission = {
+    this.#writing = {
       listener: request.scope,
       hasBanter: request.cast.format === 'duo',
       until,
@@ -58,7 +58,7 @@ export class Production {
 
   async queueStories(): Promise<void> {
     if (!this.#tools.writer || this.#deadline.aborted) return;
-    await this.#tools.writer.order((await this.#draft()).entries, this.#commission);
+    await this.#tools.writer.order((await this.#draft()).entries, this.#writing);
   }
 
   async write(): Promise<{ draft: Draft; entries: Entry[] }> {
@@ -70,7 +70,7 @@ export class Production {
     let { draft, entries } = await this.write();
     for (let refits = 0; ; refits++) {
       const { segments } = draft.show(entries);
-      const voicing = this.takes.voice(
+      const voicing = this.clips.voice(
         segments.flatMap(({ lines }) => lines),
         this.#dueAt,
         this.#options,
@@ -84,13 +84,13 @@ export class Production {
   }
 
   #draft(): Promise<Draft> {
-    const model = this.#tools.model?.until(this.#commission.stop);
-    return draftEpisode(this.#request, { ...this.#tools, model, durationOf: this.takes.durationOf }, this.#options);
+    const model = this.#tools.model?.until(this.#writing.stop);
+    return draftEpisode(this.#request, { ...this.#tools, model, durationOf: this.clips.durationOf }, this.#options);
   }
 
   /** The model's lines are not as long as the plain ones, so the show is fitted again, and what that adds is written too. */
   async #written(draft: Draft, entries: Entry[], rounds = MAX_REFITS): Promise<Entry[]> {
-    const written = await this.#tools.writer?.write(entries, this.#commission);
+    const written = await this.#tools.writer?.write(entries, this.#writing);
     this.#options.signal?.throwIfAborted();
     if (!written) return entries;
     const refitted = rounds > 0 ? await draft.fit(written) : written;

@@ -1,4 +1,5 @@
-import type { LanguageModel } from '../model/index.ts';
+import type { CacheKey, DiskCache } from '../cache/index.ts';
+import type { LanguageModel } from '../language-model/index.ts';
 import {
   type Embed,
   type Outline,
@@ -12,7 +13,6 @@ import {
   writeRemark,
   writeTurn,
 } from '../script/index.ts';
-import type { Shelf, Slot } from '../shelf.ts';
 import type { Item } from '../types.ts';
 
 /** As much of one story as a show needs from the language model. */
@@ -26,17 +26,17 @@ export interface Order {
 
 /** Written stories, kept under their item's scope. Each turn is kept by itself, so shows of all lengths share the work. */
 export class Scripts {
-  readonly #shelf: Shelf;
+  readonly #cache: DiskCache;
   readonly #embed: Embed;
 
-  constructor(shelf: Shelf, embed: Embed) {
-    this.#shelf = shelf;
+  constructor(cache: DiskCache, embed: Embed) {
+    this.#cache = cache;
     this.#embed = embed;
   }
 
   /** `onNew` is called for an item that nobody has had written before, and so has no clips either. */
   plainOutlines(item: Item, onNew?: () => void): Promise<Outline[]> {
-    return this.#shelf.onceJson(slotOf(item), () => {
+    return this.#cache.onceJson(cacheKeyOf(item), () => {
       onNew?.();
       return outlinesOf(item, this.#embed);
     });
@@ -44,20 +44,20 @@ export class Scripts {
 
   /** What the named model has written of a story so far. */
   async find({ item, part }: Pick<Order, 'item' | 'part'>, model: string): Promise<Script | undefined> {
-    const outline = (await this.#read<Outline[]>(slotOf(item, model)))?.[part];
+    const outline = (await this.#read<Outline[]>(cacheKeyOf(item, model)))?.[part];
     if (!outline) return undefined;
     const turns: Turn[] = [];
     for (;;) {
-      const turn = await this.#read<Turn>(slotOf(item, model, part, turns));
+      const turn = await this.#read<Turn>(cacheKeyOf(item, model, part, turns));
       if (!turn) break;
       turns.push(turn);
     }
-    return { outline, turns, remark: await this.#read<string | null>(remarkSlot(item, model, part, turns)) };
+    return { outline, turns, remark: await this.#read<string | null>(remarkKeyOf(item, model, part, turns)) };
   }
 
   /** Rejects with a NoAnswerError when the model stops. The turns that were finished are kept. */
   async write({ item, part, depth, wantsRemark }: Order, model: LanguageModel): Promise<void> {
-    const outlines = await this.#shelf.onceJson(slotOf(item, model.name), () =>
+    const outlines = await this.#cache.onceJson(cacheKeyOf(item, model.name), () =>
       outlinesOf(item, this.#embed, pickerOf(model)),
     );
     const outline = outlines[part];
@@ -65,15 +65,15 @@ export class Scripts {
     const turns: Turn[] = [];
     while (turns.length < depthWithin(outline, depth)) {
       turns.push(
-        await this.#shelf.onceJson(slotOf(item, model.name, part, turns), () => writeTurn(model, outline, turns)),
+        await this.#cache.onceJson(cacheKeyOf(item, model.name, part, turns), () => writeTurn(model, outline, turns)),
       );
     }
     if (wantsRemark)
-      await this.#shelf.onceJson(remarkSlot(item, model.name, part, turns), () => writeRemark(model, outline, turns));
+      await this.#cache.onceJson(remarkKeyOf(item, model.name, part, turns), () => writeRemark(model, outline, turns));
   }
 
-  async #read<T>(slot: Slot): Promise<T | undefined> {
-    const bytes = await this.#shelf.find(slot);
+  async #read<T>(cacheKey: CacheKey): Promise<T | undefined> {
+    const bytes = await this.#cache.find(cacheKey);
     return bytes && JSON.parse(bytes.toString());
   }
 }
@@ -89,7 +89,7 @@ export const isWritten = ({ depth, wantsRemark }: Order, script: Script | undefi
   !(wantsRemark && script.remark === undefined);
 
 /** A turn is named by those before it, so it is never joined to lines that it did not follow. */
-export function slotOf(item: Item, ...variant: unknown[]): Slot {
+export function cacheKeyOf(item: Item, ...variant: unknown[]): CacheKey {
   const { kind, title, text, summary, url, publishedAt, categories, sourceTitle, scope } = item;
   return {
     scope,
@@ -98,5 +98,5 @@ export function slotOf(item: Item, ...variant: unknown[]): Slot {
   };
 }
 
-const remarkSlot = (item: Item, model: string, part: number, turns: Turn[]) =>
-  slotOf(item, model, part, 'remark', turns.slice(0, REMARK_TURNS));
+const remarkKeyOf = (item: Item, model: string, part: number, turns: Turn[]) =>
+  cacheKeyOf(item, model, part, 'remark', turns.slice(0, REMARK_TURNS));

@@ -1,6 +1,4 @@
 import type { Chapter, NoteItem, TranscriptLine } from '@daybrief/contract';
-import type { Reading, ReadingRequest } from '../in-full/index.ts';
-import type { RemakeRequest } from '../remake.ts';
 import type { Cast, Item, Preferences, Scope, ToldStory } from '../types.ts';
 
 /** All that one episode depends on. It survives structured cloning, so it can cross to a child process. */
@@ -58,43 +56,4 @@ export interface Recording {
   episode: Episode;
   /** The whole MP3, tags included. */
   audio: Uint8Array;
-}
-
-export interface StudioSettings {
-  /** Articles, stories and clips. Processes that share it do each piece of work once. */
-  cacheDir: string;
-  modelsDir: string;
-  /** Origins, hosts and address ranges that may be fetched although they are private. */
-  fetchAllow: string[];
-  /** Defaults to one a core, as far as memory allows. */
-  speechProcesses?: number;
-  /** A GGUF file, a hub model, or `none`. Defaults to the standard model. */
-  writerModel?: string;
-  /** Defaults to one a core. */
-  writerThreads?: number;
-  /** The operator's additions to the pronunciation list. */
-  pronunciationsFile?: string;
-  /** A fault that the show goes on without, such as a language model that does not load. */
-  onWarning?: (message: string) => void;
-  onDownload?: (download: { name: string; doneBytes: number; totalBytes: number }) => void;
-}
-
-export interface Studio {
-  record(request: EpisodeRequest, options?: EpisodeOptions): Promise<Recording>;
-  /** The episode without audio; its times are estimates. */
-  script(request: EpisodeRequest, options?: EpisodeOptions): Promise<Episode>;
-  /** Plans the show and queues its stories for the language model, without waiting for them to be written. */
-  writeAhead(request: EpisodeRequest): Promise<void>;
-  /** Writes and voices what `record` is likely to need, so that it later only has to assemble. */
-  prepare(request: EpisodeRequest, options?: EpisodeOptions): Promise<void>;
-  /** One article or newsletter, word for word. */
-  read(request: ReadingRequest, options?: EpisodeOptions): Promise<Reading>;
-  /** The MP3 of an episode that was made before, from its transcript. */
-  remake(request: RemakeRequest, options?: EpisodeOptions): Promise<Uint8Array>;
-  /** Fetches every model, the language model included. */
-  downloadModels(): Promise<void>;
-  forget(scope: Scope): Promise<void>;
-  /** Deletes cached work that nobody has used since `cutoff`. */
-  sweep(cutoff: Date): Promise<void>;
-  close(): Promise<void>;
 }

@@ -1,16 +1,16 @@
 import { once } from 'node:events';
-import type { ModelHost } from '../model/index.ts';
+import type { ModelHost } from '../language-model/index.ts';
 import { factsOf, NoAnswerError } from '../script/index.ts';
 import type { Scope } from '../types.ts';
-import type { Entry } from './lineup.ts';
 import { depthWithin, isWritten, type Order, type Scripts } from './scripts.ts';
+import type { Entry } from './supply.ts';
 import type { EpisodeOptions } from './types.ts';
 import { WritingQueue } from './writing-queue.ts';
 
 /** Light stories in a show that the model is asked to remark on. */
 const MOST_REMARKS = 2;
 
-export interface Commission extends Pick<EpisodeOptions, 'onProgress'> {
+export interface WritingRequest extends Pick<EpisodeOptions, 'onProgress'> {
   listener: Scope;
   hasBanter: boolean;
   until: Date;
@@ -38,7 +38,7 @@ export class ModelWriter {
   }
 
   /** Queues what is not yet written, top story first. Gives a promise for each. */
-  async order(entries: Entry[], { listener, hasBanter, until, stop }: Commission): Promise<Promise<void>[]> {
+  async order(entries: Entry[], { listener, hasBanter, until, stop }: WritingRequest): Promise<Promise<void>[]> {
     if (stop.aborted) return [];
     const light = hasBanter
       ? entries.filter(({ outline }) => outline.mood === 'plain' && outline.kind === 'report')
@@ -54,9 +54,9 @@ export class ModelWriter {
   }
 
   /** The entries with all that the model has written of them when the wait ends. */
-  async write(entries: Entry[], commission: Commission): Promise<Entry[]> {
-    const { stop, onProgress } = commission;
-    const jobs = await this.order(entries, commission);
+  async write(entries: Entry[], request: WritingRequest): Promise<Entry[]> {
+    const { stop, onProgress } = request;
+    const jobs = await this.order(entries, request);
     const over = new AbortController();
     const stopped = stop.aborted ? undefined : once(stop, 'abort', { signal: over.signal }).catch(() => {});
     let done = 0;

@@ -1,5 +1,5 @@
 import type { Scope } from '../types.ts';
-import { type Order, slotOf } from './scripts.ts';
+import { cacheKeyOf, type Order } from './scripts.ts';
 
 /** A show that must be written within this long goes before those that are only being prepared. */
 const SOON_MS = 30 * 60_000;
@@ -35,7 +35,7 @@ export class WritingQueue {
 
   /** Resolves when the story has had its turn, or nobody wants it any more. */
   add(want: Want): Promise<void> {
-    const key = JSON.stringify(slotOf(want.order.item, want.order.part));
+    const key = JSON.stringify(cacheKeyOf(want.order.item, want.order.part));
     const job = this.#waiting.get(key) ?? {
       wants: new Map(),
       done: Promise.withResolvers(),

@@ -1,9 +1,9 @@
 import type { Chapter, NoteItem, TranscriptLine, VoiceId } from '@daybrief/contract';
 import { isEnglish, splitSentences } from '../english/index.ts';
 import { layOut, mixEpisode } from '../mix/index.ts';
-import { type Clip, estimateSec, type Speech } from '../speech/index.ts';
+import { estimateSec, type Speech } from '../speech/index.ts';
 import type { CallOptions } from '../system/index.ts';
-import type { Item, Line, Segment } from '../types.ts';
+import type { Clip, Item, Line, Segment } from '../types.ts';
 
 /** One article or newsletter, to be read word for word. */
 export interface ReadingRequest {

@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { type NoteItem, type VoiceId, voiceIdSchema } from '@daybrief/contract';
-import type { Clip } from '../speech/types.ts';
-import type { Line, Segment } from '../types.ts';
-import { cuesOf, layOut } from './layout.ts';
-import { silence } from './mp3.ts';
+import { silence } from '../mp3/index.ts';
+import type { Clip, Line, Segment } from '../types.ts';
+import { layOut, stretchesOf } from './layout.ts';
 import { stingAudio } from './stings.ts';
 import { tagsFor } from './tags.ts';
 
@@ -25,10 +24,10 @@ export interface Mix {
 export async function mixEpisode({ title, date, segments, clipOf, showNotes }: Mix): Promise<Uint8Array> {
   const durationOf = (line: Line) => clipOf(line).durationSec;
   const parts: Uint8Array[] = [await tagsFor(title, date, layOut(segments, durationOf).chapters, showNotes)];
-  for (const cue of cuesOf(segments, durationOf).flat()) {
-    if (cue.kind === 'line') parts.push(clipOf(cue.line).frames);
-    else if (cue.kind === 'sting') parts.push(await stingAudio(cue.sting));
-    else parts.push(silence(cue.frames));
+  for (const stretch of stretchesOf(segments, durationOf).flat()) {
+    if (stretch.kind === 'line') parts.push(clipOf(stretch.line).frames);
+    else if (stretch.kind === 'sting') parts.push(await stingAudio(stretch.sting));
+    else parts.push(silence(stretch.frames));
   }
   return Buffer.concat(parts);
 }

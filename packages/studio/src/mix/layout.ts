@@ -1,6 +1,6 @@
 import type { Chapter } from '@daybrief/contract';
+import { FRAME_SEC, framesIn } from '../mp3/index.ts';
 import type { Gap, Line, Segment } from '../types.ts';
-import { FRAME_SEC, framesIn } from './mp3.ts';
 import { type Sting, stingFrames } from './stings.ts';
 
 /** Clips bring about a tenth of a second of quiet of their own, which adds to these. */
@@ -9,8 +9,8 @@ const BEFORE_STING_SEC = 0.6;
 const AFTER_STING_SEC = 0.1;
 const ENDING_SEC = 0.8;
 
-/** One stretch of an episode, a whole number of frames long. */
-export type Cue = { frames: number } & (
+/** One pause, sting or line of an episode, a whole number of frames long. */
+export type Stretch = { frames: number } & (
   | { kind: 'pause' }
   | { kind: 'sting'; sting: Sting }
   | { kind: 'line'; line: Line }
@@ -24,22 +24,22 @@ export interface Layout {
 
 type DurationOf = (line: Line) => number;
 
-const pause = (seconds: number): Cue => ({ kind: 'pause', frames: framesIn(seconds) });
-const sting = (name: Sting): Cue => ({ kind: 'sting', sting: name, frames: stingFrames(name) });
+const pause = (seconds: number): Stretch => ({ kind: 'pause', frames: framesIn(seconds) });
+const sting = (name: Sting): Stretch => ({ kind: 'sting', sting: name, frames: stingFrames(name) });
 const secondsOf = (frames: number) => Math.round(frames * FRAME_SEC * 1000) / 1000;
 
-/** Each segment's cues. The pause between two segments ends the first, so a chapter starts with sound. */
-export function cuesOf(segments: Segment[], durationOf: DurationOf): Cue[][] {
+/** Each segment's stretches. The pause between two segments ends the first, so a chapter starts with sound. */
+export function stretchesOf(segments: Segment[], durationOf: DurationOf): Stretch[][] {
   return segments.map((segment, index) => {
-    const cues: Cue[] = [];
-    if (index === 0) cues.push(sting('opening'));
-    else if (segment.kind === 'story') cues.push(sting('story'), pause(AFTER_STING_SEC));
+    const stretches: Stretch[] = [];
+    if (index === 0) stretches.push(sting('opening'));
+    else if (segment.kind === 'story') stretches.push(sting('story'), pause(AFTER_STING_SEC));
     for (const [position, line] of segment.lines.entries()) {
-      if (position > 0) cues.push(pause(PAUSE_SEC[line.gap]));
-      cues.push({ kind: 'line', line, frames: framesIn(durationOf(line)) });
+      if (position > 0) stretches.push(pause(PAUSE_SEC[line.gap]));
+      stretches.push({ kind: 'line', line, frames: framesIn(durationOf(line)) });
     }
-    cues.push(pause(pauseBefore(segments[index + 1])));
-    return cues;
+    stretches.push(pause(pauseBefore(segments[index + 1])));
+    return stretches;
   });
 }
 
@@ -50,12 +50,12 @@ function pauseBefore(next: Segment | undefined): number {
 
 /** When each chapter and line of a show is heard. */
 export function layOut(segments: Segment[], durationOf: DurationOf): Layout {
-  const cues = cuesOf(segments, durationOf);
+  const stretches = stretchesOf(segments, durationOf);
   const lines: Layout['lines'] = [];
   let frame = 0;
   const chapters = segments.map(({ title, url }, index) => {
     const startSec = secondsOf(frame);
-    for (const { kind, frames } of cues[index] ?? []) {
+    for (const { kind, frames } of stretches[index] ?? []) {
       if (kind === 'line') lines.push({ startSec: secondsOf(frame), endSec: secondsOf(frame + frames) });
       frame += frames;
     }

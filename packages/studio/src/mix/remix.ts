@@ -1,5 +1,5 @@
 import type { Chapter, NoteItem } from '@daybrief/contract';
-import { FRAME_BYTES, framesIn, silence } from './mp3.ts';
+import { FRAME_BYTES, framesIn, silence } from '../mp3/index.ts';
 import { type Sting, stingAudio, stingFrames } from './stings.ts';
 import { tagsFor } from './tags.ts';
 

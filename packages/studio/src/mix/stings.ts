@@ -1,4 +1,4 @@
-import { encodeMp3, FRAME_BYTES, FRAME_SEC, SAMPLE_RATE } from './mp3.ts';
+import { encodeMp3, FRAME_BYTES, FRAME_SEC, SAMPLE_RATE } from '../mp3/index.ts';
 
 export type Sting = 'opening' | 'story';
 

@@ -1,6 +1,6 @@
+import { type Embedder, similarity, type Vector } from '../embedder/index.ts';
 import { splitSentences, stem, type Token } from '../english/index.ts';
 import type { Item, Scope } from '../types.ts';
-import { type Embedder, similarity, type Vector } from './embedder.ts';
 import type { Estimator, Topic } from './estimate.ts';
 import { Phrase, wordsIn } from './mentions.ts';
 import { sectionsOf } from './newsworthy.ts';

@@ -1,6 +1,6 @@
+import type { Embedder } from '../embedder/index.ts';
 import { isEnglish as isEnglishText } from '../english/index.ts';
 import type { Item } from '../types.ts';
-import type { Embedder } from './embedder.ts';
 import { type Candidate, gistOf, subjectOf } from './subject.ts';
 
 /** Twenty times what the longest show can tell. It bounds the work, however much the feeds hold. */

@@ -1,6 +1,6 @@
+import { type Embedder, similarity } from '../embedder/index.ts';
 import { isTerm, shareKnown, stem, type Token, termsOf, tokensOf, wordSet } from '../english/index.ts';
 import type { Item, Scope } from '../types.ts';
-import { type Embedder, similarity } from './embedder.ts';
 import { gistOf } from './subject.ts';
 
 /** How a report differs from an earlier text on its matter, as far as the words alone can tell. */

@@ -1,5 +1,5 @@
+import { type Embedder, similarity, type Vector } from '../embedder/index.ts';
 import { PUBLIC_SCOPE } from '../types.ts';
-import { type Embedder, similarity, type Vector } from './embedder.ts';
 import { EXAMPLE_HEADLINES, EXAMPLE_PROMOTIONS } from './example-headlines.ts';
 
 export type Topic = keyof typeof EXAMPLE_HEADLINES;

@@ -1,5 +1,5 @@
+import { similarity } from '../embedder/index.ts';
 import type { Item } from '../types.ts';
-import { similarity } from './embedder.ts';
 import { type Candidate, namesClash, pageOf } from './subject.ts';
 
 /** Reports of one event are at least this alike. */

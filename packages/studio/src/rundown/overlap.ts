@@ -1,4 +1,4 @@
-import { similarity } from './embedder.ts';
+import { similarity } from '../embedder/index.ts';
 import { namesClash, type Subject } from './subject.ts';
 
 /**

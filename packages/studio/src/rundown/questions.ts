@@ -1,9 +1,9 @@
-import type { Prompt } from '../model/types.ts';
+import type { Prompt } from '../language-model/types.ts';
 import type { Item, Scope } from '../types.ts';
 import { gistOf } from './subject.ts';
 import type { RundownTools } from './types.ts';
 
-type Tools = Pick<RundownTools, 'shelf' | 'model'>;
+type Tools = Pick<RundownTools, 'cache' | 'model'>;
 
 const exchanges = (pairs: [string, string][]) => pairs.map(([input, reply]) => ({ input, reply }));
 
@@ -63,10 +63,10 @@ export async function askAlreadyHeard(passage: string, claim: string, scope: Sco
  * The key names no model, so that a run keeps the order that was prepared when the model has since gone.
  * No lock is held while it answers, or a show that is due could wait behind one that is not.
  */
-async function ask(prompt: Prompt, input: string, options: string[], scope: Scope, { shelf, model }: Tools) {
-  const slot = { scope, kind: 'stories', key: [prompt, input] } as const;
-  const kept = await shelf.find(slot);
+async function ask(prompt: Prompt, input: string, options: string[], scope: Scope, { cache, model }: Tools) {
+  const cacheKey = { scope, kind: 'stories', key: [prompt, input] } as const;
+  const kept = await cache.find(cacheKey);
   if (kept) return JSON.parse(kept.toString()) as number[];
   const chances = await model?.choose(prompt, input, options);
-  return chances ? shelf.onceJson(slot, async () => chances) : null;
+  return chances ? cache.onceJson(cacheKey, async () => chances) : null;
 }

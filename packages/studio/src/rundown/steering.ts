@@ -1,6 +1,6 @@
+import { type Embedder, similarity, type Vector } from '../embedder/index.ts';
 import type { Item, Preferences, Scope } from '../types.ts';
 import { loadSubject, type Piece, pieceOf } from './about.ts';
-import { type Embedder, similarity, type Vector } from './embedder.ts';
 import type { Estimator } from './estimate.ts';
 import type { Group } from './group.ts';
 import { type Candidate, gistOf } from './subject.ts';

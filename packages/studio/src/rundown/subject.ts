@@ -1,6 +1,6 @@
+import type { Vector } from '../embedder/index.ts';
 import { isTerm, type Token, tokensOf } from '../english/index.ts';
 import type { Item } from '../types.ts';
-import type { Vector } from './embedder.ts';
 
 const GIST_WORDS = 28;
 const TITLE_CHARS = 400;

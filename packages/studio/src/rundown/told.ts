@@ -1,5 +1,5 @@
+import type { Embedder } from '../embedder/index.ts';
 import { type Item, PUBLIC_SCOPE, type Scope, type ToldStory } from '../types.ts';
-import type { Embedder } from './embedder.ts';
 import { overlapOf } from './overlap.ts';
 import { type Candidate, gistOf, pageOf, type Subject, subjectOf } from './subject.ts';
 import type { RundownStory } from './types.ts';

@@ -1,7 +1,7 @@
-import type { LanguageModel } from '../model/types.ts';
-import type { Shelf } from '../shelf.ts';
+import type { DiskCache } from '../cache/index.ts';
+import type { Embedder } from '../embedder/index.ts';
+import type { LanguageModel } from '../language-model/types.ts';
 import type { Item, Preferences, Scope, Story, ToldStory } from '../types.ts';
-import type { Embedder } from './embedder.ts';
 
 export interface RundownRequest {
   /** Feed items, with shared articles and mail in the order they came. Shared articles are already read. */
@@ -16,7 +16,7 @@ export interface RundownRequest {
 
 export interface RundownTools {
   embedder: Embedder;
-  shelf: Shelf;
+  cache: DiskCache;
   /** Answers that are already cached are used without it. */
   model?: Pick<LanguageModel, 'choose'>;
   /** An item with its page's text in place of a teaser. Only mutes need it. */

@@ -1,9 +1,9 @@
 export { factsOf, stopsOf } from './facts.ts';
 export { type Embed, outlinesOf } from './outline/index.ts';
+export { pickerOf } from './rewrite/pick.ts';
+export { REMARK_TURNS, writeRemark } from './rewrite/remark.ts';
+export { NoAnswerError, writeTurn } from './rewrite/turn.ts';
 export { composeShow } from './show/index.ts';
-export { pickerOf } from './spoken/pick.ts';
-export { REMARK_TURNS, writeRemark } from './spoken/remark.ts';
-export { NoAnswerError, writeTurn } from './spoken/turn.ts';
 export { findSupport } from './truth/index.ts';
 export type * from './types.ts';
 

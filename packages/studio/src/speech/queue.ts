@@ -1,4 +1,4 @@
-import type { Shelf, Slot } from '../shelf.ts';
+import type { CacheKey, DiskCache } from '../cache/index.ts';
 import { type Claim, Turns } from './turns.ts';
 import type { Utterance } from './types.ts';
 
@@ -6,7 +6,7 @@ import type { Utterance } from './types.ts';
 const LOCK_PATIENCE_MS = 150;
 
 interface Order {
-  slot: Slot;
+  cacheKey: CacheKey;
   utterance: Utterance;
 }
 
@@ -19,19 +19,19 @@ interface Job {
 /** The clips that are yet to be voiced. All callers that want the same clip share one job. */
 export class ClipQueue {
   readonly #jobs = new Map<string, Job>();
-  readonly #shelf: Shelf;
+  readonly #cache: DiskCache;
   readonly #turns: Turns;
   readonly #say: (utterance: Utterance) => Promise<Uint8Array>;
 
-  constructor(shelf: Shelf, atOnce: number, say: (utterance: Utterance) => Promise<Uint8Array>) {
-    this.#shelf = shelf;
+  constructor(cache: DiskCache, atOnce: number, say: (utterance: Utterance) => Promise<Uint8Array>) {
+    this.#cache = cache;
     this.#turns = new Turns(atOnce);
     this.#say = say;
   }
 
   async add(order: Order, dueAt: Date, signal?: AbortSignal): Promise<Uint8Array> {
     signal?.throwIfAborted();
-    const key = JSON.stringify(order.slot);
+    const key = JSON.stringify(order.cacheKey);
     const job = this.#jobs.get(key) ?? this.#start(key, order, dueAt);
     job.claim.dueAt = Math.min(job.claim.dueAt, dueAt.getTime());
     job.callers++;
@@ -63,15 +63,15 @@ export class ClipQueue {
   }
 
   /**
-   * The shelf's lock is taken only when a clip's turn has come, and a clip that another worker holds
+   * The cache's lock is taken only when a clip's turn has come, and a clip that another worker holds
    * gives its turn to the next. So workers with the same episode share its clips between them.
    */
-  async #make({ slot, utterance }: Order, claim: Claim): Promise<Uint8Array> {
+  async #make({ cacheKey, utterance }: Order, claim: Claim): Promise<Uint8Array> {
     let turn = await this.#turns.take(claim);
     claim.withdrawable = false;
     const patience = setTimeout(() => turn.end(), LOCK_PATIENCE_MS);
     try {
-      return await this.#shelf.once(slot, async () => {
+      return await this.#cache.once(cacheKey, async () => {
         clearTimeout(patience);
         if (turn.isOver) turn = await this.#turns.take(claim);
         return this.#say(utterance).finally(() => turn.end());

@@ -3,16 +3,16 @@ import { isNoun, isTerm, isVerb, splitSentences, type Token, tokensOf, wordSet }
 
 const MAX_WISHES = 8;
 
-const CUES_BY_KIND = {
+const OPENERS_BY_KIND = {
   mute: `no more, no, nothing, enough, stop, mute, skip, block, drop, do without, leave out, cut out, get rid, sick of, tired of, fed up,
     hate, not stand, not want, not need, not care, not interested, never want, not mention, never mention, not cover`,
   less: 'less, fewer, too much, too many, not so much, not so many, not like, cut back, cut down',
   more: 'more, not enough, too little, too few, cover',
 };
 /** The words that open a request, longest first. */
-const CUES = Object.entries(CUES_BY_KIND)
-  .flatMap(([kind, cues]) =>
-    cues.split(/,\s+/).map((cue) => ({ kind: kind as SubjectChoice['kind'], words: cue.split(' ') })),
+const OPENERS = Object.entries(OPENERS_BY_KIND)
+  .flatMap(([kind, openers]) =>
+    openers.split(/,\s+/).map((opener) => ({ kind: kind as SubjectChoice['kind'], words: opener.split(' ') })),
   )
   .sort((a, b) => b.words.length - a.words.length);
 
@@ -20,7 +20,7 @@ const CUES = Object.entries(CUES_BY_KIND)
 const MEDIUM = wordSet(
   'story news coverage content article item update report headline stuff thing talk piece segment',
 );
-/** Verbs that stand between a cue and its subject: "stop telling me about". */
+/** Verbs that stand between an opener and its subject: "stop telling me about". */
 const TELLING = wordSet(
   'hear hearing listen see know tell talk cover covering mention read reading report give include',
 );
@@ -56,17 +56,17 @@ class Sentence {
   wishes(): SubjectChoice[] {
     const wishes: SubjectChoice[] = [];
     while (this.#at < this.#tokens.length) {
-      const cue = this.#cueHere();
+      const opener = this.#openerHere();
       const isDenied = this.#followsNot();
-      this.#at += cue?.words.length ?? 1;
-      if (cue && !isDenied) wishes.push(...this.#takeList().map((subject) => ({ kind: cue.kind, subject })));
+      this.#at += opener?.words.length ?? 1;
+      if (opener && !isDenied) wishes.push(...this.#takeList().map((subject) => ({ kind: opener.kind, subject })));
     }
     return wishes;
   }
 
-  #cueHere() {
+  #openerHere() {
     const next = this.#tokens.slice(this.#at, this.#at + 3).map(wordOf);
-    return CUES.find(({ words }) => words.every((word, index) => next[index] === word));
+    return OPENERS.find(({ words }) => words.every((word, index) => next[index] === word));
   }
 
   /** "Don't skip the weather" asks for no change. */
@@ -96,7 +96,7 @@ class Sentence {
   #skipLeadIn(isFirst: boolean): void {
     for (let token = this.#tokens[this.#at]; token; token = this.#tokens[++this.#at]) {
       // "Don't want to hear more about" is one request, and "less sport and more science" is two.
-      if (this.#cueHere() && !(isFirst && ['more', 'cover'].includes(wordOf(token)))) return;
+      if (this.#openerHere() && !(isFirst && ['more', 'cover'].includes(wordOf(token)))) return;
       const isFiller = isFirst ? !isTerm(token) && !endsClause(token) : ['DET', 'ADP'].includes(token.pos);
       const isEmpty = ['anything', 'much', 'many'].includes(wordOf(token)) || isOneOf(MEDIUM, token);
       if (wordOf(token) === 'than' || !(isFiller || isEmpty || (isFirst && isOneOf(TELLING, token)))) return;
@@ -105,7 +105,7 @@ class Sentence {
 
   #takePhrase(): Token[] {
     const start = this.#at;
-    while (!this.#cueHere() && this.#continuesPhrase(this.#at > start)) this.#at++;
+    while (!this.#openerHere() && this.#continuesPhrase(this.#at > start)) this.#at++;
     return this.#tokens.slice(start, this.#at);
   }
 

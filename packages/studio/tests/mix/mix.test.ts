@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import { inflateSync } from 'node:zlib';
 import { VOICE_IDS, WEEKDAY_COLORS } from '@daybrief/contract';
 import id3 from 'node-id3';
+import { remake } from '../../src/episode/remake.ts';
 import { coverArt, layOut, voiceSample } from '../../src/mix/index.ts';
-import { FRAME_BYTES, SAMPLE_RATE } from '../../src/mix/mp3.ts';
-import { remake } from '../../src/remake.ts';
+import { FRAME_BYTES, SAMPLE_RATE } from '../../src/mp3/index.ts';
 import type { Line } from '../../src/types.ts';
 import { between, decode, loudnessOf, openTestSpeech, peakOf, recordShow, segmentOf } from '../support/audio.ts';
 

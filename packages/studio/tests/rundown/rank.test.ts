@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
+import { DiskCache } from '../../src/cache/index.ts';
 import { deathTollOf } from '../../src/rundown/toll.ts';
-import { Shelf } from '../../src/shelf.ts';
 import { scratchDir } from '../support/folders.ts';
 import { hoursAgo, item, NOW } from '../support/items.ts';
 import { final, leadsOf, otters, rundownOf, takeover, toldOf } from './support.ts';
@@ -97,23 +97,23 @@ test('related stories are told side by side', async () => {
 test('the model’s ratings change the order, and the order stands once the model has gone', async () => {
   const items = [takeover, otters, final];
   const last = (await leadsOf(items)).at(-1);
-  const shelf = new Shelf(scratchDir());
+  const cache = new DiskCache(scratchDir());
   const grades = Object.fromEntries(items.map((each) => [each.title, each === last ? 'Major' : 'Light']));
-  const prepared = await leadsOf(items, { shelf, model: modelRating(grades) });
+  const prepared = await leadsOf(items, { cache, model: modelRating(grades) });
   assert.equal(prepared[0], last);
-  assert.deepEqual(await leadsOf(items, { shelf }), prepared);
+  assert.deepEqual(await leadsOf(items, { cache }), prepared);
 
   const forAnother = modelRating({});
-  await leadsOf(items, { shelf, model: forAnother, scope: 'another' });
+  await leadsOf(items, { cache, model: forAnother, scope: 'another' });
   assert.deepEqual(forAnother.asked, []);
 });
 
 test('a model that runs out of time loses no story, and is asked for the rest later', async () => {
   const items = [takeover, otters, final];
-  const shelf = new Shelf(scratchDir());
-  assert.deepEqual(new Set(await leadsOf(items, { shelf, model: modelRating({}, 1) })), new Set(items));
+  const cache = new DiskCache(scratchDir());
+  assert.deepEqual(new Set(await leadsOf(items, { cache, model: modelRating({}, 1) })), new Set(items));
   const later = modelRating({});
-  await leadsOf(items, { shelf, model: later });
+  await leadsOf(items, { cache, model: later });
   assert.equal(later.asked.length, 2);
 });
 
@@ -124,7 +124,7 @@ test('the model rates only a shortlist, and a private feed’s ratings stay in i
   const model = modelRating({});
   await leadsOf(
     items.map((each) => ({ ...each, scope: 'private-feed' })),
-    { shelf: new Shelf(folder), model, minutes: 3 },
+    { cache: new DiskCache(folder), model, minutes: 3 },
   );
   assert.ok(model.asked.includes(attack.title) && model.asked.length <= 20, model.asked.join());
   assert.deepEqual(await readdir(folder), ['private-feed']);
@@ -138,5 +138,5 @@ test('a press release that only the model sees through stays out, but the model 
   );
   assert.deepEqual(await leadsOf([release]), [release]);
   const model = modelRating({ [release.title]: 'Advert', [attack.title]: 'Advert' });
-  assert.deepEqual(await leadsOf([release, attack], { shelf: new Shelf(scratchDir()), model }), [attack]);
+  assert.deepEqual(await leadsOf([release, attack], { cache: new DiskCache(scratchDir()), model }), [attack]);
 });

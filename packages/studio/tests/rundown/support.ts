@@ -1,11 +1,12 @@
-import { Embedder, makeRundown, type RundownRequest, type RundownTools, toldStoryOf } from '../../src/rundown/index.ts';
-import { Shelf } from '../../src/shelf.ts';
+import { DiskCache } from '../../src/cache/index.ts';
+import { Embedder } from '../../src/embedder/index.ts';
+import { makeRundown, type RundownRequest, type RundownTools, toldStoryOf } from '../../src/rundown/index.ts';
 import type { Item, Preferences } from '../../src/types.ts';
 import { modelsDir, scratchDir, sharedCacheDir } from '../support/folders.ts';
 import { hoursAgo, item, NOW } from '../support/items.ts';
 
-export const embedder = new Embedder(new Shelf(sharedCacheDir), { modelsDir });
-const noAnswers = new Shelf(scratchDir());
+export const embedder = new Embedder(new DiskCache(sharedCacheDir), { modelsDir });
+const noAnswers = new DiskCache(scratchDir());
 
 export type Options = Partial<Omit<RundownRequest, 'preferences'> & RundownTools & Preferences>;
 
@@ -14,7 +15,7 @@ export function rundownOf(items: Item[], options: Options = {}) {
   const preferences = { mutes, moreLike, lessLike, favouriteSources };
   return makeRundown(
     { items, since: hoursAgo(48), airsAt: NOW, minutes: 5, told: [], scope: 'listener', preferences, ...options },
-    { embedder, shelf: noAnswers, readPage: async (teaser) => teaser, ...options },
+    { embedder, cache: noAnswers, readPage: async (teaser) => teaser, ...options },
   );
 }
 

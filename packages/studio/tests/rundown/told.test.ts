@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
+import { DiskCache } from '../../src/cache/index.ts';
 import { toldStoryOf } from '../../src/rundown/index.ts';
-import { Shelf } from '../../src/shelf.ts';
 import type { ToldStory } from '../../src/types.ts';
 import { scratchDir } from '../support/folders.ts';
 import { hoursAgo, item } from '../support/items.ts';
@@ -24,7 +24,7 @@ const stillMissing = item(
 );
 const update = (...items: unknown[]) => [{ items, isUpdate: true, isRecap: false }];
 const answering = (yes: number) => ({
-  shelf: new Shelf(scratchDir()),
+  cache: new DiskCache(scratchDir()),
   model: {
     choose: async (_prompt: unknown, _input: string, options: string[]) =>
       options.length === 2 ? [yes, 1 - yes] : null,
@@ -75,7 +75,7 @@ test('the model settles what the words leave unsure', async () => {
 test('an answer that quotes a listener’s newsletter is kept under that listener', async () => {
   const folder = scratchDir();
   const told = [toldOf({ ...missing, kind: 'mail', scope: 'listener' })];
-  await newsOf([found], { told, ...answering(0), shelf: new Shelf(folder) });
+  await newsOf([found], { told, ...answering(0), cache: new DiskCache(folder) });
   assert.deepEqual(await readdir(folder), ['listener']);
 });
 

@@ -1,6 +1,6 @@
-import { Embedder } from '../../src/rundown/index.ts';
+import { DiskCache } from '../../src/cache/index.ts';
+import { Embedder } from '../../src/embedder/index.ts';
 import { composeShow, factsOf, outlinesOf, type Show, type ShowPlan, type Telling } from '../../src/script/index.ts';
-import { Shelf } from '../../src/shelf.ts';
 import { type Cast, type Item, PUBLIC_SCOPE } from '../../src/types.ts';
 import { modelsDir, scratchDir } from '../support/folders.ts';
 import { item, NOW } from '../support/items.ts';
@@ -9,7 +9,7 @@ export const SOLO: Cast = { format: 'solo', host: 'af_bella', partner: null };
 export const DUO: Cast = { format: 'duo', host: 'af_bella', partner: 'am_fenrir' };
 export const GUEST: Cast = { format: 'guest', host: 'af_bella', partner: 'bm_george' };
 
-export const embed = new Embedder(new Shelf(scratchDir()), { modelsDir }).embedOnce;
+export const embed = new Embedder(new DiskCache(scratchDir()), { modelsDir }).embedOnce;
 
 export const LEAD = 'The Port Ellis ferry will stop running for six weeks while the harbour is dredged.';
 /** Enough to make an article of a teaser. */

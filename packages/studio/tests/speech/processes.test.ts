@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import type { ChildProcess } from 'node:child_process';
 import { subscribe } from 'node:diagnostics_channel';
 import { test } from 'node:test';
-import { ensureVoiceModel } from '../../src/speech/model.ts';
 import { Pool } from '../../src/speech/pool.ts';
+import { ensureVoiceModel } from '../../src/speech/voice-model.ts';
 import { modelsDir } from '../support/folders.ts';
 
 const model = await ensureVoiceModel({ modelsDir });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Shelf } from '../../src/shelf.ts';
+import { DiskCache } from '../../src/cache/index.ts';
 import { ClipQueue } from '../../src/speech/queue.ts';
 import { scratchDir } from '../support/folders.ts';
 
@@ -9,15 +9,15 @@ import { scratchDir } from '../support/folders.ts';
 function openQueue(folder = scratchDir()) {
   const said: string[] = [];
   const gate = Promise.withResolvers<void>();
-  const queue = new ClipQueue(new Shelf(folder), 1, async ({ spoken }) => {
+  const queue = new ClipQueue(new DiskCache(folder), 1, async ({ spoken }) => {
     said.push(spoken);
     await gate.promise;
     if (spoken === 'fault') throw new Error('no voice');
     return Buffer.from(spoken);
   });
   const add = async (spoken: string, due = 0, signal?: AbortSignal) => {
-    const slot = { scope: 'public', kind: 'clips', key: spoken } as const;
-    return String(await queue.add({ slot, utterance: { spoken, voice: 'af_bella' } }, new Date(due), signal));
+    const cacheKey = { scope: 'public', kind: 'clips', key: spoken } as const;
+    return String(await queue.add({ cacheKey, utterance: { spoken, voice: 'af_bella' } }, new Date(due), signal));
   };
   return { queue, said, add, start: gate.resolve };
 }

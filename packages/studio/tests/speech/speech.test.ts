@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { Shelf } from '../../src/shelf.ts';
+import { DiskCache } from '../../src/cache/index.ts';
 import { estimateSec } from '../../src/speech/index.ts';
 import { decode, lineOf, loudnessOf, openTestSpeech } from '../support/audio.ts';
 import { scratchDir } from '../support/folders.ts';
@@ -52,7 +52,7 @@ test('a kept clip needs no model', async () => {
 });
 
 test('closing fails the lines that are not yet voiced', async () => {
-  const closing = openTestSpeech({ shelf: new Shelf(scratchDir()) });
+  const closing = openTestSpeech({ cache: new DiskCache(scratchDir()) });
   const refused = assert.rejects(closing.clip(lineOf('Too late.'), { dueAt: new Date() }), /closed/);
   await closing.close();
   await refused;

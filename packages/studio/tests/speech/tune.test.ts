@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { cp, mkdir, symlink, writeFile } from 'node:fs/promises';
 import { basename, dirname, join, relative } from 'node:path';
 import { test } from 'node:test';
-import { checksumOf, ensureModel, loadOnnxRuntime, modelPath } from '../../src/models/index.ts';
-import { ensureVoiceModel, KOKORO } from '../../src/speech/model.ts';
+import { checksumOf, ensureModel, loadOnnxRuntime, modelPath } from '../../src/model-files/index.ts';
 import { loadKokoro, styleOf, UNCROPPED } from '../../src/speech/voice/kokoro.ts';
 import { WITHOUT_SILENCE } from '../../src/speech/voice/render.ts';
 import { tokensOf } from '../../src/speech/voice/tokens.ts';
 import { isCutOff } from '../../src/speech/voice/trim.ts';
+import { ensureVoiceModel, KOKORO } from '../../src/speech/voice-model.ts';
 import { VOICE_SPEEDS } from '../../src/speech/voices.ts';
 import { modelsDir, scratchDir } from '../support/folders.ts';
 

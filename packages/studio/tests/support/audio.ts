@@ -2,15 +2,16 @@ import assert from 'node:assert/strict';
 import type { VoiceId } from '@daybrief/contract';
 import { ebur128_integrated_mono } from 'ebur128-wasm/ebur128_wasm.js';
 import { MPEGDecoder } from 'mpg123-decoder';
+import { DiskCache } from '../../src/cache/index.ts';
 import { layOut, mixEpisode } from '../../src/mix/index.ts';
-import { SAMPLE_RATE } from '../../src/mix/mp3.ts';
-import { Shelf } from '../../src/shelf.ts';
-import { type Clip, openSpeech, type Speech, type SpeechSettings } from '../../src/speech/index.ts';
+import { SAMPLE_RATE } from '../../src/mp3/index.ts';
+import { openSpeech, type Speech, type SpeechSettings } from '../../src/speech/index.ts';
+import type { Clip } from '../../src/types.ts';
 import { type Line, PUBLIC_SCOPE, type Segment } from '../../src/types.ts';
 import { modelsDir, sharedCacheDir } from './folders.ts';
 
 export function openTestSpeech(settings: Partial<SpeechSettings> = {}): Speech {
-  return openSpeech({ shelf: new Shelf(sharedCacheDir), modelsDir, processes: 2, ...settings });
+  return openSpeech({ cache: new DiskCache(sharedCacheDir), modelsDir, processes: 2, ...settings });
 }
 
 export function lineOf(text: string, voice: VoiceId = 'af_bella'): Line {

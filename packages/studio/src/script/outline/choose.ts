@@ -1,5 +1,5 @@
+import { similarity } from '../../embedder/index.ts';
 import { shareKnown } from '../../english/index.ts';
-import { similarity } from '../../rundown/embedder.ts';
 import { confusionOf } from './clarity.ts';
 import { best, nearest, type Piece, type Scored } from './piece.ts';
 import { accuses, denies, isReply } from './reply.ts';

@@ -1,5 +1,5 @@
+import { similarity } from '../../embedder/index.ts';
 import { CLAIMING, NEGATIONS, VERDICTS, wordSet } from '../../english/index.ts';
-import { similarity } from '../../rundown/embedder.ts';
 import { type Choice, continueFrom, leadOf } from './choose.ts';
 import { confusionOf } from './clarity.ts';
 import { best, type Piece, type Scored } from './piece.ts';

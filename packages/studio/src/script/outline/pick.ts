@@ -1,4 +1,4 @@
-import { similarity } from '../../rundown/embedder.ts';
+import { similarity } from '../../embedder/index.ts';
 import { confusionOf } from './clarity.ts';
 import type { Piece, Scored } from './piece.ts';
 

@@ -1,4 +1,4 @@
-import { similarity, type Vector } from '../../rundown/embedder.ts';
+import { similarity, type Vector } from '../../embedder/index.ts';
 import type { Casing } from '../source/casing.ts';
 import type { Passage } from '../source/passages.ts';
 import type { Kind, Person } from '../types.ts';

@@ -1,5 +1,5 @@
+import { similarity } from '../../embedder/index.ts';
 import { shareKnown } from '../../english/index.ts';
-import { similarity } from '../../rundown/embedder.ts';
 import type { Item } from '../../types.ts';
 import { isNeverSaid } from '../source/unfit.ts';
 import type { Point } from '../types.ts';

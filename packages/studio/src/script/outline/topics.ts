@@ -1,5 +1,5 @@
+import { similarity } from '../../embedder/index.ts';
 import { countWords } from '../../english/index.ts';
-import { similarity } from '../../rundown/embedder.ts';
 import type { Passage, Section } from '../source/passages.ts';
 import { isName } from '../source/people.ts';
 import { isFit } from '../source/unfit.ts';

@@ -1,6 +1,6 @@
 import type { VoiceId } from '@daybrief/contract';
 import { localTime, partOfDay } from './calendar.ts';
-import { isSombre, nameOf, otherVoice, remark, type Speech, type Stage } from './stage.ts';
+import { isSombre, nameOf, otherVoice, remark, type ShowContext, type Speech } from './context.ts';
 
 const ENDINGS = [
   'That’s your Daybrief for {weekday}.',
@@ -23,9 +23,9 @@ const GOODBYES = ['Thanks for listening.', 'Thanks for listening, and take care.
 const CHEERFUL_GOODBYES = ['Thanks for listening, and have a good {rest}.', 'Enjoy the rest of your {rest}.'];
 
 /** `lastVoice` ended the last story. */
-export function close(stage: Stage, lastVoice: VoiceId): Speech[] {
-  const { cast, phrases, tellings } = stage;
-  const time = localTime(stage.airsAt, stage.timeZone);
+export function close(context: ShowContext, lastVoice: VoiceId): Speech[] {
+  const { cast, phrases, tellings } = context;
+  const time = localTime(context.airsAt, context.timeZone);
   const part = partOfDay(time);
   const blanks = {
     weekday: time.weekday,
@@ -40,6 +40,6 @@ export function close(stage: Stage, lastVoice: VoiceId): Speech[] {
     const thanks = [...say(cast.host, ENDINGS), ...say(cast.host, THANKS), ...say(cast.partner, GUEST_GOODBYES)];
     return [...thanks, ...(last ? say(cast.host, NOTES) : []), ...say(cast.host, goodbyes)];
   }
-  const first = otherVoice(stage, lastVoice);
+  const first = otherVoice(context, lastVoice);
   return [...say(first, ENDINGS), ...(last ? say(lastVoice, NOTES) : []), ...say(first, goodbyes)];
 }

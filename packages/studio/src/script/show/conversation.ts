@@ -1,42 +1,42 @@
 import type { VoiceId } from '@daybrief/contract';
 import type { Fact, Telling } from '../types.ts';
+import { keyOf, nameOf, news, otherVoice, remark, type ShowContext, type Speech } from './context.ts';
 import { FOLLOW_UPS, INVITATIONS } from './link-phrases.ts';
-import { keyOf, nameOf, news, otherVoice, remark, type Speech, type Stage } from './stage.ts';
 
 const MOST_REMARKS = 2;
 
 /** A story's facts, shared between the voices. Each line depends only on those before it, so shows share their clips. */
-export function conversation(stage: Stage, telling: Telling, lead: VoiceId): Speech[] {
+export function conversation(context: ShowContext, telling: Telling, lead: VoiceId): Speech[] {
   const lines: Speech[] = [];
   let voice = lead;
   for (const [index, fact] of telling.facts.slice(0, telling.depth).entries()) {
-    const turn = index === 0 ? { voice } : turnOf(stage, telling, index, voice);
+    const turn = index === 0 ? { voice } : turnOf(context, telling, index, voice);
     voice = turn.voice;
     lines.push(
-      ...remark(otherVoice(stage, voice), turn.question ?? null, telling.item.scope),
+      ...remark(otherVoice(context, voice), turn.question ?? null, telling.item.scope),
       news(voice, fact, telling),
     );
   }
-  return [...lines, ...remark(otherVoice(stage, voice), remarkOn(stage, telling), telling.item.scope)];
+  return [...lines, ...remark(otherVoice(context, voice), remarkOn(context, telling), telling.item.scope)];
 }
 
 /** One voice keeps the story while the other asks. With no question to ask, the other comes in with the next point. */
 function turnOf(
-  stage: Stage,
+  context: ShowContext,
   telling: Telling,
   index: number,
   last: VoiceId,
 ): { voice: VoiceId; question?: string | null } {
-  const { cast, phrases } = stage;
+  const { cast, phrases } = context;
   const { point, question: written } = telling.facts[index] as Fact;
   if (!cast.partner || point.continues) return { voice: last };
-  const question = written ? phrases.pick([written], 'question') : cueFor(stage, telling, index);
-  if (!question) return { voice: otherVoice(stage, last) };
+  const question = written ? phrases.pick([written], 'question') : stockQuestion(context, telling, index);
+  if (!question) return { voice: otherVoice(context, last) };
   return { voice: cast.format === 'guest' ? cast.partner : last, question };
 }
 
 /** A story is never long without a word from the other voice. */
-function cueFor({ cast, phrases }: Stage, telling: Telling, index: number): string | null {
+function stockQuestion({ cast, phrases }: ShowContext, telling: Telling, index: number): string | null {
   const { facts, outline } = telling;
   const choose = (choices: string[]) =>
     phrases.pick(choices, `${keyOf(telling)} ${index}`, { name: nameOf(cast.partner ?? cast.host) });
@@ -47,7 +47,7 @@ function cueFor({ cast, phrases }: Stage, telling: Telling, index: number): stri
 }
 
 /** Banter follows only a story with no harm in it, and never comes just before a grave one. */
-function remarkOn({ cast, tellings }: Stage, telling: Telling): string | null {
+function remarkOn({ cast, tellings }: ShowContext, telling: Telling): string | null {
   const fits = ({ remark, outline, depth }: Telling, index: number) =>
     remark && depth > 1 && outline.mood === 'plain' && tellings[index + 1]?.outline.mood !== 'grave';
   return cast.format === 'duo' && tellings.filter(fits).slice(0, MOST_REMARKS).includes(telling)

@@ -5,11 +5,11 @@ import type { Show, ShowPlan, Telling } from '../types.ts';
 import { numberFrom } from '../wording.ts';
 import { localTime } from './calendar.ts';
 import { close } from './close.ts';
+import { keyOf, otherVoice, outletOf, remark, type ShowContext, type Speech, withGaps } from './context.ts';
 import { conversation } from './conversation.ts';
 import { linkInto } from './link.ts';
 import { opening } from './opening.ts';
 import { Phrasebook } from './phrasebook.ts';
-import { keyOf, otherVoice, outletOf, remark, type Speech, type Stage, withGaps } from './stage.ts';
 import { titleOf } from './title.ts';
 
 /** Each of two voices gets at least this share of the words. */
@@ -49,23 +49,23 @@ const wordsIn = (lines: Speech[]) => countWords(lines.map(({ text }) => text).jo
 
 function segmentsOf(plan: ShowPlan, leads: VoiceId[]): Segment[] {
   const { date, year } = localTime(plan.airsAt, plan.timeZone);
-  const stage = { ...plan, phrases: new Phrasebook(`${date} ${year}`) };
-  const segments: Segment[] = [{ kind: 'opening', title: 'Opening', url: null, lines: withGaps(opening(stage)) }];
+  const context = { ...plan, phrases: new Phrasebook(`${date} ${year}`) };
+  const segments: Segment[] = [{ kind: 'opening', title: 'Opening', url: null, lines: withGaps(opening(context)) }];
   const lastVoice = () => segments.at(-1)?.lines.at(-1)?.voice ?? plan.cast.host;
   for (const [index, telling] of plan.tellings.entries()) {
-    const lines = withGaps(storyLines(stage, index, leads[index] as VoiceId, lastVoice()));
+    const lines = withGaps(storyLines(context, index, leads[index] as VoiceId, lastVoice()));
     segments.push({ kind: 'story', title: telling.outline.title, url: telling.item.url, lines });
   }
-  return [...segments, { kind: 'close', title: 'Close', url: null, lines: withGaps(close(stage, lastVoice())) }];
+  return [...segments, { kind: 'close', title: 'Close', url: null, lines: withGaps(close(context, lastVoice())) }];
 }
 
-function storyLines(stage: Stage, index: number, lead: VoiceId, lastVoice: VoiceId): Speech[] {
-  const telling = stage.tellings[index] as Telling;
-  const { lines, namesOutlet } = linkInto(stage, index);
-  const voice = stage.cast.format === 'guest' ? stage.cast.host : otherVoice(stage, lastVoice);
+function storyLines(context: ShowContext, index: number, lead: VoiceId, lastVoice: VoiceId): Speech[] {
+  const telling = context.tellings[index] as Telling;
+  const { lines, namesOutlet } = linkInto(context, index);
+  const voice = context.cast.format === 'guest' ? context.cast.host : otherVoice(context, lastVoice);
   const credited = (line: Speech) => ({ ...line, text: `From ${outletOf(telling)}: ${line.text}` });
   return [
     ...lines.flatMap((text) => remark(voice, text, telling.item.scope)),
-    ...conversation(stage, telling, lead).map((line, at) => (at === 0 && !namesOutlet ? credited(line) : line)),
+    ...conversation(context, telling, lead).map((line, at) => (at === 0 && !namesOutlet ? credited(line) : line)),
   ];
 }

@@ -52,7 +52,7 @@ export const NEXT_TOPIC = [
 export const ROUND_UP = ['Now, some other stories in brief.', 'Here’s the rest of the news, in brief.'];
 export const BRIEF_UPDATE = ['Here’s an update on an earlier story.', 'This one follows up a story you heard here.'];
 export const OLDER = ['It’s an older piece, so things may have moved on.', 'Bear in mind that this one isn’t new.'];
-/** The host's cue to a guest, where the story has no question of its own. */
+/** The host's invitation to a guest, where the story has no question of its own. */
 export const INVITATIONS = [
   '{name}, what more do we know?',
   'Take us through it, {name}.',

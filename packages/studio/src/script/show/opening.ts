@@ -1,6 +1,6 @@
 import { PUBLIC_SCOPE } from '../../types.ts';
 import { localTime, partOfDay } from './calendar.ts';
-import { nameOf, otherVoice, outletOf, remark, type Speech, type Stage } from './stage.ts';
+import { nameOf, otherVoice, outletOf, remark, type ShowContext, type Speech } from './context.ts';
 
 /** A show of fewer stories need not list their outlets. */
 const LEAST_STORIES = 3;
@@ -35,18 +35,18 @@ const EMPTY =
   'It’s a quiet day. There’s nothing new from your sources, and nothing from the past week to look back on.';
 const FROM_OUTLETS = ['Today’s stories come from {outlets}.', 'We have stories today from {outlets}.'];
 
-export function opening(stage: Stage): Speech[] {
-  const { cast, phrases, kind, tellings } = stage;
-  const time = localTime(stage.airsAt, stage.timeZone);
+export function opening(context: ShowContext): Speech[] {
+  const { cast, phrases, kind, tellings } = context;
+  const time = localTime(context.airsAt, context.timeZone);
   const greeting = partOfDay(time) === 'night' ? 'Hello' : `Good ${partOfDay(time)}`;
   const lines = [
     ...remark(cast.host, phrases.pick(WELCOMES, 'opening', { greeting, weekday: time.weekday, date: time.date })),
-    ...introductions(stage),
+    ...introductions(context),
   ];
   if (tellings.length === 0) return [...lines, ...remark(cast.host, EMPTY)];
   if (kind === 'quiet') return [...lines, ...remark(cast.host, phrases.pick(QUIET, 'opening'))];
-  const menu = tellings.length < LEAST_STORIES ? [] : outlets(stage);
-  const next = menu.length > 0 ? otherVoice(stage, menu.at(-1)?.voice ?? cast.host) : cast.host;
+  const menu = tellings.length < LEAST_STORIES ? [] : outlets(context);
+  const next = menu.length > 0 ? otherVoice(context, menu.at(-1)?.voice ?? cast.host) : cast.host;
   return [
     ...lines,
     ...menu,
@@ -54,7 +54,7 @@ export function opening(stage: Stage): Speech[] {
   ];
 }
 
-function introductions({ cast: { host, partner, format }, phrases }: Stage): Speech[] {
+function introductions({ cast: { host, partner, format }, phrases }: ShowContext): Speech[] {
   if (!partner) return remark(host, `I’m ${nameOf(host)}.`);
   if (format !== 'guest')
     return [...remark(host, `I’m ${nameOf(host)}.`), ...remark(partner, `And I’m ${nameOf(partner)}.`)];
@@ -65,7 +65,7 @@ function introductions({ cast: { host, partner, format }, phrases }: Stage): Spe
   ];
 }
 
-function outlets({ cast, phrases, tellings, scope }: Stage): Speech[] {
+function outlets({ cast, phrases, tellings, scope }: ShowContext): Speech[] {
   const names = [...new Set(tellings.map(outletOf))];
   const listed = new Intl.ListFormat('en').format(names.length > 3 ? [...names.slice(0, 3), 'others'] : names);
   const isPublic = tellings.every((telling) => telling.item.scope === PUBLIC_SCOPE);

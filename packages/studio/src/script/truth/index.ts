@@ -7,7 +7,7 @@ import {
   tokensOf,
   withCurlyQuotes,
 } from '../../english/index.ts';
-import type { LanguageModel } from '../../model/types.ts';
+import type { LanguageModel } from '../../language-model/types.ts';
 import { align } from './align.ts';
 import { isSafeCut } from './cut.ts';
 import { supportOf } from './judge.ts';

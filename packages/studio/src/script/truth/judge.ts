@@ -1,4 +1,4 @@
-import type { LanguageModel, Prompt } from '../../model/types.ts';
+import type { LanguageModel, Prompt } from '../../language-model/types.ts';
 
 const question = (source: string, line: string) => `Source: ${source}\nClaim: ${line}`;
 

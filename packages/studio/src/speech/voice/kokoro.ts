@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { VoiceId } from '@daybrief/contract';
-import { loadOnnxRuntime } from '../../models/index.ts';
+import { loadOnnxRuntime } from '../../model-files/index.ts';
 import { VOICE_SPEEDS, voiceFile } from '../voices.ts';
 import { tokensOf } from './tokens.ts';
 

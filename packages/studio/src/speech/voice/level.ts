@@ -1,5 +1,5 @@
 import { ebur128_integrated_mono } from 'ebur128-wasm/ebur128_wasm.js';
-import { SAMPLE_RATE } from '../../mix/mp3.ts';
+import { SAMPLE_RATE } from '../../mp3/index.ts';
 
 /** Pauses and the encoder take a little away, which leaves an episode at −16 LUFS. */
 const CLIP_LUFS = -15.3;

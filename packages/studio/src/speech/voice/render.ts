@@ -1,4 +1,4 @@
-import { encodeMp3, SAMPLE_RATE } from '../../mix/mp3.ts';
+import { encodeMp3, SAMPLE_RATE } from '../../mp3/index.ts';
 import type { Utterance } from '../types.ts';
 import { isBritish } from '../voices.ts';
 import { type Crop, loadKokoro, type Speak, UNCROPPED } from './kokoro.ts';

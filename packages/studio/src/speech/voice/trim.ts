@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '../../mix/mp3.ts';
+import { SAMPLE_RATE } from '../../mp3/index.ts';
 
 const WINDOW = SAMPLE_RATE / 100;
 /** 45 dB under the loudest moment, which keeps a faint "f" or "th". */

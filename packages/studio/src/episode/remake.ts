@@ -1,8 +1,8 @@
 import type { TranscriptLine } from '@daybrief/contract';
-import type { EpisodeOptions } from './episode/types.ts';
-import { type Remix, remixEpisode } from './mix/remix.ts';
-import type { Speech } from './speech/index.ts';
-import { PUBLIC_SCOPE, type Scope } from './types.ts';
+import { type Remix, remixEpisode } from '../mix/remix.ts';
+import type { Speech } from '../speech/index.ts';
+import { PUBLIC_SCOPE, type Scope } from '../types.ts';
+import type { EpisodeOptions } from './types.ts';
 
 /** What is stored of an episode whose audio is lost. */
 export interface RemakeRequest extends Omit<Remix, 'clips'> {

@@ -2,7 +2,7 @@ import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
-import { ensureModel, type ModelOptions } from '../models/index.ts';
+import { ensureModel, type ModelOptions } from '../model-files/index.ts';
 import { Child } from '../system/index.ts';
 import { PUBLIC_SCOPE } from '../types.ts';
 import { locateModel } from './locate.ts';

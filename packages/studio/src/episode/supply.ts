@@ -20,7 +20,7 @@ export interface Entry extends Telling {
   writer?: string;
 }
 
-export interface LineupTools {
+export interface SupplyTools {
   articles: Articles;
   scripts: Scripts;
   linkSites: Set<string>;
@@ -31,13 +31,13 @@ export interface LineupTools {
 }
 
 /** The rundown's stories, plainly written. Each is read and written only when the show might need it. */
-export class Lineup {
+export class StorySupply {
   readonly #stories: AsyncIterator<RundownStory>;
-  readonly #tools: LineupTools;
+  readonly #tools: SupplyTools;
   #entries: Entry[] = [];
   #untellable: Episode['unreadable'] = [];
 
-  constructor(stories: AsyncIterator<RundownStory>, tools: LineupTools) {
+  constructor(stories: AsyncIterator<RundownStory>, tools: SupplyTools) {
     this.#stories = stories;
     this.#tools = tools;
   }

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { questionFault } from '../../src/script/spoken/question.ts';
-import { isHarmlessRemark } from '../../src/script/spoken/remark.ts';
-import { styleFault } from '../../src/script/spoken/turn.ts';
+import { questionFault } from '../../src/script/rewrite/question.ts';
+import { isHarmlessRemark } from '../../src/script/rewrite/remark.ts';
+import { styleFault } from '../../src/script/rewrite/turn.ts';
 
 const HEARD = ['A man has admitted threatening Mayor Ana Ruiz.', 'What did he say?'];
 const ANSWER = 'Judge Tom Okafor will sentence the man in March.';

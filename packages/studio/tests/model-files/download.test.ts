@@ -6,7 +6,7 @@ import { mkdir, readFile, truncate, utimes, writeFile } from 'node:fs/promises';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { dirname } from 'node:path';
 import { describe, type TestContext, test } from 'node:test';
-import { ensureModel, findDamagedModels, modelPath } from '../../src/models/index.ts';
+import { ensureModel, findDamagedModels, modelPath } from '../../src/model-files/index.ts';
 import { scratchDir } from '../support/folders.ts';
 import { listen } from '../support/site.ts';
 

@@ -9,7 +9,7 @@ import {
   tokensOf,
   withCurlyQuotes,
 } from '../../english/index.ts';
-import type { Continuation, Exchange, LanguageModel } from '../../model/types.ts';
+import type { Continuation, Exchange, LanguageModel } from '../../language-model/types.ts';
 import { factsOf, plainLine } from '../facts.ts';
 import { isWholeSentence } from '../source/passages.ts';
 import { hasVerb } from '../source/unfit.ts';

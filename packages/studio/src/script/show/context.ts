@@ -5,7 +5,7 @@ import { spokenOutlet } from '../wording.ts';
 import type { Phrasebook } from './phrasebook.ts';
 
 /** What every part of a show is composed from. */
-export interface Stage extends ShowPlan {
+export interface ShowContext extends ShowPlan {
   phrases: Phrasebook;
 }
 
@@ -29,7 +29,7 @@ export function withGaps(speeches: Speech[]): Line[] {
 }
 
 /** In a solo show, the same voice. */
-export function otherVoice({ cast }: Stage, voice: VoiceId): VoiceId {
+export function otherVoice({ cast }: ShowContext, voice: VoiceId): VoiceId {
   return voice === cast.host ? (cast.partner ?? voice) : cast.host;
 }
 

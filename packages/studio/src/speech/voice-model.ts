@@ -1,5 +1,5 @@
 import { rm } from 'node:fs/promises';
-import { checksumOf, ensureModel, type ModelOptions, modelPath, seal, stateOf } from '../models/index.ts';
+import { checksumOf, ensureModel, type ModelOptions, modelPath, seal, stateOf } from '../model-files/index.ts';
 import { Child, waitForLock } from '../system/index.ts';
 import type openTuner from './tune/tune.child.ts';
 

@@ -2,9 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import type { StudioSettings } from '../episode/types.ts';
-import { ensureModel, loadOnnxRuntime } from '../models/index.ts';
-import type { Shelf } from '../shelf.ts';
+import type { DiskCache } from '../cache/index.ts';
+import { ensureModel, loadOnnxRuntime, type ModelOptions } from '../model-files/index.ts';
 import type { Scope } from '../types.ts';
 
 const repo = 'Xenova/all-MiniLM-L6-v2';
@@ -34,26 +33,26 @@ export function similarity(a: Vector, b: Vector): number {
   return sum;
 }
 
-type ModelSettings = Pick<StudioSettings, 'modelsDir' | 'onDownload'>;
+type ModelSettings = Pick<ModelOptions, 'modelsDir' | 'onDownload'>;
 
 /** Turns text into a unit vector of its meaning. The model loads only when a text is new. */
 export class Embedder {
-  readonly #shelf: Shelf;
+  readonly #cache: DiskCache;
   readonly #settings: ModelSettings;
   readonly #recent = new LRUCache<string, Vector>({ max: 20_000 });
   readonly #limit = pLimit(16);
   #model: ReturnType<typeof loadModel> | undefined;
 
-  constructor(shelf: Shelf, settings: ModelSettings) {
-    this.#shelf = shelf;
+  constructor(cache: DiskCache, settings: ModelSettings) {
+    this.#cache = cache;
     this.#settings = settings;
   }
 
   async embed(text: string, scope: Scope): Promise<Vector> {
     const known = this.#recent.get(text);
     if (known) return known;
-    const slot = { scope, kind: 'vectors', key: [WEIGHTS.sha256, text] } as const;
-    const bytes = await this.#limit(() => this.#shelf.once(slot, async () => (await this.load())(text)));
+    const cacheKey = { scope, kind: 'vectors', key: [WEIGHTS.sha256, text] } as const;
+    const bytes = await this.#limit(() => this.#cache.once(cacheKey, async () => (await this.load())(text)));
     const vector = new Float32Array(new Uint8Array(bytes).buffer);
     this.#recent.set(text, vector);
     return vector;

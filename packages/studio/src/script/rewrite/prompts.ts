@@ -1,4 +1,4 @@
-import type { Exchange, Prompt } from '../../model/types.ts';
+import type { Exchange, Prompt } from '../../language-model/types.ts';
 
 export const LABELS = { first: 'New story', headline: 'New story, headline', next: 'Next', remark: 'Remark' };
 

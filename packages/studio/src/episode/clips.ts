@@ -1,11 +1,11 @@
-import { type Clip, estimateSec, type Speech } from '../speech/index.ts';
-import type { Line } from '../types.ts';
+import { estimateSec, type Speech } from '../speech/index.ts';
+import type { Clip, Line } from '../types.ts';
 import type { EpisodeOptions } from './types.ts';
 
 const keyOf = ({ voice, text }: Line) => `${voice} ${text}`;
 
 /** One episode's clips so far. A line that has none yet is timed by estimate. */
-export class Takes {
+export class EpisodeClips {
   readonly #speech: Speech;
   readonly #clips = new Map<string, Clip>();
   readonly #estimates = new Map<string, number>();

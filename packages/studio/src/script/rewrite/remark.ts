@@ -1,5 +1,5 @@
 import { countWords, HARM, isNoun, isTerm, NEGATIONS, splitSentences, termsOf, tokensOf } from '../../english/index.ts';
-import type { LanguageModel } from '../../model/types.ts';
+import type { LanguageModel } from '../../language-model/types.ts';
 import { factsOf } from '../facts.ts';
 import { isFirstPerson } from '../source/kind.ts';
 import { isWholeSentence } from '../source/passages.ts';

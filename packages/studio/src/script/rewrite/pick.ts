@@ -1,4 +1,4 @@
-import type { LanguageModel } from '../../model/types.ts';
+import type { LanguageModel } from '../../language-model/types.ts';
 import type { Picker } from '../outline/index.ts';
 import { LETTERS, listOf, PICKING } from './prompts.ts';
 import { finishLine } from './turn.ts';

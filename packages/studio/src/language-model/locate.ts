@@ -1,5 +1,5 @@
 import { basename, resolve } from 'node:path';
-import { type ModelFile, modelPath } from '../models/index.ts';
+import { type ModelFile, modelPath } from '../model-files/index.ts';
 
 const DEFAULT_MODEL = 'hf:ggml-org/SmolLM3-3B-GGUF/SmolLM3-Q4_K_M.gguf';
 const HUB_MODEL = /^hf:(?<repo>[\w.-]+\/(?<name>[\w.-]+))(?::(?<quantization>\w+)|\/(?<path>.+\.gguf))$/i;
