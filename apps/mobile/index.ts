@@ -2,7 +2,7 @@
 // So these are registered here, and not in a route.
 import 'expo-router/entry';
 import TrackPlayer from 'react-native-track-player';
-import { playbackService } from './src/audio/service';
+import { playbackService } from './src/playback/service';
 import { defineBackgroundWake } from './src/services/backgroundWake';
 import { catchUp } from './src/services/catchUp';
 import { keepOfflineCopy } from './src/services/offlineCopy';

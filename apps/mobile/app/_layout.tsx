@@ -1,13 +1,13 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
-import { Shell } from '../src/navigation/Shell';
-import { useStage } from '../src/navigation/stage';
 import { useServices } from '../src/services';
 import { useSharing } from '../src/share/useSharing';
+import { Shell } from '../src/shell/Shell';
+import { useStage } from '../src/shell/stage';
 import { listenForSignInLinks } from '../src/signIn/arrivingLink';
 import { useFontsSettled } from '../src/theme/fonts';
 
-export { CrashScreen as ErrorBoundary } from '../src/navigation/CrashScreen';
+export { CrashScreen as ErrorBoundary } from '../src/shell/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
 listenForSignInLinks();

@@ -1,1 +1,1 @@
-export { PlaybackScreen as default } from '../src/audio/PlaybackScreen';
+export { PlaybackScreen as default } from '../src/settings/PlaybackScreen';

@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { FIRST_SCREEN, useStage } from '../src/navigation/stage';
+import { FIRST_SCREEN, useStage } from '../src/shell/stage';
 
 /** Where a share link lands. `share/link.ts` reads it, and the Share screen opens over the first one. */
 export default function ShareLink() {

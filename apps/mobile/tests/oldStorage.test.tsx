@@ -1,21 +1,21 @@
 import { readdirSync } from 'node:fs';
-import { positions } from '../src/audio/positions';
 import { forgetScript } from '../src/episodes/scripts';
-import { areas, type Scope } from '../src/storage/slot';
+import { positions } from '../src/playback/positions';
+import { areas, type Scope } from '../src/storage/storedValue';
 import STORED from './storage-0.1.0.json';
 
-/** Remembers every slot that the app declares, so that the test can read through it. */
-jest.mock('../src/storage/slot', () => {
-  const actual = jest.requireActual('../src/storage/slot');
+/** Remembers every stored value that the app declares, so that the test can read through it. */
+jest.mock('../src/storage/storedValue', () => {
+  const actual = jest.requireActual('../src/storage/storedValue');
   const declared = new Map();
-  function slot(scope: string, key: string, ...rest: unknown[]) {
-    declared.set(`${scope}\\${key}`, actual.slot(scope, key, ...rest));
+  function storedValue(scope: string, key: string, ...rest: unknown[]) {
+    declared.set(`${scope}\\${key}`, actual.storedValue(scope, key, ...rest));
     return declared.get(`${scope}\\${key}`);
   }
-  return { ...actual, slot, declared };
+  return { ...actual, storedValue, declared };
 });
 
-const { declared } = require('../src/storage/slot');
+const { declared } = require('../src/storage/storedValue');
 const [EPISODE_ID = ''] = Object.keys(STORED['account\\downloads'].value);
 
 /** What an upgrade has given another shape. */
@@ -30,7 +30,7 @@ describe("the first release's storage", () => {
     for (const file of readdirSync(routes, { recursive: true, encoding: 'utf8' })) {
       if (file.endsWith('.tsx')) require(`${routes}/${file}`);
     }
-    // A route declares its slots as it is loaded, but a script's is declared as it is used.
+    // A route declares its stored values as it is loaded, but a script's is declared as it is used.
     forgetScript(EPISODE_ID);
     for (const [name, stored] of Object.entries(STORED)) {
       const [scope, key = ''] = name.split('\\');

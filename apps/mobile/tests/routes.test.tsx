@@ -5,7 +5,7 @@ import { signInAsync } from 'expo-apple-authentication';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { call } from '../src/api/call';
-import { serverUrl } from '../src/api/server';
+import { serverUrl } from '../src/network/server';
 import { useSession } from '../src/session/store';
 import { receiveLink } from '../src/signIn/arrivingLink';
 import { useSignIn } from '../src/signIn/signIn';

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { AboveTabBar } from '../../src/components';
-import { TabBar } from '../../src/navigation/TabBar';
+import { TabBar } from '../../src/shell/TabBar';
 
 export default function TabsLayout() {
   return (

@@ -1,1 +1,1 @@
-export { LibraryScreen as default } from '../../src/episodes/LibraryScreen';
+export { LibraryScreen as default } from '../../src/library/LibraryScreen';

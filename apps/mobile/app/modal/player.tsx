@@ -1,1 +1,1 @@
-export { PlayerScreen as default } from '../../src/audio/player/PlayerScreen';
+export { PlayerScreen as default } from '../../src/player/PlayerScreen';

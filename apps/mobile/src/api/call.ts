@@ -8,13 +8,13 @@ import {
 } from '@daybrief/contract';
 import { Platform } from 'react-native';
 import { toast } from '../components/toast';
-import { openUpgrade } from '../navigation/moves';
+import { openUpgrade } from '../navigation/navigate';
+import { refreshConnectivity, useConnectivity } from '../network/connectivity';
+import { ApiError, OFFLINE_MESSAGE } from '../network/error';
+import { isSafeOnPhone } from '../network/plainHttp';
+import { CANCELLED, type Input, request } from '../network/request';
+import { serverUrl } from '../network/server';
 import { endSession, useSession } from '../session/store';
-import { refreshConnectivity, useConnectivity } from './connectivity';
-import { ApiError, OFFLINE_MESSAGE } from './error';
-import { isSafeOnPhone } from './plainHttp';
-import { CANCELLED, type Input, request } from './request';
-import { serverUrl } from './server';
 
 export const SLOW_CALL_MS = 10_000;
 

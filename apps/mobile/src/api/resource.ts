@@ -3,10 +3,10 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { z } from 'zod';
 import { createStore, type StoreApi, useStore } from 'zustand';
+import { onReconnect } from '../network/connectivity';
+import { ignoreApiError } from '../network/error';
 import { storedState } from '../storage/storedState';
 import { type CallOptions, call } from './call';
-import { onReconnect } from './connectivity';
-import { ignoreApiError } from './error';
 
 type PlainRead = {
   [Name in EndpointName]: keyof EndpointInput<Name> extends never

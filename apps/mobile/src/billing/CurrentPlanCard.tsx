@@ -1,7 +1,7 @@
 import { type Entitlement, PLAN_LIMITS, PRODUCTS } from '@daybrief/contract';
 import { useFresh } from '../api/resource';
 import { Button, Card, IconTile, MediaRow, Text } from '../components';
-import { openUpgrade } from '../navigation/moves';
+import { openUpgrade } from '../navigation/navigate';
 import { usePlan } from '../session/store';
 import { buy, cancelPlan, endDateOf, entitlements } from './purchase';
 

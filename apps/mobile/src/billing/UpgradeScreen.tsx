@@ -2,11 +2,11 @@ import { PLAN_LIMITS, type PlanLimitCode, type Product, planLimitCodeSchema } fr
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFreshAccount } from '../account/refresh';
 import { useFresh } from '../api/resource';
 import { serverInfo } from '../api/serverInfo';
 import { Banner, Button, EmptyState, Icon, IconTile, Row, Screen, Scroll, Text } from '../components';
 import { useLeave } from '../navigation/useLeave';
-import { useFreshAccount } from '../session/account';
 import { usePlan } from '../session/store';
 import { SPACE } from '../theme';
 import { billing } from './billing';

@@ -1,9 +1,9 @@
 import { type Entitlement, PRODUCTS, type Product, type ProductId } from '@daybrief/contract';
 import { z } from 'zod';
 import { call } from '../api/call';
-import { slot } from '../storage/slot';
+import { storedValue } from '../storage/storedValue';
 
-export type PurchaseResult = Entitlement | 'cancelled' | 'failed';
+type PurchaseResult = Entitlement | 'cancelled' | 'failed';
 
 /** All that the app asks of a store. */
 export interface Billing {
@@ -19,7 +19,7 @@ export interface Billing {
 const outcomeSchema = z.enum(['succeed', 'cancel', 'fail']);
 
 /** How local purchases end on this device. Unset, the build's EXPO_PUBLIC_BILLING_OUTCOME decides. */
-export const purchaseOutcome = slot('device', 'purchaseOutcome', outcomeSchema);
+const purchaseOutcome = storedValue('device', 'purchaseOutcome', outcomeSchema);
 
 const getEntitlements = () => call('listEntitlements', {});
 

@@ -1,8 +1,8 @@
 import type { Entitlement, ProductId } from '@daybrief/contract';
 import { format } from 'date-fns/format';
+import { amendAccount, refreshAccount } from '../account/refresh';
 import { resource } from '../api/resource';
 import { confirm, toast } from '../components';
-import { amendAccount, refreshAccount } from '../session/account';
 import { billing } from './billing';
 
 export const entitlements = resource('listEntitlements');

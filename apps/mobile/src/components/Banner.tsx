@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useOnline } from '../api/connectivity';
-import { OFFLINE_MESSAGE } from '../api/error';
+import { useOnline } from '../network/connectivity';
+import { OFFLINE_MESSAGE } from '../network/error';
 import { COLUMN, SPACE, themedStyles } from '../theme';
 import { Button, IconButton } from './Button';
 import { Icon, type IconName } from './Icon';

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
-import { goBack } from '../navigation/moves';
+import { goBack } from '../navigation/navigate';
 import { COLUMN, SPACE, themedStyles, useTheme } from '../theme';
 import { OfflineBanner } from './Banner';
 import { IconButton } from './Button';

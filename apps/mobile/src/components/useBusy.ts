@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { ignoreApiError } from '../api/error';
+import { ignoreApiError } from '../network/error';
 
 /** Runs one action at a time. A failed call has already told the listener, so it ends here. */
 export function useBusy(): [busy: boolean, run: (action: () => unknown) => void] {

@@ -1,7 +1,7 @@
-import { useConnectivity } from '../api/connectivity';
-import { OFFLINE_MESSAGE } from '../api/error';
 import { toast } from '../components/toast';
 import { fetchEpisode, forgetScript, keepScript } from '../episodes/scripts';
+import { useConnectivity } from '../network/connectivity';
+import { OFFLINE_MESSAGE } from '../network/error';
 import { onSignOut, useSession } from '../session/store';
 import { audioFiles } from './files';
 import { isDownloaded, markDownload, useDownloads } from './store';

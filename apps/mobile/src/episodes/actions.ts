@@ -1,8 +1,8 @@
 import type { Episode } from '@daybrief/contract';
 import { create } from 'zustand';
 import { type CallOptions, call } from '../api/call';
-import { ignoreApiError } from '../api/error';
-import { withoutDeleted } from './merge';
+import { ignoreApiError } from '../network/error';
+import { withoutDeleted } from './list';
 import { dropEpisode, findEpisode, isNotFound, storeEpisodes, useEpisodes } from './store';
 
 const NEWEST_PAGE = 30;

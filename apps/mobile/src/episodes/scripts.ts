@@ -3,10 +3,10 @@ import { useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { type CallOptions, call } from '../api/call';
-import { onReconnect } from '../api/connectivity';
-import { ignoreApiError } from '../api/error';
+import { onReconnect } from '../network/connectivity';
+import { ignoreApiError } from '../network/error';
 import { onSignOut } from '../session/store';
-import { slot } from '../storage/slot';
+import { storedValue } from '../storage/storedValue';
 import { dropEpisode, findEpisode, isNotFound, storeEpisodes } from './store';
 
 const scriptSchema = episodeDetailSchema
@@ -16,7 +16,7 @@ const scriptSchema = episodeDetailSchema
 /** What the Player shows of an episode. */
 export type Script = z.infer<typeof scriptSchema>;
 
-const storedScript = (episodeId: string) => slot('account', `script:${episodeId}`, scriptSchema);
+const storedScript = (episodeId: string) => storedValue('account', `script:${episodeId}`, scriptSchema);
 
 /** A script is kept on the device for as long as its audio is. */
 export const keepScript = (detail: EpisodeDetail) => storedScript(detail.id).set(scriptSchema.parse(detail));

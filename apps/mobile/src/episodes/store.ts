@@ -1,8 +1,8 @@
 import type { Episode, PlaybackState } from '@daybrief/contract';
 import { z } from 'zod';
-import { ApiError } from '../api/error';
+import { ApiError } from '../network/error';
 import { storedState } from '../storage/storedState';
-import { type ListedEpisode, listedEpisodeSchema, withEpisodes } from './merge';
+import { type ListedEpisode, listedEpisodeSchema, withEpisodes } from './list';
 
 const schema = z.object({ episodes: z.array(listedEpisodeSchema), loaded: z.boolean(), hasOlder: z.boolean() });
 

@@ -1,8 +1,8 @@
 import { ExpoSpeechRecognitionModule as Recognizer, useSpeechRecognitionEvent } from 'expo-speech-recognition';
 import { useEffect, useRef, useState } from 'react';
-import { playback, useNowPlaying } from '../audio/playback';
 import { toast } from '../components';
 import { onForeground } from '../navigation/foreground';
+import { playback, useNowPlaying } from '../playback/playback';
 import { askForMicrophone, isMicrophoneDenied, releaseMicrophone } from './microphone';
 
 const DENIALS = ['not-allowed', 'service-not-allowed'];

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { z } from 'zod';
 import { useFresh } from '../api/resource';
 import { Banner } from '../components';
-import { openUpgrade } from '../navigation/moves';
+import { openUpgrade } from '../navigation/navigate';
 import { askForExactAlarms, EXACT_ALARMS_REASON, useExactAlarmsHint } from '../notifications/exactAlarms';
 import { headingOf } from '../notifications/messages.ts';
 import { dismissNotices, syncDismissals, useNotices } from '../notifications/notices';

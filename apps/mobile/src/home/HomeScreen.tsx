@@ -1,12 +1,12 @@
+import { refreshAccount, useFreshAccount } from '../account/refresh';
 import { Screen, Scroll } from '../components';
 import { refreshEpisodes } from '../episodes/actions';
-import { LatestEpisodeCard } from '../episodes/LatestEpisodeCard';
 import { FeedbackCard } from '../feedback/FeedbackCard';
-import { refreshAccount, useFreshAccount } from '../session/account';
 import { sharedItems } from '../share/queue';
 import { SetAsideCard } from '../share/SetAsideCard';
 import { showSettings } from '../show/data';
 import { HomeBanners } from './HomeBanners';
+import { LatestEpisodeCard } from './LatestEpisodeCard';
 import { NextDeliveryCard } from './NextDeliveryCard';
 import { SharedItemsCard } from './SharedItemsCard';
 

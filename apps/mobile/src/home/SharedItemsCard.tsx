@@ -2,10 +2,10 @@ import { nameOfAddress } from '@daybrief/contract';
 import { useEffect } from 'react';
 import { useFresh } from '../api/resource';
 import { Card, IconButton, IconTile, MediaRow } from '../components';
-import { ReadInFullButton } from '../inFull/ReadInFull';
+import { hostOf } from '../network/hostOf';
 import { onNotice } from '../notifications/notices';
+import { ReadInFullButton } from '../readInFull/ReadInFull';
 import { deleteSharedItem, sharedItems, unqueue, useShareQueue } from '../share/queue';
-import { hostOf } from '../sources/rules';
 
 export function SharedItemsCard() {
   const waiting = (useFresh(sharedItems).data ?? []).filter(({ setAsideReason }) => setAsideReason === null);

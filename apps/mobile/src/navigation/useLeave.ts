@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
-import { goBack } from './moves';
+import { goBack } from './navigate';
 
 /** For the end of a slow call: closes this screen if it is still in front, and never another. */
 export function useLeave(): () => void {

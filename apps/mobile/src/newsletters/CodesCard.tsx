@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
 import { Button, Card, CopyButton, Divider, Loaded, openPage, Row, Text, useNow } from '../components';
-import { hostOf } from '../sources/rules';
+import { hostOf } from '../network/hostOf';
 import { inboundCodes } from './data';
 import { age } from './parts';
 

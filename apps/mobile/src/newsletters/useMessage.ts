@@ -2,8 +2,8 @@ import type { MessageDetail } from '@daybrief/contract';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { call } from '../api/call';
-import { onReconnect } from '../api/connectivity';
-import { ApiError, ignoreApiError } from '../api/error';
+import { onReconnect } from '../network/connectivity';
+import { ApiError, ignoreApiError } from '../network/error';
 
 /** One message, fetched when its screen comes into view. Its text is never stored on the device. */
 export function useMessage(id: string) {

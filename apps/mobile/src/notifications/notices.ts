@@ -1,7 +1,7 @@
 import { type Notice, noticeSchema } from '@daybrief/contract';
 import { z } from 'zod';
 import { call } from '../api/call';
-import { ignoreApiError } from '../api/error';
+import { ignoreApiError } from '../network/error';
 import { storedState } from '../storage/storedState';
 
 const schema = z.object({

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { openPlayer, playIfPossible } from '../audio/controls';
 import { refreshEpisodes } from '../episodes/actions';
 import { findEpisode, useEpisodes } from '../episodes/store';
+import { openPlayer, playIfPossible } from '../playback/controls';
 import { episodeDueAt } from './plan.ts';
 import { type Destination, leadsToEpisode } from './types.ts';
 

@@ -3,13 +3,13 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 import { call } from '../api/call';
 import { onSignOut } from '../session/store';
-import { slot } from '../storage/slot';
+import { storedValue } from '../storage/storedValue';
 import { onNotice } from './notices';
 import { tray } from './tray';
 import type { Push } from './types.ts';
 
 /** Set once the server has stored it. No push service issues it, so it only names this installation. */
-const registeredToken = slot('account', 'pushToken', z.string());
+const registeredToken = storedValue('account', 'pushToken', z.string());
 
 /** Push without a push service: the app fetches its notices, and shows them as local notifications. */
 export const push: Push = {

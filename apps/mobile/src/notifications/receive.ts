@@ -1,10 +1,10 @@
 import type { Notice } from '@daybrief/contract';
+import { refreshAccount } from '../account/refresh';
 import { call, SLOW_CALL_MS } from '../api/call';
-import { ignoreApiError } from '../api/error';
-import { clock } from '../audio/positions';
 import { refreshEpisodes } from '../episodes/actions';
 import { findEpisode } from '../episodes/store';
-import { refreshAccount } from '../session/account';
+import { ignoreApiError } from '../network/error';
+import { clock } from '../playback/positions';
 import { useSession } from '../session/store';
 import { messageFor } from './messages.ts';
 import { noticeHandlers, takeNotices, useNotices } from './notices';

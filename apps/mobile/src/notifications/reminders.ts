@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { useEpisodes } from '../episodes/store';
 import { outlook } from '../show/data';
-import { slot } from '../storage/slot';
+import { storedValue } from '../storage/storedValue';
 import { reminderFor } from './messages.ts';
 import { useNotificationPermission } from './permission';
 import { type Planned, planReminders } from './plan.ts';
 import { push } from './push';
 
-const plan = slot('account', 'deliveries', z.array(z.object({ dueMs: z.number(), firesMs: z.number() })), [
+const plan = storedValue('account', 'deliveries', z.array(z.object({ dueMs: z.number(), firesMs: z.number() })), [
   (dues: number[]) => dues.map((dueMs) => ({ dueMs, firesMs: dueMs })),
 ]);
 

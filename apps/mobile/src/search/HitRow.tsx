@@ -1,8 +1,8 @@
 import type { SearchHit } from '@daybrief/contract';
 import { View } from 'react-native';
-import { openAt } from '../audio/openAt';
 import { Icon, Spinner, Text, Touchable, useBusy } from '../components';
 import { clockTime, shortDate } from '../episodes/format';
+import { openAt } from '../playback/openAt';
 import { SPACE, type TypeName, themedStyles } from '../theme';
 
 export function HitRow({ hit }: { hit: SearchHit }) {

@@ -1,8 +1,8 @@
 import { SEARCH_PAGE, type SearchHit } from '@daybrief/contract';
 import { useCallback, useEffect, useState } from 'react';
 import { call } from '../api/call';
-import { onReconnect } from '../api/connectivity';
-import { ignoreApiError } from '../api/error';
+import { onReconnect } from '../network/connectivity';
+import { ignoreApiError } from '../network/error';
 
 const TYPING_PAUSE_MS = 250;
 

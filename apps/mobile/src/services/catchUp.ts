@@ -1,20 +1,20 @@
-import { refreshConnectivity } from '../api/connectivity';
-import { ignoreApiError } from '../api/error';
-import { playback } from '../audio/playback';
-import { tendDownloads } from '../downloads/automatic';
+import { refreshAccount } from '../account/refresh';
+import { sendRevocations } from '../account/revocations';
 import { refreshEpisodes } from '../episodes/actions';
+import { refreshConnectivity } from '../network/connectivity';
+import { ignoreApiError } from '../network/error';
 import { syncDismissals } from '../notifications/notices';
 import { checkPermission } from '../notifications/permission';
 import { push } from '../notifications/push';
 import { receiveNotices } from '../notifications/receive';
 import { plannedReminders, setReminders } from '../notifications/reminders';
-import { refreshAccount } from '../session/account';
-import { sendRevocations } from '../session/revocations';
+import { playback } from '../playback/playback';
 import { useSession } from '../session/store';
 import { flushShareQueue } from '../share/queue';
 import { outlook } from '../show/data';
 import { sendUndo } from '../show/save';
 import { followTravel } from '../show/travel';
+import { updateDownloads } from './automaticDownloads';
 import { requestWakeIn } from './backgroundWake';
 import { minutesUntilWake } from './wakeTime.ts';
 
@@ -34,7 +34,7 @@ async function updateListener(): Promise<void> {
   await Promise.all([checkPermission(), refreshConnectivity()]);
   const listed = Promise.all([playback()?.flush(), refreshEpisodes()]);
   await Promise.all([
-    listed.then(() => tendDownloads()),
+    listed.then(() => updateDownloads()),
     // Not after the download, which the system may cut short.
     Promise.all([listed, updateSchedule(), receiveNotices()]).then(() => prepareForDeliveries({ afresh: true })),
     syncDismissals(),

@@ -1,24 +1,24 @@
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
-import { onReconnect, refreshConnectivity, useConnectivity } from '../api/connectivity';
-import { playback, useNowPlaying } from '../audio/playback';
-import { preparePlayer } from '../audio/trackPlayer';
-import { tendDownloads } from '../downloads/automatic';
+import { sendRevocations } from '../account/revocations';
 import { useDownloadSettings } from '../downloads/store';
 import { refreshEpisodes } from '../episodes/actions';
-import { isBeingMade } from '../episodes/merge';
+import { isBeingMade } from '../episodes/list';
 import { useEpisodes } from '../episodes/store';
 import { onForeground } from '../navigation/foreground';
+import { onReconnect, refreshConnectivity, useConnectivity } from '../network/connectivity';
 import { syncDismissals } from '../notifications/notices';
 import { openDestination } from '../notifications/open';
 import { useNotificationPermission } from '../notifications/permission';
 import { listenForNotices } from '../notifications/receive';
 import { setReminders } from '../notifications/reminders';
 import { tray } from '../notifications/tray';
-import { sendRevocations } from '../session/revocations';
+import { preparePlayer } from '../playback/native/trackPlayer';
+import { playback, useNowPlaying } from '../playback/playback';
 import { useSession } from '../session/store';
 import { outlook, showSettings } from '../show/data';
 import { sendUndo } from '../show/save';
+import { updateDownloads } from './automaticDownloads';
 import { catchUp, prepareForDeliveries } from './catchUp';
 
 const POLL_MS = 2000;
@@ -60,7 +60,7 @@ function followAppState(): Stop {
     // A failure here is met again, and shown, when the listener presses play.
     preparePlayer().catch(() => {});
     // Not left to the catch-up, which waits for the server first.
-    void tendDownloads();
+    void updateDownloads();
     void catchUp();
   }
   function leave() {
@@ -100,10 +100,10 @@ function start(): Stop {
     followAppState(),
     onReconnect(catchUp),
     tray.onTap(openDestination),
-    useEpisodes.subscribe(() => Promise.all([tendDownloads(), setReminders()])),
-    useDownloadSettings.subscribe(tendDownloads),
-    useConnectivity.subscribe((now, before) => before.metered && !now.metered && tendDownloads()),
-    useNowPlaying.subscribe((now, before) => now.episodeId !== before.episodeId && tendDownloads()),
+    useEpisodes.subscribe(() => Promise.all([updateDownloads(), setReminders()])),
+    useDownloadSettings.subscribe(updateDownloads),
+    useConnectivity.subscribe((now, before) => before.metered && !now.metered && updateDownloads()),
+    useNowPlaying.subscribe((now, before) => now.episodeId !== before.episodeId && updateDownloads()),
     outlook.cache.subscribe(({ data }) => data && prepareForDeliveries()),
     useSession.subscribe(({ account }) => account && refreshShow()),
     useNotificationPermission.subscribe(() => setReminders()),

@@ -1,7 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import appConfig from '../../app.json';
-import { serverUrl } from '../api/server';
 import { Button, Card, CopyRow, Row, Screen, Scroll, Text } from '../components';
+import { serverUrl } from '../network/server';
 import { RADIUS } from '../theme';
 import { openLegalPage } from './legalPages';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { useFreshAccount } from '../account/refresh';
 import { CurrentPlanCard } from '../billing/CurrentPlanCard';
 import { Button, Card, CopyRow, Screen, Scroll, Section, Text } from '../components';
-import { useFreshAccount } from '../session/account';
 import { useAccount } from '../session/store';
 import { SPACE } from '../theme';
 import { deleteAccount, regenerateFeed, signOut } from './accountActions';

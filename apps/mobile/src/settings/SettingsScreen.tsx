@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
 import { Divider, LinkRow, Screen, Scroll, Sheet, SheetRow, Text } from '../components';
 import { useDownloadSettings } from '../downloads/store';
-import { useListening } from '../episodes/listening';
+import { useListeningSettings } from '../episodes/settings';
 import { askForExactAlarms } from '../notifications/exactAlarms';
 import { usePlan } from '../session/store';
 import { showSettings } from '../show/data';
@@ -21,7 +21,7 @@ export function SettingsScreen() {
     if (!automatic) return 'Only when you ask';
     return wifiOnly ? 'Automatic, on Wi-Fi' : 'Automatic';
   });
-  const playNext = useListening((settings) => settings.playNext);
+  const playNext = useListeningSettings((settings) => settings.playNext);
   const plan = usePlan() === 'paid' ? 'Daybrief Plus' : 'Free plan';
   return (
     <Screen title="Settings">

@@ -1,9 +1,9 @@
+import { amendAccount, refreshAccount } from '../account/refresh';
+import { oweRevocation, sendRevocations } from '../account/revocations';
 import { call } from '../api/call';
-import { playback } from '../audio/playback';
 import { confirm, toast } from '../components';
 import { refreshEpisodes } from '../episodes/actions';
-import { amendAccount, refreshAccount } from '../session/account';
-import { oweRevocation, sendRevocations } from '../session/revocations';
+import { playback } from '../playback/playback';
 import { endSession, forgetAccount, useSession } from '../session/store';
 import { useArrivingLink } from '../signIn/arrivingLink';
 

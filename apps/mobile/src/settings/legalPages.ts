@@ -1,7 +1,7 @@
-import { useConnectivity } from '../api/connectivity';
-import { OFFLINE_MESSAGE } from '../api/error';
-import { serverUrl } from '../api/server';
 import { openPage, toast } from '../components';
+import { useConnectivity } from '../network/connectivity';
+import { OFFLINE_MESSAGE } from '../network/error';
+import { serverUrl } from '../network/server';
 
 /** They are the server's own pages, since its operator is the one who holds the data. */
 export function openLegalPage(page: 'privacy' | 'terms'): void {

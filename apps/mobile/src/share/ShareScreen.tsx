@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { call, FETCHING_CALL_MS } from '../api/call';
-import { useOnline } from '../api/connectivity';
-import { ApiError, ignoreApiError } from '../api/error';
 import { Button, Card, EmptyState, IconTile, MediaRow, Screen, Scroll, Text, toast } from '../components';
 import { useLeave } from '../navigation/useLeave';
+import { useOnline } from '../network/connectivity';
+import { ApiError, ignoreApiError } from '../network/error';
 import { useSession } from '../session/store';
 import { type Article, useIncomingShare } from './incoming';
 import { nameOf, shareArticle } from './queue';

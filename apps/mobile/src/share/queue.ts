@@ -1,10 +1,10 @@
 import { nameOfAddress, type SharedItem } from '@daybrief/contract';
 import { z } from 'zod';
 import { call, FETCHING_CALL_MS } from '../api/call';
-import { ApiError } from '../api/error';
 import { newId } from '../api/newId';
 import { resource } from '../api/resource';
 import { toast } from '../components';
+import { ApiError } from '../network/error';
 import { storedState } from '../storage/storedState';
 import { keepWhileUnsent } from '../storage/unsent';
 import { type Article, articleSchema, useIncomingShare } from './incoming';

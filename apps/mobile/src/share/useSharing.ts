@@ -1,8 +1,8 @@
 import { router, usePathname } from 'expo-router';
 import { useShareIntent } from 'expo-share-intent';
 import { useEffect } from 'react';
-import { onReconnect } from '../api/connectivity';
 import { onForeground } from '../navigation/foreground';
+import { onReconnect } from '../network/connectivity';
 import { receiveShare, useIncomingShare } from './incoming';
 import { listenForShareLinks } from './link';
 import { flushShareQueue, retryWhileQueued } from './queue';

@@ -1,6 +1,6 @@
 import { PLAN_LIMITS } from '@daybrief/contract';
 import { Banner } from '../components';
-import { openUpgrade } from '../navigation/moves';
+import { openUpgrade } from '../navigation/navigate';
 import { usePlan } from '../session/store';
 
 const { free, paid } = PLAN_LIMITS;

@@ -1,9 +1,9 @@
 import type { Outlook, ShowDraft } from '@daybrief/contract';
 import { useEffect, useState } from 'react';
 import { call } from '../api/call';
-import { useOnline } from '../api/connectivity';
-import { ignoreApiError } from '../api/error';
 import { IconTile, MediaRow, Text, useNow } from '../components';
+import { useOnline } from '../network/connectivity';
+import { ignoreApiError } from '../network/error';
 import { describeDay, nextOf, weekdayOf } from './wording';
 
 /** Undefined while the server is asked, and null if it did not say. It is asked again as time passes. */

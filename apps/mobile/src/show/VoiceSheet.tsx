@@ -2,9 +2,9 @@ import { VOICE_IDS, VOICES, type VoiceId } from '@daybrief/contract';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCached } from '../api/resource';
-import { playPreview, stopPreview, usePreview } from '../audio/preview';
 import { Badge, FieldError, Icon, IconButton, type IconName, Row, Sheet, Text, Touchable } from '../components';
-import { openUpgrade } from '../navigation/moves';
+import { openUpgrade } from '../navigation/navigate';
+import { playVoiceSample, stopVoiceSample, useVoiceSample } from '../playback/voiceSample';
 import { usePlan } from '../session/store';
 import { SPACE } from '../theme';
 import { voices } from './data';
@@ -25,7 +25,7 @@ export function VoiceSheet({ seat, onClose }: { seat: Seat; onClose: () => void 
   const plan = usePlan();
   useEffect(() => {
     void voices.refresh({ quiet: true });
-    return () => void stopPreview();
+    return () => void stopVoiceSample();
   }, []);
 
   function pick(voice: VoiceId) {
@@ -104,7 +104,7 @@ function VoiceRow({
 
 function PreviewButton({ voice }: { voice: VoiceId }) {
   const url = useCached(voices)?.find(({ id }) => id === voice)?.sampleUrl;
-  const playing = usePreview((state) => state.url === url);
+  const playing = useVoiceSample((state) => state.url === url);
   return (
     <IconButton
       icon={playing ? 'stop-circle' : 'play-circle-outline'}
@@ -112,7 +112,7 @@ function PreviewButton({ voice }: { voice: VoiceId }) {
       color="accent"
       label={`${playing ? 'Stop' : 'Preview'} ${VOICES[voice].name}`}
       disabled={!url}
-      onPress={() => (playing || !url ? stopPreview() : playPreview(url))}
+      onPress={() => (playing || !url ? stopVoiceSample() : playVoiceSample(url))}
     />
   );
 }

@@ -1,14 +1,14 @@
 import { type ShowDraft, type ShowSettings, showSaveSchema } from '@daybrief/contract';
 import { z } from 'zod';
+import { amendAccount, refreshAccount } from '../account/refresh';
 import { call } from '../api/call';
-import { ApiError, ignoreApiError } from '../api/error';
-import { amendAccount, refreshAccount } from '../session/account';
+import { ApiError, ignoreApiError } from '../network/error';
 import { onSignOut, useSession } from '../session/store';
-import { slot } from '../storage/slot';
+import { storedValue } from '../storage/storedValue';
 import { outlook, showSettings } from './data';
 
-const lastSequence = slot('account', 'showSequence', z.number());
-const owedUndo = slot('account', 'showUndo', showSaveSchema);
+const lastSequence = storedValue('account', 'showSequence', z.number());
+const owedUndo = storedValue('account', 'showUndo', showSaveSchema);
 
 /** Saves that have had no answer. Any of them may have taken effect, or may yet. */
 let unanswered: { since: number; movesZone: boolean; control: AbortController } | undefined;

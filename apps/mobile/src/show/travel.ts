@@ -1,12 +1,12 @@
 import { z } from 'zod';
+import { amendAccount } from '../account/refresh';
 import { call } from '../api/call';
 import { toast } from '../components/toast';
-import { amendAccount } from '../session/account';
 import { deviceZone } from '../session/zone';
-import { slot } from '../storage/slot';
+import { storedValue } from '../storage/storedValue';
 import { placeOf } from './wording';
 
-const lastZone = slot('account', 'reportedZone', z.string());
+const lastZone = storedValue('account', 'reportedZone', z.string());
 
 /**
  * The schedule follows a device that was in its zone and has left it. One that signs in elsewhere, stays at home, or

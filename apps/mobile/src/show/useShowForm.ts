@@ -1,9 +1,9 @@
 import type { ShowDraft } from '@daybrief/contract';
 import { useEffect, useRef, useState } from 'react';
+import { useFreshAccount } from '../account/refresh';
 import { useFresh } from '../api/resource';
 import { toast } from '../components';
-import { useLeaveGuard } from '../navigation/useLeaveGuard';
-import { useFreshAccount } from '../session/account';
+import { useLeaveGuard } from '../components/useLeaveGuard';
 import { useAccount } from '../session/store';
 import { showSettings } from './data';
 import { abandonSaves, saveShow } from './save';

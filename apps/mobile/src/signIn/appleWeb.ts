@@ -6,13 +6,13 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 import { call } from '../api/call';
 import { deviceZone } from '../session/zone';
-import { slot } from '../storage/slot';
+import { storedValue } from '../storage/storedValue';
 import { receiveLink } from './arrivingLink';
 import type { SignInLink } from './link';
 import { createNonce } from './nonce';
 
 /** Stored, because the page unloads, or Android may stop the app, while the listener is at Apple. */
-const attempt = slot('device', 'appleAttempt', z.object({ state: z.string(), nonce: z.string() }));
+const attempt = storedValue('device', 'appleAttempt', z.object({ state: z.string(), nonce: z.string() }));
 
 /** Sends the listener to Apple, which posts to the backend, which sends them back with a sign-in link. */
 export async function leaveForApple({

@@ -14,11 +14,12 @@ import {
   Scroll,
   Touchable,
 } from '../components';
-import { openUpgrade } from '../navigation/moves';
+import { openUpgrade } from '../navigation/navigate';
+import { hostOf } from '../network/hostOf';
 import { usePlan } from '../session/store';
 import { SPACE, TOUCH_TARGET } from '../theme';
 import { addSource, askToDelete, catalog, sources } from './data';
-import { hostOf, isLocked, searchCatalog } from './rules';
+import { isLocked, searchCatalog } from './rules';
 import { useSingleTap } from './useSingleTap';
 
 export function CatalogTab() {

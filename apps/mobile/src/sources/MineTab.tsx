@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFresh } from '../api/resource';
 import { EmptyState, IconButton, Loaded, MediaRow, Row, Scroll, Text, Toggle, useBusy } from '../components';
+import { hostOf } from '../network/hostOf';
 import { usePlan } from '../session/store';
 import { choices } from '../steering/choices';
 import { FavouriteArtwork } from '../steering/FavouriteArtwork';
 import { SPACE } from '../theme';
 import { askToDelete, sources, switchSource } from './data';
 import { PasteFeedCard } from './PasteFeedCard';
-import { hostOf } from './rules';
 
 export function MineTab({ onBrowse }: { onBrowse: () => void }) {
   const mine = useFresh(sources);

@@ -1,8 +1,8 @@
 import type { FoundFeed } from '@daybrief/contract';
 import { create } from 'zustand';
 import { call, FETCHING_CALL_MS } from '../api/call';
-import { ApiError } from '../api/error';
 import { toast } from '../components';
+import { ApiError } from '../network/error';
 import { onSignOut } from '../session/store';
 import { addSource } from './data';
 

@@ -28,5 +28,3 @@ export function packContents(pack: Pack, catalog: Catalog, mine: Source[], plan:
   const held = mine.filter(({ catalogId }) => offered.some(({ id }) => id === catalogId));
   return { offered, held, added: offered.length > 0 && held.length === offered.length };
 }
-
-export const hostOf = (url: string) => /^[a-z]+:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]+)/i.exec(url)?.[1] ?? url;

@@ -1,8 +1,8 @@
 import type { Choice, NewChoice, SubjectChoice } from '@daybrief/contract';
 import { call } from '../api/call';
-import { ApiError } from '../api/error';
 import { resource } from '../api/resource';
 import type { IconName } from '../components';
+import { ApiError } from '../network/error';
 
 export const choices = resource('listChoices');
 

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { create } from 'zustand';
-import { areas, type Scope, slot, type Upgrades } from './slot';
+import { areas, type Scope, storedValue, type Upgrades } from './storedValue';
 
 const accountStores = new Map<string, () => void>();
 
@@ -12,7 +12,7 @@ export function storedState<State extends object>(
   initial: NoInfer<State>,
   upgrades?: Upgrades,
 ) {
-  const saved = slot(scope, key, schema, upgrades);
+  const saved = storedValue(scope, key, schema, upgrades);
   const read = () => saved.get() ?? initial;
   const store = create<State>(read);
   store.subscribe((state) => saved.set(state));

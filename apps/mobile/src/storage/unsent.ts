@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { areas, slot } from './slot';
 import { reloadStoredState } from './storedState';
+import { areas, storedValue } from './storedValue';
 
 interface Keeper {
   /** The account's keys that hold something the server has not had. */
@@ -11,8 +11,8 @@ interface Keeper {
 
 const keepers: Keeper[] = [];
 
-/** Values are kept as they were stored, so their own slots still upgrade them. */
-const keptFor = (accountId: string) => slot('device', `unsent:${accountId}`, z.record(z.string(), z.string()));
+/** Values are kept as they were stored, so their upgrades still apply. */
+const keptFor = (accountId: string) => storedValue('device', `unsent:${accountId}`, z.record(z.string(), z.string()));
 
 /** What is still unsent when a session ends waits on the device, until the same account signs in again. */
 export function keepWhileUnsent(keeper: Keeper): void {

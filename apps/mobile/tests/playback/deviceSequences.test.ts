@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { neighbourStory } from '../../src/audio/player/outline.ts';
+import { neighbourStory } from '../../src/episodes/outline.ts';
 import { LENGTHS, Phone, storyStarts, syncAll } from './phone.ts';
 import { Progress } from './progress.ts';
 

@@ -1,4 +1,4 @@
-import type { ListedEpisode } from '../../src/episodes/merge.ts';
+import type { ListedEpisode } from '../../src/episodes/list.ts';
 
 /** A ready episode, delivered at 07:00 UTC on a day of January 2027. */
 export function episodeOn(day: number, changes: Partial<ListedEpisode> = {}): ListedEpisode {

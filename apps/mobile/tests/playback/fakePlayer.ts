@@ -1,4 +1,4 @@
-import type { Player, Reading, Track } from '../../src/audio/engine/types.ts';
+import type { Player, Reading, Track } from '../../src/playback/engine/types.ts';
 import type { Time } from './time.ts';
 
 export interface Surroundings {

@@ -1,5 +1,5 @@
 import type { PlaybackState } from '@daybrief/contract';
-import type { PlaybackWrite } from '../../src/audio/engine/sync.ts';
+import type { PlaybackWrite } from '../../src/playback/engine/sync.ts';
 import type { Time } from './time.ts';
 
 export const START_MS = Date.parse('2027-01-06T08:00:00Z');

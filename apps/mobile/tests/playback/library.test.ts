@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { neighbourStory, noteStarts, spokenAt } from '../../src/audio/player/outline.ts';
 import { DEFAULT_SETTINGS, type Situation, surplusDownloads, wantedDownloads } from '../../src/downloads/policy.ts';
-import { nextUnplayed, withEpisodes, withoutDeleted } from '../../src/episodes/merge.ts';
+import { nextUnplayed, withEpisodes, withoutDeleted } from '../../src/episodes/list.ts';
+import { neighbourStory, noteStarts, spokenAt } from '../../src/episodes/outline.ts';
 import { episodeOn } from './episode.ts';
 
 const days = (...numbers: number[]) => numbers.map((day) => episodeOn(day));

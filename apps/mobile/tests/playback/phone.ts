@@ -1,6 +1,6 @@
-import { createEngine, type Engine, NOTHING_PLAYING } from '../../src/audio/engine/engine.ts';
-import type { Place } from '../../src/audio/engine/place.ts';
-import { createPositions } from '../../src/audio/engine/positions.ts';
+import { createEngine, type Engine, NOTHING_PLAYING } from '../../src/playback/engine/engine.ts';
+import type { Place } from '../../src/playback/engine/place.ts';
+import { createPositions } from '../../src/playback/engine/positions.ts';
 import { FakePlayer, type Surroundings } from './fakePlayer.ts';
 import { FakeServer, START_MS } from './fakeServer.ts';
 import { Time } from './time.ts';

@@ -1,4 +1,4 @@
-import type { Spot } from '../../src/audio/engine/place.ts';
+import type { Spot } from '../../src/playback/engine/place.ts';
 import type { Phone } from './phone.ts';
 
 /** What a kill may cost, and the second that the server rounds away. */

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ANSWER_WAIT_MS } from '../../src/audio/engine/engine.ts';
-import { PLACE_UPGRADES, placeSchema } from '../../src/audio/engine/place.ts';
+import { ANSWER_WAIT_MS } from '../../src/playback/engine/engine.ts';
+import { PLACE_UPGRADES, placeSchema } from '../../src/playback/engine/place.ts';
 import { Phone, syncAll } from './phone.ts';
 
 const DAY_MS = 86_400_000;

@@ -2,7 +2,7 @@ import { episodeAt, LENGTHS } from './phone.ts';
 
 /** A seek counts as landed within a quarter of a second. */
 const EXACT_SEC = 0.26;
-export const AFTER_KILL_SEC = 5;
+const AFTER_KILL_SEC = 5;
 
 interface Spot {
   sec: number;

@@ -2,8 +2,8 @@ import type { Session } from '@daybrief/contract';
 import { configure, fireEvent, screen } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { renderRouter } from 'expo-router/testing-library';
-import { useConnectivity } from '../../src/api/connectivity';
-import { useChosenServer } from '../../src/api/server';
+import { useConnectivity } from '../../src/network/connectivity';
+import { useChosenServer } from '../../src/network/server';
 import { endSession, startSession } from '../../src/session/store';
 import type { Actions } from './backend.child.ts';
 

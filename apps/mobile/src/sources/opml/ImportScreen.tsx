@@ -2,7 +2,7 @@ import { PLAN_LIMITS } from '@daybrief/contract';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, EmptyState, ProgressBar, ReasonRow, Screen, Text } from '../../components';
-import { goBack, openUpgrade } from '../../navigation/moves';
+import { goBack, openUpgrade } from '../../navigation/navigate';
 import { usePlan } from '../../session/store';
 import { SPACE } from '../../theme';
 import { continueImport, retryImport, useImport } from './importing';

@@ -1,7 +1,7 @@
 import { type ImportOutcome, type ListedFeed, nextImportBatch } from '@daybrief/contract';
 import { create } from 'zustand';
 import { call, FETCHING_CALL_MS } from '../../api/call';
-import { ApiError } from '../../api/error';
+import { ApiError } from '../../network/error';
 import { onSignOut } from '../../session/store';
 import { noteAdded, sources } from '../data';
 
