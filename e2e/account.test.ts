@@ -8,6 +8,7 @@ import {
   control,
   dragSlider,
   eventually,
+  feedbackBox,
   NEEDS_BROWSER,
   openTab,
   press,
@@ -15,6 +16,7 @@ import {
   seeText,
   seeToast,
   setUpApp,
+  signOut,
   storedAs,
 } from './support/index.ts';
 
@@ -96,13 +98,14 @@ describe('plans and the account', NEEDS_BROWSER, () => {
     await seedEpisode(app.server.context, listener.id);
     const page = await app.open(listener);
     await seeHeading(page, 'Latest episode');
-    await page.getByLabel('What would make your show better?').fill('A private thought');
+    await feedbackBox(page).fill('A private thought');
     await openTab(page, 'Settings');
     await press(page, /^Theme/);
     await control(page, 'radio', 'Dark').click();
     await press(page, /^Account/);
     assert.notDeepEqual(await accountKeys(page), []);
     await press(page, 'Sign out');
+    await seeText(page, 'The feedback that you began on Home will be erased.');
     await answerDialog(page, 'Sign out');
 
     await control(page, 'button', 'Sign in with Apple').waitFor();
@@ -120,8 +123,7 @@ describe('plans and the account', NEEDS_BROWSER, () => {
     const page = await app.open(listener, { path: '/account' });
     await control(page, 'button', 'Sign out').waitFor();
     await page.context().setOffline(true);
-    await press(page, 'Sign out');
-    await answerDialog(page, 'Sign out');
+    await signOut(page);
     await page.waitForURL(/sign-in/);
     assert.ok(!(await page.evaluate(() => JSON.stringify(localStorage))).includes(listener.token));
     await listener.api.getAccount();

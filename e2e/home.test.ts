@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import type { Page } from 'playwright-core';
 import { latestFeedback } from '../apps/server/src/feedback/queries.ts';
-import { control, eventually, NEEDS_BROWSER, press, seeHeading, seeText, seeToast, setUpApp } from './support/index.ts';
+import {
+  control,
+  eventually,
+  feedbackBox,
+  NEEDS_BROWSER,
+  press,
+  seeHeading,
+  seeText,
+  seeToast,
+  setUpApp,
+} from './support/index.ts';
 
 /** The browser's own recogniser needs a microphone and a hosted service. */
 const RECOGNIZER = `
@@ -15,8 +25,6 @@ const RECOGNIZER = `
     hear('result', { resultIndex: 0, results: [Object.assign([{ transcript, confidence: 1 }], { isFinal })] });
 `;
 
-const box = (page: Page) => page.getByLabel('What would make your show better?');
-
 describe('Home', NEEDS_BROWSER, () => {
   const app = setUpApp();
 
@@ -28,14 +36,14 @@ describe('Home', NEEDS_BROWSER, () => {
   async function send(page: Page) {
     await press(page, 'Send');
     await seeToast(page, 'Thanks for your feedback');
-    assert.equal(await box(page).inputValue(), '');
+    assert.equal(await feedbackBox(page).inputValue(), '');
     const [stored] = await latestFeedback(app.server.context.db, 1);
     return { text: stored?.text, viaDictation: stored?.viaDictation };
   }
 
   it('check 11: dictated feedback is stored as dictated, and the box clears', async () => {
     const page = await openHome();
-    await box(page).fill('One wish:');
+    await feedbackBox(page).fill('One wish:');
     await press(page, 'Dictate');
     await seeText(page, 'Listening…');
     await page.evaluate("say('more sci', false); say('more science please', true); hear('end')");
@@ -49,9 +57,9 @@ describe('Home', NEEDS_BROWSER, () => {
     await page.evaluate("hear('error', { error: 'not-allowed' })");
     await control(page, 'button', 'Dictate').waitFor({ state: 'detached' });
 
-    await box(page).fill('   ');
+    await feedbackBox(page).fill('   ');
     assert.ok(await control(page, 'button', 'Send').isDisabled());
-    await box(page).fill('a'.repeat(2100));
+    await feedbackBox(page).fill('a'.repeat(2100));
     await page.reload();
     await seeText(page, '2,000 / 2,000');
     assert.deepEqual(await send(page), { text: 'a'.repeat(2000), viaDictation: false });

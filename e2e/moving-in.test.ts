@@ -5,7 +5,6 @@ import type { Locator, Page } from 'playwright-core';
 import type { Listener } from '../apps/server/tests/support/index.ts';
 import { opmlOf } from '../apps/server/tests/support/opml.ts';
 import {
-  answerDialog,
   control,
   NEEDS_BROWSER,
   press,
@@ -14,6 +13,7 @@ import {
   seeToast,
   seriousViolations,
   setUpApp,
+  signOut,
 } from './support/index.ts';
 
 const titlesOf = async ({ api }: Listener) => (await api.listSources()).map(({ title }) => title);
@@ -132,8 +132,7 @@ describe('moving in', NEEDS_BROWSER, () => {
     await seeHeading(page, 'Step 2 of 3');
     assert.ok(await control(page, 'radio', /^Solo/).isChecked());
 
-    await press(page, 'Sign out');
-    await answerDialog(page, 'Sign out');
+    await signOut(page);
     await press(page, 'Sign in with Apple');
     await seeHeading(page, 'Step 1 of 3');
   });

@@ -9,6 +9,7 @@ import {
   clipboard,
   control,
   eventually,
+  feedbackBox,
   NEEDS_BROWSER,
   openTab,
   press,
@@ -54,7 +55,7 @@ describe('steering', NEEDS_BROWSER, () => {
   it('offers the mutes that feedback asks for, and makes only those that are tapped', async () => {
     const listener = await signIn();
     const page = await app.open(listener);
-    await page.getByLabel('What would make your show better?').fill('No more Iran, Epstein or Trump');
+    await feedbackBox(page).fill('No more Iran, Epstein or Trump');
     await press(page, 'Send');
     await control(page, 'button', 'Mute Epstein').waitFor();
     assert.deepEqual(await standing(listener), []);

@@ -18,7 +18,13 @@ export const useFeedbackDraft = storedState(
   EMPTY,
 );
 
-keepWhileUnsent({ keys: () => (useFeedbackDraft.getState().text ? ['feedback'] : []) });
+// Only what the listener tried to send outlives the session. A mere draft must not stay on a signed-out device.
+keepWhileUnsent({ keys: () => (useFeedbackDraft.getState().id ? ['feedback'] : []) });
+
+export function hasDraftToLose(): boolean {
+  const { text, id } = useFeedbackDraft.getState();
+  return text.trim() !== '' && !id;
+}
 
 /** Correcting dictated words keeps them dictated; clearing the box starts afresh. */
 export function typeFeedback(text: string): void {

@@ -3,6 +3,7 @@ import { oweRevocation, sendRevocations } from '../account/revocations';
 import { call } from '../api/call';
 import { confirm, toast } from '../components';
 import { refreshEpisodes } from '../episodes/actions';
+import { hasDraftToLose } from '../feedback/draft';
 import { playback } from '../playback/playback';
 import { endSession, forgetAccount, useSession } from '../session/store';
 import { useArrivingLink } from '../signIn/arrivingLink';
@@ -24,13 +25,14 @@ const dropArrivingLink = () => useArrivingLink.setState({ link: null });
 
 const SIGN_OUT_WAIT_MS = 3000;
 const WHAT_GOES =
-  'Downloads are removed from this device, and anything not yet sent waits until you sign in again. Your show keeps being delivered.';
+  'Downloads are removed from this device, and anything that could not be sent waits until you sign in again. Your show keeps being delivered.';
+const DRAFT_GOES = 'The feedback that you began on Home will be erased.';
 const NEEDS_LINK = 'To sign in again you will need a new link: run “daybrief link” on your server.';
 
 /** Works offline too: the server is told as soon as it can be reached. */
 export async function signOut(): Promise<void> {
   const { token, account } = useSession.getState();
-  const body = account?.isOwner ? `${NEEDS_LINK}\n\n${WHAT_GOES}` : WHAT_GOES;
+  const body = [account?.isOwner && NEEDS_LINK, WHAT_GOES, hasDraftToLose() && DRAFT_GOES].filter(Boolean).join('\n\n');
   if (!token || !(await confirm({ title: 'Sign out?', body, confirmLabel: 'Sign out' }))) return;
   await playback()?.saveNow();
   oweRevocation(token);
