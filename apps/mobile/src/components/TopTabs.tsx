@@ -29,13 +29,7 @@ export function TopTabs<Key extends string>({ tabs, value, onChange, ink }: Prop
             onPress={() => onChange(key)}
             style={styles.tab}
           >
-            <Text
-              color="inkSoft"
-              weight={active ? 700 : 500}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-              style={active && { color }}
-            >
+            <Text color="inkSoft" weight={600} maxFontSizeMultiplier={1.4} style={active && { color }}>
               {tabs[key]}
             </Text>
             {active && <View style={[styles.underline, { backgroundColor: color }]} />}
@@ -47,8 +41,9 @@ export function TopTabs<Key extends string>({ tabs, value, onChange, ink }: Prop
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.rule },
-  tab: { ...CENTERED, flex: 1, minHeight: 48 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1, borderColor: colors.rule },
+  // As wide as its label needs, with a share of what is left, so that large text is never cut.
+  tab: { ...CENTERED, flexGrow: 1, minHeight: 48, paddingHorizontal: SPACE.xs },
   underline: {
     position: 'absolute',
     bottom: 0,
