@@ -8,16 +8,15 @@ import { call } from '../src/api/call';
 import { audioFiles } from '../src/downloads/files';
 import { useDownloadSettings } from '../src/downloads/store';
 import { useConnectivity } from '../src/network/connectivity';
-import { useChosenServer } from '../src/network/server';
 import { setReminders } from '../src/notifications/reminders';
 import { playback } from '../src/playback/playback';
 import { defineBackgroundWake } from '../src/services/backgroundWake';
 import { catchUp } from '../src/services/catchUp';
-import { endSession, startSession } from '../src/session/store';
+import { endSession } from '../src/session/store';
 import { receiveLink } from '../src/signIn/arrivingLink';
 import { openArea } from '../src/storage/area';
 import { areas } from '../src/storage/storedValue';
-import { openApp, press, SERVER_URL, see, stage } from './support/app';
+import { openApp, press, see, signedInWithNoScreen, stage } from './support/app';
 import { held } from './support/trackPlayer';
 import { wake, wakes } from './support/wakes';
 
@@ -46,14 +45,6 @@ const timesSet = () => schedule.mock.calls.map(([{ trigger }]) => (trigger as { 
 function showIn(minutes: number) {
   const at = new Date(Date.now() + minutes * 60_000);
   return { days: [at.getUTCDay()], deliveryTime: at.toISOString().slice(11, 16) };
-}
-
-async function signedInWithNoScreen(choices: Parameters<typeof stage<'signIn'>>[1]) {
-  const session = await stage('signIn', choices);
-  endSession();
-  useChosenServer.setState({ url: SERVER_URL });
-  startSession(session);
-  return session;
 }
 
 afterAll(endSession);

@@ -1,4 +1,5 @@
 import { type Notice, noticeSchema } from '@daybrief/contract';
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { call } from '../api/call';
 import { ignoreApiError } from '../network/error';
@@ -19,13 +20,11 @@ export const useNotices = storedState('account', 'notices', schema, {
   unsentDismissals: [],
 });
 
-const DAY_MS = 24 * 3600 * 1000;
-
 /** How long each kind stays on Home. An episode speaks for itself there. */
 const BANNER_LIFE_MS: Record<Notice['kind'], number> = {
-  code_received: DAY_MS,
-  item_dropped: 7 * DAY_MS,
-  plan_lapsed: 30 * DAY_MS,
+  code_received: millisecondsInDay,
+  item_dropped: 7 * millisecondsInDay,
+  plan_lapsed: 30 * millisecondsInDay,
   episode_ready: 0,
   episode_failed: 0,
 };

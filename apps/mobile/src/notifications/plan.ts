@@ -1,8 +1,8 @@
 import type { Episode } from '@daybrief/contract';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-const MINUTE_MS = 60_000;
 /** Beyond the server's estimate. It is longer than a hidden tab's timers are held back. */
-const MARGIN_MS = 2 * MINUTE_MS;
+const MARGIN_MS = 2 * millisecondsInMinute;
 const PAST_KEPT = 3;
 
 export type EpisodeFacts = Pick<Episode, 'id' | 'title' | 'status' | 'scheduledFor' | 'progress'>;
@@ -34,7 +34,7 @@ export function planReminders(
     const episode = episodeDueAt(episodes, dueMs);
     if (!episode || episode.status === 'ready') return dueMs > nowMs ? [{ dueMs, firesMs: dueMs }] : [];
     const expectedMs = nowMs + (episode.progress?.secondsLeft ?? 0) * 1000 + MARGIN_MS;
-    return [{ dueMs, firesMs: Math.max(dueMs, Math.ceil(expectedMs / MINUTE_MS) * MINUTE_MS) }];
+    return [{ dueMs, firesMs: Math.max(dueMs, Math.ceil(expectedMs / millisecondsInMinute) * millisecondsInMinute) }];
   });
   return [...spent, ...waiting].filter(({ dueMs }) => episodeDueAt(episodes, dueMs)?.status !== 'failed');
 }

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useState } from 'react';
 import { Icon, Sheet, SheetRow, Text, useNow } from '../components';
 import type { SleepAt } from '../playback/engine/engine.ts';
@@ -6,14 +7,13 @@ import { useTheme } from '../theme';
 import { RoundButton } from './buttons';
 
 const MINUTES = [5, 10, 15, 30, 45, 60];
-const MINUTE_MS = 60_000;
 
 export function SleepTimer() {
   const { ink } = useTheme().colors;
   const sleepAt = useNowPlaying((now) => now.sleepAt);
   const [isChoosing, setChoosing] = useState(false);
   useNow();
-  const leftMin = typeof sleepAt === 'number' ? Math.ceil((sleepAt - Date.now()) / MINUTE_MS) : 0;
+  const leftMin = typeof sleepAt === 'number' ? Math.ceil((sleepAt - Date.now()) / millisecondsInMinute) : 0;
   const left = sleepAt === 'end' ? 'End' : leftMin > 0 && `${leftMin} min`;
 
   function set(chosen: SleepAt) {
@@ -38,7 +38,7 @@ export function SleepTimer() {
           <SheetRow
             key={minutes}
             label={`In ${minutes} minutes`}
-            onPress={() => set(Date.now() + minutes * MINUTE_MS)}
+            onPress={() => set(Date.now() + minutes * millisecondsInMinute)}
           />
         ))}
       </Sheet>

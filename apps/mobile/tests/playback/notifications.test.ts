@@ -1,19 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Notice } from '@daybrief/contract';
+import { millisecondsInMinute } from 'date-fns/constants';
 import * as fc from 'fast-check';
 import { messageFor, reminderFor } from '../../src/notifications/messages.ts';
 import { type Planned, planReminders } from '../../src/notifications/plan.ts';
 import { minutesUntilWake } from '../../src/services/wakeTime.ts';
 import { episodeOn } from './episode.ts';
 
-const MINUTE_MS = 60_000;
 const episode = episodeOn(6);
 const dueMs = Date.parse(episode.scheduledFor);
 const onTime = { dueMs, firesMs: dueMs };
 
 function noticeAt(minutesAfterDue: number, kind: Notice['kind'] = 'episode_ready', message = 'Ready.'): Notice {
-  const createdAt = new Date(dueMs + minutesAfterDue * MINUTE_MS).toISOString();
+  const createdAt = new Date(dueMs + minutesAfterDue * millisecondsInMinute).toISOString();
   return { id: 1, kind, message, episodeId: episode.id, dismissed: false, createdAt };
 }
 
@@ -29,11 +29,14 @@ test('a reminder says "ready" only for an episode that this device has seen read
 });
 
 test('a failed delivery has no reminder', () => {
-  assert.deepEqual(planReminders([onTime], [dueMs], [episodeOn(6, { status: 'failed' })], dueMs - MINUTE_MS), []);
+  assert.deepEqual(
+    planReminders([onTime], [dueMs], [episodeOn(6, { status: 'failed' })], dueMs - millisecondsInMinute),
+    [],
+  );
 });
 
 test('an episode ready ahead of time neither wakes the listener early nor doubles its reminder later', () => {
-  for (const nowMs of [dueMs - 25 * MINUTE_MS, dueMs + 40 * MINUTE_MS]) {
+  for (const nowMs of [dueMs - 25 * millisecondsInMinute, dueMs + 40 * millisecondsInMinute]) {
     assert.equal(messageFor(noticeAt(-25), { episode, planned: [onTime], nowMs }), null);
   }
 });
@@ -44,7 +47,7 @@ function morning(readyMin: number, isLooking: (minute: number) => boolean) {
   let planned: Planned[] = [onTime];
   let known: (typeof episode)[] = [];
   for (let minute = -30; minute <= 60; minute++) {
-    const nowMs = dueMs + minute * MINUTE_MS;
+    const nowMs = dueMs + minute * millisecondsInMinute;
     const fired = planned.filter(({ firesMs }) => firesMs === nowMs).map((each) => reminderFor(each, known));
     got.push(...fired.map(({ title }) => ({ minute, title })));
     if (!isLooking(minute)) continue;
@@ -76,12 +79,12 @@ test('however late the episode and whenever the app is open, there is one notifi
 
 test('an app that is closed during a late run is reminded when the run should have ended', () => {
   const running = episodeOn(6, { status: 'rendering', progress: { share: 0.4, secondsLeft: 600 } });
-  const [{ firesMs } = assert.fail()] = planReminders([onTime], [dueMs], [running], dueMs - MINUTE_MS);
-  assert.equal(firesMs, dueMs + 11 * MINUTE_MS);
+  const [{ firesMs } = assert.fail()] = planReminders([onTime], [dueMs], [running], dueMs - millisecondsInMinute);
+  assert.equal(firesMs, dueMs + 11 * millisecondsInMinute);
 });
 
 test('wakes are routine by day, and saved up for the delivery by night', () => {
-  const wakeAt = (minutesBefore: number) => minutesUntilWake([onTime], dueMs - minutesBefore * MINUTE_MS);
+  const wakeAt = (minutesBefore: number) => minutesUntilWake([onTime], dueMs - minutesBefore * millisecondsInMinute);
   assert.deepEqual([900, 300, 20, 10, -5].map(wakeAt), [30, 285, 5, 10, 30]);
 });
 
@@ -97,5 +100,8 @@ test('a code leads to Sources, unless it has expired', () => {
   const notice = noticeAt(0, 'code_received', 'Your code from The Ledger is ready.');
   const message = messageFor(notice, { episode: undefined, planned: [], nowMs: dueMs });
   assert.deepEqual([message?.body, message?.destination], [notice.message, { to: 'codes' }]);
-  assert.equal(messageFor(notice, { episode: undefined, planned: [], nowMs: dueMs + 25 * 60 * MINUTE_MS }), null);
+  assert.equal(
+    messageFor(notice, { episode: undefined, planned: [], nowMs: dueMs + 25 * 60 * millisecondsInMinute }),
+    null,
+  );
 });

@@ -6,14 +6,13 @@ import { redirectSystemPath } from '../../app/+native-intent';
 import { call } from '../../src/api/call';
 import { download, removeDownload } from '../../src/downloads/actions';
 import { useDownloadSettings, useDownloads } from '../../src/downloads/store';
-import { useChosenServer } from '../../src/network/server';
 import { tray } from '../../src/notifications/tray';
 import { playback, useNowPlaying } from '../../src/playback/playback';
 import { positions } from '../../src/playback/positions';
 import { playbackService } from '../../src/playback/service';
 import { catchUp } from '../../src/services/catchUp';
 import { endSession, startSession } from '../../src/session/store';
-import { openApp, SERVER_URL, see, stage } from '../support/app';
+import { openApp, see, signedInWithNoScreen, stage } from '../support/app';
 import { downloads } from '../support/fileSystem';
 import { held, nativePlayer } from '../support/trackPlayer';
 
@@ -27,12 +26,9 @@ function filesOnPhone(): string[] {
 
 /** What a background wake does, with no screen mounted. */
 async function wakeWithEpisode() {
-  const session = await stage('signIn', { show: {} });
+  const session = await signedInWithNoScreen({ show: {} });
   const id = await stage('seedEpisode', { userId: session.account.id, title: 'Night bus approved' });
-  endSession();
-  useChosenServer.setState({ url: SERVER_URL });
   useDownloadSettings.setState({ wifiOnly: false });
-  startSession(session);
   await catchUp();
   return { id, session };
 }

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { millisecondsInDay } from 'date-fns/constants';
 import { ANSWER_WAIT_MS } from '../../src/playback/engine/engine.ts';
 import { PLACE_UPGRADES, placeSchema } from '../../src/playback/engine/place.ts';
 import { Phone, syncAll } from './phone.ts';
-
-const DAY_MS = 86_400_000;
 
 async function listen(device: Phone, seconds: number) {
   device.engine.play('monday');
@@ -77,7 +76,7 @@ test('a skip on a stale phone is a step from the wrong place, and loses nothing'
 });
 
 test('a seek on a stale phone wins, online or not, whatever its date', async () => {
-  for (const clockErrorMs of [0, DAY_MS, -DAY_MS]) {
+  for (const clockErrorMs of [0, millisecondsInDay, -millisecondsInDay]) {
     for (const isOnline of [true, false]) {
       const { phone, tablet } = await stalePhone();
       Object.assign(phone, { isOnline, clockErrorMs });
@@ -89,7 +88,7 @@ test('a seek on a stale phone wins, online or not, whatever its date', async () 
 });
 
 test('a seek that waited offline does not undo what was heard after it, also if the date jumps', async () => {
-  for (const clockErrorMs of [0, DAY_MS, -DAY_MS]) {
+  for (const clockErrorMs of [0, millisecondsInDay, -millisecondsInDay]) {
     const { phone, tablet } = await bothAtFourNine();
     phone.isOnline = false;
     phone.engine.seek(60);

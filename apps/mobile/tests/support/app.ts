@@ -44,11 +44,22 @@ export async function stage<Name extends keyof Actions>(name: Name, input: Param
   return data as Awaited<ReturnType<Actions[Name]>>;
 }
 
-/** Launches the whole app on a freshly wiped phone. */
-export function openApp(session: Session | null, initialUrl = '/', server: string | null = SERVER_URL) {
+function resetPhone(session: Session | null, server: string | null) {
   endSession();
   useChosenServer.setState({ url: server });
   if (session) startSession(session);
+}
+
+/** A new listener on a freshly wiped phone, as a background wake finds them. */
+export async function signedInWithNoScreen(choices: Parameters<Actions['signIn']>[0]) {
+  const session = await stage('signIn', choices);
+  resetPhone(session, SERVER_URL);
+  return session;
+}
+
+/** Launches the whole app on a freshly wiped phone. */
+export function openApp(session: Session | null, initialUrl = '/', server: string | null = SERVER_URL) {
+  resetPhone(session, server);
   const app = renderRouter(`${__dirname}/../../app`, { initialUrl });
   // The router's helper stops the clock, which a real server would wait on for ever.
   jest.runOnlyPendingTimers();

@@ -143,12 +143,12 @@ export function createDriver(player: Player, clock: Clock, onStatus: (status: St
   }
 
   return {
-    /** Makes this the playable in the player, sounding or not. */
+    /** Puts this in the player, sounding or not. */
     put(next: Playable | null, sound: boolean) {
       playable = next;
       ask(sound && next !== null);
     },
-    /** The playable's position was set from outside, so the player must go there. */
+    /** Its position was set from outside, so the player must go there. */
     moved(changed: Playable) {
       if (run?.playable === changed) run.overruled = true;
       if (changed === playable) ask(wantsSound);
