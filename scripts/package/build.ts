@@ -11,7 +11,7 @@ const dist = join(root, 'dist');
 const DATA = [
   'samples',
   'apps/server/migrations',
-  'apps/server/src/sources/catalog.json',
+  'apps/server/src/catalog/catalog.json',
   'apps/mobile/dist',
   'packages/studio/assets/kokoro',
   'packages/studio/assets/voices',

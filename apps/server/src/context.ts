@@ -1,11 +1,12 @@
 import type { Logger } from 'pino';
+import { type LoadedCatalog, loadCatalog } from './catalog/catalog.ts';
 import { type Clock, systemClock } from './clock.ts';
-import { type Config, checkPronunciations, studioSettings } from './config.ts';
-import { connect, type Database } from './database/database.ts';
+import { type Config, checkPronunciations, studioSettings } from './config/config.ts';
+import { connect } from './database/connect.ts';
+import type { Database } from './database/database.ts';
 import { makePrivate } from './database/folders.ts';
-import { Queue } from './jobs/queue.ts';
 import { openLog } from './log.ts';
-import { type LoadedCatalog, loadCatalog } from './sources/catalog.ts';
+import { Queue } from './queue/queue.ts';
 import { openReader, type Reader } from './studio/reader.ts';
 import { openStudioProcess, type ServerStudio } from './studio/studio.ts';
 

@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { type DestinationStream, type Logger, pino } from 'pino';
-import type { Config } from './config.ts';
+import type { Config } from './config/config.ts';
 
 /** JSON lines on standard error. */
 export function openLog(config: Config, destination: DestinationStream = process.stderr): Logger {

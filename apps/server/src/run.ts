@@ -1,4 +1,4 @@
-import type { Config } from './config.ts';
+import type { Config } from './config/config.ts';
 import { type Context, type Overrides, openContext } from './context.ts';
 import { ownOrigin } from './http/origin.ts';
 import { startJobs } from './jobs/start.ts';
@@ -30,7 +30,7 @@ export async function run(
   let url = '';
   let smtpPort = 0;
   if (api) {
-    const { buildApp } = await import('./http/app.ts');
+    const { buildApp } = await import('./routes/app.ts');
     const app = await buildApp(context);
     started.defer(() => app.close());
     url = await app.listen({ port: config.port, host: config.host });

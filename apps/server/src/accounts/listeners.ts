@@ -1,14 +1,7 @@
 import { randomInt } from 'node:crypto';
-import type { Account } from '@daybrief/contract';
-import { and, eq, notExists, sql } from 'drizzle-orm';
-import { planOf } from '../billing/plan.ts';
-import type { Context } from '../context.ts';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.ts';
 import { onlyRow } from '../database/rows.ts';
-import { nextDeliveryAt } from '../delivery/index.ts';
-import { feedAddress } from '../feed/address.ts';
-import { signedOut } from '../http/refusal.ts';
-import { shows } from '../shows/tables.ts';
 import { newSecret } from './secrets.ts';
 import { users } from './tables.ts';
 
@@ -38,36 +31,4 @@ export async function ownerListener(db: Database, now: Date): Promise<string> {
     .values({ ...newListener(now), isOwner: true })
     .onConflictDoNothing();
   return onlyRow(await db.select({ id: users.id }).from(users).where(eq(users.isOwner, true))).id;
-}
-
-/** Once there is a show, a change of zone moves deliveries, so it takes a request of its own. */
-export async function setFirstTimezone(db: Database, userId: string, timezone: string): Promise<void> {
-  const hasNoShow = notExists(db.select().from(shows).where(eq(shows.userId, userId)));
-  await db
-    .update(users)
-    .set({ timezone })
-    .where(and(eq(users.id, userId), hasNoShow));
-}
-
-export async function describeAccount(
-  { config, db, clock }: Context,
-  userId: string,
-  origin: string,
-): Promise<Account> {
-  const now = clock.now();
-  const [user] = await db.select().from(users).where(eq(users.id, userId));
-  if (!user) throw signedOut();
-  return {
-    id: user.id,
-    email: user.email,
-    isOwner: user.isOwner,
-    timezone: user.timezone,
-    plan: await planOf(db, userId, now),
-    firstEpisodeAt: user.firstEpisodeAt?.toISOString() ?? null,
-    createdAt: user.createdAt.toISOString(),
-    onboarded: (await db.$count(shows, eq(shows.userId, userId))) > 0,
-    nextDeliveryAt: (await nextDeliveryAt(db, userId, now))?.toISOString() ?? null,
-    emailAlias: `${user.alias}@${config.mailDomain}`,
-    feedUrl: feedAddress(config, origin, user.feedToken),
-  };
 }

@@ -2,15 +2,9 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.ts';
 import { listOf, together } from '../database/together.ts';
 import { signedOut } from '../http/refusal.ts';
+import type { Caller } from '../http/route.ts';
 import { bearerToken, digest, newSecret } from './secrets.ts';
 import { sessions, users } from './tables.ts';
-
-/** Who is asking. */
-export interface Caller {
-  userId: string;
-  sessionHash: string;
-  feedToken: string;
-}
 
 export async function startSession(db: Database, userId: string, now: Date): Promise<string> {
   const token = newSecret();

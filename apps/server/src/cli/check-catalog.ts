@@ -1,7 +1,7 @@
 import { createFetcher, type Feed, fetchFeed, isTeaser, ReadError } from '@daybrief/studio/read';
 import pLimit from 'p-limit';
-import { readConfig } from '../config.ts';
-import { loadCatalog } from '../sources/catalog.ts';
+import { loadCatalog } from '../catalog/catalog.ts';
+import { readConfig } from '../config/config.ts';
 
 const FEEDS_AT_ONCE = 8;
 

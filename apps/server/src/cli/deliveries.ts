@@ -1,4 +1,4 @@
-import { readConfig } from '../config.ts';
+import { readConfig } from '../config/config.ts';
 import { askServer } from '../operator/ask.ts';
 
 const HOURS_IN_A_YEAR = 8760;

@@ -14,7 +14,7 @@ import {
 import { openModel } from '@daybrief/studio/language-model';
 import { type Feed, headlineOf, normalizeAddress, outletName } from '@daybrief/studio/read';
 import { writeTogether } from '@daybrief/studio/system';
-import { checkPronunciations, readConfig, studioSettings } from '../config.ts';
+import { checkPronunciations, readConfig, studioSettings } from '../config/config.ts';
 import { makePrivate } from '../database/folders.ts';
 import { readEarlierShows, toRemember } from './earlier-shows.ts';
 import { loadFeeds } from './feeds.ts';

@@ -1,4 +1,4 @@
-import { readConfig } from '../config.ts';
+import { readConfig } from '../config/config.ts';
 import { askServer } from '../operator/ask.ts';
 
 /** As JSON, which escapes the control characters that a listener could aim at the operator's terminal. */

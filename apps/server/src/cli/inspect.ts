@@ -1,7 +1,7 @@
 import { clockTime, timeZone, weekday } from '@daybrief/contract';
 import { fetchArticle, normalizeAddress, readArticle, readMail } from '@daybrief/studio/read';
 import { z } from 'zod';
-import { readConfig, studioSettings } from '../config.ts';
+import { readConfig, studioSettings } from '../config/config.ts';
 import { fetcherFor, isAddress, loadFeed, messageOf, readInputFile } from './inputs.ts';
 
 /** Prints what `read` makes of an input as JSON, or fails with the input's name and the cause. */

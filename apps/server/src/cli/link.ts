@@ -1,6 +1,6 @@
 import QRCode from 'qrcode';
 import type { OwnerLinks } from '../accounts/owner-link.ts';
-import { readConfig } from '../config.ts';
+import { readConfig } from '../config/config.ts';
 import { askServer } from '../operator/ask.ts';
 
 /** Only the browser's link goes to standard output, so that a script can open it. */

@@ -1,6 +1,6 @@
 import { openStudio } from '@daybrief/studio';
 import { findDamagedModels } from '@daybrief/studio/model-files';
-import { readConfig, studioSettings } from '../config.ts';
+import { readConfig, studioSettings } from '../config/config.ts';
 import { createProgress } from './progress.ts';
 
 export async function downloadModels(): Promise<void> {

@@ -1,4 +1,4 @@
-import { readConfig } from '../config.ts';
+import { readConfig } from '../config/config.ts';
 import { type Running, run } from '../run.ts';
 import { printOwnerLinks } from './link.ts';
 

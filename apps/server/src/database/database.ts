@@ -1,8 +1,5 @@
-import { fileURLToPath } from 'node:url';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { ConstructorOptions } from 'pg-boss';
-import type { Logger } from 'pino';
-import type { Config } from '../config.ts';
 
 /** What both drivers return for raw SQL. */
 interface QueryResult extends PgQueryResultHKT {
@@ -20,16 +17,4 @@ export interface Connection {
   /** Reclaims dead rows, where the database does not do so by itself. */
   vacuum(): Promise<void>;
   close(): Promise<void>;
-}
-
-const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
-
-/** Opens the database and brings its tables up to date. */
-export async function connect(config: Config, log: Logger): Promise<Connection> {
-  if (config.databaseUrl) {
-    const { connectPostgres } = await import('./postgres.ts');
-    return connectPostgres(config, migrationsFolder, log);
-  }
-  const { connectEmbedded } = await import('./embedded.ts');
-  return connectEmbedded(config, migrationsFolder);
 }

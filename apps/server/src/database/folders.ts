@@ -1,5 +1,5 @@
 import { chmod, glob, mkdir, stat } from 'node:fs/promises';
-import type { Config } from '../config.ts';
+import type { Config } from '../config/config.ts';
 
 const PRIVATE = 0o700;
 const STICKY = 0o1000;

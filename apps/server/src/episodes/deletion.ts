@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import { audioPath } from '../delivery/audio.ts';
 import { notFound, Refusal } from '../http/refusal.ts';
+import { audioPath } from './audio-files.ts';
 import { isInLibraryOf } from './queries.ts';
 import { episodes, playbackStates, scripts } from './tables.ts';
 

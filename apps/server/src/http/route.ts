@@ -1,7 +1,13 @@
 import { API, type Api, type Endpoint, type EndpointName, type EndpointReply, errorSchema } from '@daybrief/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Caller } from '../accounts/sessions.ts';
+
+/** Who is asking. */
+export interface Caller {
+  userId: string;
+  sessionHash: string;
+  feedToken: string;
+}
 
 declare module 'fastify' {
   interface FastifyInstance {

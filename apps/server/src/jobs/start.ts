@@ -1,13 +1,14 @@
 import { revokeToken } from '../accounts/apple/grants.ts';
 import type { Context } from '../context.ts';
-import { SCHEDULED_PRIORITY } from '../delivery/episode-jobs.ts';
-import { forget } from '../delivery/erase.ts';
-import { prepareFirstShow } from '../delivery/first-show.ts';
-import { sweep, tidy } from '../delivery/housekeeping.ts';
-import { prepareEpisode, queuePreparations } from '../delivery/prepare.ts';
-import { runEpisode } from '../delivery/run-episode.ts';
-import { startDueRuns } from '../delivery/scheduler.ts';
-import { asWorker } from '../delivery/worker.ts';
+import { forget } from '../erasing/erase.ts';
+import { sweep } from '../housekeeping/sweep.ts';
+import { tidy } from '../housekeeping/tidy.ts';
+import { prepareFirstShow } from '../preparing/first-show.ts';
+import { prepareEpisode, queuePreparations } from '../preparing/prepare.ts';
+import { runEpisode } from '../runs/run-episode.ts';
+import { asWorker } from '../runs/worker.ts';
+import { SCHEDULED_PRIORITY } from '../scheduling/episode-jobs.ts';
+import { startDueRuns } from '../scheduling/scheduler.ts';
 
 const NEWCOMERS_AT_ONCE = 2;
 
@@ -23,9 +24,9 @@ export async function startJobs(context: Context): Promise<void> {
   const worker = asWorker(context);
   const runs = new Set<Promise<void>>();
 
-  for (let slot = 0; slot < config.runsAtOnce; slot++) {
+  for (let place = 0; place < config.runsAtOnce; place++) {
     // One place is kept for scheduled runs, so that they never all wait behind listeners who tapped Generate.
-    const only = slot === 1 ? { minPriority: SCHEDULED_PRIORITY } : {};
+    const only = place === 1 ? { minPriority: SCHEDULED_PRIORITY } : {};
     await queue.work(
       'run',
       (job) => {

@@ -1,13 +1,13 @@
 import { hash } from 'node:crypto';
 import type { Mail } from '@daybrief/studio/read';
 import { and, eq } from 'drizzle-orm';
+import { lockListener } from '../accounts/lock.ts';
 import { after, DAY } from '../clock.ts';
 import type { Context } from '../context.ts';
-import { lockListener } from '../delivery/listener.ts';
 import { addNotice } from '../notices/notices.ts';
 import { BLOCKED, isBlocked } from './blocking.ts';
 import { eraseExpiredCodes } from './codes.ts';
-import { makeRoom, makeRoomInQueue } from './room.ts';
+import { makeRoom, makeRoomInQueue } from './limits.ts';
 import { setAside, waiting } from './status.ts';
 import { inboundEmails } from './tables.ts';
 

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createSecureContext } from 'node:tls';
 import { MAX_MAIL_BYTES } from '@daybrief/studio/read';
 import { SMTPServer } from 'smtp-server';
-import type { Config } from '../config.ts';
+import type { Config } from '../config/config.ts';
 import type { Context } from '../context.ts';
 import { checkRecipient, receive, SmtpRefusal } from './receive.ts';
 

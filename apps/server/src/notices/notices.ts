@@ -1,7 +1,7 @@
 import type { Notice } from '@daybrief/contract';
 import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
+import { lockListener } from '../accounts/lock.ts';
 import type { Database } from '../database/database.ts';
-import { lockListener } from '../delivery/listener.ts';
 import { notices } from './tables.ts';
 
 const MOST_AT_ONCE = 100;

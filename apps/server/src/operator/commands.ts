@@ -1,7 +1,7 @@
 import { ownerLinks } from '../accounts/owner-link.ts';
 import type { Context } from '../context.ts';
-import { lateness } from '../delivery/lateness.ts';
 import { latestFeedback } from '../feedback/queries.ts';
+import { lateness } from './lateness.ts';
 
 /** What the `daybrief` command can ask of a running server. Each takes and returns plain JSON. */
 export function operatorCommands(context: Context, origin: string) {

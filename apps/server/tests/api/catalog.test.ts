@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { topicSchema } from '@daybrief/contract';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
-import { loadCatalog } from '../../src/sources/catalog.ts';
+import { loadCatalog } from '../../src/catalog/catalog.ts';
 import { runCommand } from '../support/command.ts';
 import { startNewsSite } from '../support/news-site.ts';
 

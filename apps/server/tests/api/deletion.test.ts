@@ -5,7 +5,7 @@ import { after, test } from 'node:test';
 import { parseRssFeed } from 'feedsmith';
 import { createTransport } from 'nodemailer';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
-import { listenerScope } from '../../src/delivery/scopes.ts';
+import { listenerScope } from '../../src/accounts/scopes.ts';
 import { finishedEpisode, seedEpisode, startServer } from '../support/index.ts';
 import { filesHolding, tablesHolding } from '../support/traces.ts';
 

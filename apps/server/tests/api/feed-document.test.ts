@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { feedDocument } from '../../src/feed/document.ts';
+import { feedDocument } from '../../src/podcast/document.ts';
 import { needsPodcastClient, readAsPodcastClient } from '../support/podcast-client.ts';
 
 const AWKWARD = [

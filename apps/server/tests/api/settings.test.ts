@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ownerLinks } from '../../src/accounts/owner-link.ts';
 import { DAY } from '../../src/clock.ts';
-import { readConfig } from '../../src/config.ts';
+import { readConfig } from '../../src/config/config.ts';
 import { originForOtherDevices, ownOrigin } from '../../src/http/origin.ts';
 import { createClient, startServer, testClock } from '../support/index.ts';
 

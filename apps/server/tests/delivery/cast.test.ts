@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { exceededLimit, showSettingsSchema, VOICE_IDS, VOICES, type VoiceId, voicesOnAir } from '@daybrief/contract';
 import * as fc from 'fast-check';
-import { castOf, isPremium, withDefaultVoices } from '../../src/delivery/cast.ts';
-import { freeShow } from '../../src/delivery/lapse.ts';
+import { freeShow } from '../../src/lapsing/lapse.ts';
+import { castOf, isPremium, withDefaultVoices } from '../../src/shows/cast.ts';
 
 const runs = { seed: 7, numRuns: 2000 };
 const voice = fc.constantFrom(...VOICE_IDS);

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
-import { readConfig } from '../../src/config.ts';
+import { readConfig } from '../../src/config/config.ts';
 import { openContext } from '../../src/context.ts';
 import type { Database } from '../../src/database/database.ts';
 import { openDurably } from '../../src/database/durable.ts';

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
-import { eraseListener, generateNow, releaseFeed } from '../../src/delivery/index.ts';
-import { Newsroom } from '../../src/delivery/newsroom.ts';
-import { listenerScope } from '../../src/delivery/scopes.ts';
+import { listenerScope } from '../../src/accounts/scopes.ts';
+import { eraseListener, releaseFeed } from '../../src/erasing/erase.ts';
+import { generateNow } from '../../src/runs/on-demand.ts';
+import { FeedLoader } from '../../src/sources/feed-loader.ts';
 import { feedItems, feeds, sources } from '../../src/sources/tables.ts';
 import { tablesHolding } from '../support/traces.ts';
 import type { Listener } from './support/listeners.ts';
@@ -20,10 +21,10 @@ const sunday = { days: [0] };
 
 /** As a worker of its own would. */
 async function refresh({ id }: Listener) {
-  const newsroom = new Newsroom(context);
-  const [followed] = await newsroom.refresh(id, clock.now());
+  const feedLoader = new FeedLoader(context);
+  const [followed] = await feedLoader.refresh(id, clock.now());
   assert.ok(followed);
-  return { ...followed.feed, items: await newsroom.itemsOf(followed) };
+  return { ...followed.feed, items: await feedLoader.itemsOf(followed) };
 }
 
 const privateFiles = () => filesIn(config.cacheDir).filter((file) => !file.startsWith('public'));

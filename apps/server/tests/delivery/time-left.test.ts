@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { TimeLeft } from '../../src/delivery/time-left.ts';
+import { TimeLeft } from '../../src/runs/time-left.ts';
 
 test('the time left is soon right on a machine three times slower or faster than expected, with half the show cached', () => {
   for (const totalSec of [20, 180]) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pg from 'pg';
-import { readConfig } from '../../src/config.ts';
+import { readConfig } from '../../src/config/config.ts';
 import { run } from '../../src/run.ts';
 import { signIn } from '../support/index.ts';
 import { SOLO_SHOW } from './support/listeners.ts';

@@ -4,7 +4,7 @@ import { nextDeliveries } from '@daybrief/contract/schedule';
 import * as fc from 'fast-check';
 import { DAY, HOUR, MINUTE } from '../../src/clock.ts';
 import { openContext } from '../../src/context.ts';
-import { startDueRuns } from '../../src/delivery/scheduler.ts';
+import { startDueRuns } from '../../src/scheduling/scheduler.ts';
 import { Listener } from './support/listeners.ts';
 import { type Edit, expectedDeliveries, type Outage } from './support/oracle.ts';
 import { setUp } from './support/surroundings.ts';

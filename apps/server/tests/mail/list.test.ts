@@ -3,8 +3,8 @@ import { after, test } from 'node:test';
 import { MAX_KEPT_MESSAGES } from '@daybrief/contract';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import { DAY, MINUTE, WEEK } from '../../src/clock.ts';
-import { tidy } from '../../src/delivery/housekeeping.ts';
-import { MAX_WAITING } from '../../src/mail/room.ts';
+import { tidy } from '../../src/housekeeping/tidy.ts';
+import { MAX_WAITING } from '../../src/mail/limits.ts';
 import { inboundEmails } from '../../src/mail/tables.ts';
 import { ARTICLE, type Listener, startServer, testClock } from '../support/index.ts';
 

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import * as fc from 'fast-check';
 import { createTransport } from 'nodemailer';
 import { DAY, MINUTE } from '../../src/clock.ts';
-import { tidy } from '../../src/delivery/housekeeping.ts';
+import { tidy } from '../../src/housekeeping/tidy.ts';
 import { STORIES } from '../delivery/support/site.ts';
 import { ApiError, ARTICLE, finishedEpisode, type Listener, signIn, startWorld, testClock } from '../support/index.ts';
 import { runUnvoiced } from '../support/unvoiced.ts';

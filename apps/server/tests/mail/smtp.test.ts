@@ -11,11 +11,11 @@ import { createTransport, type SendMailOptions } from 'nodemailer';
 import getTlsOptions from 'smtp-server/lib/tls-options';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
 import { DAY, MINUTE } from '../../src/clock.ts';
-import { type Config, readConfig } from '../../src/config.ts';
-import { waitingItems } from '../../src/delivery/waiting-items.ts';
+import { type Config, readConfig } from '../../src/config/config.ts';
 import { startMailListener } from '../../src/mail/smtp.ts';
 import { inboundEmails } from '../../src/mail/tables.ts';
 import { noticesAfter } from '../../src/notices/notices.ts';
+import { waitingItems } from '../../src/runs/waiting-items.ts';
 import { ARTICLE, type Listener, startServer, testClock } from '../support/index.ts';
 
 const clock = testClock();

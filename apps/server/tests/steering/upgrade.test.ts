@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
-import { readConfig } from '../../src/config.ts';
+import { readConfig } from '../../src/config/config.ts';
 import { connectEmbedded } from '../../src/database/embedded.ts';
 import { connectPostgres } from '../../src/database/postgres.ts';
 import { searchEpisodes } from '../../src/search/search.ts';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { EpisodeDetail } from '@daybrief/contract';
 import type { Context } from '../../src/context.ts';
-import { audioFileOf, storeAudio } from '../../src/delivery/audio.ts';
+import { audioFileOf, storeAudio } from '../../src/episodes/audio-files.ts';
 import { episodes, scripts } from '../../src/episodes/tables.ts';
 import type { Client } from './client.ts';
 

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { Account, ShowSettings } from '@daybrief/contract';
 import { modelsDir, scratchDir, sharedCacheDir } from '../../../../packages/studio/tests/support/folders.ts';
 import { type Clock, systemClock } from '../../src/clock.ts';
-import { readConfig } from '../../src/config.ts';
+import { readConfig } from '../../src/config/config.ts';
 import type { Overrides } from '../../src/context.ts';
 import { openLog } from '../../src/log.ts';
 import { run } from '../../src/run.ts';

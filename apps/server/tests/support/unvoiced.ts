@@ -1,5 +1,5 @@
 import { openStudio } from '@daybrief/studio';
-import { readConfig, studioSettings } from '../../src/config.ts';
+import { readConfig, studioSettings } from '../../src/config/config.ts';
 import { run } from '../../src/run.ts';
 import type { ServerStudio } from '../../src/studio/studio.ts';
 import type { TestClock } from './clock.ts';

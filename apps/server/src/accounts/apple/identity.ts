@@ -1,8 +1,8 @@
 import { createRemoteJWKSet, errors, type JWTVerifyGetKey, jwtVerify } from 'jose';
 import { z } from 'zod';
+import type { AppleSettings } from '../../config/apple.ts';
 import type { Context } from '../../context.ts';
 import { Refusal } from '../../http/refusal.ts';
-import type { AppleSettings } from './settings.ts';
 
 export const CLOCK_TOLERANCE_SEC = 30;
 

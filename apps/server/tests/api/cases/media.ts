@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { rm } from 'node:fs/promises';
 import { test } from 'node:test';
-import { audioFileOf, audioPath } from '../../../src/delivery/audio.ts';
+import { audioFileOf, audioPath } from '../../../src/episodes/audio-files.ts';
 import { findReadyEpisode } from '../../../src/episodes/queries.ts';
 import { seedEpisode, silence, type TestServer } from '../../support/index.ts';
 

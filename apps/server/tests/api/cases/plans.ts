@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { ShowSettings } from '@daybrief/contract';
-import { buildApp } from '../../../src/http/app.ts';
+import { buildApp } from '../../../src/routes/app.ts';
 import { SHOW, type TestClock, type TestServer } from '../../support/index.ts';
 
 const PAID_ONLY: Record<string, Partial<ShowSettings>> = {

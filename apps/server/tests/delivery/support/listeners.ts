@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { ShowSettings } from '@daybrief/contract';
 import { eq } from 'drizzle-orm';
+import { lockListener } from '../../../src/accounts/lock.ts';
 import { users } from '../../../src/accounts/tables.ts';
 import { entitlements } from '../../../src/billing/tables.ts';
 import type { Context } from '../../../src/context.ts';
-import { generateNow, lockListener, reschedule } from '../../../src/delivery/index.ts';
 import { episodes, scripts } from '../../../src/episodes/tables.ts';
 import { inboundEmails } from '../../../src/mail/tables.ts';
 import { notices } from '../../../src/notices/tables.ts';
+import { generateNow } from '../../../src/runs/on-demand.ts';
+import { reschedule } from '../../../src/scheduling/scheduler.ts';
 import { shows } from '../../../src/shows/tables.ts';
 import { feeds, sharedItems, sources } from '../../../src/sources/tables.ts';
 import type { Page, Story } from './site.ts';

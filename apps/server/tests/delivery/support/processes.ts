@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import type { TestContext } from 'node:test';
-import { readConfig } from '../../../src/config.ts';
+import { readConfig } from '../../../src/config/config.ts';
 import { startCommand } from '../../support/command.ts';
 import { type Client, startWorld } from '../../support/index.ts';
 import { startSite } from './site.ts';

@@ -1,8 +1,8 @@
 import { after, afterEach } from 'node:test';
 import { type EpisodeRequest, openStudio } from '@daybrief/studio';
 import { users } from '../../../src/accounts/tables.ts';
-import { studioSettings } from '../../../src/config.ts';
-import { eraseListener } from '../../../src/delivery/index.ts';
+import { studioSettings } from '../../../src/config/config.ts';
+import { eraseListener } from '../../../src/erasing/erase.ts';
 import { tick } from '../../../src/jobs/start.ts';
 import { run } from '../../../src/run.ts';
 import type { ServerStudio } from '../../../src/studio/studio.ts';

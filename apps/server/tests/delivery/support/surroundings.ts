@@ -1,7 +1,7 @@
 import { globSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { modelsDir, scratchDir } from '../../../../../packages/studio/tests/support/folders.ts';
-import { readConfig } from '../../../src/config.ts';
+import { readConfig } from '../../../src/config/config.ts';
 import { freshDatabase } from '../../support/database.ts';
 import { startSite } from './site.ts';
 
