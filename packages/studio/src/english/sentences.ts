@@ -1,6 +1,8 @@
-const ABBREVIATIONS = new Set(
+import { wordSet } from './words.ts';
+
+const ABBREVIATIONS = wordSet(
   `mr mrs ms mx dr prof st mt ft sen sens rep reps gov gen lt col maj sgt capt cmdr adm cpl pvt det insp supt rev fr hon
-  pres amb atty sec vs v approx ca cf eg ie e.g i.e jan feb aug sept sep oct nov dec`.split(/\s+/),
+  pres amb atty sec vs v approx ca cf eg ie e.g i.e jan feb aug sept sep oct nov dec`,
 );
 /** These stand inside a sentence as often as at its end. */
 const AMBIGUOUS = /^(?:(?:\p{L}{1,2}\.)+\p{L}|\p{Lu}|inc|corp|co|ltd|bros|jr|sr|etc|ave|blvd|calif|fla|mass|dept)$/u;

@@ -59,5 +59,6 @@ export function stem(word: string): string {
 }
 
 export const isWord = ({ text }: Pick<Token, 'text'>) => /[\p{L}\p{N}]/u.test(text);
+export const isCapitalised = (token?: Token) => /^\p{Lu}/u.test(token?.text ?? '');
 export const isNoun = (token?: Token) => token?.pos === 'NOUN' || token?.pos === 'PROPN';
 export const isVerb = (token?: Token) => token?.pos === 'VERB' || token?.pos === 'AUX';

@@ -1,14 +1,11 @@
 import { once } from 'node:events';
 import type { ModelHost } from '../language-model/index.ts';
-import { factsOf, NoAnswerError } from '../script/index.ts';
+import { factsOf, MOST_REMARKS, NoAnswerError } from '../script/index.ts';
 import type { Scope } from '../types.ts';
 import { depthWithin, isWritten, type Order, type Scripts } from './scripts.ts';
 import type { Entry } from './supply.ts';
 import type { EpisodeOptions } from './types.ts';
 import { WritingQueue } from './writing-queue.ts';
-
-/** Light stories in a show that the model is asked to remark on. */
-const MOST_REMARKS = 2;
 
 export interface WritingRequest extends Pick<EpisodeOptions, 'onProgress'> {
   listener: Scope;

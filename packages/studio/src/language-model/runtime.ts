@@ -23,8 +23,6 @@ export interface RuntimeSettings {
 /** Room after a prompt's examples, for one story and its lines. */
 const ROOM_TOKENS = 1792;
 
-export type Runtime = Awaited<ReturnType<typeof loadRuntime>>;
-
 /** The model in this process. One call may be under way at a time. */
 export async function loadRuntime({ modelPath, threads, promptsDir }: RuntimeSettings) {
   const llama = await getLlama({ gpu: 'auto', build: 'never', maxThreads: threads, logLevel: LlamaLogLevel.disabled });

@@ -2,8 +2,8 @@ export type Point = readonly [x: number, y: number];
 /** A path for a round pen. */
 export type Stroke = Point[];
 
-export const DIGIT_WIDTH = 60;
-export const MARK_HEIGHT = 100;
+const DIGIT_WIDTH = 60;
+const MARK_HEIGHT = 100;
 const DIGIT_ADVANCE = 94;
 const ARC_STEP_DEGREES = 6;
 

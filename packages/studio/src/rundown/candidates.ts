@@ -1,5 +1,5 @@
 import type { Embedder } from '../embedder/index.ts';
-import { isEnglish as isEnglishText } from '../english/index.ts';
+import { isEnglish } from '../english/index.ts';
 import type { Item } from '../types.ts';
 import { type Candidate, gistOf, subjectOf } from './subject.ts';
 
@@ -8,8 +8,8 @@ const MAX_CANDIDATES = 600;
 const LANGUAGE_CHARS = 600;
 
 /** The voices speak English only. */
-export const isEnglish = ({ title, text }: Pick<Item, 'title' | 'text'>) =>
-  isEnglishText(`${title}\n${text}`.slice(0, LANGUAGE_CHARS));
+export const isEnglishItem = ({ title, text }: Pick<Item, 'title' | 'text'>) =>
+  isEnglish(`${title}\n${text}`.slice(0, LANGUAGE_CHARS));
 
 export function toCandidates(items: Item[], embedder: Embedder): Promise<Candidate[]> {
   return Promise.all(
@@ -30,7 +30,7 @@ export function newestOfEachSource(items: Item[]): Item[] {
   const turns = [...bySource.values()].flatMap((own) =>
     own
       .values()
-      .filter(isEnglish)
+      .filter(isEnglishItem)
       .take(MAX_CANDIDATES)
       .map((item, turn) => ({ item, turn }))
       .toArray(),

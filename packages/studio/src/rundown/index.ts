@@ -1,5 +1,4 @@
-export { isEnglish } from './candidates.ts';
+export { isEnglishItem } from './candidates.ts';
 export { makeRundown } from './editor.ts';
-export { outletsOf } from './group.ts';
 export { toldStoryOf } from './told.ts';
 export type * from './types.ts';

@@ -1,5 +1,5 @@
-import { isTerm, isWord, stem, type Token, tokensOf, wordSet } from '../english/index.ts';
-import { isCapitalised, looseTokensOf } from './subject.ts';
+import { isCapitalised, isTerm, isWord, stem, type Token, tokensOf, wordSet } from '../english/index.ts';
+import { looseTokensOf } from './subject.ts';
 
 /** Peoples whose names no ending makes from their country's. */
 const PEOPLES: Record<string, string> = {

@@ -1,5 +1,5 @@
 import type { Vector } from '../embedder/index.ts';
-import { isTerm, type Token, tokensOf } from '../english/index.ts';
+import { isCapitalised, isTerm, type Token, tokensOf } from '../english/index.ts';
 import type { Item } from '../types.ts';
 
 const GIST_WORDS = 28;
@@ -27,8 +27,6 @@ export function subjectOf(title: string, text: string, vector: Vector): Subject 
   let words: ReturnType<Subject['words']> | undefined;
   return { vector, words: () => (words ??= wordsOf(title.slice(0, TITLE_CHARS), text.slice(0, OPENING_CHARS))) };
 }
-
-export const isCapitalised = ({ text }: Token) => text.charAt(0) !== text.charAt(0).toLowerCase();
 
 /** The tokens of a text in which "anti-Trump" is two words. */
 export const looseTokensOf = (text: string) => tokensOf(text.replaceAll('-', ' '));

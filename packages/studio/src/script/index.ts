@@ -3,6 +3,7 @@ export { type Embed, outlinesOf } from './outline/index.ts';
 export { pickerOf } from './rewrite/pick.ts';
 export { REMARK_TURNS, writeRemark } from './rewrite/remark.ts';
 export { NoAnswerError, writeTurn } from './rewrite/turn.ts';
+export { MOST_REMARKS } from './show/conversation.ts';
 export { composeShow } from './show/index.ts';
 export { findSupport } from './truth/index.ts';
 export type * from './types.ts';

@@ -9,7 +9,7 @@ import { ensureVoiceModel, KOKORO } from './voice-model.ts';
 import { VOICE_SPEEDS } from './voices.ts';
 
 export { estimateSec } from './estimate.ts';
-export type { ClipLine, Speech, SpeechSettings } from './types.ts';
+export type { Speech, SpeechSettings } from './types.ts';
 
 /** Raise it when the same words would sound different: phonemes, trimming, level or encoding. */
 const CLIP_VERSION = 3;

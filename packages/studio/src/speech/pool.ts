@@ -18,7 +18,7 @@ const SPEAKER = {
 } as const;
 
 /** The voices work, but not on these words. */
-export class UnspeakableError extends Error {
+class UnspeakableError extends Error {
   override readonly name = 'UnspeakableError';
 }
 

@@ -1,5 +1,14 @@
 import { MAX_SUBJECT_LENGTH, type SubjectChoice } from '@daybrief/contract';
-import { isNoun, isTerm, isVerb, splitSentences, type Token, tokensOf, wordSet } from '../english/index.ts';
+import {
+  isCapitalised,
+  isNoun,
+  isTerm,
+  isVerb,
+  splitSentences,
+  type Token,
+  tokensOf,
+  wordSet,
+} from '../english/index.ts';
 
 const MAX_WISHES = 8;
 
@@ -34,7 +43,6 @@ const wordOf = ({ text, lemma }: Token) => (lemma === 'not' ? lemma : text.toLow
 const isOneOf = (words: ReadonlySet<string>, token: Token) => words.has(token.lemma) || words.has(wordOf(token));
 const isJoiner = (token?: Token) => !!token && [',', '/', 'and', 'or', 'nor'].includes(wordOf(token));
 const endsClause = (token: Token) => token.pos === 'PUNCT' || token.pos === 'CCONJ';
-const isCapitalised = (token?: Token) => /^\p{Lu}/u.test(token?.text ?? '');
 
 /** The subjects that a piece of feedback asks to hear more, less or nothing of. A guess, to put to the listener. */
 export function wishesIn(feedback: string): SubjectChoice[] {

@@ -9,7 +9,7 @@ export const SOLO: Cast = { format: 'solo', host: 'af_bella', partner: null };
 export const DUO: Cast = { format: 'duo', host: 'af_bella', partner: 'am_fenrir' };
 export const GUEST: Cast = { format: 'guest', host: 'af_bella', partner: 'bm_george' };
 
-export const embed = new Embedder(new DiskCache(scratchDir()), { modelsDir }).embedOnce;
+const embed = new Embedder(new DiskCache(scratchDir()), { modelsDir }).embedOnce;
 
 export const LEAD = 'The Port Ellis ferry will stop running for six weeks while the harbour is dredged.';
 /** Enough to make an article of a teaser. */

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { phonemesOf } from '../../src/speech/voice/phonemes.ts';
 import { MAX_SYMBOLS, splitPhonemes } from '../../src/speech/voice/split.ts';
-import { tokensOf } from '../../src/speech/voice/tokens.ts';
+import { symbolIdsOf } from '../../src/speech/voice/symbols.ts';
 
 test('each accent is spelt in the alphabet that the model learnt', async () => {
   assert.equal(await phonemesOf('Go, my choice?', false), 'ɡˈO, mI ʧˈYs?');
@@ -15,7 +15,7 @@ test('no sound of English is lost for want of a token', async () => {
     'The beige button by the loch was little joy: her careful young tourist measured thirty pure chairs, how odd!';
   for (const british of [false, true]) {
     const phonemes = await phonemesOf(text, british);
-    assert.equal(tokensOf(phonemes).length, phonemes.length, phonemes);
+    assert.equal(symbolIdsOf(phonemes).length, phonemes.length, phonemes);
   }
 });
 

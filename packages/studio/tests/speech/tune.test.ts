@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { checksumOf, ensureModel, loadOnnxRuntime, modelPath } from '../../src/model-files/index.ts';
 import { loadKokoro, styleOf, UNCROPPED } from '../../src/speech/voice/kokoro.ts';
 import { WITHOUT_SILENCE } from '../../src/speech/voice/render.ts';
-import { tokensOf } from '../../src/speech/voice/tokens.ts';
+import { symbolIdsOf } from '../../src/speech/voice/symbols.ts';
 import { isCutOff } from '../../src/speech/voice/trim.ts';
 import { ensureVoiceModel, KOKORO } from '../../src/speech/voice-model.ts';
 import { VOICE_SPEEDS } from '../../src/speech/voices.ts';
@@ -17,7 +17,7 @@ const speak = await loadKokoro(await ensureVoiceModel({ modelsDir }));
 test('the tuned model makes the original model’s audio, to 80 dB', async () => {
   const { InferenceSession, Tensor } = await loadOnnxRuntime();
   const original = await InferenceSession.create(await ensureModel(KOKORO, { modelsDir }), { intraOpNumThreads: 1 });
-  const tokens = tokensOf(PHONEMES);
+  const tokens = symbolIdsOf(PHONEMES);
   for (const voice of ['af_bella', 'bm_george'] as const) {
     const { waveform } = await original.run({
       input_ids: new Tensor('int64', BigInt64Array.from([0, ...tokens, 0], BigInt), [1, tokens.length + 2]),

@@ -1,13 +1,13 @@
+import { wordSet } from '../../english/words.ts';
+
 const SEPARATOR = /\s+(?:[-–—>»›/·•~]|::)\s+|\s*\|\s*| ?:\s+/;
 
-const SECTION_WORDS = new Set(
+const SECTION_WORDS = wordSet(
   `a all and & africa americas analysis arts articles asia australia blog breaking business canada china comment comments
   content culture economy edition education english entertainment entries environment europe featured features feed finance
   food football for from front full global headlines health home homepage in international latest lifestyle local main
   market markets middle east money most national new newest news of opinion page personal politics popular posts recent recipes
-  reviews rss atom science section sport sports stories submissions tech technology the top topics travel u.s. uk updates us world`.split(
-    /\s+/,
-  ),
+  reviews rss atom science section sport sports stories submissions tech technology the top topics travel u.s. uk updates us world`,
 );
 
 const FEED_WORDS =

@@ -13,7 +13,7 @@ const MAX_REDIRECTS = 8;
 const REDIRECTS = [301, 302, 303, 307, 308];
 export const NOT_MODIFIED = 304;
 
-export interface Reply {
+interface Reply {
   /** Where the redirects ended. */
   url: string;
   status: number;

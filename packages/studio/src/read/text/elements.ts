@@ -1,8 +1,14 @@
+import { wordSet } from '../../english/words.ts';
+
 export type Attributes = Record<string, string | undefined>;
 
-const names = (list: string) => new Set(list.split(/\s+/));
+export interface Visitor {
+  open(name: string, attributes: Attributes): void;
+  text(text: string): void;
+  close(name: string): void;
+}
 
-const UNSEEN = names(
+const UNSEEN = wordSet(
   'script style title template noscript svg iframe object video audio canvas select textarea rt rp del s strike',
 );
 const HIDDEN_STYLE = /line-through|display: ?none|visibility: ?hidden|(?:^|[; ])max-height: ?0(?:px)? ?(?:[;!]|$)/i;
@@ -12,10 +18,10 @@ const HIDDEN_CLASS =
 const POP_UP_CLASS =
   /rollover-\w+-block|tooltip-(?:text|content)|(?<!has-)hover-?card(?![-_]*(?:link|trigger|anchor|target|wrap))/i;
 
-export const BLOCKS = names(`address article aside blockquote body button caption center dd details div dl dt fieldset
+export const BLOCKS = wordSet(`address article aside blockquote body button caption center dd details div dl dt fieldset
   figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr label li main nav ol p pre section summary table td th tr ul`);
 
-const FURNITURE = names('aside button caption figcaption footer label nav pre');
+const FURNITURE = wordSet('aside button caption figcaption footer label nav pre');
 
 /** Words in a class or id that publishing systems give to what surrounds an article. */
 const FURNITURE_WORDS = [
@@ -34,7 +40,7 @@ const DESCRIPTIVE_CLASS = /(?:^| )(?:tag|category|has|with|no|format)-\S+/g;
 const ARTICLE_BODY = /(?:^| )(?:article|entry|post|story)[-_]*(?:body|content|text)(?:$| )/i;
 
 /** Whether an element is named as an article's body, which outweighs any other class that it has. */
-export const isArticleBody = ({ class: classes, itemprop }: Attributes) => ARTICLE_BODY.test(`${classes} ${itemprop}`);
+const isArticleBody = ({ class: classes, itemprop }: Attributes) => ARTICLE_BODY.test(`${classes} ${itemprop}`);
 
 /** Anything longer is the article itself, whatever its class says. */
 export const MAX_FURNITURE_LENGTH = 1500;

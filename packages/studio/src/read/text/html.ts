@@ -1,6 +1,13 @@
 import { type Block, type Link, newBlock } from './block.ts';
-import { type Attributes, BLOCKS, furnitureKind, isCaptionType, MAX_FURNITURE_LENGTH } from './elements.ts';
-import { type Visitor, walkVisible } from './markup.ts';
+import {
+  type Attributes,
+  BLOCKS,
+  furnitureKind,
+  isCaptionType,
+  MAX_FURNITURE_LENGTH,
+  type Visitor,
+} from './elements.ts';
+import { walkVisible } from './markup.ts';
 import { tidy } from './tidy.ts';
 
 /** What an element passes on to the text inside it. */

@@ -1,5 +1,4 @@
-import { type Attributes, BLOCKS } from './elements.ts';
-import type { Visitor } from './markup.ts';
+import { type Attributes, BLOCKS, type Visitor } from './elements.ts';
 import { readSuperscript } from './superscript.ts';
 
 type Opening = { type: 'open'; name: string; attributes: Attributes };

@@ -1,13 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { MAX_DEPTH, MAX_MARKUP_LENGTH } from '../limits.ts';
-import { type Attributes, isUnseen } from './elements.ts';
+import { isUnseen, type Visitor } from './elements.ts';
 import { InlineRuns } from './inline.ts';
-
-export interface Visitor {
-  open(name: string, attributes: Attributes): void;
-  text(text: string): void;
-  close(name: string): void;
-}
 
 /** A tag costs about as much to read as this many characters. */
 const TAG_LENGTH = 10;

@@ -3,7 +3,8 @@ import type { Fact, Telling } from '../types.ts';
 import { keyOf, nameOf, news, otherVoice, remark, type ShowContext, type Speech } from './context.ts';
 import { FOLLOW_UPS, INVITATIONS } from './link-phrases.ts';
 
-const MOST_REMARKS = 2;
+/** Light stories in a show that get a remark. */
+export const MOST_REMARKS = 2;
 
 /** A story's facts, shared between the voices. Each line depends only on those before it, so shows share their clips. */
 export function conversation(context: ShowContext, telling: Telling, lead: VoiceId): Speech[] {

@@ -5,7 +5,7 @@ import type { Word } from './words.ts';
 export type Alignment = Map<Word, number>;
 
 /** The tagger may give one word two dictionary forms in two sentences, so its written form counts too. */
-export const isSame = (a: Word, b: Word) => a.key === b.key || (!a.isNumber && stem(a.text) === stem(b.text));
+const isSame = (a: Word, b: Word) => a.key === b.key || (!a.isNumber && stem(a.text) === stem(b.text));
 
 /** Matches the longest shared runs first, so that a word which the evidence repeats is found in its own phrase. */
 export function align(line: Word[], evidence: Word[]): Alignment {

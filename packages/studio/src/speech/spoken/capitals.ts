@@ -1,5 +1,6 @@
+import { wordSet } from '../../english/words.ts';
 import { rewrite } from './context.ts';
-import { letters, pattern, wordSet } from './words.ts';
+import { letters, pattern } from './words.ts';
 
 /** Spelled out even among shouted words, or although they could be pronounced. */
 const INITIALISMS = wordSet(`AI EU UK UN USA UAE CEO CIA FBI EPA FDA IRS NBA IMF IPO SEC DOJ API AARP ACLU ADHD ASAP

@@ -1,4 +1,4 @@
-import { wordSet } from './words.ts';
+import { wordSet } from '../../english/words.ts';
 
 const REACH = 48;
 
@@ -45,9 +45,9 @@ const MEASURED_THINGS = wordSet(`acquisition bailout battery bet bid bill bond b
 
 const DETERMINER = /(?:\b(?:an?|the|its|his|her|their|our|my|your|this|another)|\w's) (?:(?<word>[\p{L}-]+),? )?$/iu;
 
-export const nextWord = (after: string) => /^[ -](\p{L}+)/u.exec(after)?.[1]?.toLowerCase();
+const nextWord = (after: string) => /^[ -](\p{L}+)/u.exec(after)?.[1]?.toLowerCase();
 
-export function isNounNext(after: string): boolean {
+function isNounNext(after: string): boolean {
   const word = nextWord(after);
   return word !== undefined && !NOT_NOUNS.has(word) && !/[^e]ed$|ly$/.test(word);
 }

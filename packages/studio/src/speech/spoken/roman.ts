@@ -1,5 +1,6 @@
+import { wordSet } from '../../english/words.ts';
 import { rewrite } from './context.ts';
-import { END, ordinal, pattern, quantity, wordSet } from './words.ts';
+import { END, ordinal, pattern, quantity } from './words.ts';
 
 const VALUES: Record<string, number> = { I: 1, V: 5, X: 10, L: 50 };
 const RULERS =

@@ -11,8 +11,6 @@ const LONGEST_QUANTITY = 15;
 
 export const pattern = (source: string, flags = '') => new RegExp(source, `gu${flags}`);
 
-export const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));
-
 /** A pattern for any of the keys, the longest first. */
 export function anyOf(keys: Iterable<string>): string {
   const longestFirst = [...keys].sort((a, b) => b.length - a.length);

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { VoiceId } from '@daybrief/contract';
 import { loadOnnxRuntime } from '../../model-files/index.ts';
 import { VOICE_SPEEDS, voiceFile } from '../voices.ts';
-import { tokensOf } from './tokens.ts';
+import { symbolIdsOf } from './symbols.ts';
 
 export const STYLE_SIZE = 256;
 
@@ -24,7 +24,7 @@ export async function loadKokoro(model: string): Promise<Speak> {
   const integers = (values: number[], shape: number[]) =>
     new Tensor('int64', BigInt64Array.from(values, BigInt), shape);
   return async (phonemes, voice, crop) => {
-    const tokens = tokensOf(phonemes);
+    const tokens = symbolIdsOf(phonemes);
     const { waveform } = await session.run({
       input_ids: integers([0, ...tokens, 0], [1, tokens.length + 2]),
       style: new Tensor('float32', await styleOf(voice, tokens.length), [1, STYLE_SIZE]),

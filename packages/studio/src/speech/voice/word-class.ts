@@ -1,4 +1,4 @@
-import { isNoun, isVerb, type Token } from '../../english/tokens.ts';
+import { isCapitalised, isNoun, isVerb, type Token } from '../../english/tokens.ts';
 import { wordSet } from '../../english/words.ts';
 
 /** The dictionary's names for parts of speech. VBD is a verb in the past. */
@@ -34,7 +34,7 @@ export function wordClassAt(tokens: Token[], index: number): WordClass {
   if (isVerbHere) return 'VERB';
   if (word === 'close') return lower(next) === 'of' ? 'NOUN' : isVerbHere === false ? 'ADJ' : tagged;
   if (word === 'content') return /^(?:be|seem|feel)$/.test(previous?.lemma ?? '') && !isNoun(next) ? 'ADJ' : 'NOUN';
-  const isName = index > 0 && /^\p{Lu}/u.test(token?.text ?? '') && tokens[index - 1]?.pos !== 'PUNCT';
+  const isName = index > 0 && isCapitalised(token) && tokens[index - 1]?.pos !== 'PUNCT';
   return tagged === 'VERB' && (isVerbHere === false || isName) ? 'NOUN' : tagged;
 }
 

@@ -9,6 +9,6 @@ const TOKEN_IDS: Record<string, number> = {
   θ: 119, ɹ: 123, ʃ: 131, ʧ: 133, ʊ: 135, ʌ: 138, ʒ: 147, ˈ: 156, ˌ: 157, ː: 158, ᵻ: 177,
 };
 
-export function tokensOf(phonemes: string): number[] {
+export function symbolIdsOf(phonemes: string): number[] {
   return [...phonemes].flatMap((symbol) => TOKEN_IDS[symbol] ?? []);
 }
