@@ -1,21 +1,10 @@
 // Exports the web app to apps/mobile/dist, unless it is already built from these sources.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import {
-  existsSync,
-  globSync,
-  mkdirSync,
-  openSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, globSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { setTimeout as delay } from 'node:timers/promises';
-import { tryLock } from 'fs-native-extensions';
+import { waitForLock } from '@daybrief/studio/system';
 
 const root = join(import.meta.dirname, '..');
 const app = join(root, 'apps/mobile');
@@ -78,10 +67,7 @@ function swapIn(folder: string): void {
   rmSync(old, { recursive: true, force: true });
 }
 
-mkdirSync(work, { recursive: true });
-// The system releases the lock when this process ends, however it ends.
-const lock = openSync(join(work, 'lock'), 'a');
-while (!tryLock(lock)) await delay(500);
+await using _lock = await waitForLock(join(work, 'build'));
 
 const sources = fingerprint();
 if (read(join(dist, STAMP)) !== sources) {

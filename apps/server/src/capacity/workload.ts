@@ -4,7 +4,7 @@ import type { Database } from '../database/database.ts';
 import { episodes } from '../episodes/tables.ts';
 import { isOwed, UNFINISHED } from '../scheduling/episode-jobs.ts';
 import { timetables } from '../scheduling/tables.ts';
-import { LEAD_MS } from '../scheduling/timetable.ts';
+import { onDemandDueAt } from '../scheduling/timetable.ts';
 import { shows } from '../shows/tables.ts';
 
 /** Nothing is written this far ahead of the deliveries after it. */
@@ -37,7 +37,7 @@ export async function workload(db: Database, now: Date): Promise<PendingShow[]> 
     .where(lte(nextAt, after(now, HORIZON_MS)));
   return [...inHand, ...coming]
     .map(({ at, minutes, preparedFor, isOwed }) => ({
-      dueAt: isOwed ? at : after(now, LEAD_MS),
+      dueAt: isOwed ? at : onDemandDueAt(now),
       minutes,
       isPrepared: preparedFor?.getTime() === at.getTime(),
     }))

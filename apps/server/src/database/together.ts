@@ -2,9 +2,9 @@ import DataLoader from 'dataloader';
 import { sql } from 'drizzle-orm';
 
 /**
- * Answers with one statement the calls of one turn of the event loop, or those that came during the last statement. Planning a small statement and
- * flushing its commit cost far more than its rows do, so a crowd is served at little more than the
- * price of one. `answerAll` returns an answer for each call, in order.
+ * Answers with one statement the calls of one turn of the event loop, or those that came during the last statement.
+ * Planning a small statement and flushing its commit cost far more than its rows do, so a crowd is served at little
+ * more than the price of one. `answerAll` returns an answer for each call, in order.
  */
 export function together<Call, Answer>(
   answerAll: (calls: readonly Call[]) => Promise<Answer[]>,

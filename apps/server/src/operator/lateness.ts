@@ -9,8 +9,6 @@ import { LEAD_MS } from '../scheduling/timetable.ts';
 /** The scheduler turns once a minute. */
 const SCHEDULER_SLACK_MS = 2 * MINUTE;
 
-export type Lateness = Awaited<ReturnType<typeof lateness>>;
-
 /** How the scheduled deliveries of the last `hours` went. Lateness is in seconds, and negative when early. */
 export async function lateness(db: Database, now: Date, hours: number) {
   const countOf = (condition?: SQL) => sql`count(*) filter (where ${condition})`.mapWith(Number);

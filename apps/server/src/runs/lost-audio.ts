@@ -4,12 +4,12 @@ import { and, eq, gt, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { lockListener } from '../accounts/lock.ts';
 import { listenerScope } from '../accounts/scopes.ts';
 import { voicingMs } from '../capacity/pace.ts';
-import { after, before, DAY } from '../clock.ts';
+import { before, DAY } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { audioFileOf, audioPath, storeAudio } from '../episodes/audio-files.ts';
 import { episodes, scripts } from '../episodes/tables.ts';
 import { type EpisodeRow, queueAgain } from '../scheduling/episode-jobs.ts';
-import { LEAD_MS } from '../scheduling/timetable.ts';
+import { onDemandDueAt } from '../scheduling/timetable.ts';
 import type { Claim } from './claim.ts';
 import { Fault } from './faults.ts';
 import { republish } from './outcome.ts';
@@ -72,7 +72,7 @@ export async function remakeAudio(context: Context, { episode }: Claim, signal: 
     lines,
     title: episode.title,
     date: episode.localDate,
-    dueAt: after(clock.now(), LEAD_MS),
+    dueAt: onDemandDueAt(clock.now()),
     scope: listenerScope(episode.userId),
   };
   const expected = { writingMs: 0, voicingMs: voicingMs(config, episode.durationSec / 60) };

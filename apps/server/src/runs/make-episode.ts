@@ -5,7 +5,7 @@ import { after } from '../clock.ts';
 import { audioFileOf, storeAudio } from '../episodes/audio-files.ts';
 import { type EpisodeRow, isOnDemand } from '../scheduling/episode-jobs.ts';
 import { firstShowBegan } from '../scheduling/newcomers.ts';
-import { LEAD_MS } from '../scheduling/timetable.ts';
+import { onDemandDueAt } from '../scheduling/timetable.ts';
 import type { FollowedFeed } from '../sources/feed-loader.ts';
 import type { Claim } from './claim.ts';
 import { Fault, feedsFault } from './faults.ts';
@@ -50,8 +50,7 @@ async function record(
   request: EpisodeRequest,
   signal: AbortSignal,
 ): Promise<Recording> {
-  // Every scheduled run that has begun is due within the lead, so those keep the voices first.
-  const dueAt = isOnDemand(episode) ? after(request.airsAt, LEAD_MS) : request.airsAt;
+  const dueAt = isOnDemand(episode) ? onDemandDueAt(request.airsAt) : request.airsAt;
   using writing = await context.writingTime.forRun(await writingWanted(context, episode));
   const writeUntil = writing.until;
   const hasModel = writeUntil && context.config.writerModel !== 'none';

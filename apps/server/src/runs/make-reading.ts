@@ -3,12 +3,11 @@ import { outletName, ReadError } from '@daybrief/studio/read';
 import { eq } from 'drizzle-orm';
 import { listenerScope } from '../accounts/scopes.ts';
 import { voicingMs } from '../capacity/pace.ts';
-import { after } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { audioFileOf, storeAudio } from '../episodes/audio-files.ts';
 import type { Piece } from '../episodes/tables.ts';
 import { inboundEmails } from '../mail/tables.ts';
-import { LEAD_MS } from '../scheduling/timetable.ts';
+import { onDemandDueAt } from '../scheduling/timetable.ts';
 import type { Claim } from './claim.ts';
 import { Fault } from './faults.ts';
 import { publish } from './outcome.ts';
@@ -24,8 +23,7 @@ export async function makeReading(context: Context, claim: Claim, piece: Piece, 
   const scope = listenerScope(episode.userId);
   const item: Item = { ...piece, ...content, title: title || episode.title, publishedAt: null, scope };
 
-  // Every scheduled run that has begun is due within the lead, so those keep the voices first.
-  const dueAt = after(clock.now(), LEAD_MS);
+  const dueAt = onDemandDueAt(clock.now());
   const request = { item, voice: settings.cast.host, maxMinutes: settings.minutes, date: episode.localDate, dueAt };
   const minutes = Math.min(settings.minutes, item.text.length / CHARACTERS_A_MINUTE);
   const expected = { writingMs: 0, voicingMs: voicingMs(config, minutes) };

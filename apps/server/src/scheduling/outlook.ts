@@ -1,14 +1,13 @@
 import type { Outlook } from '@daybrief/contract';
 import { type Delivery, deliveriesAfter, type Schedule, wallClock } from '@daybrief/contract/schedule';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { planEndOf } from '../billing/plan.ts';
-import { after, before, DAY } from '../clock.ts';
+import { after } from '../clock.ts';
 import type { Context } from '../context.ts';
-import type { Database } from '../database/database.ts';
 import { onlyRow } from '../database/rows.ts';
-import { episodes } from '../episodes/tables.ts';
 import { firstFreeDay, freeDays } from './free-days.ts';
+import { recentlyScheduled } from './scheduler.ts';
 import { LEAD_MS } from './timetable.ts';
 
 /** A phone may not be opened for days, and still has to say when each episode is due. */
@@ -26,7 +25,7 @@ export async function outlookFor({ db, clock }: Context, userId: string, chosen:
   const now = clock.now();
   const zone = chosen.timezone ?? onlyRow(await db.select().from(users).where(eq(users.id, userId))).timezone;
   const schedule = { zone, time: chosen.deliveryTime, days: chosen.days };
-  const made = await recentlyScheduled(db, userId, now);
+  const made = await recentlyScheduled(db, [userId], now);
   const isOpen = ({ date }: Delivery) => !made.some((episode) => episode.date === date);
 
   const begun = made.filter(({ at, status }) => at > now && status !== 'failed');
@@ -55,13 +54,4 @@ function* withinPlan(schedule: Schedule, now: Date, planEnd: Date | null): Gener
     const isPaidFor = planEnd && delivery.at < after(planEnd, LEAD_MS);
     if (isPaidFor || days.includes(new Date(delivery.date).getUTCDay())) yield delivery;
   }
-}
-
-/** Zones are up to 26 hours apart, so an episode of two days ago may hold a date that is still to come. */
-function recentlyScheduled(db: Database, userId: string, now: Date) {
-  const isRecent = gt(episodes.scheduledFor, before(now, 3 * DAY));
-  return db
-    .select({ at: episodes.scheduledFor, date: episodes.localDate, status: episodes.status })
-    .from(episodes)
-    .where(and(eq(episodes.userId, userId), eq(episodes.trigger, 'schedule'), isRecent));
 }

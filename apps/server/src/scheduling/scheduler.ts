@@ -6,7 +6,7 @@ import type { Context } from '../context.ts';
 import { inBatches } from '../database/batches.ts';
 import type { Database, Transaction } from '../database/database.ts';
 import { episodes } from '../episodes/tables.ts';
-import { shows } from '../shows/tables.ts';
+import { showOf } from '../shows/queries.ts';
 import { type Order, queueEpisodes } from './episode-jobs.ts';
 import { timetables } from './tables.ts';
 import { advance, firstOpen, LEAD_MS, nextPreparation, resumeFrom } from './timetable.ts';
@@ -33,14 +33,12 @@ export async function startDueRuns(context: Context): Promise<void> {
 
 /** Follows a change to the listener's show or time zone. Inside the lead, the run starts at once. */
 export async function reschedule(context: Context, tx: Transaction, userId: string): Promise<void> {
-  const listener = await lockListener(tx, userId);
-  const [show] = await tx.select().from(shows).where(eq(shows.userId, userId));
-  if (!listener || !show) return;
+  const found = (await lockListener(tx, userId)) && (await showOf(tx, userId));
+  if (!found) return;
   const now = context.clock.now();
   const [previous] = await tx.select().from(timetables).where(eq(timetables.userId, userId));
   if (previous && previous.nextAt <= now) await startMissed(context, tx, previous, now);
-  const schedule = { zone: listener.timezone, time: show.deliveryTime, days: show.days };
-  await moveOn(context, tx, [{ userId, schedule, from: now }], now);
+  await moveOn(context, tx, [{ userId, schedule: found.schedule, from: now }], now);
 }
 
 /** The delivery to show the listener. One whose run has begun stays the next until its time comes. */
@@ -67,16 +65,8 @@ type Step = Pick<Timetable, 'userId' | 'schedule'> & { from: Date };
 
 async function moveOn(context: Context, tx: Transaction, steps: Step[], now: Date): Promise<void> {
   if (steps.length === 0) return;
-  // Zones are up to 26 hours apart, so after a move an episode of two days ago may hold a date that is still to come.
-  const recent = await tx
-    .select({ userId: episodes.userId, date: episodes.localDate })
-    .from(episodes)
-    .where(
-      scheduledAfter(
-        steps.map((step) => step.userId),
-        before(now, 3 * DAY),
-      ),
-    );
+  const userIds = steps.map((step) => step.userId);
+  const recent = await recentlyScheduled(tx, userIds, now);
   const recentByListener = Map.groupBy(recent, (episode) => episode.userId);
 
   const orders: Order[] = [];
@@ -94,6 +84,14 @@ async function moveOn(context: Context, tx: Transaction, steps: Step[], now: Dat
       target: timetables.userId,
       set: { schedule: sql`excluded.schedule`, nextAt: sql`excluded.next_at`, prepareAt: sql`excluded.prepare_at` },
     });
+}
+
+/** Zones are up to 26 hours apart, so after a move an episode of two days ago may hold a date that is still to come. */
+export function recentlyScheduled(db: Database, userIds: string[], now: Date) {
+  return db
+    .select({ userId: episodes.userId, at: episodes.scheduledFor, date: episodes.localDate, status: episodes.status })
+    .from(episodes)
+    .where(scheduledAfter(userIds, before(now, 3 * DAY)));
 }
 
 function scheduledAfter(userIds: string[], time: Date) {

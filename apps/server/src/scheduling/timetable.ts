@@ -6,6 +6,9 @@ export const LEAD_MS = 30 * MINUTE;
 /** A missed delivery is still made while it is less late than this. */
 export const LATE_LIMIT_MS = 12 * HOUR;
 
+/** The deadline of work that has none of its own. Every scheduled run that has begun is due sooner, and so goes first. */
+export const onDemandDueAt = (now: Date) => after(now, LEAD_MS);
+
 /** The first delivery after `from` whose date has no scheduled episode yet. */
 export function firstOpen(schedule: Schedule, from: Date, takenDates: ReadonlySet<string>): Delivery {
   for (const delivery of deliveriesAfter(schedule, from)) {

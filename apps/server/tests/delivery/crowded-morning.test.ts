@@ -9,11 +9,11 @@ import { audioPath } from '../../src/episodes/audio-files.ts';
 import { scripts } from '../../src/episodes/tables.ts';
 import { tidy } from '../../src/housekeeping/tidy.ts';
 import { startServer } from '../support/index.ts';
+import { until } from '../support/until.ts';
 import { Listener } from './support/listeners.ts';
 import { inMinutes } from './support/processes.ts';
 import { STORIES, startSite } from './support/site.ts';
 import { filesIn } from './support/surroundings.ts';
-import { until } from './support/until.ts';
 
 const children: ChildProcess[] = [];
 subscribe('child_process', (message) => children.push((message as { process: ChildProcess }).process));

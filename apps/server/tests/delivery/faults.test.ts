@@ -10,12 +10,12 @@ import { deliveryTrouble } from '../../src/operator/health.ts';
 import { generateNow, retryEpisode } from '../../src/runs/on-demand.ts';
 import { runEpisode } from '../../src/runs/run-episode.ts';
 import { asWorker } from '../../src/runs/worker.ts';
+import { until } from '../support/until.ts';
+import { openJobs } from './support/jobs.ts';
 import { STORIES } from './support/site.ts';
-import { openStation } from './support/station.ts';
 import { filesIn } from './support/surroundings.ts';
-import { until } from './support/until.ts';
 
-const { context, site, hooks, listener, goTo } = await openStation({ RUNS_AT_ONCE: '2', KEEP_EPISODES_DAYS: '30' });
+const { context, site, hooks, listener, goTo } = await openJobs({ RUNS_AT_ONCE: '2', KEEP_EPISODES_DAYS: '30' });
 const { config } = context;
 const { ferry, comet, bees } = STORIES;
 const answering = (status: number) => Object.assign(site.page().publish(ferry), { status });

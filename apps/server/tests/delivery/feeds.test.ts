@@ -7,13 +7,13 @@ import { generateNow } from '../../src/runs/on-demand.ts';
 import { FeedLoader } from '../../src/sources/feed-loader.ts';
 import { feedItems, feeds, sources } from '../../src/sources/tables.ts';
 import { tablesHolding } from '../support/traces.ts';
+import { until } from '../support/until.ts';
+import { openJobs } from './support/jobs.ts';
 import type { Listener } from './support/listeners.ts';
 import { STORIES } from './support/site.ts';
-import { openStation } from './support/station.ts';
 import { filesIn } from './support/surroundings.ts';
-import { until } from './support/until.ts';
 
-const { context, site, catalogFeeds, hooks, listener, goTo } = await openStation({ RUNS_AT_ONCE: '1' });
+const { context, site, catalogFeeds, hooks, listener, goTo } = await openJobs({ RUNS_AT_ONCE: '1' });
 const { db, config, clock } = context;
 const { ferry, comet, cheese, bees } = STORIES;
 /** Sunday's show is out of the way of the tests that move the clock. */

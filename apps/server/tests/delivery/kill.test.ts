@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createClient, signIn } from '../support/index.ts';
+import { until } from '../support/until.ts';
 import { SOLO_SHOW } from './support/listeners.ts';
 import { inMinutes, openMachine, reachesStage } from './support/processes.ts';
 import { STORIES } from './support/site.ts';
 import { filesIn } from './support/surroundings.ts';
-import { until } from './support/until.ts';
 
 const { ferry, comet, bees } = STORIES;
 

@@ -5,11 +5,11 @@ import { users } from '../../src/accounts/tables.ts';
 import { tidy } from '../../src/housekeeping/tidy.ts';
 import { lateness } from '../../src/operator/lateness.ts';
 import { nextDeliveryAt } from '../../src/scheduling/scheduler.ts';
+import { until } from '../support/until.ts';
+import { openJobs } from './support/jobs.ts';
 import { STORIES } from './support/site.ts';
-import { openStation } from './support/station.ts';
-import { until } from './support/until.ts';
 
-const { context, site, hooks, listener, goTo } = await openStation({ PREPARE_HOURS: '3' });
+const { context, site, hooks, listener, goTo } = await openJobs({ PREPARE_HOURS: '3' });
 const { ferry, comet, cheese, chess, bees } = STORIES;
 const at = (time: string) => new Date(time);
 

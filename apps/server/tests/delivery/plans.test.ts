@@ -7,10 +7,10 @@ import { generateNow } from '../../src/runs/on-demand.ts';
 import { nextDeliveryAt } from '../../src/scheduling/scheduler.ts';
 import { shows } from '../../src/shows/tables.ts';
 import { sources } from '../../src/sources/tables.ts';
+import { openJobs } from './support/jobs.ts';
 import { STORIES } from './support/site.ts';
-import { openStation } from './support/station.ts';
 
-const { context, site, catalogFeeds, hooks, listener, goTo } = await openStation();
+const { context, site, catalogFeeds, hooks, listener, goTo } = await openJobs();
 const { db } = context;
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const aFeed = () => site.page().publish(STORIES.ferry);

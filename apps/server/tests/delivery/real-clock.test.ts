@@ -7,11 +7,11 @@ import { listenerScope } from '../../src/accounts/scopes.ts';
 import { readConfig } from '../../src/config/config.ts';
 import { runCommand } from '../support/command.ts';
 import { createClient, signIn } from '../support/index.ts';
+import { until } from '../support/until.ts';
 import { SOLO_SHOW } from './support/listeners.ts';
 import { inMinutes, openMachine, reachesStage } from './support/processes.ts';
 import { STORIES } from './support/site.ts';
 import { filesIn } from './support/surroundings.ts';
-import { until } from './support/until.ts';
 
 test('a server on the real clock, with real voices', async (t) => {
   const { site, apple, env, mediaDir, start, assertWhole } = await openMachine(t);

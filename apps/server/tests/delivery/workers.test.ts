@@ -4,11 +4,11 @@ import pg from 'pg';
 import { readConfig } from '../../src/config/config.ts';
 import { run } from '../../src/run.ts';
 import { signIn } from '../support/index.ts';
+import { until } from '../support/until.ts';
 import { SOLO_SHOW } from './support/listeners.ts';
 import { inMinutes, openMachine, reachesStage } from './support/processes.ts';
 import { STORIES } from './support/site.ts';
 import { filesIn } from './support/surroundings.ts';
-import { until } from './support/until.ts';
 
 const skip = !process.env.TEST_DATABASE_URL && 'several workers need PostgreSQL: set TEST_DATABASE_URL';
 

@@ -9,13 +9,13 @@ import { changeListener } from '../../src/changes/change-listener.ts';
 import { MINUTE } from '../../src/clock.ts';
 import { generateNow } from '../../src/runs/on-demand.ts';
 import { shows } from '../../src/shows/tables.ts';
+import { until } from '../support/until.ts';
+import { openJobs } from './support/jobs.ts';
 import { SOLO_SHOW } from './support/listeners.ts';
 import { STORIES } from './support/site.ts';
-import { openStation } from './support/station.ts';
-import { until } from './support/until.ts';
 
 // The server plans for a model. What the studio is asked to do is recorded, and no model runs.
-const { context, site, hooks, listener, goTo } = await openStation({ PREPARE_HOURS: '3', WRITER_MODEL: 'any.gguf' });
+const { context, site, hooks, listener, goTo } = await openJobs({ PREPARE_HOURS: '3', WRITER_MODEL: 'any.gguf' });
 const { db, clock } = context;
 const feeds = [site.page().publish(STORIES.ferry)];
 const minutesAhead = (time?: Date) => time && (time.getTime() - clock.now().getTime()) / MINUTE;

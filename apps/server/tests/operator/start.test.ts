@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts';
 import { makePrivate } from '../../src/database/folders.ts';
-import { until } from '../delivery/support/until.ts';
 import { runCommand } from '../support/command.ts';
 import { startServer } from '../support/index.ts';
+import { until } from '../support/until.ts';
 
 const modeOf = (path: string) => statSync(path).mode & 0o7777;
 

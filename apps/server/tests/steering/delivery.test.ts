@@ -8,13 +8,13 @@ import { pieceBehind, requirePiece } from '../../src/readings/pieces.ts';
 import { generateNow, retryEpisode } from '../../src/runs/on-demand.ts';
 import { sources } from '../../src/sources/tables.ts';
 import { addChoice } from '../../src/steering/choices.ts';
+import { openJobs } from '../delivery/support/jobs.ts';
 import type { Listener } from '../delivery/support/listeners.ts';
 import { STORIES } from '../delivery/support/site.ts';
-import { openStation } from '../delivery/support/station.ts';
-import { until } from '../delivery/support/until.ts';
 import { seedEpisode } from '../support/episodes.ts';
+import { until } from '../support/until.ts';
 
-const { context, site, hooks, listener, goTo } = await openStation({ PREPARE_HOURS: '3', CACHE_DIR: sharedCacheDir });
+const { context, site, hooks, listener, goTo } = await openJobs({ PREPARE_HOURS: '3', CACHE_DIR: sharedCacheDir });
 const { db, clock } = context;
 const { ferry, comet, bees } = STORIES;
 

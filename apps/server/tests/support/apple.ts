@@ -9,8 +9,8 @@ import { scratchDir } from '../../../../packages/studio/tests/support/folders.ts
 import { listen } from '../../../../packages/studio/tests/support/site.ts';
 import { type Clock, systemClock } from '../../src/clock.ts';
 
-export const BUNDLE_ID = 'test.daybrief.app';
-export const SERVICES_ID = 'test.daybrief.web';
+const BUNDLE_ID = 'test.daybrief.app';
+const SERVICES_ID = 'test.daybrief.web';
 const TEAM_ID = 'TEAM123456';
 
 export type AppleStandIn = Awaited<ReturnType<typeof startApple>>;

@@ -30,8 +30,6 @@ const OUTLETS = [
   ['field-notes', 'Field Notes', 'science', 'full', []],
 ] as const;
 
-export type NewsSite = Awaited<ReturnType<typeof startNewsSite>>;
-
 /** A small site with feeds and pages, and a catalog file that lists its three sample feeds. */
 export async function startNewsSite() {
   const { url, hits, serve, close } = await listen();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { closeSync, fsyncSync, openSync } from 'node:fs';
-import { rename, rm, writeFile } from 'node:fs/promises';
+import { readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 type Content = Uint8Array | string;
 
@@ -17,6 +18,16 @@ export async function writeTogether(files: Map<string, Content>, mode?: number):
 
 export const writeWhole = (path: string, content: Content, mode?: number) =>
   writeTogether(new Map([[path, content]]), mode);
+
+/** The same for a new folder, which `fill` makes under another name. The caller holds the lock on `path`. */
+export async function writeWholeFolder(path: string, fill: (draft: string) => Promise<void>): Promise<void> {
+  const draft = `${path}.part`;
+  await rm(draft, { recursive: true, force: true });
+  await fill(draft);
+  for (const name of await readdir(draft, { recursive: true })) syncPath(join(draft, name));
+  syncPath(draft);
+  await rename(draft, path);
+}
 
 /** Waits until a file, or a folder's list of names, is on the disk. */
 export function syncPath(path: string): void {

@@ -12,8 +12,8 @@ import { generateNow } from '../../../src/runs/on-demand.ts';
 import { reschedule } from '../../../src/scheduling/scheduler.ts';
 import { shows } from '../../../src/shows/tables.ts';
 import { feeds, sharedItems, sources } from '../../../src/sources/tables.ts';
+import { until } from '../../support/until.ts';
 import type { Page, Story } from './site.ts';
-import { until } from './until.ts';
 
 export const SOLO_SHOW: ShowSettings = {
   format: 'solo',

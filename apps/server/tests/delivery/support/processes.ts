@@ -5,9 +5,9 @@ import type { TestContext } from 'node:test';
 import { readConfig } from '../../../src/config/config.ts';
 import { startCommand } from '../../support/command.ts';
 import { type Client, startWorld } from '../../support/index.ts';
+import { until } from '../../support/until.ts';
 import { startSite } from './site.ts';
 import { filesIn } from './surroundings.ts';
-import { until } from './until.ts';
 
 const MP3_BYTES_A_SECOND = 8000;
 

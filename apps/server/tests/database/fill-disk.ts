@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
-import { isShortOfRoom } from '../../../src/capacity/disk-room.ts';
-import { readConfig } from '../../../src/config/config.ts';
-import { openContext } from '../../../src/context.ts';
-import { feeds } from '../../../src/sources/tables.ts';
+import { isShortOfRoom } from '../../src/capacity/disk-room.ts';
+import { readConfig } from '../../src/config/config.ts';
+import { openContext } from '../../src/context.ts';
+import { feeds } from '../../src/sources/tables.ts';
 
 // Runs twice with a small disk as DATA_DIR: to fill it under the database, and to look at what is left.
 

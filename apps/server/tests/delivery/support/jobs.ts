@@ -16,7 +16,7 @@ const MONDAY = '2027-02-01T06:00Z';
  * Real jobs on a real database, by a clock that the test moves. Shows are chosen and written by the real
  * studio but not voiced; the tests that start whole processes use real voices.
  */
-export async function openStation(overrides: Record<string, string> = {}) {
+export async function openJobs(overrides: Record<string, string> = {}) {
   const { site, catalogFeeds, config, tearDown } = await setUp(overrides);
   const writer = openStudio({ ...studioSettings(config), writerModel: 'none' });
   let now = new Date(MONDAY);

@@ -4,7 +4,7 @@ import { subscribe } from 'node:diagnostics_channel';
 import { test } from 'node:test';
 import { listen } from '../../../../packages/studio/tests/support/site.ts';
 import { openReader } from '../../src/studio/reader.ts';
-import { until } from './support/until.ts';
+import { until } from '../support/until.ts';
 
 const children: ChildProcess[] = [];
 subscribe('child_process', (message) => children.push((message as { process: ChildProcess }).process));

@@ -12,7 +12,7 @@ import type { Database } from '../../src/database/database.ts';
 import { openDurably } from '../../src/database/durable.ts';
 import { preparingQuery } from '../../src/database/statements.ts';
 import { feeds } from '../../src/sources/tables.ts';
-import { setUp } from './support/surroundings.ts';
+import { setUp } from '../delivery/support/surroundings.ts';
 
 const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
@@ -79,7 +79,7 @@ test('on a full disk the embedded database says so and exits, and reopens with e
 }, async (t) => {
   const { env, tearDown } = await setUp();
   t.after(tearDown);
-  const program = `"${process.execPath}" "${fileURLToPath(new URL('./support/fill-disk.ts', import.meta.url))}"`;
+  const program = `"${process.execPath}" "${fileURLToPath(new URL('./fill-disk.ts', import.meta.url))}"`;
   const { stdout, stderr } = onSmallDisk(`${program} fill; echo "exit: $?"; ${program} look`, env);
   assert.match(stderr, /the embedded database has stopped: .*No space left on device/);
   assert.deepEqual(stdout.trim().split('\n'), [
