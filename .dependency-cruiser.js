@@ -17,6 +17,13 @@ export default {
       from: { path: '^(apps|packages)/[^/]+/src/' },
       to: { circular: true },
     },
+    {
+      // The rule for folders does not see a cycle that passes through a file at the top of `src`.
+      name: 'context-is-above-its-parts',
+      severity: 'error',
+      from: { path: '^apps/server/src/(config|database|queue|studio|catalog)/' },
+      to: { path: '^apps/server/src/context.ts' },
+    },
     ...Object.entries(MAY_IMPORT).map(([workspace, others]) => ({
       name: `direction-of-${workspace}`,
       severity: 'error',
