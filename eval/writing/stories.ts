@@ -12,33 +12,41 @@ interface Manifest {
   pages: Record<string, { file: string; weight: string }>;
 }
 
-/** Feeds, with how many items to take from the top of each, and newsletters. */
-const PARTS: Record<Part, { feeds: Record<string, number>; mail: string[] }> = {
+/** Feeds, with the run of items to take from each, and newsletters. */
+const PARTS: Record<Part, { feeds: Record<string, [from: number, count: number]>; mail: string[] }> = {
   tuning: {
     feeds: {
-      'feeds/ghost-journal-j.xml': 1,
-      'feeds/wordpress-not-even-wrong.xml': 2,
-      'feeds/substack-interconnects.xml': 2,
-      'feeds/medium-food.xml': 1,
-      'feeds/blogger-google-ads.xml': 1,
-      'newsday/bbc-world.xml': 3,
-      'newsday/nyt-world.xml': 3,
+      'newsday/404-media.xml': [0, 4],
+      'newsday/ars-technica.xml': [0, 4],
+      'newsday/dawn-world.xml': [0, 4],
+      'newsday/bbc-world.xml': [0, 3],
+      'feeds/talking-points-memo.xml': [0, 3],
+      'feeds/techcrunch-2011.xml': [0, 3],
+      'feeds/wordpress-not-even-wrong.xml': [0, 2],
     },
-    mail: ['captured-money-stuff.eml', 'captured-morning-brew.eml', 'captured-substack-gmail-forward.eml'],
+    mail: [
+      'captured-money-stuff.eml',
+      'captured-morning-brew.eml',
+      'captured-the-batch.eml',
+      'captured-ghost.eml',
+      'captured-beehiiv.eml',
+    ],
   },
   judging: {
     feeds: {
-      'newsday/404-media.xml': 4,
-      'newsday/ars-technica.xml': 4,
-      'newsday/dawn-world.xml': 4,
-      'newsday/in-the-dark.xml': 2,
-      'newsday/npr-news.xml': 2,
-      'newsday/al-jazeera.xml': 2,
-      'feeds/talking-points-memo.xml': 3,
-      'feeds/techcrunch-2011.xml': 3,
-      'feeds/wigan-warriors.xml': 2,
+      'newsday/404-media.xml': [4, 4],
+      'newsday/ars-technica.xml': [4, 7],
+      'newsday/dawn-world.xml': [4, 9],
+      'newsday/the-week.xml': [0, 10],
+      'newsday/el-pais-english.xml': [0, 3],
+      'newsday/in-the-dark.xml': [2, 2],
+      'newsday/npr-news.xml': [2, 2],
+      'feeds/talking-points-memo.xml': [3, 6],
+      'feeds/techcrunch-2011.xml': [3, 4],
+      'feeds/slashdot-rdf.xml': [0, 3],
+      'feeds/substack-interconnects.xml': [2, 1],
     },
-    mail: ['captured-the-batch.eml', 'captured-ghost.eml', 'captured-beehiiv.eml'],
+    mail: ['news-senate-confirms.eml', 'news-forward-as-attachment.eml'],
   },
 };
 
@@ -46,19 +54,19 @@ const PARTS: Record<Part, { feeds: Record<string, number>; mail: string[] }> = {
 export async function storiesOf(corpus: string, part: Part): Promise<Item[]> {
   const { feeds, mail } = PARTS[part];
   const published = await Promise.all(
-    Object.entries(feeds).map(async ([name, count]) => (await itemsOf(corpus, name)).slice(0, count)),
+    Object.entries(feeds).map(async ([name, [from, count]]) => (await itemsOf(corpus, name)).slice(from, from + count)),
   );
   const letters = await Promise.all(mail.map((name) => letterOf(corpus, name)));
-  return [...(await pagesOf(corpus, part)), ...published.flat(), ...letters];
+  return [...(part === 'tuning' ? await pagesOf(corpus) : []), ...published.flat(), ...letters];
 }
 
-/** Every third page is for judging. Filler is left out, as the editor would leave it. */
-async function pagesOf(corpus: string, part: Part): Promise<Item[]> {
+/** Filler is left out, as the editor would leave it. */
+async function pagesOf(corpus: string): Promise<Item[]> {
   const { feeds, pages }: Manifest = JSON.parse(await readFile(join(corpus, 'fullday/manifest.json'), 'utf8'));
   const teasers = (await Promise.all(Object.keys(feeds).map((name) => itemsOf(corpus, `fullday/${name}`)))).flat();
   const chosen = Object.entries(pages)
     .sort(([a], [b]) => (a < b ? -1 : 1))
-    .filter(([, { weight }], index) => (index % 3 === 2) === (part === 'judging') && weight !== 'filler');
+    .filter(([, { weight }]) => weight !== 'filler');
   return Promise.all(
     chosen.map(async ([address, { file }]) => {
       const teaser = teasers.find(({ url }) => url?.includes(address));

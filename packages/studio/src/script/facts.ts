@@ -8,7 +8,7 @@ export function factsOf({ points, people }: Outline, turns: Turn[], depth: numbe
   const facts: Fact[] = [];
   for (const [index, point] of points.slice(0, depth).entries()) {
     const turn = turns[index];
-    const question = facts.length === 0 ? null : (turn?.question ?? plainQuestion(point, facts));
+    const question = turn?.question ?? null;
     facts.push({ point, text: turn?.text ?? plainLine(point, people, facts), question });
   }
   return facts;
@@ -30,15 +30,6 @@ function introduce(text: string, { surname, name, description }: Person): string
   if (!token || isQuoted || (isName(before) && !isCourtesy(before)) || isName(after)) return text;
   const full = description && after?.pos === 'VERB' ? `${name}, ${description},` : name;
   return capitalise(text.slice(0, isCourtesy(before) ? before?.start : token.start) + full + text.slice(token.end));
-}
-
-/** The questions that need no model, since the point is sure to answer them. */
-function plainQuestion({ speaker, continues, isReply }: Point, before: Fact[]): string | null {
-  if (continues) return null;
-  if (isReply && !before.some(({ point }) => point.isReply)) return 'Has there been any response?';
-  const isKnown = speaker && before.some(({ text }) => text.includes(speaker));
-  const hasSpoken = before.some(({ point }) => speaker && point.speaker?.includes(speaker));
-  return isKnown && !hasSpoken ? `What have we heard from ${speaker}?` : null;
 }
 
 /** The depths at which a story may end, least first. */

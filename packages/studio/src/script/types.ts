@@ -21,12 +21,6 @@ export interface Point {
   sentence: string;
   /** The same, with the sentences around it that name its speaker. */
   evidence: string;
-  /** The words that it must begin with: "The writer says". */
-  frame?: string;
-  /** It answers an accusation. */
-  isReply?: boolean;
-  /** Who is quoted, as a question would name them. */
-  speaker?: string;
   /** It leans on the point before it, so no question comes between them. */
   continues?: boolean;
   /** The story cannot end before it: a reply, a verdict, or the other half of its news. */
@@ -48,8 +42,6 @@ export interface Outline {
 export interface Turn {
   text: string | null;
   question: string | null;
-  /** What was tried, and why it was refused. */
-  refusals: string[];
 }
 
 /** A story as far as it is written. Points that have no turn are told plainly. */

@@ -4,19 +4,25 @@ import { questionFault } from '../../src/script/rewrite/question.ts';
 import { isHarmlessRemark } from '../../src/script/rewrite/remark.ts';
 import { styleFault } from '../../src/script/rewrite/turn.ts';
 
-const HEARD = ['A man has admitted threatening Mayor Ana Ruiz.', 'What did he say?'];
+const HEARD = [
+  { text: 'A man has admitted threatening Mayor Ana Ruiz.', question: null },
+  { text: 'The man called her office twice.', question: 'What did he do?' },
+];
 const ANSWER = 'Judge Tom Okafor will sentence the man in March.';
 
 const QUESTIONS: Record<string, string | null> = {
   'When will the man be sentenced?': null,
   'Tell me more.': 'is not one short question',
   'Will he be sentenced?': 'asks for yes or no',
-  'What did he say?': 'was asked before',
+  'What did he do?': 'was asked before',
+  'What do you make of the man?': 'asks the other host about themselves',
+  'What did the judge decide about the man?': 'gives its answer away',
+  'What happened to the man?': 'is not answered',
   'How much money did the man demand?': 'assumes something',
   'When did the man attack?': 'assumes something',
   'Why was the man not sentenced?': 'assumes something',
   'What will Okafor do?': 'gives its answer away',
-  'How long is the sentence?': 'is not answered',
+  'How long will the man wait?': 'is not answered',
   'Why will the man be sentenced?': 'is not answered',
   'What does that mean?': 'is not answered',
 };

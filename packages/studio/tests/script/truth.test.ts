@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { compare, faultOf, findSupport } from '../../src/script/truth/index.ts';
+import { compare, cutFault, faultOf, findSupport } from '../../src/script/truth/index.ts';
 import { RULES } from '../../src/script/truth/rules.ts';
 import { writtenCases } from './claims.ts';
 
@@ -49,7 +49,7 @@ const ONLY_CAUGHT_BY: Record<string, [source: string, line: string]> = {
 for (const name of Object.keys(RULES)) {
   test(`a line is refused when it ${name}`, () => {
     const [source, line] = ONLY_CAUGHT_BY[name] ?? assert.fail('Every rule needs an example.');
-    const broken = Object.keys(RULES).filter((rule) => RULES[rule]?.(compare(line, source, '')));
+    const broken = Object.keys(RULES).filter((rule) => RULES[rule]?.(compare(line, source)));
     assert.deepEqual(broken, [name]);
   });
 }
@@ -106,4 +106,16 @@ test('support names the passage that a line rests on', async () => {
     { supported: true, evidence: 'Fares may rise 5%, the council said.' },
     { supported: false, evidence: null },
   ]);
+});
+
+test('a line on air may lose whole clauses, and nothing else', () => {
+  const source =
+    'The rally, held in the rain, was the biggest protest in two years, but police saw no trouble, Ruiz said.';
+  const faultOfCut = (line: string) => cutFault(line, source);
+  assert.equal(
+    faultOfCut('The rally was the biggest protest in two years, but police saw no trouble, Ruiz said.'),
+    null,
+  );
+  assert.ok(faultOfCut('The rally was the biggest protest, but police saw no trouble, Ruiz said.'));
+  assert.ok(faultOfCut('The rally was the biggest protest in two years, Ruiz said.'));
 });

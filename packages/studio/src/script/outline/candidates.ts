@@ -1,4 +1,4 @@
-import { isNoun, isVerb, isWord, THIRD_PERSON, unquoted, wordSet } from '../../english/index.ts';
+import { isNoun, isVerb, isWord, THIRD_PERSON, unquoted, WEEKDAYS, wordSet } from '../../english/index.ts';
 import { speakerOf } from '../plain/edit.ts';
 import type { Passage } from '../source/passages.ts';
 import { isName, personIn } from '../source/people.ts';
@@ -21,6 +21,8 @@ export interface Candidate extends Passage {
 const POINTERS = wordSet(
   'it its this that these those such both either others then so instead otherwise why yes because',
 );
+/** Early in a sentence, these compare it with one before. */
+const ECHOES = wordSet('also same another other latter likewise similarly again later turn anyway');
 const SOURCING = wordSet('according what view claim conclusion finding warning message verdict');
 /** "This week" and "that is why" differ: only the second points back. */
 const TIMES = wordSet('week month year season weekend summer winter spring autumn fall morning');
@@ -31,9 +33,17 @@ export function candidatesOf(passages: Passage[]): Candidate[] {
     const [speaker, from] = findSpeaker(passages, position, speakers[position - 1] ?? null);
     speakers.push(speaker);
     const isBareQuote = !unquoted(passage.tokens).some(isWord);
-    if (!isFit(passage) || (isBareQuote && !speaker)) return [];
+    // “Vote!” Ruiz tweeted on Monday.
+    const endsQuote =
+      /[!?]”$/.test(passages[position - 1]?.text ?? '') &&
+      passages[position - 1]?.paragraph === passage.paragraph &&
+      !speaker;
+    if (!isFit(passage) || endsQuote || isBlockQuote(passages, position) || (isBareQuote && !speaker)) return [];
     const restsOn: Candidate['restsOn'] = [Math.min(from, position), Math.max(from, position)];
-    const leans = position > 0 && ((passage.reported?.isMain === true && !speaker) || pointsBack(passage, speaker));
+    // A first sentence has nothing to lean on, unless it is a digest's and says "he".
+    const saysHe = passage.tokens.slice(0, 3).some(({ text }) => ['he', 'she'].includes(text.toLowerCase()));
+    const leans =
+      position > 0 ? (passage.reported?.isMain === true && !speaker) || pointsBack(passage, speaker) : saysHe;
     return [{ ...passage, position, speaker, restsOn, leans, needsNext: namesSourceOfLast(passages[position + 1]) }];
   });
 }
@@ -46,9 +56,10 @@ function findSpeaker(passages: Passage[], at: number, lastSpeaker: string | null
   if (own ? !isPronoun(own) : !isBareQuote) return [own, at];
 
   const previous = passages[at - 1];
-  const lastName = lastSpeaker && personIn(lastSpeaker);
+  const surname = lastSpeaker && personIn(lastSpeaker);
+  const lastName = surname && (lastSpeaker?.split(',')[0] ?? surname);
   const namedAt = passages.findLastIndex(
-    (other, index) => index < at && other.text.includes(lastName ?? lastSpeaker ?? ''),
+    (other, index) => index < at && other.text.includes(surname ?? lastSpeaker ?? ''),
   );
   if (own)
     return own.toLowerCase() !== 'they' && own.toLowerCase() !== 'it' && lastName ? [lastName, namedAt] : [null, at];
@@ -57,6 +68,19 @@ function findSpeaker(passages: Passage[], at: number, lastSpeaker: string | null
   const next = passages[at + 1];
   const nextSpeaker = next?.paragraph === passage.paragraph && next.reported?.isTrailing ? speakerOf(next) : null;
   return nextSpeaker && !isPronoun(nextSpeaker) ? [nextSpeaker, at + 1] : [null, at];
+}
+
+/** A paragraph after "Ruiz said:", or one that closes a quotation which it did not open, has an owner that it does not name. */
+function isBlockQuote(passages: Passage[], at: number): boolean {
+  const { paragraph } = passages[at] as Passage;
+  const before = passages.findLast((other, index) => index < at && other.paragraph !== paragraph);
+  const own = passages
+    .filter((other) => other.paragraph === paragraph)
+    .map(({ text }) => text)
+    .join(' ');
+  return (
+    (before?.paragraph === paragraph - 1 && before.text.endsWith(':')) || own.split('”').length > own.split('“').length
+  );
 }
 
 const isPronoun = (speaker: string) => THIRD_PERSON.has(speaker.toLowerCase()) || speaker.toLowerCase() === 'it';
@@ -78,6 +102,11 @@ function pointsBack({ tokens, reported }: Passage, speaker: string | null): bool
     const before = words.slice(0, index);
     const next = words[index + 1];
     if (word === 'these' || word === 'such') return next?.lemma !== 'as';
+    const isDemonstrative =
+      ['this', 'that', 'those'].includes(word) && token.pos === 'DET' && !TIMES.has(next?.lemma ?? '');
+    if (word === 'that' && WEEKDAYS.includes(next?.text ?? '') && before.at(-1)?.pos !== 'VERB') return true;
+    if (isDemonstrative && isNoun(next)) return !before.some(({ stem }) => stem === next?.stem);
+    if (ECHOES.has(word) && !before.some(({ pos }) => pos === 'VERB')) return true;
     if (word === 'them') return !before.some((other) => isNoun(other) && other.text.endsWith('s'));
     if (THIRD_PERSON.has(word)) return !(speaker && personIn(speaker)) && !before.some(isName) && !before.some(isVerb);
     const isConjunction = word === 'that' && speaker !== null && index === 0 && !isVerb(next);

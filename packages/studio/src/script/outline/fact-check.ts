@@ -1,7 +1,7 @@
 import { similarity } from '../../embedder/index.ts';
 import { CLAIMING, NEGATIONS, VERDICTS, wordSet } from '../../english/index.ts';
 import { type Choice, continueFrom, leadOf } from './choose.ts';
-import { confusionOf } from './clarity.ts';
+import { isHardToHear } from './clarity.ts';
 import { best, type Piece, type Scored } from './piece.ts';
 
 const PROOF = wordSet('evidence proof record');
@@ -22,7 +22,7 @@ export function chooseFromFactCheck(piece: Piece, most: number): Choice[] {
       similarity(candidate.vector, piece.title.vector) +
       (candidate.speaker ? 0 : 0.15) +
       0.6 / (1 + candidate.position / 3) -
-      confusionOf(candidate, piece.candidates, piece),
+      (isHardToHear(candidate) ? 0.1 : 0),
   )?.option;
   if (!verdict) return [];
   const claims = piece.candidates.filter(

@@ -1,4 +1,4 @@
-import { countWords, GRAVE_HARM, HARM, shareKnown } from '../../english/index.ts';
+import { countWords, GRAVE_HARM, HARM, shareKnown, termsOf } from '../../english/index.ts';
 import type { Item } from '../../types.ts';
 import { Casing } from '../source/casing.ts';
 import { kindOf } from '../source/kind.ts';
@@ -7,7 +7,7 @@ import { peopleIn } from '../source/people.ts';
 import { isNeverSaid } from '../source/unfit.ts';
 import type { Mood, Outline, Point } from '../types.ts';
 import { capitalise, spokenOutlet } from '../wording.ts';
-import { candidatesOf } from './candidates.ts';
+import { type Candidate, candidatesOf } from './candidates.ts';
 import type { Picker } from './pick.ts';
 import type { Embed, Piece } from './piece.ts';
 import { articlePoints, topicPoints } from './shapes.ts';
@@ -32,7 +32,7 @@ export async function outlinesOf(item: Item, embed: Embed, picker?: Picker): Pro
   const outlines: Outline[] = [];
   for (const part of parts) {
     const piece = await pieceOf(part, item, embed);
-    const points = parts.length > 1 ? await topicPoints(piece, item, picker) : await articlePoints(piece, item, picker);
+    const points = parts.length > 1 ? topicPoints(piece, item) : await articlePoints(piece, item, picker);
     const title = parts.length > 1 ? topicTitle(part, points) : item.title;
     if (points.length > 0)
       outlines.push({
@@ -51,12 +51,15 @@ async function pieceOf({ heading, passages: body }: Section, item: Item, embed: 
   const summary = passagesOf(item.summary ?? '', -1).filter(
     (passage) => isWholeSentence(passage) && !isInBody(passage),
   );
+  const titleTerms = termsOf(heading ?? '');
   const passages = [...body, ...summary];
   const fit = candidatesOf(passages).map((candidate) => ({
     ...candidate,
     isSummary: candidate.position >= body.length,
   }));
-  const kept = fit.filter(({ isSummary }, index) => isSummary || index < MOST_CANDIDATES || index >= fit.length - 6);
+  const kept = withoutStandfirst(fit, titleTerms).filter(
+    ({ isSummary }, index) => isSummary || index < MOST_CANDIDATES || index >= fit.length - 6,
+  );
   const candidates = [];
   for (const candidate of kept) {
     // The summary ranks as the top of the article, and no sentence of it is next to one of the body.
@@ -74,6 +77,17 @@ async function pieceOf({ heading, passages: body }: Section, item: Item, embed: 
     people: peopleIn(passages),
     casing: new Casing(passages),
   };
+}
+
+/** A first paragraph that says less of the title than the second is a second headline. */
+function withoutStandfirst<T extends Candidate>(candidates: T[], titleTerms: Set<string>): T[] {
+  const [first, second, third] = candidates;
+  if (first?.position !== 0 || second?.position !== 1 || !third || second.leans || first.paragraph === second.paragraph)
+    return candidates;
+  const [ofFirst, ofSecond] = [shareKnown(titleTerms, first.terms), shareKnown(titleTerms, second.terms)];
+  return ofSecond > Math.max(ofFirst, 0.5) && shareKnown(first.terms, second.terms) > 0.35
+    ? candidates.slice(1)
+    : candidates;
 }
 
 function topicTitle({ heading }: Section, [lead]: Point[]): string {

@@ -1,11 +1,11 @@
 import { similarity } from '../../embedder/index.ts';
-import { confusionOf } from './clarity.ts';
+import { isChatty, isHardToHear } from './clarity.ts';
 import type { Piece, Scored } from './piece.ts';
 
 /** The indexes of the sentences that tell the story best, the main one first. */
 export type Picker = (title: string, sentences: string[]) => Promise<number[]>;
 
-const SHORTLIST = 11;
+const SHORTLIST = 10;
 const TOP = 3;
 
 /** Offers the picker the top of the piece and the clearest sentences on its subject. Reading them is most of its cost. */
@@ -15,7 +15,7 @@ export async function picksOf(piece: Piece, picker: Picker): Promise<Scored[]> {
     similarity(candidate.vector, title.vector) +
     (index < TOP || candidate.isSummary ? 0.3 : 0) +
     0.3 / (1 + index / 6) -
-    confusionOf(candidate, candidates, piece) -
+    (isChatty(candidate) || isHardToHear(candidate) ? 0.2 : 0) -
     (candidate.leans ? 0.1 : 0);
   const shortlist = candidates
     .map((candidate, index) => ({ candidate, score: promise(candidate, index) }))

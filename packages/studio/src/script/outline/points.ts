@@ -1,19 +1,16 @@
-import { countWords, tokensOf, unquoted } from '../../english/index.ts';
+import { tokensOf, unquoted } from '../../english/index.ts';
 import type { Item } from '../../types.ts';
 import { withNamedDays } from '../plain/days.ts';
 import { withoutAfterthought, withoutConnective, withSpeakerFirst } from '../plain/edit.ts';
 import { isFirstPerson, isJudgement } from '../source/kind.ts';
 import { type Passage, passageOf } from '../source/passages.ts';
-import { personIn } from '../source/people.ts';
 import type { Point } from '../types.ts';
 import { capitalise, spokenOutlet } from '../wording.ts';
 import type { Choice } from './choose.ts';
 import { isVerdict } from './fact-check.ts';
 import type { Piece, Scored } from './piece.ts';
-import { accuses, isReply } from './reply.ts';
 
 const WRITERS_FRAMES = ['The writer says', 'The piece says', 'The writer also says', 'According to the piece,'];
-const MAX_LABEL_WORDS = 3;
 
 export function pointsOf(choices: Choice[], piece: Piece, item: Item): Point[] {
   return choices.map(({ candidate, isOwed }, index): Point => {
@@ -21,13 +18,11 @@ export function pointsOf(choices: Choice[], piece: Piece, item: Item): Point[] {
     const followsOn = choices[index - 1]?.candidate.position === position - 1;
     const edited = withSpeakerFirst(bare(candidate), speaker, piece.casing);
     return {
-      ...framed(capitalise(withNamedDays(edited, item.publishedAt)), candidate, piece, item, index),
+      text: framed(capitalise(withNamedDays(edited, item.publishedAt)), candidate, piece, item, index),
       sentence: candidate.evidence,
       evidence: evidenceOf(candidate, piece, item),
-      speaker: labelOf(speaker, piece),
       continues: leans && followsOn && !speaker,
       isOwed,
-      isReply: isReply(candidate) && choices.slice(0, index).some((choice) => accuses(choice.candidate)),
     };
   });
 }
@@ -38,34 +33,30 @@ function bare(passage: Passage): Passage {
 }
 
 /** Nothing that a piece believes is said as the presenters' own. */
-function framed(text: string, candidate: Scored, { kind, casing }: Piece, item: Item, index: number) {
-  const isOwnWords =
-    (!candidate.speaker || isFirstPerson(tokensOf(candidate.speaker)[0])) &&
-    unquoted(candidate.tokens).some(isFirstPerson);
+function framed(text: string, candidate: Scored, { kind, casing }: Piece, item: Item, index: number): string {
   const outlet = capitalise(spokenOutlet(item.sourceTitle));
-  if (isOwnWords) {
-    const frame = kind === 'view' ? 'The writer says:' : `${outlet} says:`;
-    return { frame, text: `${frame} “${text.replaceAll('“', '‘').replaceAll('”', '’')}”` };
+  if (unquoted(candidate.tokens).some(isFirstPerson)) {
+    return `${kind === 'view' ? 'The writer' : outlet} says: “${text.replaceAll('“', '‘').replaceAll('”', '’')}”`;
   }
-  if (
-    candidate.speaker ||
-    candidate.needsNext ||
-    (kind !== 'view' && !(kind === 'factCheck' && isVerdict(candidate)) && !isJudgement(candidate))
-  )
-    return { text };
-  const frame = kind === 'view' ? (WRITERS_FRAMES[index % WRITERS_FRAMES.length] as string) : `${outlet} says`;
+  const isSomeonesWords = candidate.speaker !== null && (kind !== 'view' || text.includes('“'));
+  const isBelief = kind === 'view' || (kind === 'factCheck' && isVerdict(candidate)) || isJudgement(candidate);
+  if (isSomeonesWords || candidate.needsNext || !isBelief) return text;
+  const frame =
+    kind === 'view'
+      ? (WRITERS_FRAMES[candidate.speaker ? 3 : index % WRITERS_FRAMES.length] as string)
+      : `${outlet} says`;
   const startsWithSubject = ['DET', 'PRON', 'PROPN', 'NOUN'].includes(tokensOf(text)[0]?.pos ?? '');
-  const joint = startsWithSubject || frame.endsWith(',') ? ' ' : ' that ';
-  return { frame, text: frame + joint + casing.midSentence(text) };
+  return frame + (startsWithSubject || frame.endsWith(',') ? ' ' : ' that ') + casing.midSentence(text);
 }
 
 /** A headline, in the case and with the full stop of a sentence. */
 export function headlinePoint({ title, casing, kind }: Piece): Point {
   const words = casing.sentenceCase(kind === 'factCheck' ? title.text.replace(/^fact.?check: /i, '') : title.text);
   const sentence = /[.!?]['’”]?$/.test(words) ? words : `${words}.`;
-  const isOwnWords = kind !== 'brief' || sentence.endsWith('?') || unquoted(title.tokens).some(isFirstPerson);
+  const isOwnWords =
+    kind === 'view' || kind === 'factCheck' || sentence.endsWith('?') || unquoted(title.tokens).some(isFirstPerson);
   const source = { sentence: title.evidence, evidence: title.evidence };
-  if (isOwnWords) return { ...source, frame: 'The headline is:', text: `The headline is: “${sentence}”` };
+  if (isOwnWords) return { ...source, text: `The headline is: “${sentence}”` };
   return { ...source, isHeadline: true, text: sentence };
 }
 
@@ -74,9 +65,4 @@ function evidenceOf({ restsOn: [first, last], evidence }: Scored, { passages }: 
   const start = text.indexOf(from);
   const end = text.indexOf(to, start);
   return start < 0 || end < 0 ? evidence : text.slice(start, end + to.length);
-}
-
-function labelOf(speaker: string | null, { casing, people }: Piece): string | undefined {
-  const surname = people.find((person) => person.surname === personIn(speaker ?? ''))?.surname;
-  return surname ?? (speaker && countWords(speaker) <= MAX_LABEL_WORDS ? casing.midSentence(speaker) : undefined);
 }

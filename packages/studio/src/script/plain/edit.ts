@@ -88,6 +88,7 @@ export function withoutAfterthought(text: string): string {
     ({ lemma }) =>
       NEGATIONS.has(lemma) || CONDITIONS.has(lemma) || (SAYING.has(lemma) && lemma !== 'add') || lemma === 'but',
   );
-  const isAside = tail.some(({ text }) => text === ',');
+  // "…was, in fact, working" ends on its own verb.
+  const isAside = [...tail, ...own.slice(at - 5, at - 1)].some(({ text }) => text === ',');
   return at < 0 || qualifies || isAside ? text : `${text.slice(0, own[at - 1]?.start)}.`;
 }

@@ -1,15 +1,20 @@
 import {
   countWords,
   HARM,
+  isNoun,
   isTerm,
   isWord,
   NEGATIONS,
+  reportedIn,
   SAYING,
+  type Token,
   termsOf,
   tokensOf,
   wordSet,
 } from '../../english/index.ts';
+import { isSecondPerson } from '../source/kind.ts';
 import { isName } from '../source/people.ts';
+import type { Fact } from '../types.ts';
 
 const MOST_WORDS = 13;
 const ASKING = wordSet('what who why how when where');
@@ -22,14 +27,26 @@ const ASKS_ONLY = termsOf(`
 const CAUSES = wordSet('because since due to after so as for by reason cause blame lead');
 
 /** Why a question cannot come between what was heard and its answer; null when it can. */
-export function questionFault(question: string, answer: string, heard: string[]): string | null {
+export function questionFault(
+  question: string,
+  answer: string,
+  before: Pick<Fact, 'text' | 'question'>[],
+): string | null {
+  const heard = before.flatMap((fact) => [fact.text, fact.question ?? []].flat());
   const words = tokensOf(question).filter(isWord);
   const asking = words.slice(0, 2).findIndex(({ text }) => ASKING.has(text.toLowerCase()));
   if (!question.endsWith('?') || question.indexOf('?') < question.length - 1 || countWords(question) > MOST_WORDS)
     return 'is not one short question';
   // "Did he resign?" puts a claim forward, which the answer may not settle.
   if (asking < 0) return 'asks for yes or no';
-  if (heard.includes(question)) return 'was asked before';
+  const asksForWords = (text: string) => tokensOf(text).some(({ lemma }) => lemma === 'say');
+  // Whoever has just spoken need not be asked after.
+  const hasJustSpoken =
+    asksForWords(question) &&
+    (asksForWords(before.at(-1)?.question ?? '') ||
+      speakerIn(before.at(-1)?.text ?? '').intersection(speakerIn(answer).union(termsOf(question))).size > 0);
+  if (heard.includes(question) || hasJustSpoken) return 'was asked before';
+  if (words.some(isSecondPerson)) return 'asks the other host about themselves';
 
   const [asked = '', next = ''] = words.slice(asking).map(({ text }) => text.toLowerCase());
   const known = termsOf(heard.join(' '));
@@ -38,7 +55,12 @@ export function questionFault(question: string, answer: string, heard: string[])
   const strangers = fresh.filter((word) => !inAnswer.has(word.stem));
   const isLoaded = strangers.length > (asked === 'why' ? 0 : 1) || strangers.some(({ lemma }) => HARM.has(lemma));
   if (isLoaded || words.some(({ lemma }) => NEGATIONS.has(lemma))) return 'assumes something';
-  if (fresh.some((word) => isName(word) || word.pos === 'NUM') || fresh.length > 3) return 'gives its answer away';
+  // "The backlash" supposes that one has been mentioned.
+  const isDefinite = (word: Token) =>
+    isNoun(word) &&
+    words.slice(0, words.indexOf(word)).findLast(({ pos }) => pos !== 'ADJ' && pos !== 'NOUN')?.lemma === 'the';
+  if (fresh.some((word) => isName(word) || word.pos === 'NUM' || isDefinite(word)) || fresh.length > 3)
+    return 'gives its answer away';
 
   const said = tokensOf(answer);
   const isOfStranger =
@@ -56,7 +78,10 @@ export function questionFault(question: string, answer: string, heard: string[])
         (isTerm(word) && !isName(word) && inAnswer.has(word.stem)) ||
         (word.lemma === 'say' && said.some(({ lemma }) => SAYING.has(lemma))),
     ) || wantsAmount;
+  // "What happened to the inquiry?" asks for what the lead has told.
+  const asksForLead = next === 'happened';
   const isAnswered =
+    !asksForLead &&
     isSpecific &&
     (!wantsAmount || said.some(({ pos }) => pos === 'NUM')) &&
     (asked !== 'why' ||
@@ -64,4 +89,9 @@ export function questionFault(question: string, answer: string, heard: string[])
       said.some(({ lemma }) => CAUSES.has(lemma))) &&
     words.filter(isName).every(({ stem }) => inAnswer.has(stem) || !words.some(({ lemma }) => lemma === 'say'));
   return isAnswered ? null : 'is not answered';
+}
+
+function speakerIn(line: string): Set<string> {
+  const { start = 0, end = 0 } = reportedIn(tokensOf(line))?.speaker ?? {};
+  return termsOf(line.slice(start, end));
 }

@@ -4,7 +4,7 @@ import { factsOf } from '../facts.ts';
 import { isFirstPerson } from '../source/kind.ts';
 import { isWholeSentence } from '../source/passages.ts';
 import type { Outline, Turn } from '../types.ts';
-import { LABELS, SPEAKING, WEIGHING_MOOD } from './prompts.ts';
+import { ASKING, LABELS, WEIGHING_MOOD } from './prompts.ts';
 import { finishLine, historyOf, NoAnswerError } from './turn.ts';
 
 /** A remark rests only on the points that every telling has. */
@@ -12,19 +12,18 @@ export const REMARK_TURNS = 2;
 /** A wish can be neither false nor unkind. */
 const OPENING = "I'd love";
 const MOST_WORDS = 10;
-const SURELY_LIGHT = 0.7;
+const SURELY_LIGHT = 0.8;
 
 /** A word from the other host after a light story; null when the story is not light, or the model has none. */
 export async function writeRemark(model: LanguageModel, outline: Outline, turns: Turn[]): Promise<string | null> {
-  const told = turns.slice(0, REMARK_TURNS);
-  const heard = factsOf(outline, told, told.length)
-    .map(({ text }) => text)
-    .join(' ');
+  const told = factsOf(outline, turns, REMARK_TURNS);
+  const heard = told.map(({ text }) => text).join(' ');
+  if (told.length < REMARK_TURNS) return null;
   const light = await model.choose(WEIGHING_MOOD, heard, ['Yes', 'No']);
   if (!light) throw new NoAnswerError();
   if ((light[0] ?? 0) < SURELY_LIGHT) return null;
-  const asked = { history: historyOf(outline, told), input: `${LABELS.remark}:`, maxTokens: 20 };
-  const remark = `${OPENING}${await finishLine(model, SPEAKING, { ...asked, start: OPENING })}`;
+  const asked = { history: historyOf(told), input: `${LABELS.remark}:`, maxTokens: 20 };
+  const remark = `${OPENING}${await finishLine(model, ASKING, { ...asked, start: OPENING })}`;
   return isHarmlessRemark(remark, heard) ? remark : null;
 }
 

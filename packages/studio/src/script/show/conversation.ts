@@ -31,20 +31,23 @@ function turnOf(
   const { cast, phrases } = context;
   const { point, question: written } = telling.facts[index] as Fact;
   if (!cast.partner || point.continues) return { voice: last };
-  const question = written ? phrases.pick([written], 'question') : stockQuestion(context, telling, index);
-  if (!question) return { voice: otherVoice(context, last) };
-  return { voice: cast.format === 'guest' ? cast.partner : last, question };
+  // Nobody asks a question of their own line.
+  const teller = cast.format === 'guest' ? cast.partner : last;
+  const mayPrompt = index % 2 === 1 && (last === teller || index === 1) && !telling.facts[index - 1]?.question;
+  const question = written
+    ? phrases.pick([written], 'question')
+    : mayPrompt
+      ? promptFor(context, telling, index)
+      : null;
+  return question ? { voice: teller, question } : { voice: otherVoice(context, last) };
 }
 
-/** A story is never long without a word from the other voice. */
-function stockQuestion({ cast, phrases }: ShowContext, telling: Telling, index: number): string | null {
-  const { facts, outline } = telling;
-  const choose = (choices: string[]) =>
-    phrases.pick(choices, `${keyOf(telling)} ${index}`, { name: nameOf(cast.partner ?? cast.host) });
-  if (index === 1 && cast.format === 'guest') return choose(INVITATIONS);
-  const isDue = index % 2 === 1 && !facts[index - 1]?.question;
-  const { frame, speaker } = (facts[index] as Fact).point;
-  return isDue ? choose(FOLLOW_UPS[speaker ? 'quote' : frame && outline.kind === 'view' ? 'view' : 'other']) : null;
+/** Words that any further point answers, so that a story is never long without the other voice. */
+function promptFor({ cast, phrases }: ShowContext, telling: Telling, index: number): string | null {
+  const { kind } = telling.outline;
+  if (kind === 'brief') return null;
+  const choices = index === 1 && cast.format === 'guest' ? INVITATIONS : FOLLOW_UPS[kind === 'view' ? 'view' : 'other'];
+  return phrases.pick(choices, `${keyOf(telling)} ${index}`, { name: nameOf(cast.partner ?? cast.host) });
 }
 
 /** Banter follows only a story with no harm in it, and never comes just before a grave one. */

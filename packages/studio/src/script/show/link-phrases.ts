@@ -21,12 +21,8 @@ export const LINKS = {
     'Now, a new turn in a story we’ve been following. This is from {outlet}.',
     'We have more on an earlier story, from {outlet}.',
   ],
-  view: [
-    'Now, one writer’s view, from {outlet}.',
-    'Here’s a writer’s own take, from {outlet}.',
-    'This next piece gives one writer’s view. It’s from {outlet}.',
-  ],
-  firstView: ['We start with one writer’s view, from {outlet}.'],
+  view: ['Now, a piece from {outlet}.', 'Here’s something written for {outlet}.', 'This next piece is from {outlet}.'],
+  firstView: ['We start with a piece from {outlet}.'],
   factCheck: ['Now, a fact check from {outlet}.', '{outlet} has been checking a claim.'],
   firstShared: ['We start with an article you shared, from {outlet}.', 'First, the piece you sent in from {outlet}.'],
   shared: ['Here’s another article you shared, from {outlet}.', 'You also sent in this one, from {outlet}.'],
@@ -56,7 +52,7 @@ export const OLDER = ['It’s an older piece, so things may have moved on.', 'Be
 export const INVITATIONS = [
   '{name}, what more do we know?',
   'Take us through it, {name}.',
-  'What else can you tell us, {name}?',
+  'What more can you tell us, {name}?',
   '{name}, tell us more.',
   'Fill us in, {name}.',
 ];
@@ -67,12 +63,6 @@ export const FOLLOW_UPS = {
     'Go on. What’s the next point?',
     'And where does the piece go from there?',
     'What else is in the piece?',
-  ],
-  quote: [
-    'What are people saying?',
-    'Who have we heard from?',
-    'Has anyone spoken about it?',
-    'What’s been said about it?',
   ],
   other: [
     'What else do we know?',

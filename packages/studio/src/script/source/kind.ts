@@ -9,12 +9,14 @@ const OPINION =
 /** A report has the odd "we" or "you". A piece with them in this share of its sentences is somebody's own. */
 const PERSONAL_SHARE = { withI: 0.1, without: 0.22 };
 const JUDGING = wordSet(
-  'should ought must certainly surely clearly obviously arguably frankly sadly unfortunately hopefully probably',
+  'should ought must certainly surely clearly obviously arguably frankly sadly unfortunately hopefully probably seem',
 );
 
-/** "US" is no pronoun, nor is the "I" of "World War I". */
+/** "US" is a country, and "mine" more often a pit. */
 export const isFirstPerson = (token?: Token) =>
-  token?.pos === 'PRON' && FIRST_PERSON.has(token.text.toLowerCase()) && token.text !== 'US';
+  token !== undefined &&
+  FIRST_PERSON.has(token.text.toLowerCase().split("'")[0] ?? '') &&
+  !['US', 'mine', 'i'].includes(token.text);
 export const isSecondPerson = ({ text }: Token) => SECOND_PERSON.has(text.toLowerCase());
 
 export function kindOf({ title, url, categories = [], sourceTitle }: Item, passages: Passage[]): Kind {
@@ -30,9 +32,7 @@ export function kindOf({ title, url, categories = [], sourceTitle }: Item, passa
     const own = unquoted(tokens);
     return own.some(isFirstPerson) || own.some(isSecondPerson) || own.some(({ lemma }) => lemma === 'should');
   });
-  const saysI = personal.some(({ tokens }) =>
-    unquoted(tokens).some((token) => isFirstPerson(token) && token.text === 'I'),
-  );
+  const saysI = personal.some(({ tokens }) => unquoted(tokens).some(({ text }) => text.split("'")[0] === 'I'));
   const reported = passages.filter((passage) => passage.reported);
   const isPersonal =
     personal.length >= Math.max(2, PERSONAL_SHARE[saysI ? 'withI' : 'without'] * passages.length) &&

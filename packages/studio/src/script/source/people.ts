@@ -33,12 +33,13 @@ function isLoneSpeaker(token: Token, index: number, tokens: Token[]): boolean {
 
 /** "Wild coach Bruce Boudreau", or "Derek Scissors, a China scholar,". */
 function introductionAt(text: string, tokens: Token[], at: number): Omit<Person, 'surname'> {
-  const isTitle = ({ pos, lemma }: Token) => pos === 'PROPN' || pos === 'NOUN' || lemma === 'former';
+  const isTitle = ({ pos, lemma, text }: Token) =>
+    pos === 'PROPN' || (pos === 'ADJ' && text !== lemma) || pos === 'NOUN' || lemma === 'former';
   const runStart = (belongs: (token: Token) => boolean) =>
     tokens.findLastIndex((token, index) => index < at && !belongs(token)) + 1;
   const titled = runStart(isTitle);
   // A title that hangs on earlier words ("founder and former chief", "the firm's chief") cannot be lifted out.
-  const hangs = ["'s", 'and', 'of', '-'].includes(tokens[titled - 1]?.text ?? '');
+  const hangs = ["'s", 'and', 'of', 'to', 'for', '-'].includes(tokens[titled - 1]?.text ?? '');
   const first = hangs || at - titled > MAX_TITLE_WORDS ? Math.max(at - 1, runStart(isName)) : titled;
   const last = SUFFIXES.has(tokens[at + 1]?.text.toLowerCase() ?? '') ? at + 1 : at;
   const name = text.slice(tokens[first]?.start, tokens[last]?.end);

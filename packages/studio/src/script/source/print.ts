@@ -1,12 +1,18 @@
-import { CLAIMING, NEGATIONS, VERDICTS } from '../../english/index.ts';
+import { CLAIMING, NEGATIONS, SAYING, tokensOf, VERDICTS } from '../../english/index.ts';
 
 const OPENING_LABEL = /^(.{2,45}?)(?: ?[—–] ?| --? |: )(?=[\p{Lu}\d“"])/u;
+/** "What happened:", "Zoom out:" and "BREAKING NEWS:". */
+const SIGNPOST = /^(?:\p{Lu}[\p{Ll}’']+(?: [\p{Ll}’']+){1,3}|BREAKING(?: NEWS)?): (?=[\p{Lu}\d])/u;
 const ASIDE = / ?\(([^()]*)\)/g;
 const SILENT_MARKS = /[[\]*]|\p{Extended_Pictographic}|\uFE0F/gu;
 
-/** A sentence without its asides and the marks that have no sound. An aside that denies something stays. */
+const changesClaim = (word: string) =>
+  CLAIMING.has(word) || VERDICTS.has(word) || NEGATIONS.has(word) || SAYING.has(tokensOf(word)[0]?.lemma ?? '');
+
+/** A sentence without its signpost, its asides and the marks that have no sound. An aside that denies something stays. */
 export function withoutPrintMarks(sentence: string): string {
   return sentence
+    .replace(SIGNPOST, (signpost) => (signpost.toLowerCase().split(/\W/).some(changesClaim) ? signpost : ''))
     .replace(ASIDE, (aside, words: string) => (words.split(' ').some((word) => NEGATIONS.has(word)) ? aside : ''))
     .replace(SILENT_MARKS, '')
     .replaceAll('  ', ' ')
@@ -19,7 +25,10 @@ export function withoutDateline(paragraph: string): string {
   const words = label.split(' ');
   const isTitled = words.every((word) => word.charAt(0) === word.charAt(0).toUpperCase());
   const isPlace =
-    /\p{Lu}{4}|, |\)$/u.test(label) &&
-    !words.some((word) => CLAIMING.has(word.toLowerCase()) || VERDICTS.has(word.toLowerCase()));
+    (/\p{Lu}{4}|, |\)$/u.test(label) ||
+      (words.length < 3 &&
+        !whole.includes(':') &&
+        !paragraph.slice(whole.length).includes(whole.slice(label.length)))) &&
+    !words.some((word) => changesClaim(word.toLowerCase()));
   return isTitled && isPlace ? paragraph.slice(whole.length) : paragraph;
 }

@@ -11,7 +11,7 @@ const NEVER_SAID: Record<string, RegExp> = {
   'an appeal':
     /\b(click|tap) (here|on|the)\b|\b(unsubscribe|subscribe|sign up) (to|for|now|here)\b|\b(sponsored by|promo code|affiliate links?|read more)\b/i,
   'a pointer into the page':
-    /\b(this|today['’]s) (article|story|post|newsletter|issue|edition|e-?mail|page)\b|\b(above|below|here)[.,:]|\b(pictured|Getty Images)\b/i,
+    /\b(this|today['’]s) (article|story|post|newsletter|issue|edition|e-?mail|page)\b|\b(above|below|here)[.,:]|\b(pictured|Getty Images|readers (are|may|will|who))\b/i,
   'an obscenity': /\b(\w*fuck\w*|(bull)?shit\w*|cunts?)\b/i,
   'another script': /[^\p{Script=Latin}\P{L}]/u,
 };
@@ -30,6 +30,7 @@ export function isFit(passage: Passage): boolean {
     words <= MAX_WORDS &&
     (hasVerb(tokens) || (words > 5 && tokens.some(isVerb))) &&
     !isTitleCase(tokens) &&
+    !hasLabel(passage) &&
     !isCommand(tokens) &&
     !isNeverSaid(text)
   );
@@ -41,6 +42,10 @@ export const hasVerb = (tokens: Token[]) => tokens.length > 12 || hasFiniteVerb(
 /** "Inflation Tops Forecasts, Cementing Odds of a Rise." is a link to another page. */
 const isTitleCase = (tokens: Token[]) =>
   tokens.every(({ text }) => text.length < 4 || text !== text.toLowerCase()) && tokens.length > 7;
+
+/** "Smithies: I am ready" is a line of a transcript. */
+const hasLabel = ({ tokens }: Passage) =>
+  tokens[1]?.text === ':' || (tokens[2]?.text === ':' && tokens[1]?.pos === 'PROPN');
 
 function isCommand([first, second]: Token[]): boolean {
   if (!first || !second) return false;

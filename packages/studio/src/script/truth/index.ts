@@ -9,7 +9,7 @@ import {
 } from '../../english/index.ts';
 import type { LanguageModel } from '../../language-model/types.ts';
 import { align } from './align.ts';
-import { isSafeCut } from './cut.ts';
+import { isSafeCut, keepsClausesWhole } from './cut.ts';
 import { supportOf } from './judge.ts';
 import { type Comparison, RULES } from './rules.ts';
 import { wordsOf } from './words.ts';
@@ -23,24 +23,33 @@ const MOST_LINE_CHARS = 1000;
 /** "36, 000" and "7. 8", as tokenised text has them. */
 const SPLIT_NUMBER = /(?<=\d)(,(?= \d{3}\b)|\.(?= \d)) /g;
 
-export interface CheckOptions {
-  /** Without one, only a safe cut of the evidence passes. */
-  model?: LanguageModel | null;
-  /** What the listener has just heard, whose words the line may use again. */
-  heard?: string;
+const comparisonsOf = (line: string, evidence: string) =>
+  splitSentences(line).map((sentence) => compare(sentence, evidence));
+
+function brokenRule(comparisons: Comparison[]): string | null {
+  return Object.entries(RULES).find(([, breaks]) => comparisons.some(breaks))?.[0] ?? null;
 }
 
-/** Why the evidence does not support the line, as words that complete "It…"; null when it does. */
-export async function faultOf(
-  line: string,
-  evidence: string,
-  { model, heard = '' }: CheckOptions = {},
-): Promise<string | null> {
+/** The strictest test, which every shortened line must pass: it is its sentence, less some whole clauses. */
+export function cutFault(line: string, sentence: string): string | null {
+  const comparisons = comparisonsOf(line, sentence);
+  const isCut = comparisons.length === 1 && comparisons.every((one) => isSafeCut(one) && keepsClausesWhole(one));
+  return brokenRule(comparisons) ?? (isCut ? null : 'is not its source with whole clauses left out');
+}
+
+/** Speech gives a headline its articles and tense, and no word of its own. */
+export async function headlineFault(line: string, headline: string, model: LanguageModel): Promise<string | null> {
+  return comparisonsOf(line, headline).some(({ added }) => added.length > 0)
+    ? 'adds words of its own'
+    : faultOf(line, headline, model);
+}
+
+/** Why the evidence does not support a line, as words that complete "It…"; null when it does. With no model, only a safe cut passes. */
+export async function faultOf(line: string, evidence: string, model?: LanguageModel | null): Promise<string | null> {
   if (line.length > MOST_LINE_CHARS) return 'is too long to check';
-  const comparisons = splitSentences(line).map((sentence) => compare(sentence, evidence, heard));
-  const broken = Object.entries(RULES).find(([, breaks]) => comparisons.some(breaks));
-  if (broken) return broken[0];
-  if (comparisons.length > 0 && comparisons.every(isSafeCut)) return null;
+  const comparisons = comparisonsOf(line, evidence);
+  const broken = brokenRule(comparisons);
+  if (broken || (comparisons.length > 0 && comparisons.every(isSafeCut))) return broken;
 
   const words = comparisons.flatMap((comparison) => comparison.line);
   const isSensitive = words.some(({ lemma, isNumber }) => isNumber || ACCUSATIONS.has(lemma) || GRAVE_HARM.has(lemma));
@@ -48,16 +57,13 @@ export async function faultOf(
   const terms = words.filter(({ isTerm }) => isTerm);
   if (terms.length === 0 || added.length > (isSensitive ? 0 : ADDED_SHARE * terms.length))
     return 'adds words of its own';
-  const borrows = comparisons.some(({ line, places, added }) =>
-    line.some((word) => word.isTerm && !places.has(word) && !added.includes(word)),
-  );
-  const support = model ? await supportOf(model, borrows ? `${heard} ${evidence}` : evidence, line) : null;
+  const support = model ? await supportOf(model, evidence, line) : null;
   return (support ?? 0) >= SUPPORT[added.length > 0 ? 'withOwnWords' : isSensitive ? 'sensitive' : 'usual']
     ? null
     : 'may change the meaning';
 }
 
-export function compare(said: string, evidence: string, heard: string): Comparison {
+export function compare(said: string, evidence: string): Comparison {
   const text = said.replace(SPLIT_NUMBER, '$1');
   const sources = splitSentences(evidence.replace(SPLIT_NUMBER, '$1')).map((sentence) => ({
     text: sentence,
@@ -66,8 +72,7 @@ export function compare(said: string, evidence: string, heard: string): Comparis
   const line = wordsOf([text]);
   const words = wordsOf(sources.map((source) => source.text));
   const places = align(line, words);
-  const known = new Set(wordsOf([heard]).map(({ key }) => key));
-  const added = line.filter((word) => word.isTerm && !places.has(word) && !known.has(word.key));
+  const added = line.filter((word) => word.isTerm && !places.has(word));
   return { text, line, evidence: words, sources, places, added };
 }
 
@@ -79,7 +84,7 @@ export async function findSupport(source: string, lines: string[], model?: Langu
   const results: { supported: boolean; evidence: string | null }[] = [];
   for (const line of lines) {
     const used = evidenceFor(termsOf(line), sentences);
-    const supported = used.length > 0 && (await faultOf(line, used.join('\n'), { model })) === null;
+    const supported = used.length > 0 && (await faultOf(line, used.join('\n'), model)) === null;
     const [first = '', last = ''] = [used[0], used.at(-1)];
     const start = source.indexOf(first);
     results.push({

@@ -27,7 +27,7 @@ export interface Comparison {
   /** The evidence's sentences, and who speaks in each. */
   sources: { text: string; reported: Reported | null }[];
   places: Alignment;
-  /** Its terms that neither the evidence nor the lines before it have. */
+  /** Its terms that the evidence lacks. */
   added: Word[];
 }
 
