@@ -62,6 +62,10 @@ const EDITS: Record<string, [print: string, heard: string, more?: Partial<Item>]
     'What happened: The harbour board voted to repaint the ferry in Kingsmere.',
     'The harbour board voted to repaint the ferry in Kingsmere.',
   ],
+  'an afterthought that takes something back stays': [
+    'The Port Ellis harbour board delayed the ferry repairs for two whole years to save money for a new office on the quay in Kingsmere, which the chairman of the board denies.',
+    'The Port Ellis harbour board delayed the ferry repairs for two whole years to save money for a new office on the quay in Kingsmere, which the chairman of the board denies.',
+  ],
   'a connective goes': [
     'However, the freight ferry will keep sailing at night.',
     'The freight ferry will keep sailing at night.',

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { questionFault } from '../../src/script/rewrite/question.ts';
 import { isHarmlessRemark } from '../../src/script/rewrite/remark.ts';
-import { styleFault } from '../../src/script/rewrite/turn.ts';
+import { isWholeHeadline } from '../../src/script/rewrite/turn.ts';
 
 const HEARD = [
   { text: 'A man has admitted threatening Mayor Ana Ruiz.', question: null },
@@ -30,13 +30,18 @@ for (const [question, fault] of Object.entries(QUESTIONS)) {
   test(`“${question}” ${fault ?? 'may be asked'}`, () => assert.equal(questionFault(question, ANSWER, HEARD), fault));
 }
 
-test('a true line is still refused when it is broken, or has lost the news', () => {
-  const print = 'The Port Ellis ferry will stop for six weeks while Dutch crews dredge the silted harbour.';
-  const faultOf = (line: string) => styleFault(line, print, 'Port Ellis ferry to stop');
-  assert.equal(faultOf('The Port Ellis ferry will stop for six weeks.'), null);
-  for (const line of ['', 'The Port Ellis ferry will', '<think>', 'The ferry will “stop.'])
-    assert.equal(faultOf(line), 'is not whole sentences');
-  assert.equal(faultOf('Dutch crews will dredge the silted harbour.'), 'loses the point');
+test('a headline’s sentence is refused when it is broken, or leaves something out', () => {
+  const headline = 'Ferry stops after storm.';
+  assert.ok(isWholeHeadline('The ferry has stopped after a storm.', headline));
+  for (const line of [
+    '',
+    'The ferry has stopped after a storm',
+    '<think>',
+    'The ferry has “stopped after a storm.',
+    'The ferry has stopped.',
+  ]) {
+    assert.ok(!isWholeHeadline(line, headline), line);
+  }
 });
 
 test('a remark is a short wish about the story, with no news and no harm in it', () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { compare, cutFault, faultOf, findSupport } from '../../src/script/truth/index.ts';
+import { compare, faultOf, findSupport } from '../../src/script/truth/index.ts';
 import { RULES } from '../../src/script/truth/rules.ts';
 import { writtenCases } from './claims.ts';
 
@@ -108,14 +108,7 @@ test('support names the passage that a line rests on', async () => {
   ]);
 });
 
-test('a line on air may lose whole clauses, and nothing else', () => {
-  const source =
-    'The rally, held in the rain, was the biggest protest in two years, but police saw no trouble, Ruiz said.';
-  const faultOfCut = (line: string) => cutFault(line, source);
-  assert.equal(
-    faultOfCut('The rally was the biggest protest in two years, but police saw no trouble, Ruiz said.'),
-    null,
-  );
-  assert.ok(faultOfCut('The rally was the biggest protest, but police saw no trouble, Ruiz said.'));
-  assert.ok(faultOfCut('The rally was the biggest protest in two years, Ruiz said.'));
+test('a headline’s plan is not made a deed', async () => {
+  const headline = 'Kingsmere to ban scooters.';
+  assert.equal(await faultOf('Kingsmere is banning scooters.', headline), 'turns a plan or an order into a deed');
 });

@@ -11,8 +11,8 @@ import type { Piece, Scored } from './piece.ts';
 import { headlinePoint, pointsOf } from './points.ts';
 
 const MOST_POINTS = { article: 14, topic: 5 };
-/** Sentences that hold this share of the title's words, or one that is this like it, give the news. */
-const GIVES_NEWS = { terms: 0.45, meaning: 0.66 };
+/** Sentences that hold this share of the title's words or so many of them, or one that is this like it, give the news. */
+const GIVES_NEWS = { terms: 0.45, most: 4, meaning: 0.66 };
 /** A teaser's own sentence stands in for its headline only with this share of its words. */
 const RETELLS_HEADLINE = 0.6;
 /** Fewer sentences are told in their order, with nothing to pick from. */
@@ -25,7 +25,7 @@ const canSayTitle = ({ title }: Piece) => title.terms.size > 1 && !isNeverSaid(t
 function givesNews(told: Scored[], { title }: Piece): boolean {
   const heard = new Set(told.flatMap(({ terms }) => [...terms]));
   return (
-    shareKnown(title.terms, heard) >= GIVES_NEWS.terms ||
+    title.terms.intersection(heard).size >= Math.min(GIVES_NEWS.most, GIVES_NEWS.terms * title.terms.size) ||
     told.some(({ vector }) => similarity(vector, title.vector) >= GIVES_NEWS.meaning)
   );
 }

@@ -1,6 +1,7 @@
 import {
   CONDITIONS,
   countWords,
+  hasFiniteVerb,
   isVerb,
   NEGATIONS,
   NEUTRAL_SAYING,
@@ -9,6 +10,7 @@ import {
   type Span,
   tokensOf,
   unquoted,
+  wordSet,
 } from '../../english/index.ts';
 import type { Casing } from '../source/casing.ts';
 import type { Passage } from '../source/passages.ts';
@@ -22,6 +24,7 @@ const CONNECTIVES = new Set(
     /,\s+/,
   ),
 );
+const TAKING_BACK = wordSet('but though although deny dispute reject false');
 const EASY_WORDS = 30;
 const LEAST_TOKENS_KEPT = 14;
 const MAX_SPEAKER_WORDS = 18;
@@ -80,15 +83,19 @@ export function withoutAfterthought(text: string): string {
   const own = unquoted(tokens);
   const at = own.findIndex((token, index) => {
     const isParticiple =
-      token.pos === 'VERB' && token.text.endsWith('ing') && !['according', 'including'].includes(token.text);
-    return isParticiple && own[index - 1]?.text === ',' && index > LEAST_TOKENS_KEPT;
+      token.text.endsWith('ing') &&
+      (token.pos === 'VERB' || own[index + 1]?.pos === 'DET') &&
+      !['according', 'including'].includes(token.text);
+    return (isParticiple || token.text === 'which') && own[index - 1]?.text === ',' && index > LEAST_TOKENS_KEPT;
   });
   const tail = tokens.filter(({ start }) => start >= (own[at]?.start ?? Number.POSITIVE_INFINITY));
   const qualifies = tail.some(
     ({ lemma }) =>
-      NEGATIONS.has(lemma) || CONDITIONS.has(lemma) || (SAYING.has(lemma) && lemma !== 'add') || lemma === 'but',
+      [NEGATIONS, CONDITIONS, TAKING_BACK].some((words) => words.has(lemma)) || (SAYING.has(lemma) && lemma !== 'add'),
   );
   // "…was, in fact, working" ends on its own verb.
   const isAside = [...tail, ...own.slice(at - 5, at - 1)].some(({ text }) => text === ',');
-  return at < 0 || qualifies || isAside ? text : `${text.slice(0, own[at - 1]?.start)}.`;
+  return at < 0 || qualifies || isAside || !hasFiniteVerb(own.slice(0, at))
+    ? text
+    : `${text.slice(0, own[at - 1]?.start)}.`;
 }

@@ -2,34 +2,22 @@ import type { Prompt } from '../../language-model/types.ts';
 
 // Every example is made up.
 
-export const LABELS = { headline: 'Headline', sentence: 'Sentence', remark: 'Remark' };
+export const REMARK_INPUT = 'Remark:';
 
-export const EDITING: Prompt = {
+export const SAYING_HEADLINES: Prompt = {
   instructions:
-    'You edit news for radio. Shorten a sentence by deleting whole clauses that matter least, and copy the rest word for word. ' +
-    'Keep who says it. Turn a headline into a full spoken sentence with the same words. Add nothing.',
+    'Turn the headline into a full spoken sentence. Keep all its words, and add only articles and helping verbs.',
   examples: [
-    [
-      LABELS.sentence,
-      'Two city clerks, both longtime employees of the works department, were charged on Tuesday with fraud over bridge repairs, capping a two-year inquiry.',
-      'Two city clerks were charged on Tuesday with fraud over bridge repairs.',
-    ],
-    [
-      LABELS.headline,
-      'Kingsmere to ban scooters from old town after near misses.',
-      'Kingsmere is to ban scooters from its old town after near misses.',
-    ],
-    [
-      LABELS.sentence,
-      'Ines Marlow said the springs, which were found by a robot submarine last year, may shelter species found nowhere else, and a second dive is planned for June.',
-      'Ines Marlow said the springs may shelter species found nowhere else.',
-    ],
-    [
-      LABELS.headline,
-      'Harbour master quits after storm wrecks ferry.',
-      'The harbour master has quit after a storm wrecked a ferry.',
-    ],
-  ].map(([label, print, reply = '']) => ({ input: `${label}: ${print}`, reply })),
+    {
+      input: 'Kingsmere to ban scooters from old town after near misses.',
+      reply: 'Kingsmere is to ban scooters from its old town after near misses.',
+    },
+    {
+      input: 'Harbour master quits after storm wrecks ferry.',
+      reply: 'The harbour master has quit after a storm wrecked a ferry.',
+    },
+    { input: 'Toll hurts island families, mayor says.', reply: 'The mayor says the toll hurts island families.' },
+  ],
 };
 
 /** `lead` starts a new story. */
@@ -68,7 +56,7 @@ export const ASKING: Prompt = {
       input: questionInput('The springs may shelter species that are found nowhere else.'),
       reply: "What's so special about those springs?",
     },
-    { input: `${LABELS.remark}:`, reply: "I'd love a ride in that submarine." },
+    { input: REMARK_INPUT, reply: "I'd love a ride in that submarine." },
   ],
 };
 

@@ -58,6 +58,7 @@ export function questionFault(
   // "The backlash" supposes that one has been mentioned.
   const isDefinite = (word: Token) =>
     isNoun(word) &&
+    words[words.indexOf(word) + 1]?.lemma !== 'of' &&
     words.slice(0, words.indexOf(word)).findLast(({ pos }) => pos !== 'ADJ' && pos !== 'NOUN')?.lemma === 'the';
   if (fresh.some((word) => isName(word) || word.pos === 'NUM' || isDefinite(word)) || fresh.length > 3)
     return 'gives its answer away';

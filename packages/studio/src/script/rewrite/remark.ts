@@ -4,7 +4,7 @@ import { factsOf } from '../facts.ts';
 import { isFirstPerson } from '../source/kind.ts';
 import { isWholeSentence } from '../source/passages.ts';
 import type { Outline, Turn } from '../types.ts';
-import { ASKING, LABELS, WEIGHING_MOOD } from './prompts.ts';
+import { ASKING, REMARK_INPUT, WEIGHING_MOOD } from './prompts.ts';
 import { finishLine, historyOf, NoAnswerError } from './turn.ts';
 
 /** A remark rests only on the points that every telling has. */
@@ -22,7 +22,7 @@ export async function writeRemark(model: LanguageModel, outline: Outline, turns:
   const light = await model.choose(WEIGHING_MOOD, heard, ['Yes', 'No']);
   if (!light) throw new NoAnswerError();
   if ((light[0] ?? 0) < SURELY_LIGHT) return null;
-  const asked = { history: historyOf(told), input: `${LABELS.remark}:`, maxTokens: 20 };
+  const asked = { history: historyOf(told), input: REMARK_INPUT, maxTokens: 20 };
   const remark = `${OPENING}${await finishLine(model, ASKING, { ...asked, start: OPENING })}`;
   return isHarmlessRemark(remark, heard) ? remark : null;
 }

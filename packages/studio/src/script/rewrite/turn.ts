@@ -1,18 +1,14 @@
-import { countWords, shareKnown, splitSentences, termsOf, tokensOf, withCurlyQuotes } from '../../english/index.ts';
+import { countWords, termsOf, tokensOf, withCurlyQuotes } from '../../english/index.ts';
 import type { Continuation, Exchange, LanguageModel, Prompt } from '../../language-model/types.ts';
 import { factsOf, plainLine } from '../facts.ts';
 import { isWholeSentence } from '../source/passages.ts';
 import { hasVerb } from '../source/unfit.ts';
-import { cutFault, headlineFault } from '../truth/index.ts';
+import { headlineFault } from '../truth/index.ts';
 import type { Fact, Outline, Point, Turn } from '../types.ts';
-import { ASKING, EDITING, LABELS, questionInput } from './prompts.ts';
+import { ASKING, questionInput, SAYING_HEADLINES } from './prompts.ts';
 import { questionFault } from './question.ts';
 
-/** A sentence of no more words is easy to hear as it is. */
-const SPOKEN_WORDS = 28;
 const QUESTION_TOKENS = 20;
-/** A line must keep this share of its point's terms, so that it is not cut down to nothing. */
-const LEAST_KEPT = 0.4;
 /** The model sees this many turns back. */
 const HISTORY_TURNS = 8;
 
@@ -34,14 +30,14 @@ export function historyOf(facts: Fact[]): Exchange[] {
 }
 
 /**
- * Edits the point after `turns` for the ear, and writes the question that it answers. Each is checked before anything
- * builds on it, so that a refusal costs only style.
+ * Writes the question that the point after `turns` answers, or makes a headline into a sentence. Each is checked before
+ * anything builds on it, so that a refusal costs only style.
  */
 export async function writeTurn(model: LanguageModel, outline: Outline, turns: Turn[]): Promise<Turn> {
   const point = outline.points[turns.length] as Point;
   const before = factsOf(outline, turns, turns.length);
   const print = plainLine(point, outline.people, before);
-  const text = await edit(model, point, print, outline.title);
+  const text = point.isHeadline ? await sayHeadline(model, print) : print;
   if (before.length === 0 || point.continues) return { text, question: null };
 
   const answer = text ?? print;
@@ -51,30 +47,17 @@ export async function writeTurn(model: LanguageModel, outline: Outline, turns: T
   return { text, question: questionFault(question, answer, before) ? null : question };
 }
 
-/** A headline becomes a sentence, and a long sentence loses whole clauses. Null when the edit is refused. */
-async function edit(model: LanguageModel, { isHeadline }: Point, print: string, title: string): Promise<string | null> {
-  const canBeCut = countWords(print) > SPOKEN_WORDS && print.includes(', ') && !print.endsWith('”');
-  if (!isHeadline && !canBeCut) return print;
-  const input = `${isHeadline ? LABELS.headline : LABELS.sentence}: ${print}`;
-  const reply = await finishLine(model, EDITING, {
-    history: [],
-    input,
-    start: '',
-    maxTokens: 2 * countWords(print) + 12,
-  });
-  const line = withCurlyQuotes(reply.trim());
-  const fault =
-    styleFault(line, print, title) ?? (isHeadline ? await headlineFault(line, print, model) : cutFault(line, print));
-  return fault ? null : line;
+/** Null when the sentence is refused. */
+async function sayHeadline(model: LanguageModel, headline: string): Promise<string | null> {
+  const asked = { history: [], input: headline, start: '', maxTokens: 2 * countWords(headline) + 12 };
+  const line = withCurlyQuotes((await finishLine(model, SAYING_HEADLINES, asked)).trim());
+  return isWholeHeadline(line, headline) && !(await headlineFault(line, headline, model)) ? line : null;
 }
 
-/** What is wrong with a line even if it is true. */
-export function styleFault(line: string, print: string, title: string): string | null {
-  const isSpeech = (text: string) => isWholeSentence({ text }) && !text.endsWith('?') && hasVerb(tokensOf(text));
-  if (!line || !splitSentences(line).every(isSpeech) || line.split('“').length !== line.split('”').length)
-    return 'is not whole sentences';
-  const [kept, terms] = [termsOf(line), termsOf(print)];
-  return shareKnown(terms, kept) >= LEAST_KEPT && terms.intersection(termsOf(title)).isSubsetOf(kept)
-    ? null
-    : 'loses the point';
+/** Whether a line is a whole statement that leaves out nothing of its headline. */
+export function isWholeHeadline(line: string, headline: string): boolean {
+  const isStatement = isWholeSentence({ text: line }) && !line.endsWith('?') && hasVerb(tokensOf(line));
+  return (
+    isStatement && line.split('“').length === line.split('”').length && termsOf(headline).isSubsetOf(termsOf(line))
+  );
 }

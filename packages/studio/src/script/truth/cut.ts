@@ -51,17 +51,3 @@ function isSafeGap(gap: Word[], bridge: Word[], before: Word | undefined, after:
   // A main clause is no aside.
   return isWhole && !(isOpening && gap.some((word) => isBetweenCommas(word) && isVerb(word)));
 }
-
-/** Half a clause can say more than the whole: "the biggest protest" for "the biggest protest in two years". */
-export function keepsClausesWhole({ evidence, places }: Comparison): boolean {
-  const kept = new Set([...places].flatMap(([word, place]) => (word.isTerm ? [evidence[place]] : [])));
-  const clauses = [...Map.groupBy(evidence, ({ clause }) => clause).values()];
-  return clauses.every((words) => {
-    const terms = words.filter(({ isTerm }) => isTerm);
-    const turnsAround = ['but', 'though', 'although', 'yet'].includes(words[0]?.lemma ?? '');
-    return (
-      terms.every((word) => kept.has(word)) ||
-      (!turnsAround && !words.some(isSaying) && !terms.some((word) => kept.has(word)))
-    );
-  });
-}

@@ -9,7 +9,7 @@ import {
 } from '../../english/index.ts';
 import type { LanguageModel } from '../../language-model/types.ts';
 import { align } from './align.ts';
-import { isSafeCut, keepsClausesWhole } from './cut.ts';
+import { isSafeCut } from './cut.ts';
 import { supportOf } from './judge.ts';
 import { type Comparison, RULES } from './rules.ts';
 import { wordsOf } from './words.ts';
@@ -26,17 +26,6 @@ const SPLIT_NUMBER = /(?<=\d)(,(?= \d{3}\b)|\.(?= \d)) /g;
 const comparisonsOf = (line: string, evidence: string) =>
   splitSentences(line).map((sentence) => compare(sentence, evidence));
 
-function brokenRule(comparisons: Comparison[]): string | null {
-  return Object.entries(RULES).find(([, breaks]) => comparisons.some(breaks))?.[0] ?? null;
-}
-
-/** The strictest test, which every shortened line must pass: it is its sentence, less some whole clauses. */
-export function cutFault(line: string, sentence: string): string | null {
-  const comparisons = comparisonsOf(line, sentence);
-  const isCut = comparisons.length === 1 && comparisons.every((one) => isSafeCut(one) && keepsClausesWhole(one));
-  return brokenRule(comparisons) ?? (isCut ? null : 'is not its source with whole clauses left out');
-}
-
 /** Speech gives a headline its articles and tense, and no word of its own. */
 export async function headlineFault(line: string, headline: string, model: LanguageModel): Promise<string | null> {
   return comparisonsOf(line, headline).some(({ added }) => added.length > 0)
@@ -48,7 +37,7 @@ export async function headlineFault(line: string, headline: string, model: Langu
 export async function faultOf(line: string, evidence: string, model?: LanguageModel | null): Promise<string | null> {
   if (line.length > MOST_LINE_CHARS) return 'is too long to check';
   const comparisons = comparisonsOf(line, evidence);
-  const broken = brokenRule(comparisons);
+  const broken = Object.entries(RULES).find(([, breaks]) => comparisons.some(breaks))?.[0] ?? null;
   if (broken || (comparisons.length > 0 && comparisons.every(isSafeCut))) return broken;
 
   const words = comparisons.flatMap((comparison) => comparison.line);

@@ -119,13 +119,8 @@ export const RULES: Record<string, (comparison: Comparison) => boolean> = {
         .slice(0, place)
         .findLast(({ pos, sentence }) => pos === 'VERB' && sentence === evidence[place]?.sentence);
       const wasInfinitive = evidence[place]?.pos === 'VERB' && evidence[place - 1]?.key === 'to';
-      return (
-        word.isTerm &&
-        wasInfinitive &&
-        governor &&
-        line[at - 1]?.key !== 'to' &&
-        !line.some(({ key }) => key === governor.key)
-      );
+      const isStillAhead = line[at - 1]?.key === 'to' || line.some(({ key }) => key === (governor?.key ?? 'will'));
+      return word.isTerm && wasInfinitive && !isStillAhead;
     }),
 
   'drops the scale of a number': (comparison) =>
