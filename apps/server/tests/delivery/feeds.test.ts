@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { listenerScope } from '../../src/accounts/scopes.ts';
+import { before } from '../../src/clock.ts';
 import { eraseListener, releaseFeed } from '../../src/erasing/erase.ts';
 import { generateNow } from '../../src/runs/on-demand.ts';
 import { FeedLoader } from '../../src/sources/feed-loader.ts';
@@ -20,9 +21,9 @@ const { ferry, comet, cheese, bees } = STORIES;
 const sunday = { days: [0] };
 
 /** As a worker of its own would. */
-async function refresh({ id }: Listener) {
+async function refresh({ id }: Listener, freshAfter = clock.now()) {
   const feedLoader = new FeedLoader(context);
-  const [followed] = await feedLoader.refresh(id, clock.now());
+  const [followed] = await feedLoader.refresh(id, freshAfter);
   assert.ok(followed);
   return { ...followed.feed, items: await feedLoader.itemsOf(followed) };
 }
@@ -41,7 +42,8 @@ test('a crowd that is due together costs the site one request', async () => {
 test('workers that want a feed at the same moment share one request', async () => {
   const feed = site.page().publish(ferry);
   const ann = await listener({ feeds: [feed] });
-  const results = await Promise.all([refresh(ann), refresh(ann), refresh(ann)]);
+  // The clock stands still, so a worker that looks just after the request has ended must count it as fresh.
+  const results = await Promise.all([1, 2, 3].map(() => refresh(ann, before(clock.now(), 1))));
   assert.deepEqual(
     results.map(({ items }) => items.length),
     [1, 1, 1],
