@@ -126,8 +126,9 @@ describe('listening', NEEDS_BROWSER, () => {
     await answerDialog(page, 'Cancel');
     await press(page, 'Remove download');
     await answerDialog(page, 'Remove');
+    await press(page, /^(Retry d|D)ownload$/);
+    // It slides into place.
     await eventually(async () => {
-      await press(page, /^(Retry d|D)ownload$/);
       const toast = await edgesOf(page.getByRole('alert').filter({ hasText: /offline|failed/ }));
       assert.ok(toast.bottom > 0 && toast.bottom <= (await edgesOf(control(page, 'button', 'Next story'))).top);
     });
