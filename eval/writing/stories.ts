@@ -16,13 +16,14 @@ interface Manifest {
 const PARTS: Record<Part, { feeds: Record<string, [from: number, count: number]>; mail: string[] }> = {
   tuning: {
     feeds: {
-      'newsday/404-media.xml': [0, 4],
-      'newsday/ars-technica.xml': [0, 4],
-      'newsday/dawn-world.xml': [0, 4],
-      'newsday/bbc-world.xml': [0, 3],
-      'feeds/talking-points-memo.xml': [0, 3],
-      'feeds/techcrunch-2011.xml': [0, 3],
-      'feeds/wordpress-not-even-wrong.xml': [0, 2],
+      'newsday/404-media.xml': [0, 8],
+      'newsday/ars-technica.xml': [0, 11],
+      'newsday/dawn-world.xml': [0, 13],
+      'newsday/the-week.xml': [0, 10],
+      'newsday/npr-news.xml': [0, 4],
+      'feeds/talking-points-memo.xml': [0, 9],
+      'feeds/techcrunch-2011.xml': [0, 7],
+      'feeds/slashdot-rdf.xml': [0, 3],
     },
     mail: [
       'captured-money-stuff.eml',
@@ -34,19 +35,19 @@ const PARTS: Record<Part, { feeds: Record<string, [from: number, count: number]>
   },
   judging: {
     feeds: {
-      'newsday/404-media.xml': [4, 4],
-      'newsday/ars-technica.xml': [4, 7],
-      'newsday/dawn-world.xml': [4, 9],
-      'newsday/the-week.xml': [0, 10],
-      'newsday/el-pais-english.xml': [0, 3],
-      'newsday/in-the-dark.xml': [2, 2],
-      'newsday/npr-news.xml': [2, 2],
-      'feeds/talking-points-memo.xml': [3, 6],
-      'feeds/techcrunch-2011.xml': [3, 4],
-      'feeds/slashdot-rdf.xml': [0, 3],
-      'feeds/substack-interconnects.xml': [2, 1],
+      'newsday/404-media.xml': [8, 3],
+      'newsday/ars-technica.xml': [11, 7],
+      'newsday/dawn-world.xml': [13, 10],
+      'newsday/the-week.xml': [10, 9],
+      'newsday/el-pais-english.xml': [3, 3],
+      'newsday/in-the-dark.xml': [4, 2],
+      'newsday/npr-news.xml': [4, 3],
+      'feeds/talking-points-memo.xml': [9, 8],
+      'feeds/techcrunch-2011.xml': [7, 5],
+      'feeds/slashdot-rdf.xml': [3, 4],
+      'feeds/substack-interconnects.xml': [3, 1],
     },
-    mail: ['news-senate-confirms.eml', 'news-forward-as-attachment.eml'],
+    mail: ['news-about-codes.eml', 'news-windows-1252.eml'],
   },
 };
 

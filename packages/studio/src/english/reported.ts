@@ -98,8 +98,13 @@ function trailing(tokens: Token[], verb: Token): Reported | null {
   const isAmbiguous =
     (['it', 'they'].includes(claim[0]?.lemma ?? '') && !isAccording(verb)) ||
     (!isQuote && speaker.some(({ text }) => POINTS_INTO_CLAIM.has(text)));
+  // What stands before a colon is not part of what was said.
+  const hasColon = unquoted(claim).some(({ text }) => text === ':');
   const isMovable =
-    !isAmbiguous && !after.some(({ text }) => text === '“') && ((isInverted && !isAccording(verb)) || clauseEnd < 0);
+    !isAmbiguous &&
+    !hasColon &&
+    !after.some(({ text }) => text === '“') &&
+    ((isInverted && !isAccording(verb)) || clauseEnd < 0);
   return {
     speaker: wordsSpanOf(speaker),
     verb,

@@ -9,4 +9,4 @@ export { findSupport } from './truth/index.ts';
 export type * from './types.ts';
 
 /** Part of a written story's cache key: raise it whenever an outline or a turn would come out otherwise. */
-export const WRITER_VERSION = 9;
+export const WRITER_VERSION = 10;

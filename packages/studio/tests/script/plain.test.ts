@@ -66,6 +66,14 @@ const EDITS: Record<string, [print: string, heard: string, more?: Partial<Item>]
     'The Port Ellis harbour board delayed the ferry repairs for two whole years to save money for a new office on the quay in Kingsmere, which the chairman of the board denies.',
     'The Port Ellis harbour board delayed the ferry repairs for two whole years to save money for a new office on the quay in Kingsmere, which the chairman of the board denies.',
   ],
+  'a loaded word is the outlet’s': [
+    'The harbour board gave the lovely old ferry a coat of paint.',
+    'Coast Radio says the harbour board gave the lovely old ferry a coat of paint.',
+  ],
+  'a relayed report names its outlet': [
+    'A reader quotes a report from Marine News: Ferry fares will rise in May, the harbour board said.',
+    'Marine News reports: Ferry fares will rise in May, the harbour board said.',
+  ],
   'a connective goes': [
     'However, the freight ferry will keep sailing at night.',
     'The freight ferry will keep sailing at night.',
@@ -114,6 +122,10 @@ const NEVER_HEARD: Record<string, string> = {
   'a thing that only a skipped sentence explains':
     'Did anyone read the petition?\n\nThe petition asks the Zebra ferry company to keep the harbour open.',
   'the tail of a quotation': '"Save our boat!" Zebra ferry pilots tweeted from the harbour on Monday.',
+  'a view that may be the last speaker’s':
+    'Why wait, asked nobody? It will do, said Ana Ruiz. The Zebra ferry closure amounts to “a slow murder” of Port Ellis.',
+  'a sentence that opens on "Despite this"':
+    'Did anyone object?\n\nDespite this, Zebra ferry pilots will leave the harbour in May.',
   'a caption': 'The Zebra ferry leaves the harbour',
   'a quotation with no speaker': '"The Zebra ferry will never come back to this harbour."',
   'a pronoun whose sentence was left out':

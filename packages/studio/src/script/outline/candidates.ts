@@ -1,5 +1,6 @@
 import { isNoun, isVerb, isWord, THIRD_PERSON, unquoted, WEEKDAYS, wordSet } from '../../english/index.ts';
 import { speakerOf } from '../plain/edit.ts';
+import { isJudgement } from '../source/kind.ts';
 import type { Passage } from '../source/passages.ts';
 import { isName, personIn } from '../source/people.ts';
 import { isFit } from '../source/unfit.ts';
@@ -19,7 +20,7 @@ export interface Candidate extends Passage {
 }
 
 const POINTERS = wordSet(
-  'it its this that these those such both either others then so instead otherwise why yes because',
+  'it its this that these those such both either others then so instead otherwise thus why yes because',
 );
 /** Early in a sentence, these compare it with one before. */
 const ECHOES = wordSet('also same another other latter likewise similarly again later turn anyway');
@@ -38,7 +39,9 @@ export function candidatesOf(passages: Passage[]): Candidate[] {
       /[!?]”$/.test(passages[position - 1]?.text ?? '') &&
       passages[position - 1]?.paragraph === passage.paragraph &&
       !speaker;
-    if (!isFit(passage) || endsQuote || isBlockQuote(passages, position) || (isBareQuote && !speaker)) return [];
+    const isUnowned = !speaker && continuesSomeonesView(passages, position);
+    if (!isFit(passage) || isUnowned || endsQuote || isBlockQuote(passages, position) || (isBareQuote && !speaker))
+      return [];
     const restsOn: Candidate['restsOn'] = [Math.min(from, position), Math.max(from, position)];
     // A first sentence has nothing to lean on, unless it is a digest's and says "he".
     const saysHe = passage.tokens.slice(0, 3).some(({ text }) => ['he', 'she'].includes(text.toLowerCase()));
@@ -83,6 +86,15 @@ function isBlockQuote(passages: Passage[], at: number): boolean {
   );
 }
 
+/** "The paper is dying, said Ruiz. It is “a murder.”" The view is still Ruiz's, but nothing says how far that goes. */
+function continuesSomeonesView(passages: Passage[], at: number): boolean {
+  const passage = passages[at] as Passage;
+  const followsSpeaker = passages
+    .slice(0, at)
+    .some(({ paragraph, reported }) => paragraph === passage.paragraph && reported?.isTrailing);
+  return followsSpeaker && !passage.reported && (passage.text.includes('“') || isJudgement(passage));
+}
+
 const isPronoun = (speaker: string) => THIRD_PERSON.has(speaker.toLowerCase()) || speaker.toLowerCase() === 'it';
 
 function namesSourceOfLast(next: Passage | undefined): boolean {
@@ -101,6 +113,9 @@ function pointsBack({ tokens, reported }: Passage, speaker: string | null): bool
     const word = token.text.toLowerCase();
     const before = words.slice(0, index);
     const next = words[index + 1];
+    // "Despite this," and "There,".
+    if (['this', 'that', 'there'].includes(word) && index < 3 && tokens[tokens.indexOf(token) + 1]?.text === ',')
+      return true;
     if (word === 'these' || word === 'such') return next?.lemma !== 'as';
     const isDemonstrative =
       ['this', 'that', 'those'].includes(word) && token.pos === 'DET' && !TIMES.has(next?.lemma ?? '');

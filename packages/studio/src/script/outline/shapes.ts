@@ -20,7 +20,9 @@ const LEAST_TO_PICK_FROM = 6;
 /** A digest's topic starts within this many sentences, and on one with this many terms, or it is chatter. */
 const TOPIC_LEAD = { within: 4, terms: 5 };
 
-const canSayTitle = ({ title }: Piece) => title.terms.size > 1 && !isNeverSaid(title.text) && !title.text.endsWith('…');
+/** A title that trails off, or is somebody's quoted words, cannot be said by itself. */
+const canSayTitle = ({ title: { terms, text } }: Piece) =>
+  terms.size > 1 && !isNeverSaid(text) && !text.endsWith('…') && !/^['‘“].*['’”]$/.test(text);
 
 function givesNews(told: Scored[], { title }: Piece): boolean {
   const heard = new Set(told.flatMap(({ terms }) => [...terms]));

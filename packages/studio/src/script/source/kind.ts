@@ -1,4 +1,4 @@
-import { FIRST_PERSON, SECOND_PERSON, type Token, unquoted, wordSet } from '../../english/index.ts';
+import { FIRST_PERSON, HARM, isLoaded, SECOND_PERSON, type Token, unquoted, wordSet } from '../../english/index.ts';
 import type { Item } from '../../types.ts';
 import type { Kind } from '../types.ts';
 import type { Passage } from './passages.ts';
@@ -9,7 +9,7 @@ const OPINION =
 /** A report has the odd "we" or "you". A piece with them in this share of its sentences is somebody's own. */
 const PERSONAL_SHARE = { withI: 0.1, without: 0.22 };
 const JUDGING = wordSet(
-  'should ought must certainly surely clearly obviously arguably frankly sadly unfortunately hopefully probably seem',
+  'should ought must certainly surely clearly obviously arguably frankly sadly unfortunately hopefully probably seem indeed',
 );
 
 /** "US" is a country, and "mine" more often a pit. */
@@ -44,7 +44,7 @@ export function kindOf({ title, url, categories = [], sourceTitle }: Item, passa
 export function isJudgement({ tokens, reported }: Passage): boolean {
   const own = unquoted(tokens).filter(({ start }) => !reported || start < reported.claim.start);
   return own.some((token, index) => {
-    if (JUDGING.has(token.lemma) || isSecondPerson(token)) return true;
+    if (JUDGING.has(token.lemma) || (isLoaded(token) && !HARM.has(token.lemma)) || isSecondPerson(token)) return true;
     const isPresentBe = token.lemma === 'be' && ['is', 'are', "'s", "'re"].includes(token.text);
     return isPresentBe && own.slice(index + 1).find(({ pos }) => !['ADV', 'DET', 'PART'].includes(pos))?.pos === 'ADJ';
   });

@@ -1,8 +1,11 @@
 import { CLAIMING, NEGATIONS, SAYING, tokensOf, VERDICTS } from '../../english/index.ts';
+import { capitalise } from '../wording.ts';
 
 const OPENING_LABEL = /^(.{2,45}?)(?: ?[—–] ?| --? |: )(?=[\p{Lu}\d“"])/u;
 /** "What happened:", "Zoom out:" and "BREAKING NEWS:". */
 const SIGNPOST = /^(?:\p{Lu}[\p{Ll}’']+(?: [\p{Ll}’']+){1,3}|BREAKING(?: NEWS)?): (?=[\p{Lu}\d])/u;
+/** How a site that passes news on leads into it. */
+const RELAY = /^(?:.{1,40} (?:quotes|shares) a report from (.{2,40}?)|From (?:a|the) report): /;
 const ASIDE = / ?\(([^()]*)\)/g;
 const SILENT_MARKS = /[[\]*]|\p{Extended_Pictographic}|\uFE0F/gu;
 
@@ -12,6 +15,7 @@ const changesClaim = (word: string) =>
 /** A sentence without its signpost, its asides and the marks that have no sound. An aside that denies something stays. */
 export function withoutPrintMarks(sentence: string): string {
   return sentence
+    .replace(RELAY, (_, outlet) => (outlet ? `${capitalise(outlet)} reports: ` : ''))
     .replace(SIGNPOST, (signpost) => (signpost.toLowerCase().split(/\W/).some(changesClaim) ? signpost : ''))
     .replace(ASIDE, (aside, words: string) => (words.split(' ').some((word) => NEGATIONS.has(word)) ? aside : ''))
     .replace(SILENT_MARKS, '')
