@@ -17,6 +17,7 @@ const QUESTIONS: Record<string, string | null> = {
   'What did he do?': 'was asked before',
   'What do you make of the man?': 'asks the other host about themselves',
   'What did the judge decide about the man?': 'gives its answer away',
+  'Who is the man?': 'is not answered',
   'What happened to the man?': 'is not answered',
   'How much money did the man demand?': 'assumes something',
   'When did the man attack?': 'assumes something',

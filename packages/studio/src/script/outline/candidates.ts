@@ -1,4 +1,4 @@
-import { isNoun, isVerb, isWord, THIRD_PERSON, unquoted, WEEKDAYS, wordSet } from '../../english/index.ts';
+import { countWords, isNoun, isVerb, isWord, THIRD_PERSON, unquoted, WEEKDAYS, wordSet } from '../../english/index.ts';
 import { speakerOf } from '../plain/edit.ts';
 import { isJudgement } from '../source/kind.ts';
 import type { Passage } from '../source/passages.ts';
@@ -60,7 +60,7 @@ function findSpeaker(passages: Passage[], at: number, lastSpeaker: string | null
 
   const previous = passages[at - 1];
   const surname = lastSpeaker && personIn(lastSpeaker);
-  const lastName = surname && (lastSpeaker?.split(',')[0] ?? surname);
+  const lastName = surname && withoutLongTitle(lastSpeaker?.split(',')[0] ?? surname);
   const namedAt = passages.findLastIndex(
     (other, index) => index < at && other.text.includes(surname ?? lastSpeaker ?? ''),
   );
@@ -94,6 +94,8 @@ function continuesSomeonesView(passages: Passage[], at: number): boolean {
     .some(({ paragraph, reported }) => paragraph === passage.paragraph && reported?.isTrailing);
   return followsSpeaker && !passage.reported && (passage.text.includes('“') || isJudgement(passage));
 }
+
+const withoutLongTitle = (name: string) => (countWords(name) > 4 ? name.split(' ').slice(-2).join(' ') : name);
 
 const isPronoun = (speaker: string) => THIRD_PERSON.has(speaker.toLowerCase()) || speaker.toLowerCase() === 'it';
 

@@ -1,11 +1,11 @@
-import { ACCUSATIONS, CLAIMING, NEGATIONS, wordSet } from '../../english/index.ts';
+import { ACCUSATIONS, CLAIMING, NEGATIONS, unquoted, wordSet } from '../../english/index.ts';
 import type { Scored } from './piece.ts';
 
 /** These deny something only when it is a claim: a judge may reject a motion. */
 const CONTESTING = wordSet('reject dispute refute');
 const SPOKESPEOPLE = wordSet('lawyer lawyers attorney attorneys spokesman spokeswoman spokesperson');
 
-export const accuses = ({ tokens }: Scored) => tokens.some(({ lemma }) => ACCUSATIONS.has(lemma));
+export const accuses = ({ tokens }: Scored) => unquoted(tokens).some(({ lemma }) => ACCUSATIONS.has(lemma));
 
 /** "He denies it", "Her lawyer said…", "The firm did not respond". An Attorney General speaks for nobody accused. */
 export function isReply({ tokens, speaker }: Scored): boolean {

@@ -81,8 +81,13 @@ export function questionFault(
     ) || wantsAmount;
   // "What happened to the inquiry?" asks for what the lead has told.
   const asksForLead = next === 'happened';
+  // "Who said that?" and "Who is the man?" ask about the line before.
+  const looksBack =
+    words.at(-1)?.lemma === 'that' ||
+    (asked === 'who' && ['is', 'was'].includes(next) && !words.some(({ pos }) => pos === 'VERB'));
   const isAnswered =
     !asksForLead &&
+    !looksBack &&
     isSpecific &&
     (!wantsAmount || said.some(({ pos }) => pos === 'NUM')) &&
     (asked !== 'why' ||

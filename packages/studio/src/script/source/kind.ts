@@ -12,11 +12,12 @@ const JUDGING = wordSet(
   'should ought must certainly surely clearly obviously arguably frankly sadly unfortunately hopefully probably seem indeed',
 );
 
-/** "US" is a country, and "mine" more often a pit. */
+/** "US" is a country, "The We Company" a name, and "mine" more often a pit. */
 export const isFirstPerson = (token?: Token) =>
   token !== undefined &&
   FIRST_PERSON.has(token.text.toLowerCase().split("'")[0] ?? '') &&
-  !['US', 'mine', 'i'].includes(token.text);
+  !['US', 'mine', 'i'].includes(token.text) &&
+  !(token.text === 'We' && token.start > 0);
 export const isSecondPerson = ({ text }: Token) => SECOND_PERSON.has(text.toLowerCase());
 
 export function kindOf({ title, url, categories = [], sourceTitle }: Item, passages: Passage[]): Kind {
