@@ -4,7 +4,6 @@ import {
   type Embed,
   type Outline,
   outlinesOf,
-  pickerOf,
   REMARK_TURNS,
   type Script,
   stopsOf,
@@ -35,7 +34,7 @@ export class Scripts {
   }
 
   /** `onNew` is called for an item that nobody has had written before, and so has no clips either. */
-  plainOutlines(item: Item, onNew?: () => void): Promise<Outline[]> {
+  outlines(item: Item, onNew?: () => void): Promise<Outline[]> {
     return this.#cache.onceJson(cacheKeyOf(item), () => {
       onNew?.();
       return outlinesOf(item, this.#embed);
@@ -44,7 +43,7 @@ export class Scripts {
 
   /** What the named model has written of a story so far. */
   async find({ item, part }: Pick<Order, 'item' | 'part'>, model: string): Promise<Script | undefined> {
-    const outline = (await this.#read<Outline[]>(cacheKeyOf(item, model)))?.[part];
+    const outline = (await this.outlines(item))[part];
     if (!outline) return undefined;
     const turns: Turn[] = [];
     for (;;) {
@@ -57,10 +56,7 @@ export class Scripts {
 
   /** Rejects with a NoAnswerError when the model stops. The turns that were finished are kept. */
   async write({ item, part, depth, wantsRemark }: Order, model: LanguageModel): Promise<void> {
-    const outlines = await this.#cache.onceJson(cacheKeyOf(item, model.name), () =>
-      outlinesOf(item, this.#embed, pickerOf(model)),
-    );
-    const outline = outlines[part];
+    const outline = (await this.outlines(item))[part];
     if (!outline) return;
     const turns: Turn[] = [];
     while (turns.length < depthWithin(outline, depth)) {

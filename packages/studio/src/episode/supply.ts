@@ -71,7 +71,7 @@ export class StorySupply {
     const { scripts, isMuted, onNewStory, onWarning, signal } = this.#tools;
     signal?.throwIfAborted();
     const item = await this.#reportOf(story);
-    const outlines = await scripts.plainOutlines(item, onNewStory).catch((error) => {
+    const outlines = await scripts.outlines(item, onNewStory).catch((error) => {
       // The system's faults, such as a full disk, have a code. Any other is a text that breaks the writer.
       if (error.code) throw error;
       onWarning?.(`A story was left out, since writing it failed: ${error.message}`);

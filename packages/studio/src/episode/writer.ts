@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { ModelHost } from '../language-model/index.ts';
 import { factsOf, MOST_REMARKS, NoAnswerError } from '../script/index.ts';
 import type { Scope } from '../types.ts';
-import { depthWithin, isWritten, type Order, type Scripts } from './scripts.ts';
+import { isWritten, type Order, type Scripts } from './scripts.ts';
 import type { Entry } from './supply.ts';
 import type { EpisodeOptions } from './types.ts';
 import { WritingQueue } from './writing-queue.ts';
@@ -74,6 +74,6 @@ export class ModelWriter {
     if (!script || script.turns.length === 0) return entry;
     const { outline, turns } = script;
     const facts = factsOf(outline, turns, outline.points.length);
-    return { ...entry, ...script, facts, depth: depthWithin(outline, entry.depth), writer: this.#name };
+    return { ...entry, ...script, facts, writer: this.#name };
   }
 }

@@ -20,7 +20,7 @@ const OPENING = 2;
 export const standsAlone = (candidate: Scored, piece: Piece) => !candidate.leans && !hasStranger(candidate, [], piece);
 
 /** The sentence that best says what the title says. It is the first, unless another is clearly better. */
-export function leadOf(piece: Piece, candidates = piece.candidates, picks: Scored[] = []): Scored | undefined {
+export function leadOf(piece: Piece, candidates = piece.candidates): Scored | undefined {
   const { title } = piece;
   const options = candidates.filter((candidate) => standsAlone(candidate, piece));
   const [first] = options;
@@ -30,8 +30,7 @@ export function leadOf(piece: Piece, candidates = piece.candidates, picks: Score
       0.45 * similarity(candidate.vector, title.vector) +
       0.6 * likenessToAll(candidate, piece) +
       (0.3 * title.terms.intersection(candidate.terms).size) / Math.max(5, title.terms.size) +
-      (candidate === first ? 0.16 : 0) +
-      (candidate === picks[0] ? 0.22 : picks.includes(candidate) ? 0.1 : 0) -
+      (candidate === first ? 0.16 : 0) -
       0.04 * Math.sqrt(Math.max(0, candidate.position - (first?.position ?? 0))) -
       (isChatty(candidate) || candidate.text.startsWith('“') ? 0.2 : 0) -
       (isHardToHear(candidate) ? 0.08 : 0),
@@ -44,20 +43,19 @@ const likenessToAll = ({ vector }: Scored, { candidates }: Piece) =>
 
 /**
  * Goes on from `start` in the article's own order, which is what makes it easy to follow. The story can stop after any
- * sentence that is not owed another. From its third sentence on, it skips ahead to `picks`.
+ * sentence that is not owed another.
  */
-export function continueFrom(start: Choice[], piece: Piece, most: number, picks: Scored[] = []): Choice[] {
+export function continueFrom(start: Choice[], piece: Piece, most: number): Choice[] {
   const told = start.map(({ candidate }) => candidate);
-  const ahead = piece.candidates.filter((candidate) => isAhead(candidate, told) && canFollow(candidate, told, piece));
-  const picked = start.length >= OPENING ? ahead.find((candidate) => picks.includes(candidate)) : undefined;
-  const usual =
-    start.length < most ? (picked ?? ahead.find((candidate) => isWorthTelling(candidate, told, piece))) : undefined;
+  const comesNext = (candidate: Scored) =>
+    isAhead(candidate, told) && canFollow(candidate, told, piece) && isWorthTelling(candidate, told, piece);
+  const usual = start.length < most ? piece.candidates.find(comesNext) : undefined;
   const owesReply = told.slice(0, OPENING).some(accuses) && !told.some(isReply) && (start.length >= OPENING || !usual);
   const reply = owesReply ? replyIn(piece, told) : undefined;
   const candidate = reply ?? usual;
   if (!candidate) return start;
   const isOwed = candidate === reply || start.length < OPENING || told.at(-1)?.needsNext;
-  return continueFrom([...start, { candidate, isOwed }], piece, most, picks);
+  return continueFrom([...start, { candidate, isOwed }], piece, most);
 }
 
 /** A reply that was fetched from further down does not move the place. */

@@ -8,7 +8,6 @@ import { isNeverSaid } from '../source/unfit.ts';
 import type { Mood, Outline, Point } from '../types.ts';
 import { capitalise, spokenOutlet } from '../wording.ts';
 import { type Candidate, candidatesOf } from './candidates.ts';
-import type { Picker } from './pick.ts';
 import type { Embed, Piece } from './piece.ts';
 import { articlePoints, topicPoints } from './shapes.ts';
 import { topicsOf } from './topics.ts';
@@ -21,7 +20,7 @@ const TITLE_WORDS = 14;
 const BRIEF_SENTENCES = 2;
 
 /** The stories that an item holds: one, a digest's several, or none when it has nothing to tell. */
-export async function outlinesOf(item: Item, embed: Embed, picker?: Picker): Promise<Outline[]> {
+export async function outlinesOf(item: Item, embed: Embed): Promise<Outline[]> {
   const sections = sectionsOf(item.text.slice(0, MOST_CHARS[item.kind === 'mail' ? 'newsletter' : 'article']));
   const topics = item.kind === 'mail' ? await topicsOf(sections, embed) : [];
   const whole = {
@@ -32,7 +31,7 @@ export async function outlinesOf(item: Item, embed: Embed, picker?: Picker): Pro
   const outlines: Outline[] = [];
   for (const part of parts) {
     const piece = await pieceOf(part, item, embed);
-    const points = parts.length > 1 ? topicPoints(piece, item) : await articlePoints(piece, item, picker);
+    const points = parts.length > 1 ? topicPoints(piece, item) : articlePoints(piece, item);
     const title = parts.length > 1 ? topicTitle(part, points) : item.title;
     if (points.length > 0)
       outlines.push({
@@ -104,4 +103,4 @@ function moodOf({ title, passages }: Piece, points: Point[]): Mood {
   return holds(HARM, [title, ...told, ...passages.slice(0, 15)]) ? 'serious' : 'plain';
 }
 
-export type { Embed, Picker };
+export type { Embed };

@@ -6,7 +6,6 @@ import type { Point } from '../types.ts';
 import { continueFrom, leadOf, standsAlone } from './choose.ts';
 import { isChatty } from './clarity.ts';
 import { chooseFromFactCheck } from './fact-check.ts';
-import { type Picker, picksOf } from './pick.ts';
 import type { Piece, Scored } from './piece.ts';
 import { headlinePoint, pointsOf } from './points.ts';
 
@@ -15,8 +14,6 @@ const MOST_POINTS = { article: 14, topic: 5 };
 const GIVES_NEWS = { terms: 0.45, most: 4, meaning: 0.66 };
 /** A teaser's own sentence stands in for its headline only with this share of its words. */
 const RETELLS_HEADLINE = 0.6;
-/** Fewer sentences are told in their order, with nothing to pick from. */
-const LEAST_TO_PICK_FROM = 6;
 /** A digest's topic starts within this many sentences, and on one with this many terms, or it is chatter. */
 const TOPIC_LEAD = { within: 4, terms: 5 };
 
@@ -45,22 +42,13 @@ const afterHeadline = (points: Point[], piece: Piece) => [
   ...points.map((point, index) => ({ ...point, isOwed: point.isOwed || index === 0 })),
 ];
 
-export async function articlePoints(piece: Piece, item: Item, picker?: Picker): Promise<Point[]> {
+export function articlePoints(piece: Piece, item: Item): Point[] {
   if (piece.kind === 'factCheck') return factCheckPoints(piece, item);
   if (piece.kind === 'brief') return briefPoints(piece, item);
-  const { candidates, kind } = piece;
-  const lead = leadOf(piece) ?? (item.kind === 'feed' ? undefined : candidates[0]);
+  const lead = leadOf(piece) ?? (item.kind === 'feed' ? undefined : piece.candidates[0]);
   if (!lead) return statesNews(piece) || (item.kind !== 'feed' && canSayTitle(piece)) ? [headlinePoint(piece)] : [];
 
-  // Hard news says it all at the top. The point of anything else has to be found.
-  const isHardNews = kind === 'report' && givesNews([lead], piece) && lead.position < 3;
-  const picks = picker && !isHardNews && candidates.length >= LEAST_TO_PICK_FROM ? await picksOf(piece, picker) : [];
-  const choices = continueFrom(
-    [{ candidate: leadOf(piece, candidates, picks) ?? lead }],
-    piece,
-    MOST_POINTS.article,
-    picks,
-  );
+  const choices = continueFrom([{ candidate: lead }], piece, MOST_POINTS.article);
   const points = pointsOf(choices, piece, item);
   const opening = choices.slice(0, 2).map(({ candidate }) => candidate);
   return givesNews(opening, piece) || !statesNews(piece) ? points : afterHeadline(points, piece);

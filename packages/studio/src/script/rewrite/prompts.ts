@@ -60,31 +60,6 @@ export const ASKING: Prompt = {
   ],
 };
 
-export const LETTERS = 'ABCDEFGHIJKL';
-
-export const listOf = (title: string, sentences: string[]) =>
-  [`Headline: ${title}`, ...sentences.map((sentence, index) => `${LETTERS[index]}. ${sentence}`)].join('\n');
-
-export const PICKING: Prompt = {
-  instructions:
-    'You are a radio editor. From the lettered sentences of an article, pick the four that tell its story best. ' +
-    'Put first the one that states the main news or argument. Leave out scene-setting, jokes and small details.',
-  examples: [
-    {
-      input: listOf('Clerks charged over bridge invoices', [
-        'For two years Dana Whitlock wondered why the bridge was taking so long.',
-        'She walked past it every morning.',
-        "Two city clerks were charged on Tuesday with fraud over the bridge's repairs.",
-        'The bridge was built in 1931.',
-        'Prosecutors said the pair signed false invoices worth $400,000.',
-        'A trial could begin in March.',
-        'Their lawyer said both deny the charges.',
-      ]),
-      reply: 'C, E, G, F',
-    },
-  ],
-};
-
 export const WEIGHING_MOOD: Prompt = {
   instructions:
     'Is this news charming or wondrous, and harmless, so that a radio host would smile about it? Answer Yes or No.',
