@@ -53,7 +53,7 @@ function isSaying(token: Token, index: number, tokens: Token[]): boolean {
   return SAYING.has(token.lemma) && isVerb(token) && !isDependent;
 }
 
-const isAccording = (verb: Token) => verb.text.toLowerCase() === 'according';
+export const isAccording = (verb: Token) => verb.text.toLowerCase() === 'according';
 
 /** "Fares will rise, the mayor said", "“No,” said Ana Ruiz" and "…, according to police". */
 function trailing(tokens: Token[], verb: Token): Reported | null {

@@ -2,6 +2,7 @@ import {
   CONDITIONS,
   countWords,
   hasFiniteVerb,
+  isAccording,
   isVerb,
   NEGATIONS,
   NEUTRAL_SAYING,
@@ -42,14 +43,12 @@ export function withSpeakerFirst(passage: Passage, speaker: string | null, casin
     return capitalise(text.slice(0, reported.speaker.start) + speaker + text.slice(reported.speaker.end));
   }
   const claim = slice(text, reported.claim).replace(/,(”?)$/, '.$1');
-  if (isAccording(reported)) return `According to ${speaker}, ${casing.midSentence(claim)}`;
+  if (isAccording(reported.verb)) return `According to ${speaker}, ${casing.midSentence(claim)}`;
   const subject = capitalise(shortened(speaker));
   const verb = NEUTRAL_SAYING.has(reported.verb.lemma) ? saidOrSays(reported) : reported.verb.text;
   const isWholeQuote = claim.startsWith('“') && claim.indexOf('”') === claim.length - 1;
   return isWholeQuote ? `${subject} ${verb}: ${claim}` : `${subject} ${verb} ${casing.midSentence(claim)}`;
 }
-
-const isAccording = ({ verb }: Reported) => verb.text.toLowerCase() === 'according';
 
 function saidOrSays({ verb }: Reported): string {
   if (verb.text === verb.lemma) return 'say';

@@ -3,6 +3,7 @@ import {
   BOUNDS,
   CONDITIONS,
   HEDGES,
+  isAccording,
   isNoun,
   isOptional,
   LIMITS,
@@ -186,7 +187,7 @@ export const RULES: Record<string, (comparison: Comparison) => boolean> = {
     const { line, evidence, places } = comparison;
     const verb = line.findIndex(isSaying);
     const named =
-      lower(line[verb] ?? ({ text: '' } as Word)) === 'according'
+      verb >= 0 && isAccording(line[verb] as Word)
         ? line.filter((word, at) => at > verb && word.clause === line[verb]?.clause)
         : line.slice(0, Math.max(0, verb));
     const isLeading = named.every((word) => word.pos !== 'VERB' && word.pos !== 'AUX');

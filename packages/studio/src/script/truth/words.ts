@@ -1,4 +1,12 @@
-import { isTerm, isWord, NEUTRAL_SAYING, type Token, tokensOf, withCurlyQuotes } from '../../english/index.ts';
+import {
+  isAccording,
+  isTerm,
+  isWord,
+  NEUTRAL_SAYING,
+  type Token,
+  tokensOf,
+  withCurlyQuotes,
+} from '../../english/index.ts';
 import { cardinalOf } from './numbers.ts';
 
 /** A token, with what it must share with another to count as the same word. */
@@ -39,10 +47,7 @@ export function wordsOf(sentences: string[]): Word[] {
       const same = SAME[token.stem] ?? SAME[token.text];
       if (!isWord(token) && !same) return [];
       const number = cardinalOf(token.text);
-      const key =
-        number ??
-        same ??
-        (NEUTRAL_SAYING.has(token.lemma) || token.text.toLowerCase() === 'according' ? 'say' : token.stem);
+      const key = number ?? same ?? (NEUTRAL_SAYING.has(token.lemma) || isAccording(token) ? 'say' : token.stem);
       const isNumber = number !== null || ['million', 'billion', 'trillion', 'thousand', 'hundr'].includes(key);
       const counts = (isTerm(token) || same !== undefined) && !['say', 'per', 'about'].includes(key);
       return [{ ...token, key, isTerm: counts, isNumber, sentence, clause }];
